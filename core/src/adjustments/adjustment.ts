@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { Spread } from '../money/spread';
+import { defineKind } from '../records/define-kind';
+import * as field from '../records/fields';
+
+/** Income that is not rent by the night: pay for a late cancellation, a damage payment, a platform's fine. */
+export const adjustments = defineKind({
+  noun: 'adjustment',
+  path: '/adjustments',
+  fields: {
+    vehicleId: field.optionalId,
+    tripId: field.optionalId,
+    date: field.day,
+    amount: field.signedAmount,
+    note: field.note,
+  },
+  managed: { imported: z.boolean().default(false) },
+  derived: {},
+});
+
+export type Adjustment = z.output<typeof adjustments.record>;
+export type AdjustmentMoney = Pick<Adjustment, 'vehicleId' | 'date' | 'amount'>;
+
+export function adjustmentSpread({ date, amount }: AdjustmentMoney): Spread {
+  return { firstDay: date, days: 1, amount };
+}

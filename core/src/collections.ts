@@ -1,0 +1,51 @@
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function chunks<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
+}
+
+export function sumOf<Item>(items: Iterable<Item>, amountOf: (item: Item) => number): number {
+  let sum = 0;
+  for (const item of items) sum += amountOf(item);
+  return sum;
+}
+
+/** A sorted copy. Days and instants sort correctly as plain text. */
+export function sortBy<Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => string | number,
+  order: 'ascending' | 'descending' = 'ascending',
+): Item[] {
+  const sign = order === 'ascending' ? 1 : -1;
+  return [...items].sort((first, second) => {
+    const a = keyOf(first);
+    const b = keyOf(second);
+    return a < b ? -sign : a > b ? sign : 0;
+  });
+}
+
+/** Equality of JSON-like values, whatever the order of their keys. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
+  const keys = Object.keys(a);
+  return keys.length === Object.keys(b).length && keys.every((key) => isSame(Reflect.get(a, key), Reflect.get(b, key)));
+}
+
+/** Computes once for each value that is never altered, such as one kind's records. */
+export function memoized<Input extends object, Result>(compute: (input: Input) => Result): (input: Input) => Result {
+  const results = new WeakMap<Input, Result>();
+  return (input) => {
+    if (!results.has(input)) results.set(input, compute(input));
+    return results.get(input) as Result;
+  };
+}

@@ -1,0 +1,16 @@
+import { accountRule } from '../account/account-rule';
+import { adjustmentRule } from '../adjustments/adjustment-rule';
+import { expenseRule } from '../expenses/expense-rule';
+import type { Kind } from '../records/kinds';
+import { tripRule } from '../trips/trip-rule';
+import { vehicleRule } from '../vehicles/vehicle-rule';
+import type { Rule } from './edit';
+
+/** A kind with no rule is stored as the host wrote it. */
+export const rules: { [K in Kind]?: Rule<K> } = {
+  accounts: accountRule,
+  vehicles: vehicleRule,
+  trips: tripRule,
+  adjustments: adjustmentRule,
+  expenses: expenseRule,
+};

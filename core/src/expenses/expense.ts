@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { Spread } from '../money/spread';
+import { defineKind } from '../records/define-kind';
+import * as field from '../records/fields';
+import { daysBetween } from '../time/days';
+
+export const categoryNames = {
+  fuel: 'Fuel',
+  cleaning: 'Cleaning',
+  insurance: 'Insurance',
+  loan: 'Loan',
+  repair: 'Repair',
+  maintenance: 'Maintenance',
+  registration: 'Registration',
+  tolls: 'Tolls',
+  fees: 'Fees',
+  other: 'Other',
+} as const;
+export type Category = keyof typeof categoryNames;
+export const categories = Object.keys(categoryNames) as Category[];
+
+export const expenses = defineKind({
+  noun: 'expense',
+  path: '/expenses',
+  fields: {
+    /** Null for a fleet-wide expense. */
+    vehicleId: field.optionalId,
+    category: z.enum(categories),
+    amount: field.amount,
+    startDate: field.day,
+    endDate: field.optionalDay,
+    note: field.note,
+  },
+  managed: {},
+  derived: { endDate: field.day },
+});
+
+export type Expense = z.output<typeof expenses.record>;
+export type ExpenseMoney = Pick<Expense, 'vehicleId' | 'amount' | 'startDate' | 'endDate'>;
+
+export function expenseSpread({ startDate, endDate, amount }: Omit<ExpenseMoney, 'vehicleId'>): Spread {
+  return { firstDay: startDate, days: daysBetween(startDate, endDate) + 1, amount };
+}

@@ -1,0 +1,65 @@
+import { type Adjustment, adjustmentSpread } from '../adjustments/adjustment';
+import { sumOf } from '../collections';
+import { type Expense, expenseSpread } from '../expenses/expense';
+import { type Cents, smallestCoin } from '../money/cents';
+import { amountWithin, daysWithin, type Spread } from '../money/spread';
+import type { Books } from '../records/books';
+import type { Period } from '../time/days';
+import type { Trip } from '../trips/trip';
+import { tripSpread } from '../trips/trip-days';
+import type { Totals } from './totals';
+
+export type IncomeBooks = Pick<Books, 'trips' | 'adjustments'>;
+
+/** The part of one record that falls in a period: `days` of its `spread.days`. */
+interface ShareOf<Kind, Record> {
+  kind: Kind;
+  record: Record;
+  spread: Spread;
+  days: number;
+  amount: Cents;
+}
+
+export type IncomeShare = ShareOf<'trips', Trip> | ShareOf<'adjustments', Adjustment>;
+export type ExpenseShare = ShareOf<'expenses', Expense>;
+export type Share = IncomeShare | ExpenseShare;
+
+function sharesOf<const Kind, Record>(
+  kind: Kind,
+  records: Iterable<Record>,
+  spreadOf: (record: Record) => Spread,
+  period: Period,
+  currency: string,
+): ShareOf<Kind, Record>[] {
+  const coin = smallestCoin(currency);
+  const shares: ShareOf<Kind, Record>[] = [];
+  for (const record of records) {
+    const spread = spreadOf(record);
+    const days = daysWithin(spread, period);
+    if (days > 0) shares.push({ kind, record, spread, days, amount: amountWithin(spread, period, coin) });
+  }
+  return shares;
+}
+
+/** The records behind a period's income. */
+export function incomeShares(books: IncomeBooks, period: Period, currency: string): IncomeShare[] {
+  return [
+    ...sharesOf('trips', books.trips.values(), tripSpread, period, currency),
+    ...sharesOf('adjustments', books.adjustments.values(), adjustmentSpread, period, currency),
+  ];
+}
+
+/** The records behind a period's expenses. */
+export function expenseShares(books: Books, period: Period, currency: string): ExpenseShare[] {
+  return sharesOf('expenses', books.expenses.values(), expenseSpread, period, currency);
+}
+
+export function sumShares(shares: readonly Share[]): Cents {
+  return sumOf(shares, ({ amount }) => amount);
+}
+
+export function totalsOfShares(shares: readonly Share[]): Totals {
+  const income = sumShares(shares.filter(({ kind }) => kind !== 'expenses'));
+  const expenses = sumShares(shares.filter(({ kind }) => kind === 'expenses'));
+  return { income, expenses, net: income - expenses };
+}

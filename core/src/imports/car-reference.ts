@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { shortText } from '../records/fields';
+import { modelName, type Vehicle } from '../vehicles/vehicle';
+
+/** Whatever a platform said about which car it means. */
+export const carReference = z
+  .object({ platformId: shortText, vin: shortText, plate: shortText, name: shortText })
+  .partial();
+export type CarReference = z.output<typeof carReference>;
+
+/** `kdw-4821` and `KDW 4821` are one plate. */
+export const comparable = (text: string | null | undefined): string =>
+  (text ?? '').toUpperCase().replace(/[\s.·-]/g, '');
+
+/** The strongest part of a reference, which tells one of a file's cars from another. */
+export function carKey({ platformId, vin, plate, name }: CarReference): string {
+  return comparable(platformId ?? vin ?? plate ?? name);
+}
+
+/**
+ * The cars that a reference could mean, trying platform id, VIN, plate and name in turn.
+ * Only a single result is a match; more are twins.
+ */
+export function carsMatching(reference: CarReference, cars: readonly Vehicle[]): Vehicle[] {
+  const agrees = (said?: string, own?: string | null): boolean => Boolean(said) && comparable(said) === comparable(own);
+  const differs = (said?: string, own?: string | null): boolean => Boolean(said && own) && !agrees(said, own);
+  const { platformId, vin, plate, name } = reference;
+  const tests: ((car: Vehicle) => boolean)[] = [
+    (car) => agrees(platformId, car.platformVehicleRef),
+    (car) => agrees(vin, car.vin),
+    // A plate can move to another car; a VIN cannot.
+    (car) => agrees(plate, car.plate) && !differs(vin, car.vin),
+    (car) =>
+      (agrees(name, car.name) || agrees(name, modelName(car))) &&
+      !differs(platformId, car.platformVehicleRef) &&
+      !differs(vin, car.vin),
+  ];
+  let twins: Vehicle[] = [];
+  for (const test of tests) {
+    const found = cars.filter(test);
+    if (found.length === 1) return found;
+    if (twins.length === 0) twins = found;
+  }
+  return twins;
+}

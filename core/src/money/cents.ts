@@ -1,0 +1,31 @@
+/** Hundredths of the account's currency, always whole. */
+export type Cents = number;
+
+/** Every single amount is below this. */
+export const AMOUNT_LIMIT: Cents = 1_000_000_000_00;
+
+export const DECIMAL = /^-?\d{1,12}(\.\d{1,2})?$/;
+
+/** Reads text that matches `DECIMAL`, digit by digit, so no fraction is ever held. */
+export function fromDecimal(decimal: string): Cents {
+  const [whole, fraction = ''] = decimal.split('.');
+  return Number(whole + fraction.padEnd(2, '0')) || 0;
+}
+
+export function toDecimal(amount: Cents): string {
+  const digits = String(Math.abs(amount)).padStart(3, '0');
+  return `${amount < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+const coins = new Map<string, Cents>();
+
+/** The smallest amount a currency can pay: a cent for dollars, a whole unit for yen. */
+export function smallestCoin(currency: string): Cents {
+  let coin = coins.get(currency);
+  if (coin === undefined) {
+    const { maximumFractionDigits } = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions();
+    coin = maximumFractionDigits === 0 ? 100 : 1;
+    coins.set(currency, coin);
+  }
+  return coin;
+}

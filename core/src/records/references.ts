@@ -1,0 +1,14 @@
+import type { Kind, RecordOf } from './kinds';
+
+export type Reference = {
+  [K in Kind]: { from: K; field: keyof RecordOf<K> & string; to: Kind; onDelete: 'delete' | 'clear' };
+}[Kind];
+
+/** Which records point at which, and what becomes of them when their target is deleted. */
+export const references: Reference[] = [
+  { from: 'trips', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'trips', field: 'guestId', to: 'guests', onDelete: 'clear' },
+  { from: 'adjustments', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'adjustments', field: 'tripId', to: 'trips', onDelete: 'delete' },
+  { from: 'expenses', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+];

@@ -1,0 +1,67 @@
+import type { Rule, Saving } from '../edits/edit';
+import { find, type Lookup } from '../edits/lookup';
+import { put } from '../records/books';
+import type { DraftOf } from '../records/kinds';
+import { fieldRefusal, Refusal } from '../refusal';
+import { SPAN_LIMIT_DAYS } from '../time/days';
+import { clashesWith } from './overlap';
+import type { Trip } from './trip';
+import { localDaysOf, nightsOf } from './trip-days';
+
+const platformFields = ['pickupAt', 'returnAt', 'grossAmount', 'platformFee', 'cancelledAt'] as const;
+
+export const tripRule: Rule<'trips'> = {
+  *save(draft, saving) {
+    const { previous } = saving;
+    const edited = completed(draft, saving);
+    const trip = previous?.source === 'platform' ? asImported(edited, previous) : yield* asPrivate(edited, previous);
+    const changedCar = previous && previous.vehicleId !== trip.vehicleId;
+    const following = changedCar ? yield* find('adjustments', { tripId: trip.id }) : [];
+    return [put('trips', trip), ...following.map((each) => put('adjustments', { ...each, vehicleId: trip.vehicleId }))];
+  },
+  delete(trip) {
+    if (trip.source === 'platform') throw new Refusal('read_only', 'Only a private trip can be deleted');
+    return [];
+  },
+};
+
+function completed(draft: DraftOf<'trips'>, { previous, stated, account, now }: Saving<'trips'>): Trip {
+  const isBeingCancelled = draft.cancelledAt && !previous?.cancelledAt;
+  const trip = {
+    ...draft,
+    // Cancelling twice must not move the fee to a later day.
+    cancelledAt: draft.cancelledAt && (previous?.cancelledAt ?? draft.cancelledAt),
+    platformFee: isBeingCancelled ? (stated.platformFee ?? 0) : draft.platformFee,
+    paidAt: draft.payoutState === 'paid' ? draft.paidAt : null,
+  };
+  return { ...trip, ...localDaysOf(trip, account.timezone), updatedAt: now };
+}
+
+function asImported(trip: Trip, previous: Trip): Trip {
+  const touched = platformFields.find((field) => trip[field] !== previous[field]);
+  if (touched) throw fieldRefusal(touched, 'An imported trip’s amounts and times come from its platform', 'read_only');
+  return {
+    ...trip,
+    pickupLocal: previous.pickupLocal,
+    returnLocal: previous.returnLocal,
+    unmatchedCar: trip.vehicleId ? null : trip.unmatchedCar,
+    hostChoseCar: trip.hostChoseCar || trip.vehicleId !== previous.vehicleId,
+    hostMarkedPayout:
+      trip.hostMarkedPayout || trip.payoutState !== previous.payoutState || trip.paidAt !== previous.paidAt,
+  };
+}
+
+function* asPrivate(trip: Trip, previous: Trip | undefined): Lookup<Trip> {
+  if (!trip.vehicleId) throw fieldRefusal('vehicleId', 'Choose a car');
+  if (trip.returnAt <= trip.pickupAt) throw fieldRefusal('returnAt', 'The return must be after the pickup');
+  if (nightsOf(trip) > SPAN_LIMIT_DAYS) throw fieldRefusal('returnAt', 'A trip can last 10 years at most');
+
+  // An import may have landed on top of this trip, which must not stop the host from, say, marking it paid.
+  const keepsItsSlot = (['vehicleId', 'pickupAt', 'returnAt', 'cancelledAt'] as const).every(
+    (field) => trip[field] === previous?.[field],
+  );
+  if (!keepsItsSlot && (yield* clashesWith(trip)).length > 0) {
+    throw fieldRefusal('vehicleId', 'Car already booked', 'car_already_booked');
+  }
+  return trip;
+}

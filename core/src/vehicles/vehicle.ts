@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { defineKind } from '../records/define-kind';
+import * as field from '../records/fields';
+
+export const vehicleStatuses = ['active', 'in_maintenance', 'inactive'] as const;
+export const usualOilInterval = { km: 8000, mi: 5000 } as const;
+
+const NOT_A_YEAR = 'Enter a year, such as 2021';
+
+export const vehicles = defineKind({
+  noun: 'car',
+  path: '/vehicles',
+  fields: {
+    name: field.shortText.default(''),
+    make: field.shortText.default(''),
+    model: field.shortText.default(''),
+    year: z.int({ error: NOT_A_YEAR }).min(1900, NOT_A_YEAR).max(2100, NOT_A_YEAR).nullable().default(null),
+    plate: field.optionalText,
+    vin: field.optionalText,
+    status: z.enum(vehicleStatuses).default('active'),
+    mileage: field.distance.default(0),
+    lastOilChangeMileage: field.optionalDistance,
+    oilInterval: field.distance.min(1, 'Enter more than zero').nullable().default(null),
+    registrationDue: field.optionalDay,
+    platformVehicleRef: field.optionalText,
+  },
+  managed: {
+    /** The day of the reading in `mileage`, unless that is the figure the car was added with. */
+    mileageOn: field.optionalDay,
+    /** When a platform last reported the plate; null while the plate is the host's own word. */
+    plateSeenAt: field.optionalInstant,
+  },
+  derived: { oilInterval: field.distance, createdAt: field.instant },
+});
+
+export type Vehicle = z.output<typeof vehicles.record>;
+export type VehicleStatus = Vehicle['status'];
+
+/** `Toyota Corolla 2022`, as platforms write it. */
+export function modelName({ make, model, year }: Pick<Vehicle, 'make' | 'model' | 'year'>): string {
+  return [make, model, year].filter(Boolean).join(' ');
+}

@@ -1,0 +1,38 @@
+import { text } from 'node:stream/consumers';
+import askPassword from '@inquirer/password';
+import { program } from 'commander';
+import { createAccount } from './account/create-account';
+import { exitWith, productionServices } from './production';
+import type { Services } from './services';
+
+async function readPassword(): Promise<string> {
+  if (process.stdin.isTTY) return askPassword({ message: 'Password:' });
+  return (await text(process.stdin)).replace(/\r?\n$/, '');
+}
+
+/** Runs a command with the real services, and prints what it returns. */
+function command<Options>(run: (services: Services, options: Options) => Promise<string>) {
+  return async (options: Options): Promise<void> => {
+    const services = await productionServices();
+    console.log(await run(services, options));
+    await services.database.close();
+  };
+}
+
+program.name('npm run admin --');
+
+program
+  .command('create-account')
+  .description('Create a host’s account. The password comes from a prompt, or from standard input.')
+  .requiredOption('--email <address>')
+  .requiredOption('--currency <code>', 'such as USD')
+  .requiredOption('--timezone <name>', 'such as America/Phoenix')
+  .option('--unit <unit>', 'km or mi (default: mi for USD and GBP, else km)')
+  .action(
+    command(async (services, options: { email: string; currency: string; timezone: string; unit?: string }) => {
+      const account = await createAccount(services, { ...options, password: await readPassword() });
+      return `Created ${account.email} with id ${account.id}`;
+    }),
+  );
+
+await program.parseAsync().catch(exitWith);

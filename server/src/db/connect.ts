@@ -1,0 +1,63 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+export interface Database {
+  kysely: Kysely<Tables>;
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+/** Row-level security does not bind a superuser, so such a connection works as this ordinary role instead. */
+const ORDINARY_ROLE = 'rental_fleet_server';
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export async function connect(url: string, log: Logger): Promise<Database> {
+  const role = await roleToTake(url);
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: 20,
+    connectionTimeoutMillis: 5000,
+    onConnect: async (client) => {
+      // A cut connection also fails its query. Unheard, this event would end the process.
+      client.on('error', () => {});
+      if (role) await client.query(`set role ${pg.escapeIdentifier(role)}`);
+    },
+  });
+  pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
+  const kysely = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { kysely, pool, close: () => pool.end() };
+}
+
+async function roleToTake(url: string): Promise<string | undefined> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 5000 });
+  await client.connect();
+  try {
+    const { rows } = await client.query(`
+      select me.rolsuper or me.rolbypassrls as bypasses, datname as database,
+             case when not (owner.rolsuper or owner.rolbypassrls) then owner.rolname end as ordinary_owner
+      from pg_database join pg_roles owner on owner.oid = datdba, pg_roles me
+      where datname = current_database() and me.rolname = current_user`);
+    const [{ bypasses, database, ordinary_owner }] = rows;
+    if (!bypasses) return undefined;
+    if (ordinary_owner) return ordinary_owner;
+    await client.query(`
+      select pg_advisory_xact_lock(hashtext('${ORDINARY_ROLE}'));
+      do $$ begin create role ${ORDINARY_ROLE} role current_user;
+      exception when duplicate_object or unique_violation then null; end $$;
+      grant create on database ${pg.escapeIdentifier(database)} to ${ORDINARY_ROLE};
+      grant all on schema public to ${ORDINARY_ROLE}`);
+    return ORDINARY_ROLE;
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,13 @@
+import { exitWith, productionServices } from './production';
+import { startServer } from './server';
+
+const services = await productionServices().catch(exitWith);
+const server = await startServer(services).catch(exitWith);
+services.log.info({ url: server.url }, 'listening');
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, async () => {
+    await server.stop();
+    await services.database.close();
+  });
+}

@@ -1,0 +1,12 @@
+import type { Instant } from '@fleet/core/time/zones';
+import type { Logger } from 'pino';
+import type { Database } from './db/connect';
+import type { Settings } from './settings';
+
+/** What an entry point hands to the server. */
+export interface Services {
+  settings: Settings;
+  database: Database;
+  now(): Instant;
+  log: Logger;
+}

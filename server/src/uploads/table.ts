@@ -1,0 +1,104 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '@fleet/core/refusal';
+import { ensureString } from 'ensure-string';
+import Papa from 'papaparse';
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+  /** A quotation mark in it is never closed, or is out of place. */
+  brokenQuotes: boolean;
+}
+
+export interface Table {
+  header: string[];
+  /** False if the file stops without a line break, as one that was cut off does. */
+  endsCleanly: boolean;
+  /** Visits each row below the header that is not empty, letting other requests run in between. */
+  eachRow(visit: (row: Row) => void): Promise<void>;
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const TITLE_ROWS_LIMIT = 50;
+const ROW_LIMIT = 200_000;
+const ROW_LENGTH_LIMIT = 64 * 1024;
+const SLICE_LENGTH = 128 * 1024;
+
+export const unreadable = (message: string): Refusal => new Refusal('unreadable_file', message);
+
+/** `Trip start`, `TRIP_START` and ` trip start ` name one column. */
+export const columnKey = (title: string): string => title.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+
+export function textOf(bytes: Uint8Array): string {
+  const text = ensureString(bytes);
+  if (!text.trim()) throw unreadable('The file is empty.');
+  if (text.includes('\0') || text.startsWith('%PDF')) {
+    throw unreadable('This is not a CSV file. If it is a spreadsheet, open it and save or export it as CSV.');
+  }
+  return text;
+}
+
+/** Finds the header that `isHeader` accepts, whatever the separator and below any titles. */
+export function findTable(text: string, isHeader: (columnKeys: string[]) => boolean): Table | undefined {
+  const opening = withoutPadding(text.slice(0, ROW_LENGTH_LIMIT));
+  for (const delimiter of SEPARATORS) {
+    const { data } = Papa.parse<string[]>(opening, { delimiter, preview: TITLE_ROWS_LIMIT });
+    const header = data.find((cells) => isHeader(cells.map(columnKey)));
+    if (!header) continue;
+    const headerNumber = data.indexOf(header) + 1;
+    const isRepeatedHeader = (cells: string[]): boolean => cells.every((cell, at) => cell === header[at]);
+    return {
+      header: header.map((title) => title.trim()),
+      endsCleanly: /[\r\n]$/.test(text),
+      eachRow: (visit) =>
+        parseRows(text.startsWith(opening) ? text : withoutPadding(text), delimiter, (row) => {
+          if (row.number > headerNumber && row.cells.some((cell) => cell.trim()) && !isRepeatedHeader(row.cells))
+            visit(row);
+        }),
+    };
+  }
+  return undefined;
+}
+
+/** Some exports put spaces outside their quotes, which a CSV parser takes for part of the value. */
+function withoutPadding(text: string): string {
+  return text.replace(/(?<=^|[,;\t|]) {0,200}((?:"[^"]*")+) {0,200}/gm, '$1');
+}
+
+function parseRows(text: string, delimiter: string, visit: (row: Row) => void): Promise<void> {
+  let number = 0;
+  let parsedUpTo = 0;
+
+  async function* slices(): AsyncGenerator<string> {
+    for (let at = 0; at < text.length; at += SLICE_LENGTH) {
+      if (at - parsedUpTo > 4 * SLICE_LENGTH) throw tooLong(number + 1);
+      yield text.slice(at, at + SLICE_LENGTH);
+      await nextTurn();
+    }
+  }
+
+  const source = Readable.from(slices(), { highWaterMark: 1 });
+  return new Promise<void>((resolve, reject) => {
+    Papa.parse<string[]>(source, {
+      delimiter,
+      // Files edited on two systems mix their line endings; the stray return is trimmed with the last cell.
+      newline: text.includes('\n') ? '\n' : '\r',
+      step({ data, errors, meta }) {
+        number += 1;
+        if (number > ROW_LIMIT) throw new Refusal('too_large', 'The file has more than 200,000 rows.');
+        if (meta.cursor - parsedUpTo > ROW_LENGTH_LIMIT) throw tooLong(number);
+        parsedUpTo = meta.cursor;
+        data.push((data.pop() ?? '').trimEnd());
+        visit({ number, cells: data, brokenQuotes: errors.length > 0 });
+      },
+      complete: () => resolve(),
+      error: reject,
+    });
+  }).finally(() => source.destroy());
+}
+
+function tooLong(rowNumber: number): Refusal {
+  return unreadable(`Row ${rowNumber} is longer than 64 KB, or has a quotation mark that is never closed.`);
+}

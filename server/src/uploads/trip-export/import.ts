@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import { chunks, sortBy, sumOf } from '@fleet/core/collections';
+import type { EditContext } from '@fleet/core/edits/edit';
+import type { TripEvent } from '@fleet/core/imports/trip-event';
+import type { TripExportReport, UploadOptions } from '@fleet/core/imports/upload';
+import { addDays, earlierOf, laterOf, type Period } from '@fleet/core/time/days';
+import { dayIn, dayOf } from '@fleet/core/time/zones';
+import type { Scope } from '../../db/scope';
+import { upsert } from '../../db/upsert';
+import { outcomesOf, storeEvents } from '../../imports/events';
+import { BATCH_SIZE, saveChanges } from '../../records/store';
+import type { Write } from '../../records/write';
+import { whenWritten } from '../written-at';
+import { planCars } from './cars';
+import type { TripExport } from './read';
+import type { ExportRow } from './read-row';
+
+const PLATFORM = 'Turo';
+
+/** Reports what the file does to the account, and does it when given a `write`. A preview is thus never wrong. */
+export async function importTripExport(
+  scope: Scope & EditContext,
+  file: TripExport,
+  options: UploadOptions,
+  write?: Write,
+): Promise<TripExportReport> {
+  const origin = digestOf(file.rows);
+  const occurredAt = await whenWritten(scope, origin, options.name);
+  const paidBefore = options.paidBefore ?? addDays(dayIn(occurredAt, scope.account.timezone), -1);
+  const { cars, changes, problems, carFor } = await planCars(scope, file.rows, occurredAt, options.cars);
+  if (write) {
+    await upsert(write, 'uploads', ['digest'], [{ digest: origin, occurredAt }]);
+    await saveChanges(write, changes);
+  }
+
+  const toEvent = ({ externalRef, cancelled, facts }: ExportRow): TripEvent => ({
+    kind: cancelled ? 'booking_cancelled' : 'booking_changed',
+    externalRef,
+    origin,
+    occurredAt,
+    payload: dayOf(facts.returnLocal) < paidBefore ? { ...facts, paid: true } : facts,
+  });
+  const counts = { created: 0, updated: 0, unchanged: 0 };
+  for (const rows of chunks(file.rows, BATCH_SIZE)) {
+    const events = rows.map(toEvent);
+    const outcomes = await outcomesOf(scope, PLATFORM, events, { ...scope, carFor });
+    for (const { result } of outcomes) counts[result] += 1;
+    if (write) {
+      await storeEvents(write, PLATFORM, events);
+      await saveChanges(
+        write,
+        outcomes.flatMap((outcome) => outcome.changes),
+      );
+    }
+  }
+
+  return {
+    kind: 'trip_export',
+    ...counts,
+    problems: sortBy([...file.problems, ...problems], ({ row }) => row),
+    total: sumOf(cars, ({ total }) => total),
+    period: periodOf(file.rows),
+    paidBefore,
+    cars,
+  };
+}
+
+/** Of what the rows say rather than of the bytes, so that a copy saved by a spreadsheet is the same file. */
+function digestOf(rows: ExportRow[]): string {
+  const lines = rows.map(
+    ({ externalRef, cancelled, facts }) =>
+      `${externalRef} ${cancelled} ${facts.pickupLocal} ${facts.returnLocal} ${facts.earnings} ${facts.endOdometer} ${facts.car.plate}`,
+  );
+  return createHash('sha256').update(lines.sort().join('\n')).digest('base64url').slice(0, 22);
+}
+
+function periodOf(rows: ExportRow[]): Period {
+  const first = rows.map(({ facts }) => facts.pickupLocal).reduce(earlierOf);
+  const last = rows.map(({ facts }) => facts.returnLocal).reduce(laterOf);
+  return { from: dayOf(first), to: dayOf(last) };
+}

@@ -1,0 +1,139 @@
+import { sumOf } from '@fleet/core/collections';
+import type { CarReference } from '@fleet/core/imports/car-reference';
+import type { TripFacts } from '@fleet/core/imports/trip-event';
+import type { DateOrder } from '@fleet/core/imports/upload';
+import type { Cents } from '@fleet/core/money/cents';
+import { NAME_LIMIT } from '@fleet/core/records/fields';
+import { SPAN_LIMIT_DAYS } from '@fleet/core/time/days';
+import type { LocalTime } from '@fleet/core/time/zones';
+import type { Breakdown } from '@fleet/core/trips/trip';
+import { nightsOf } from '@fleet/core/trips/trip-days';
+import { quoted, readCellAmount, UnreadableRow } from '../cells';
+import type { Row } from '../table';
+import { readWrittenTime } from '../written-time';
+import { type Column, type Layout, titleOf } from './columns';
+
+export interface ExportRow {
+  number: number;
+  externalRef: string;
+  cancelled: boolean;
+  facts: TripFacts & Required<Pick<TripFacts, 'car' | 'pickupLocal' | 'returnLocal' | 'earnings' | 'breakdown'>>;
+}
+
+export interface RowFormat {
+  layout: Layout;
+  dateOrder: DateOrder;
+  currency: string;
+}
+
+export function cellOf({ cells }: Row, layout: Layout, column: Column): string {
+  return cells[layout.positions[column]]?.trim() ?? '';
+}
+
+/** Reads one reservation, or throws `UnreadableRow` with the cause. */
+export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): ExportRow {
+  const cell = (column: Column): string => cellOf(row, layout, column);
+  const text = (column: Column): string | undefined => tidy(cell(column));
+
+  function filled(column: Column): string {
+    if (!cell(column)) throw new UnreadableRow(`${titleOf(column)} is empty.`);
+    return cell(column);
+  }
+
+  function time(column: Column): LocalTime {
+    const local = readWrittenTime(filled(column), dateOrder);
+    if (!local)
+      throw new UnreadableRow(`${titleOf(column)} ${quoted(cell(column))} is not a date and time from 1990 to 2100.`);
+    return local;
+  }
+
+  checkShape(row, layout.width);
+  const externalRef = plainId(filled('reservation'));
+  if (!/^[\w-]{1,60}$/.test(externalRef))
+    throw new UnreadableRow(`${quoted(externalRef)} is not a reservation number.`);
+  const status = filled('status');
+  const cancelled = /cancel/i.test(status);
+  if (!cancelled && !/^(booked|in.?progress|completed)$/i.test(status)) {
+    throw new UnreadableRow(`Trip status ${quoted(status)} is not one that Turo uses.`);
+  }
+  const times = { pickupLocal: time('start'), returnLocal: time('end') };
+  if (times.returnLocal <= times.pickupLocal) throw new UnreadableRow('The trip does not end after it starts.');
+  if (nightsOf(times) > SPAN_LIMIT_DAYS) throw new UnreadableRow('The trip lasts more than 10 years.');
+
+  const earnings = readCellAmount(filled('total'), titleOf('total'), currency);
+  const facts = {
+    ...times,
+    earnings,
+    breakdown: readBreakdown(row, layout, earnings, currency),
+    car: carOf(text('label'), {
+      name: text('carName'),
+      platformId: tidy(plainId(cell('carId'))),
+      vin: text('vin')?.toUpperCase(),
+    }),
+    guestName: text('guest'),
+    startOdometer: readOdometer(cell('startOdometer')),
+    endOdometer: readOdometer(cell('endOdometer')),
+  };
+  return { number: row.number, externalRef, cancelled, facts: withoutBlanks(facts) };
+}
+
+function checkShape({ cells, brokenQuotes }: Row, width: number): void {
+  if (brokenQuotes)
+    throw new UnreadableRow('A quotation mark is out of place or never closed, so the file may be cut off.');
+  if (cells.length < width)
+    throw new UnreadableRow(`It has ${cells.length} of ${width} columns, so the file may be cut off.`);
+  if (cells.slice(width).some((cell) => cell.trim()))
+    throw new UnreadableRow(`It has more than the header’s ${width} columns.`);
+}
+
+function readBreakdown({ cells }: Row, layout: Layout, total: Cents, currency: string): Breakdown {
+  const lines: Breakdown = [];
+  const unfamiliar: Breakdown = [];
+  for (const { label, position, known } of layout.amounts) {
+    const cell = cells[position] ?? '';
+    if (cell === '$0.00') continue; // Most cells are, and this halves the time.
+    try {
+      const amount = readCellAmount(cell, label, currency);
+      if (amount !== 0) (known ? lines : unfamiliar).push({ label, amount });
+    } catch (error) {
+      if (known) throw error;
+    }
+  }
+  const all = [...lines, ...unfamiliar];
+  return sumOf(all, ({ amount }) => amount) === total ? all : lines;
+}
+
+/** The label is the host's own words, then the plate: `Dana's Mazda (AZ #ZZC3K03)`. */
+function carOf(label: string | undefined, reference: CarReference): CarReference {
+  const [, words, plate] = /^(.*?) ?\([^#()]*#([^()]+)\)$/.exec(label ?? '') ?? [];
+  return withoutBlanks({ ...reference, name: reference.name ?? (words || label), plate: plate?.trim().toUpperCase() });
+}
+
+function tidy(cell: string): string | undefined {
+  if (/^(n\/a|null|-)?$/i.test(cell)) return undefined;
+  return cell
+    .slice(0, NAME_LIMIT)
+    .replace(/[\ud800-\udfff]/gu, '')
+    .replace(/\s+/g, ' ')
+    .normalize()
+    .trim();
+}
+
+/** Undoes a spreadsheet's number formatting: `90,010,114` and `90010114.0` are `90010114`. */
+function plainId(cell: string): string {
+  const bare = cell.replace(/^['#]|^="|"$/g, '');
+  return /^[\d\s.,']+$/.test(bare) ? bare.replace(/[.,]00?$/, '').replace(/\D/g, '') : bare;
+}
+
+function readOdometer(cell: string): number | undefined {
+  const digits = cell
+    .replace(/\s*(mi|km)\w*$/i, '')
+    .replace(/[.,]\d\d?$/, '')
+    .replace(/[\s.,'’]/g, '');
+  return /^\d{1,7}$/.test(digits) ? Number(digits) : undefined;
+}
+
+/** A blank must not erase what an earlier event said. */
+function withoutBlanks<Facts extends object>(facts: Facts): Facts {
+  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined)) as Facts;
+}

@@ -1,0 +1,67 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { Client } from './data/client';
+import { ClientContext, NowContext } from './data/hooks';
+import { SignInScreen } from './features/account/sign-in-screen';
+import { Blocked } from './shell/blocked';
+import { SignedIn } from './shell/signed-in';
+import { Questions } from './ui/sheet';
+import { darkTheme, lightTheme, ThemeContext } from './ui/theme';
+import { Toasts } from './ui/toast';
+
+export function App({ client }: { client: Client }): ReactNode {
+  const { device, sessions } = client;
+  const isDark = useColorScheme() === 'dark';
+  const theme = isDark ? darkTheme : lightTheme;
+  const { status, session } = useStore(sessions.store);
+  const [now, setNow] = useState(device.now);
+
+  useEffect(() => {
+    function tick(): void {
+      setNow(device.now());
+      void sessions.resume();
+    }
+    void sessions.resume();
+    const timer = setInterval(tick, 60_000);
+    const unsubscribe = device.onForeground(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [device, sessions]);
+
+  return (
+    <ClientContext value={client}>
+      <NowContext value={now}>
+        <ThemeContext value={theme}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: theme.background }}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+                <Toasts>
+                  <Questions>
+                    {session && <SignedIn key={session.accountId} accountId={session.accountId} />}
+                    {(status === 'signed-out' || status === 'expired') && (
+                      <SignInScreen hasExpired={status === 'expired'} />
+                    )}
+                    {status === 'locked' && (
+                      <Blocked
+                        title="Unlock your phone"
+                        text="Your sign-in is kept in the keychain, which would not open."
+                        onRetry={sessions.resume}
+                      />
+                    )}
+                  </Questions>
+                </Toasts>
+              </SafeAreaView>
+            </KeyboardAvoidingView>
+          </SafeAreaProvider>
+        </ThemeContext>
+      </NowContext>
+    </ClientContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

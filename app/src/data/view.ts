@@ -1,0 +1,37 @@
+import type { Edit } from '@fleet/core/edits/edit';
+import { effectsOf } from '@fleet/core/edits/effects';
+import { answerFrom } from '@fleet/core/edits/lookup';
+import { type Books, type Change, revise } from '@fleet/core/records/books';
+import { Refusal } from '@fleet/core/refusal';
+import type { Instant } from '@fleet/core/time/zones';
+import type { OutboxEntry } from './outbox';
+
+/** What the screens show: the copy, with the unsent edits applied. */
+export interface View {
+  books: Books;
+  /** The records that those edits touch. */
+  waitingIds: ReadonlySet<string>;
+}
+
+/** What an edit would change in these books. Throws the `Refusal` that the server would give. */
+export function tryEdit(books: Books, edit: Edit, now: Instant): Change[] {
+  const [account] = books.accounts.values();
+  if (!account) throw new Refusal('busy', 'The account is still being fetched');
+  return answerFrom(books, effectsOf(edit, { account, now }));
+}
+
+export function viewOf(copy: Books, entries: OutboxEntry[]): View {
+  const revision = revise(copy);
+  const waitingIds = new Set<string>();
+  for (const { edit, madeAt } of entries) {
+    try {
+      const changes = tryEdit(revision.books, edit, madeAt);
+      revision.apply(changes);
+      for (const { id } of changes) waitingIds.add(id);
+    } catch (error) {
+      // The copy has moved on since this edit was made. The server decides what becomes of it.
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return { books: waitingIds.size > 0 ? revision.books : copy, waitingIds };
+}

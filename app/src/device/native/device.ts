@@ -1,0 +1,25 @@
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { v4 as randomId } from 'uuid';
+import type { Device } from '../device';
+import { keychain } from './keychain';
+import { pickFile } from './pick-file';
+
+export const nativeDevice: Device = {
+  storage: createAsyncStorage('rental-fleet'),
+  keychain,
+  network: {
+    fetch: (url, init) => fetch(url, init),
+    // The state is null until known, and a request is the quickest way to find out.
+    watch: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  },
+  pickFile,
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    return () => subscription.remove();
+  },
+  randomId: () => randomId(),
+  now: () => new Date().toISOString(),
+};

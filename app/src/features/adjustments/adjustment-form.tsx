@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import { useRecord, useToday } from '../../data/hooks';
+import type { ScreenProps } from '../../shell/routes';
+import { DayField } from '../../ui/form/date-fields';
+import { DeleteButton } from '../../ui/form/delete-button';
+import { FormScreen } from '../../ui/form/form-screen';
+import { AmountField, TextField } from '../../ui/form/typed-fields';
+import { useRecordForm } from '../../ui/form/use-saving-form';
+import { Rows } from '../../ui/layout';
+import { Segmented } from '../../ui/segmented';
+import { Text } from '../../ui/text';
+import { CarField, useOnlyCar } from '../vehicles/car-options';
+
+// A phone's number pad has no minus sign.
+const directions = ['Paid to you', 'Taken from you'] as const;
+
+export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentForm'>): ReactNode {
+  const record = useRecord('adjustments', params.id);
+  const form = useRecordForm('adjustments', {
+    record,
+    defaults: { date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
+  });
+  const [isTaken, setTaken] = useState((record?.amount ?? 0) < 0);
+  const { control } = form;
+
+  function turn(direction: (typeof directions)[number]): void {
+    if ((direction === 'Taken from you') === isTaken) return;
+    setTaken(!isTaken);
+    const amount = form.getValues('amount');
+    if (amount) form.setValue('amount', -amount, { shouldDirty: true });
+  }
+
+  return (
+    <FormScreen title={params.id ? 'Edit adjustment' : 'New adjustment'} form={form}>
+      <AmountField hero negated={isTaken} autoFocus={!params.id} control={control} name="amount" label="Amount" />
+      <Segmented options={directions} value={isTaken ? 'Taken from you' : 'Paid to you'} onChange={turn} />
+      <Rows>
+        {!form.watch('tripId') && <CarField control={control} name="vehicleId" label="Car" noCar="Unassigned" />}
+        <DayField control={control} name="date" label="Date" />
+        <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+      </Rows>
+      <Text variant="caption">
+        For income that is not rent by the night, such as a damage payment or a platform’s fine. It counts on one day.
+      </Text>
+      {record && <DeleteButton kind="adjustments" id={record.id} />}
+    </FormScreen>
+  );
+}

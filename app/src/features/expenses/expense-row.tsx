@@ -1,0 +1,69 @@
+import { type Category, categoryNames, type Expense } from '@fleet/core/expenses/expense';
+import type { Cents } from '@fleet/core/money/cents';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Fuel from 'lucide-react-native/icons/fuel';
+import Hammer from 'lucide-react-native/icons/hammer';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Percent from 'lucide-react-native/icons/percent';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Shield from 'lucide-react-native/icons/shield';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { Money } from '../../ui/figures';
+import { dotted, useFormat } from '../../ui/format';
+import type { Glyph } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { WaitingMark } from '../offline/waiting-mark';
+
+export const categoryIcons: Record<Category, Glyph> = {
+  fuel: Fuel,
+  cleaning: Sparkles,
+  insurance: Shield,
+  loan: Landmark,
+  repair: Hammer,
+  maintenance: Wrench,
+  registration: FileText,
+  tolls: Ticket,
+  fees: Percent,
+  other: Receipt,
+};
+
+interface Props {
+  expense: Expense;
+  /** Named where a list mixes cars. */
+  car?: string;
+  /** The part of it that a period holds, and the words for that. */
+  amount?: Cents;
+  part?: string;
+}
+
+export function ExpenseRow({ expense, car, amount = expense.amount, part }: Props): ReactNode {
+  const { navigate } = useNavigation();
+  const { id, category, startDate, endDate, note } = expense;
+  const trailing = (
+    <>
+      <Money amount={amount} />
+      {part ? <Text variant="caption">{part}</Text> : null}
+      <WaitingMark id={id} />
+    </>
+  );
+  return (
+    <Row
+      icon={categoryIcons[category]}
+      title={categoryNames[category]}
+      subtitle={dotted(car, useFormat().period({ from: startDate, to: endDate }))}
+      trailing={trailing}
+      onPress={() => navigate('ExpenseForm', { id })}
+    >
+      {note ? (
+        <Text variant="caption" numberOfLines={2}>
+          {note}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}

@@ -1,0 +1,150 @@
+import type { TripExportReport } from '@fleet/core/imports/upload';
+import { isRefusal, Refusal } from '@fleet/core/refusal';
+import { monthOf } from '@fleet/core/time/days';
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAccountData, useToday } from '../../data/hooks';
+import type { PickedFile } from '../../device/device';
+import { useUiState } from '../../shell/ui-state';
+import { Button } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
+import { Card } from '../../ui/layout';
+import { EmptyState, Notice, Working } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { useConfirm } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { failureText } from '../../ui/toast';
+import { TripExportPreview } from './trip-export-preview';
+import { type Upload, useUpload } from './use-upload';
+
+export const IMPORT_TITLE = 'Import from Turo';
+
+/** Takes one file from its preview to its result. */
+export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
+  const upload = useUpload(file);
+  const { preview, commit } = upload;
+  const another = <Button kind="neutral" label="Choose another file" onPress={onPickAnother} />;
+
+  if (commit.data)
+    return (
+      <Screen title={IMPORT_TITLE} footer={another}>
+        <Imported report={commit.data} />
+      </Screen>
+    );
+  if (commit.isPending)
+    return (
+      <Screen title={IMPORT_TITLE}>
+        <Importing />
+      </Screen>
+    );
+  if (preview.error)
+    return (
+      <Screen title={IMPORT_TITLE} footer={another}>
+        <NotRead fileName={file.name} error={preview.error} upload={upload} />
+      </Screen>
+    );
+  if (!preview.data)
+    return (
+      <Screen title={IMPORT_TITLE}>
+        <Card>
+          <Working text={`Reading ${file.name}…`} />
+        </Card>
+      </Screen>
+    );
+  return (
+    <Screen title={IMPORT_TITLE} footer={<ImportButton report={preview.data} upload={upload} />}>
+      <TripExportPreview report={preview.data} upload={upload} />
+      {another}
+    </Screen>
+  );
+}
+
+function NotRead({ fileName, error, upload }: { fileName: string; error: Error; upload: Upload }): ReactNode {
+  if (isRefusal(error, 'ambiguous_dates')) {
+    return (
+      <EmptyState icon={CalendarDays} title="Which comes first?" text={error.message}>
+        <Button kind="secondary" label="Month first" onPress={() => upload.choose({ dateOrder: 'month-first' })} />
+        <Button kind="secondary" label="Day first" onPress={() => upload.choose({ dateOrder: 'day-first' })} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Notice tone="danger">{failureText(error)}</Notice>
+      <Text color="muted">Nothing was imported from {fileName}.</Text>
+      {!(error instanceof Refusal) && (
+        <Button label="Try again" busy={upload.preview.isFetching} onPress={upload.preview.refetch} />
+      )}
+    </>
+  );
+}
+
+function ImportButton({
+  report,
+  upload: { preview, commit },
+}: {
+  report: TripExportReport;
+  upload: Upload;
+}): ReactNode {
+  const format = useFormat();
+  const confirm = useConfirm();
+  const count = report.created + report.updated;
+  const leftOut = report.problems.filter(({ unreadable }) => unreadable).length;
+
+  async function start(): Promise<void> {
+    const question = {
+      title: `Leave out ${format.count(leftOut, 'row')}?`,
+      text: 'Your totals will lack what cannot be read. You can import a complete file later, and nothing will be added twice.',
+      yes: 'Import the rest',
+    };
+    if (leftOut === 0 || (await confirm(question))) commit.mutate();
+  }
+
+  return (
+    <>
+      {commit.error && <Notice tone="danger">{failureText(commit.error)}</Notice>}
+      <Button
+        label={count > 0 ? `Import ${format.count(count, 'trip')}` : 'Finish'}
+        busy={preview.isFetching}
+        onPress={start}
+      />
+    </>
+  );
+}
+
+function Importing(): ReactNode {
+  const fetched = useStore(useAccountData().status, (status) => status.fetched);
+  const format = useFormat();
+  return (
+    <Card>
+      <Working
+        text={fetched > 0 ? `Copying to this phone… ${format.count(fetched, 'record')}` : 'Saving your trips…'}
+      />
+    </Card>
+  );
+}
+
+function Imported({ report: { created, updated, unchanged, period } }: { report: TripExportReport }): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const [, setMonth] = useUiState('financesMonth');
+
+  function showFinances(): void {
+    setMonth(period.to < today ? monthOf(period.to) : undefined);
+    navigate('Tabs', { screen: 'Finances' }, { pop: true });
+  }
+
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title={created + updated > 0 ? 'Imported' : 'Already up to date'}
+      text={`${format.count(created, 'new trip')}, ${format.number(updated)} changed, ${format.number(unchanged)} already here.`}
+    >
+      <Button label="See profit per car" onPress={showFinances} />
+    </EmptyState>
+  );
+}

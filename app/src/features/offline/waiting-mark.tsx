@@ -1,0 +1,9 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useIsWaiting } from '../../data/hooks';
+import { Badge } from '../../ui/badge';
+
+/** Marks a record whose latest edit has not reached the server. */
+export function WaitingMark({ id }: { id: string }): ReactNode {
+  return useIsWaiting(id) ? <Badge label="Waiting to send" tone="muted" icon={CloudOff} /> : null;
+}

@@ -1,0 +1,19 @@
+import type { Trip, TripState } from '@fleet/core/trips/trip';
+import { useRecord } from '../../data/hooks';
+import type { BadgeProps } from '../../ui/badge';
+
+export const stateBadges: Record<TripState, BadgeProps> = {
+  booked: { label: 'Booked', tone: 'info' },
+  in_progress: { label: 'In progress', tone: 'accent' },
+  completed: { label: 'Completed', tone: 'muted' },
+  cancelled: { label: 'Cancelled', tone: 'muted' },
+};
+
+export function useTripNames(trip: Trip): { car: string; guest: string; source: string } {
+  const source = trip.platformName ?? 'Private';
+  return {
+    source,
+    car: useRecord('vehicles', trip.vehicleId)?.name ?? 'Unassigned',
+    guest: useRecord('guests', trip.guestId)?.name ?? trip.guestName ?? `${source} trip`,
+  };
+}

@@ -1,0 +1,56 @@
+import { memoized, sortBy } from '@fleet/core/collections';
+import type { Books } from '@fleet/core/records/books';
+import type { Vehicle, VehicleStatus } from '@fleet/core/vehicles/vehicle';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useRecords } from '../../data/hooks';
+import type { BadgeProps } from '../../ui/badge';
+import { PickerField } from '../../ui/form/choice-fields';
+import type { FieldProps } from '../../ui/form/field';
+import { dotted } from '../../ui/format';
+import type { Option } from '../../ui/pickers/option-sheet';
+import { ValueRow } from '../../ui/row';
+
+export const statusBadges: Record<VehicleStatus, BadgeProps> = {
+  active: { label: 'Active', tone: 'accent' },
+  in_maintenance: { label: 'In maintenance', tone: 'muted' },
+  inactive: { label: 'Archived', tone: 'muted' },
+};
+
+const inOrder = memoized((vehicles: Books['vehicles']) =>
+  sortBy(
+    vehicles.values(),
+    ({ status, name }) =>
+      `${status === 'inactive'} ${name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(6, '0'))}`,
+  ),
+);
+
+/** The cars by name, with the archived ones last. */
+export const useCars = (): Vehicle[] => inOrder(useRecords('vehicles'));
+
+export function useCarOptions(): Option<string>[] {
+  return useCars().map(({ id, name, plate, status }) => ({
+    value: id,
+    label: name,
+    detail: dotted(plate, status !== 'active' && statusBadges[status].label),
+  }));
+}
+
+/** A host with one car should never have to pick it. */
+export function useOnlyCar(): string | undefined {
+  const [first, second] = useCars().filter(({ status }) => status !== 'inactive');
+  return second ? undefined : first?.id;
+}
+
+/** `noCar` names the choice of no car, where there is one. */
+export function CarField<Values extends FieldValues>({
+  noCar,
+  ...field
+}: FieldProps<Values> & { noCar?: string }): ReactNode {
+  const { navigate } = useNavigation();
+  const options = [...(noCar ? [{ value: null, label: noCar }] : []), ...useCarOptions()];
+  if (options.length === 0)
+    return <ValueRow label={field.label} value="Add your first car" onPress={() => navigate('VehicleForm', {})} />;
+  return <PickerField {...field} options={options} />;
+}

@@ -1,0 +1,63 @@
+import { groupBy } from '@fleet/core/collections';
+import { deletionOf } from '@fleet/core/edits/effects';
+import { answerFrom } from '@fleet/core/edits/lookup';
+import { kinds } from '@fleet/core/records/kinds';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useBooks, useEditor } from '../../data/hooks';
+import { Button } from '../../ui/buttons';
+import { listed, useFormat } from '../../ui/format';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useAttempt } from '../../ui/toast';
+
+export function DeleteVehicle({ car }: { car: Vehicle }): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button kind="danger" label="Delete car" onPress={() => setAsking(true)} />
+      {isAsking && <DeleteSheet car={car} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): ReactNode {
+  const { navigate } = useNavigation();
+  const editor = useEditor();
+  const attempt = useAttempt();
+  const format = useFormat();
+  const history = answerFrom(useBooks(), deletionOf('vehicles', [car.id])).filter(
+    ({ id, record }) => id !== car.id && !record,
+  );
+  const counts = [...groupBy(history, ({ kind }) => kind)].map(([kind, { length }]) =>
+    format.count(length, kinds[kind].noun),
+  );
+  const offersArchive = history.length > 0 && car.status !== 'inactive';
+
+  async function finish(work: Promise<void>, done: string): Promise<void> {
+    onClose();
+    if (await attempt(work, done)) navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+  }
+
+  return (
+    <Sheet title={`Delete ${car.name}?`} onClose={onClose}>
+      <Text color="muted">
+        {history.length > 0 && `This also deletes ${listed(counts)}, and changes your past totals. `}
+        It cannot be undone.
+        {offersArchive && ' Archiving takes the car out of use and keeps its history.'}
+      </Text>
+      {offersArchive && (
+        <Button
+          label="Archive"
+          onPress={() => finish(editor.update('vehicles', car.id, { status: 'inactive' }), 'Archived')}
+        />
+      )}
+      <Button
+        kind="danger"
+        label={history.length > 0 ? `Delete with ${format.count(history.length, 'record')}` : 'Delete'}
+        onPress={() => finish(editor.delete('vehicles', car.id), 'Deleted')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Cents } from '@fleet/core/money/cents';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from './buttons';
+import { useFormat } from './format';
+import { Inline, Stack } from './layout';
+import { Text, type TextVariant } from './text';
+import { type Color, useTheme } from './theme';
+
+/** An amount. A loss is red as well as signed, unless `color` says otherwise. */
+export function Money({
+  amount,
+  variant = 'amount',
+  color,
+}: {
+  amount: Cents;
+  variant?: TextVariant;
+  color?: Color;
+}): ReactNode {
+  const text = useFormat().money(amount);
+  return (
+    <Text
+      variant={variant}
+      color={color ?? (amount < 0 ? 'danger' : 'ink')}
+      style={variant === 'hero' && text.length > 11 && styles.longHero}
+    >
+      {text}
+    </Text>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  /** Text, or an amount. */
+  value: string | Cents;
+  variant?: TextVariant;
+  dot?: Color;
+  onPress?(): void;
+}
+
+/** A value under its label, read out as one. */
+export function Figure({ label, value, variant = 'amount', dot, onPress }: FigureProps): ReactNode {
+  const theme = useTheme();
+  const format = useFormat();
+  const name = `${label}: ${typeof value === 'number' ? format.money(value) : value}`;
+  const content = (
+    <Stack gap={2}>
+      <Inline gap={5}>
+        {dot && <View style={[styles.dot, { backgroundColor: theme[dot] }]} />}
+        <Text variant="caption">{label}</Text>
+      </Inline>
+      {typeof value === 'number' ? <Money amount={value} variant={variant} /> : <Text variant={variant}>{value}</Text>}
+    </Stack>
+  );
+  return onPress ? (
+    <Tappable aria-label={name} onPress={() => onPress()}>
+      {content}
+    </Tappable>
+  ) : (
+    <Stack accessible role="group" aria-label={name}>
+      {content}
+    </Stack>
+  );
+}
+
+/** Coloured lengths in proportion. It is a picture only: the figures always stand beside it. */
+export function Meter({
+  parts,
+  outOf,
+  height = 4,
+  track = true,
+}: {
+  parts: { color: Color; value: number }[];
+  outOf?: number;
+  height?: number;
+  track?: boolean;
+}): ReactNode {
+  const theme = useTheme();
+  const shown = parts.filter(({ value }) => value > 0);
+  const whole = outOf ?? shown.reduce((sum, { value }) => sum + value, 0);
+  const showsTrack = track && (outOf !== undefined || shown.length === 0);
+  return (
+    <Inline aria-hidden gap={3} style={[styles.bar, { height }, showsTrack && { backgroundColor: theme.line }]}>
+      {shown.map(({ color, value }) => (
+        <View
+          key={color}
+          style={[
+            styles.bar,
+            styles.part,
+            { height, width: `${(100 * value) / whole}%`, backgroundColor: theme[color] },
+          ]}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  longHero: { fontSize: 26 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  bar: { borderRadius: 4 },
+  part: { flexShrink: 1, minWidth: 4 },
+});

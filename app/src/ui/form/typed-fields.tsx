@@ -1,0 +1,144 @@
+import { smallestCoin } from '@fleet/core/money/cents';
+import { readAmount } from '@fleet/core/money/read-amount';
+import { type ReactNode, useRef, useState } from 'react';
+import { type FieldError, type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../data/hooks';
+import { useFormat } from '../format';
+import { Input, type InputProps } from '../input';
+import { Inline, Stack } from '../layout';
+import { Text, textStyles } from '../text';
+import { type FieldProps, InputRow, WithError } from './field';
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  ...input
+}: FieldProps<Values> & InputProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <WithError error={fieldState.error}>
+      <InputRow ref={field.ref} value={field.value ?? ''} onChangeText={field.onChange} {...input} />
+    </WithError>
+  );
+}
+
+interface NumberProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** The value of an empty field. Without it, the field must be filled. */
+  whenEmpty?: 0 | null;
+  placeholder?: string;
+  autoFocus?: boolean;
+}
+
+interface Notation {
+  write(value: number): string;
+  /** The number, or what is wrong with the text. */
+  read(text: string): number | string;
+}
+
+/** The form holds the number, while the field keeps the text just as it was typed. */
+function useTypedNumber<Values extends FieldValues>(
+  { control, name, whenEmpty, placeholder, autoFocus }: NumberProps<Values>,
+  notation: Notation,
+): { input: InputProps & { value: string }; error: FieldError | undefined } {
+  const read = (text: string): number | string | null =>
+    text.trim() || whenEmpty === undefined ? notation.read(text) : whenEmpty;
+  const problem = useRef<string>(undefined);
+  const validate = (value: number | null): string | true => {
+    if (Number.isNaN(value)) return problem.current ?? true;
+    return value === null && whenEmpty === undefined ? String(read('')) : true;
+  };
+  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const [typed, setTyped] = useState<{ text: string; value: number | null }>();
+
+  function onChangeText(text: string): void {
+    const reading = read(text);
+    const value = typeof reading === 'string' ? Number.NaN : reading;
+    problem.current = typeof reading === 'string' ? reading : undefined;
+    setTyped({ text, value });
+    field.onChange(value);
+  }
+
+  const written = field.value === null || field.value === whenEmpty ? '' : notation.write(field.value);
+  const value = typed && Object.is(typed.value, field.value) ? typed.text : written;
+  return { input: { ref: field.ref, value, onChangeText, placeholder, autoFocus }, error: fieldState.error };
+}
+
+const wholeNumbers: Notation = {
+  write: String,
+  read: (text) =>
+    /^(\d{1,15}|\d{1,3}([\s.,']\d{3})+)$/.test(text.trim()) ? Number(text.replace(/\D/g, '')) : 'Enter a whole number',
+};
+
+export function NumberField<Values extends FieldValues>({
+  unit,
+  ...props
+}: NumberProps<Values> & { unit?: string }): ReactNode {
+  const { input, error } = useTypedNumber(props, wholeNumbers);
+  return (
+    <WithError error={error}>
+      <InputRow label={props.label} unit={unit} inputMode="numeric" {...input} />
+    </WithError>
+  );
+}
+
+interface AmountProps {
+  /** For a form that is mostly about this amount. */
+  hero?: boolean;
+  /** The host types 5 and means −5. */
+  negated?: boolean;
+}
+
+export function AmountField<Values extends FieldValues>({
+  hero,
+  negated,
+  ...props
+}: NumberProps<Values> & AmountProps): ReactNode {
+  const signed = (amount: number): number => (negated ? 0 - amount : amount);
+  const format = useFormat();
+  const coin = smallestCoin(useAccount().currency);
+  const { input, error } = useTypedNumber(
+    { placeholder: format.typedAmount(0), ...props },
+    {
+      write: (amount) => format.typedAmount(signed(amount)),
+      read(text) {
+        const reading = readAmount(text, format.decimalMark);
+        if ('problem' in reading) return reading.problem;
+        return reading.amount % coin === 0 ? signed(reading.amount) : 'Enter a whole amount';
+      },
+    },
+  );
+  if (!hero) {
+    return (
+      <WithError error={error}>
+        <InputRow label={props.label} unit={format.currencySymbol} inputMode="decimal" {...input} />
+      </WithError>
+    );
+  }
+
+  const { length } = input.value || (input.placeholder ?? '');
+  const fontSize = length > 8 ? 30 : 46;
+  return (
+    <Stack align="center" gap={0} style={styles.hero}>
+      <Text variant="caption">{props.label}</Text>
+      <Inline gap={2}>
+        <Text variant="hero" allowFontScaling={false} style={{ fontSize }}>
+          {format.currencySymbol}
+        </Text>
+        <Input
+          aria-label={props.label}
+          inputMode="decimal"
+          allowFontScaling={false}
+          style={[textStyles.hero, styles.heroInput, { fontSize, width: (length * 0.64 + 0.2) * fontSize }]}
+          {...input}
+        />
+      </Inline>
+      <WithError error={error} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingVertical: 8 },
+  heroInput: { flexGrow: 0, flexBasis: 'auto', minWidth: 44 },
+});

@@ -1,0 +1,98 @@
+import { isSame } from '@fleet/core/collections';
+import { type FieldsOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
+import { Refusal } from '@fleet/core/refusal';
+import { useRef, useState } from 'react';
+import { type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
+import { useEditor } from '../../data/hooks';
+import { failureText } from '../toast';
+
+export interface SavingForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** Resolves to whether it saved. If not, the form says why and keeps what was typed. */
+  submit(): Promise<boolean>;
+  /** Why the last try failed, for showing beside the button. */
+  failure: string | undefined;
+}
+
+const CHECK_FIELDS = 'Not saved yet. Check what is marked in red.';
+
+/** A form whose `save` may reject with a `Refusal`, whose messages then go beside their fields. */
+export function useSavingForm<Values extends FieldValues>(
+  initial: Values,
+  save: (values: Values) => Promise<unknown>,
+): SavingForm<Values> {
+  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const [failure, setFailure] = useState<string>();
+  const isSaving = useRef(false);
+
+  function show(error: unknown): void {
+    const problems = Object.entries((error instanceof Refusal && error.fields) || {});
+    for (const [name, message] of problems)
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+    // The field may be out of sight, so a single reason is repeated by the button.
+    setFailure(problems.length > 1 ? CHECK_FIELDS : problems[0] ? `Not saved: ${problems[0][1]}` : failureText(error));
+  }
+
+  async function submit(): Promise<boolean> {
+    // A double tap must not save twice.
+    if (isSaving.current) return false;
+    isSaving.current = true;
+    setFailure(undefined);
+    form.clearErrors();
+    let saved = false;
+    const trySaving = async (values: Values): Promise<void> => {
+      await save(values);
+      saved = true;
+    };
+    await form
+      .handleSubmit(trySaving, () => setFailure(CHECK_FIELDS))()
+      .catch(show);
+    isSaving.current = false;
+    return saved;
+  }
+
+  return { ...form, submit, failure };
+}
+
+export interface RecordFormOptions<K extends Kind> {
+  /** The record to edit. Without one, the form creates a record. */
+  record: RecordOf<K> | undefined;
+  /** A new record's starting values, on top of the schema's defaults. */
+  defaults?: Partial<FieldsOf<K>>;
+  /** Fields that only make sense as a set: if one changes, all are sent. */
+  together?: (keyof FieldsOf<K>)[];
+  onSaved?(id: string, values: FieldsOf<K>): void;
+}
+
+/** The form for a kind of record. Core's schema and rule check it, and an edit sends only what changed. */
+export function useRecordForm<K extends Kind>(
+  kind: K,
+  { record, defaults, together = [], onSaved }: RecordFormOptions<K>,
+): SavingForm<FieldsOf<K>> {
+  const editor = useEditor();
+  // What the form opened with. Another phone's changes since then are not this edit's to undo.
+  const [opened] = useState(() => ({ id: record?.id, values: startingValues(kind, record ?? defaults) }));
+
+  return useSavingForm<FieldsOf<K>>(opened.values, async (values) => {
+    const id = opened.id ?? (await editor.create(kind, values));
+    const changed = (Object.keys(values) as (keyof FieldsOf<K>)[]).filter(
+      (name) => !isSame(values[name], opened.values[name]),
+    );
+    if (opened.id && changed.length > 0) {
+      const sent = together.some((name) => changed.includes(name)) ? [...changed, ...together] : changed;
+      await editor.update(
+        kind,
+        id,
+        Object.fromEntries(sent.map((name) => [name, values[name]])) as Partial<FieldsOf<K>>,
+      );
+    }
+    onSaved?.(id, values);
+  });
+}
+
+function startingValues<K extends Kind>(kind: K, given: object = {}): FieldsOf<K> {
+  const values = Object.entries(kinds[kind].create.shape).map(([name, schema]) => [
+    name,
+    Reflect.get(given, name) ?? schema.safeParse(undefined).data ?? null,
+  ]);
+  return Object.fromEntries(values);
+}

@@ -1,0 +1,104 @@
+import type { Account } from '@fleet/core/account/account';
+import { type Cents, smallestCoin, toDecimal } from '@fleet/core/money/cents';
+import type { DecimalMark } from '@fleet/core/money/read-amount';
+import { type Day, daysBetween, type Month, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
+import type { LocalTime } from '@fleet/core/time/zones';
+import { createContext } from 'react';
+import { useProvided } from '../data/hooks';
+
+/** Figures and dates in the device's locale, and the account's currency and unit. */
+export interface Format {
+  decimalMark: DecimalMark;
+  currencySymbol: string;
+  money(amount: Cents): string;
+  /** As a host would type it. */
+  typedAmount(amount: Cents): string;
+  number(value: number): string;
+  /** `1 trip`, `1,200 trips` */
+  count(value: number, noun: string, plural?: string): string;
+  distance(value: number): string;
+  /** `7 Jan`, with the year unless it is this one. */
+  day(day: Day | LocalTime): string;
+  /** `7 January 2027` */
+  fullDay(day: Day): string;
+  /** `Today`, `Tomorrow`, `Sat 9 Jan` */
+  nearDay(day: Day | LocalTime): string;
+  time(local: LocalTime): string;
+  dayAndTime(local: LocalTime): string;
+  /** `January 2027` */
+  month(month: Month): string;
+  period(period: Period): string;
+  /** Any other form of a month, day or local time. */
+  date(value: string, options: Intl.DateTimeFormatOptions): string;
+}
+
+const nearDays: Record<number, string> = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export function createFormat(
+  { currency, distanceUnit }: Pick<Account, 'currency' | 'distanceUnit'>,
+  today: Day,
+): Format {
+  const numbers = new Intl.NumberFormat();
+  const amounts = new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency,
+    maximumFractionDigits: 2,
+    minimumFractionDigits: smallestCoin(currency) === 1 ? 2 : 0,
+  });
+  const dates = new Map<string, Intl.DateTimeFormat>();
+  const decimalMark = numbers.format(1.5).includes(',') ? ',' : '.';
+
+  function date(value: string, options: Intl.DateTimeFormatOptions): string {
+    const key = JSON.stringify(options);
+    // The value is already in the account's zone, so no zone may move it.
+    const formatter = dates.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    dates.set(key, formatter);
+    return formatter.format(Date.parse(value + '0000-01-01T00:00:00Z'.slice(value.length)));
+  }
+
+  const yearOf = (value: string): 'numeric' | undefined =>
+    value.startsWith(today.slice(0, 4)) ? undefined : 'numeric';
+  const day = (value: string): string => date(value, { day: 'numeric', month: 'short', year: yearOf(value) });
+  const time = (local: LocalTime): string => date(local, { hour: 'numeric', minute: '2-digit' });
+  const month = (value: Month): string => date(value, { month: 'long', year: 'numeric' });
+
+  return {
+    decimalMark,
+    currencySymbol: amounts.format(0).replace(/[\d\s.,]/g, ''),
+    // Intl takes decimal text as it is, which its ES2022 types do not know.
+    money: (amount) => amounts.format(toDecimal(amount) as unknown as number).replace('-', '−'),
+    typedAmount: (amount) =>
+      (smallestCoin(currency) === 1 ? toDecimal(amount) : toDecimal(amount).replace('.00', '')).replace(
+        '.',
+        decimalMark,
+      ),
+    number: (value) => numbers.format(value),
+    count: (value, noun, plural = `${noun}s`) => `${numbers.format(value)} ${value === 1 ? noun : plural}`,
+    distance: (value) => `${numbers.format(value)} ${distanceUnit}`,
+    day,
+    fullDay: (value) => date(value, { day: 'numeric', month: 'long', year: 'numeric' }),
+    nearDay: (value) =>
+      nearDays[daysBetween(today, value)] ??
+      date(value, { weekday: 'short', day: 'numeric', month: 'short', year: yearOf(value) }),
+    time,
+    dayAndTime: (local) => `${day(local)} ${time(local)}`,
+    month,
+    period({ from, to }) {
+      const whole = monthPeriod(monthOf(from));
+      if (from === whole.from && to === whole.to) return month(from);
+      return from === to ? day(from) : `${day(from)} – ${day(to)}`;
+    },
+    date,
+  };
+}
+
+export const FormatContext = createContext<Format | undefined>(undefined);
+export const useFormat = (): Format => useProvided(FormatContext);
+
+/** `White Corolla · Turo`, leaving out what is missing. */
+export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** `a, b and c` */
+export const listed = (parts: string[]): string =>
+  [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');

@@ -1,0 +1,94 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { size, useTheme } from './theme';
+
+interface BoxProps extends ViewProps {
+  gap?: number;
+  align?: ViewStyle['alignItems'];
+  /** Takes the room that its neighbours leave. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = size.gap, align, grow, style, ...props }: BoxProps): ReactNode {
+  return <View style={[{ gap, alignItems: align }, styles.within, grow && styles.grow, style]} {...props} />;
+}
+
+interface InlineProps extends BoxProps {
+  /** Pushes the children apart. */
+  spread?: boolean;
+  wrap?: boolean;
+}
+
+export function Inline({ gap = 8, align = 'center', spread, wrap, style, ...props }: InlineProps): ReactNode {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]}
+      {...props}
+    />
+  );
+}
+
+export function Card({ style, ...props }: BoxProps): ReactNode {
+  return <Stack style={[styles.card, { backgroundColor: useTheme().card }, style]} {...props} />;
+}
+
+/** The scrolling part of a `fixed` screen, where that is not a `List`. */
+export function Scrolling({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      contentContainerStyle={styles.scrolling}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().line }} />;
+}
+
+/** A card of rows with lines between them. */
+export function Rows({ children }: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children).filter(Boolean);
+  if (rows.length === 0) return null;
+  return (
+    <Card gap={0} style={styles.rows}>
+      {Children.map(rows, (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
+
+export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <Inline spread style={styles.sectionTitle}>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      <View style={styles.sectionAction}>{action}</View>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  within: { maxWidth: '100%' },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  card: { borderRadius: size.radius, padding: size.margin },
+  scrolling: { gap: size.gap, paddingBottom: size.margin },
+  rows: { paddingVertical: 2 },
+  sectionTitle: { minHeight: 28 },
+  // The action keeps its full touch target without making the title taller.
+  sectionAction: { marginVertical: -8 },
+});

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, SectionTitle, Stack } from './layout';
+import { size, useTheme } from './theme';
+
+/** One card of rows. */
+export interface Section<Item> {
+  title?: string;
+  action?: ReactNode;
+  items: readonly Item[];
+}
+
+interface Props<Item> {
+  sections: Section<Item>[];
+  keyOf(item: NoInfer<Item>): string;
+  renderItem(item: Item): ReactNode;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactNode;
+}
+
+type Line<Item> = { title: string; action: ReactNode } | { item: Item; isFirst: boolean; isLast: boolean };
+
+export const idOf = ({ id }: { id: string }): string => id;
+
+function linesOf<Item>({ title, action, items }: Section<Item>): Line<Item>[] {
+  const rows = items.map((item, at) => ({ item, isFirst: at === 0, isLast: at === items.length - 1 }));
+  return title && rows.length > 0 ? [{ title, action }, ...rows] : rows;
+}
+
+/** A list of any length, which draws only the rows in sight. It goes in a `fixed` screen. */
+export function List<Item>({ sections, keyOf, renderItem, header, footer, empty }: Props<Item>): ReactNode {
+  const backgroundColor = useTheme().card;
+  const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={(line) => ('item' in line ? keyOf(line.item) : line.title)}
+      getItemType={(line) => ('item' in line ? 'row' : 'title')}
+      renderItem={({ item: line }) =>
+        'item' in line ? (
+          <View style={line.isLast && styles.spaced}>
+            <View style={[styles.row, { backgroundColor }, line.isFirst && styles.first, line.isLast && styles.last]}>
+              {!line.isFirst && <Divider />}
+              {renderItem(line.item)}
+            </View>
+          </View>
+        ) : (
+          <View style={styles.title}>
+            <SectionTitle {...line} />
+          </View>
+        )
+      }
+      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+      ListFooterComponent={footer ? <Stack style={styles.spaced}>{footer}</Stack> : null}
+      ListEmptyComponent={<View style={styles.spaced}>{empty}</View>}
+      // A row added at the top must come into sight, not push the view down.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: size.margin },
+  first: { borderTopLeftRadius: size.radius, borderTopRightRadius: size.radius, paddingTop: 2 },
+  last: { borderBottomLeftRadius: size.radius, borderBottomRightRadius: size.radius, paddingBottom: 2 },
+  spaced: { paddingBottom: size.gap },
+  title: { paddingBottom: 8 },
+});

@@ -1,0 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { Tappable } from '../buttons';
+import { Icon } from '../icon';
+import { Rows } from '../layout';
+import { List } from '../list';
+import { Row } from '../row';
+import { matcherFor, SearchBox } from '../search';
+import { Sheet, type SheetProps } from '../sheet';
+import { Text } from '../text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+export interface OptionSheetProps<Value> extends SheetProps {
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Goes above the options, such as a button that adds one. It gets what was searched for. */
+  extra?(query: string, choose: (value: Value) => void): ReactNode;
+}
+
+const SEARCH_FROM = 9;
+
+export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }: OptionSheetProps<Value>): ReactNode {
+  const [query, setQuery] = useState('');
+
+  function choose(chosen: Value): void {
+    sheet.onClose();
+    onChange(chosen);
+  }
+
+  const keyOf = (option: Option<Value>): string => String(option.value);
+  const renderOption = (option: Option<Value>): ReactNode => (
+    <Tappable
+      key={keyOf(option)}
+      role="radio"
+      aria-checked={option.value === value}
+      onPress={() => choose(option.value)}
+    >
+      <Row
+        title={option.label}
+        subtitle={option.detail}
+        trailing={option.value === value && <Icon glyph={Check} color="accent" />}
+      />
+    </Tappable>
+  );
+
+  if (options.length < SEARCH_FROM && !extra) {
+    return (
+      <Sheet {...sheet}>
+        <Rows>{options.map(renderOption)}</Rows>
+      </Sheet>
+    );
+  }
+  const matches = matcherFor(query);
+  return (
+    <Sheet tall {...sheet}>
+      <SearchBox label="Search" value={query} onChange={setQuery} />
+      {extra?.(query.trim(), choose)}
+      <List
+        sections={[{ items: options.filter(({ label, detail }) => matches(label, detail)) }]}
+        keyOf={keyOf}
+        renderItem={renderOption}
+        empty={
+          <Text color="muted" align="center">
+            Nothing matches.
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { delMany, get, keys, set } from 'idb-keyval';
+import { v4 as randomId } from 'uuid';
+import type { Device, PickedFile, Unsubscribe } from '../../app/src/device/device';
+
+function listen(events: string[], listener: () => void): Unsubscribe {
+  const listening = new AbortController();
+  for (const event of events) window.addEventListener(event, listener, { signal: listening.signal });
+  return () => listening.abort();
+}
+
+export function pickFile(accept = ''): Promise<PickedFile | undefined> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  return new Promise((resolve) => {
+    input.oncancel = () => resolve(undefined);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file && { name: file.name, contents: file });
+    };
+    input.click();
+  });
+}
+
+/** A browser's stand-ins for the phone's parts. */
+export const browserDevice: Device = {
+  storage: {
+    getAllKeys: () => keys(),
+    getItem: async (key) => (await get(key)) ?? null,
+    setItem: set,
+    removeMany: delMany,
+  },
+  keychain: {
+    read: async () => localStorage.getItem('keychain'),
+    write: async (secret) => localStorage.setItem('keychain', secret),
+    clear: async () => localStorage.removeItem('keychain'),
+  },
+  network: {
+    fetch: (url, init) => fetch(url, init),
+    watch(listener) {
+      listener(navigator.onLine);
+      return listen(['online', 'offline'], () => listener(navigator.onLine));
+    },
+  },
+  pickFile,
+  onForeground: (listener) => listen(['focus'], listener),
+  randomId: () => randomId(),
+  now: () => new Date().toISOString(),
+};

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { put } from '@fleet/core/records/books';
+import type { Kind } from '@fleet/core/records/kinds';
+import { isRefusal } from '@fleet/core/refusal';
+import { addDays, addMonths, type Day, monthOf, monthsOf } from '@fleet/core/time/days';
+import { dayIn, toInstant } from '@fleet/core/time/zones';
+import { saveChanges } from '@fleet/server/records/store';
+import { applyEdit, type Write } from '@fleet/server/records/write';
+import { findTable, type Table } from '@fleet/server/uploads/table';
+import { isTripExportHeader } from '@fleet/server/uploads/trip-export/columns';
+import { importTripExport } from '@fleet/server/uploads/trip-export/import';
+import { readTripExport } from '@fleet/server/uploads/trip-export/read';
+import { anExpense, inventExpenses } from './invent-expenses';
+import { inventTripExport } from './invent-trips';
+import { seededRandom } from './random';
+
+// The Grey Corolla is rented least and carries a loan, so it loses money.
+const cars = [
+  {
+    name: 'White Corolla',
+    model: 'Toyota Corolla 2021',
+    plate: 'KDW4821',
+    nightly: 4700,
+    idleDays: 4,
+    mileage: 21_000,
+    loan: 0,
+  },
+  {
+    name: 'Grey Corolla',
+    model: 'Toyota Corolla 2021',
+    plate: 'LPM7730',
+    nightly: 4100,
+    idleDays: 16,
+    mileage: 39_000,
+    loan: 41_200,
+  },
+  {
+    name: 'Model 3',
+    model: 'Tesla Model 3 2023',
+    plate: 'EVX1093',
+    nightly: 8200,
+    idleDays: 2,
+    mileage: 4000,
+    loan: 46_500,
+  },
+  {
+    name: 'Wrangler',
+    model: 'Jeep Wrangler 2020',
+    plate: 'TRL5568',
+    nightly: 8800,
+    idleDays: 10,
+    mileage: 45_000,
+    loan: 0,
+  },
+  {
+    name: 'Sienna',
+    model: 'Toyota Sienna 2022',
+    plate: 'FAM2047',
+    nightly: 7900,
+    idleDays: 5,
+    mileage: 17_000,
+    loan: 38_900,
+  },
+  { name: 'CX-5', model: 'Mazda CX-5 2023', plate: 'MZD3310', nightly: 5800, idleDays: 3, mileage: 9000, loan: 0 },
+].map((car, index) => ({ ...car, listingId: 71_001 + index }));
+
+export async function create(write: Write, kind: Kind, fields: Record<string, unknown>): Promise<string> {
+  const id = randomUUID();
+  await applyEdit(write, { action: 'create', kind, id, fields });
+  return id;
+}
+
+/** Six cars with 18 months behind them and a few weeks booked ahead. */
+export async function fillDemoFleet(write: Write): Promise<void> {
+  const random = seededRandom(2027);
+  const today = dayIn(write.now, write.account.timezone);
+  const months = monthsOf(addMonths(monthOf(today), -17), monthOf(today));
+  const from = `${months[0]}-01`;
+  const costs = months.map((month) => anExpense(null, 'fees', 12_000, `${month}-01`, undefined, 'Airport parking'));
+  const ids = new Map<string, string>();
+
+  for (const { name, model: title, plate, mileage, loan } of cars) {
+    const [, make, model, year] = /^(\S+) (.+) (\d+)$/.exec(title) ?? [];
+    const registrationDue = addDays(today, 20 + 55 * ids.size);
+    const id = await create(write, 'vehicles', {
+      name,
+      make,
+      model,
+      year: Number(year),
+      plate,
+      mileage,
+      registrationDue,
+    });
+    ids.set(name, id);
+    costs.push(...inventExpenses(id, { from, to: today }, random));
+    if (loan) costs.push(...months.map((month) => anExpense(id, 'loan', loan, `${month}-01`)));
+  }
+  await saveChanges(
+    write,
+    costs.map((cost) => put('expenses', cost)),
+  );
+
+  const table = findTable(
+    inventTripExport(cars, { from, to: addDays(today, 24) }, today, random),
+    isTripExportHeader,
+  ) as Table;
+  await importTripExport(write, await readTripExport(table, 'USD'), { paidBefore: addDays(today, -2) }, write);
+  await addPrivateTrips(write, ids.get('Wrangler'), today);
+}
+
+/** A regular borrows a car for two nights whenever it is free. */
+async function addPrivateTrips(write: Write, vehicleId: string | undefined, today: Day): Promise<void> {
+  const guestId = await create(write, 'guests', {
+    name: 'Jonah Pike',
+    phone: '(602) 555-0142',
+    email: 'jonah@example.com',
+  });
+  for (let offset = -298; offset < 20; offset += 6) {
+    const [pickupAt, returnAt] = [offset, offset + 2].map((days) =>
+      toInstant(`${addDays(today, days)}T09:30`, write.account.timezone),
+    );
+    const payout = offset < -7 ? { payoutState: 'paid', paidAt: returnAt } : {};
+    await create(write, 'trips', { vehicleId, guestId, pickupAt, returnAt, grossAmount: '210.00', ...payout }).catch(
+      (error) => {
+        if (!isRefusal(error, 'car_already_booked')) throw error;
+      },
+    );
+  }
+}

@@ -1,0 +1,21 @@
+import { startServer } from '@fleet/server/server';
+import { createServer } from 'vite';
+import { browserConfig } from './browser/vite';
+import { DEMO_EMAIL, DEMO_PASSWORD, EMPTY_EMAIL, ensureDemoAccounts } from './demo/accounts';
+import { developmentDatabase } from './postgres';
+import { developmentServices } from './services';
+
+const services = await developmentServices({ ...process.env, DATABASE_URL: await developmentDatabase() });
+await ensureDemoAccounts(services);
+const server = await startServer(services);
+const page = await (await createServer(browserConfig(server.url, services.settings.HOST))).listen();
+
+console.log(`
+Rental Fleet Manager is running.
+
+  App        ${page.resolvedUrls?.local[0] ?? page.resolvedUrls?.network[0]}
+  API        ${server.url} (described at /openapi.json)
+
+  Sign in as ${DEMO_EMAIL} (a demo fleet) or ${EMPTY_EMAIL} (empty)
+  Password   ${DEMO_PASSWORD}
+`);

@@ -1,0 +1,88 @@
+import { fromDecimal } from '@fleet/core/money/cents';
+import { expect, test } from 'vitest';
+import { sample } from '../server';
+import { testProduct } from './phone';
+
+const { server, openPhone } = testProduct();
+const exports = Object.entries(JSON.parse(sample('turo/expected.json'))).filter(
+  ([, { format }]) => format === 'trip_export',
+);
+const NEWER = 'trip_earnings_export_20270107.csv';
+const dollars = (decimal) => Number(decimal).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+
+test.each(exports)('%s gives its totals for each car and overall', async (name, expected) => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  await phone.tap('Import from Turo');
+  await phone.pickFile('Choose file', name);
+  await phone.seesFigure('Total earnings, the same as in your file', dollars(expected.totalEarnings));
+  await phone.tap(`Import ${expected.rows} trips`);
+  await phone.tap('See profit per car');
+
+  // Add up what the Finances screen shows, month by month.
+  const { rows, total } = await host.finances();
+  const cars = await host.list('/vehicles');
+  const shown = Object.fromEntries(cars.map(({ plate }) => [plate, 0]));
+  for (const month of new Set(rows.map((row) => row.month))) {
+    await phone.tap(/choose another month/);
+    await phone.pickMonth(month);
+    for (const car of cars) {
+      const [, income] = /\$([\d,.]+) in/.exec(await phone.find(car.name, 'button').textContent());
+      shown[car.plate] += fromDecimal(income.replace(',', ''));
+    }
+  }
+  expect(shown).toEqual(Object.fromEntries(expected.perCar.map((car) => [car.plate, fromDecimal(car.totalEarnings)])));
+  expect(total.income).toBe(expected.totalEarnings);
+});
+
+test('the same file again, or an older one, changes nothing', async () => {
+  const host = await server.newHost();
+  await host.upload(NEWER);
+  const { cursor } = await host.get('/changes');
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Import');
+  for (const [name, rows] of [
+    [NEWER, '28'],
+    ['trip_earnings_export_20261220.csv', '25'],
+  ]) {
+    await phone.pickFile(/^Choose (another )?file/, name);
+    await phone.seesFigure('Already here', rows);
+    await phone.tap('Finish');
+    await phone.sees('Already up to date');
+  }
+  const { records, deleted } = await host.get(`/changes?since=${cursor}`);
+  expect({ records, deleted }).toEqual({ records: {}, deleted: [] });
+});
+
+test('the host can link a car in the file to one of their own', async () => {
+  const host = await server.newHost();
+  const van = await host.post('/vehicles', { name: 'The van' });
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Import');
+  await phone.pickFile('Choose file', NEWER);
+  await phone.sees('The odometer reads 2,324');
+  await phone.choose('Change ZZD4K04', 'The van');
+  await phone.sees('is your The van');
+  await phone.tap('Import 28 trips');
+  await phone.sees('28 new trips');
+  expect(await host.list('/vehicles')).toHaveLength(4);
+  expect(await host.get(`/vehicles/${van.id}`)).toMatchObject({ name: 'The van', platformVehicleRef: '9100304' });
+});
+
+test('a wrong or cut-off file is explained, and a row is left out only if the host agrees', async () => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  await phone.tap('Import from Turo');
+  await phone.pickFile('Choose file', 'notes.txt', 'Buy floor mats\n');
+  await phone.sees('Nothing was imported from notes.txt');
+
+  await phone.pickFile('Choose another file', NEWER, sample(`turo/${NEWER}`).subarray(0, -100));
+  await phone.sees(/Row 29:.*cut off/);
+  await phone.tap('Import 27 trips');
+  await phone.sees('Leave out 1 row?');
+  expect(await host.list('/trips')).toEqual([]);
+  await phone.tap('Import the rest');
+  await phone.sees('27 new trips');
+});

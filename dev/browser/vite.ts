@@ -14,6 +14,10 @@ export function browserConfig(apiUrl = '', host = '127.0.0.1'): InlineConfig {
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
     server: { host, proxy: { '/api': { target: apiUrl, rewrite: (path) => path.slice('/api'.length) } } },
     // One bundle, as on a phone.
-    build: { emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+    build: {
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 4000,
+      rolldownOptions: { checks: { moduleLevelDirective: false, pluginTimings: false } },
+    },
   };
 }

@@ -14,7 +14,7 @@ test.each(exports)('%s gives its totals for each car and overall', async (name, 
   const host = await server.newHost();
   const phone = await openPhone(host);
   await phone.tap('Import from Turo');
-  await phone.pickFile('Choose file', name);
+  await phone.pickFile('Choose file', name, sample(`turo/${name}`));
   await phone.seesFigure('Total earnings, the same as in your file', dollars(expected.totalEarnings));
   await phone.tap(`Import ${expected.rows} trips`);
   await phone.tap('See profit per car');
@@ -46,7 +46,7 @@ test('the same file again, or an older one, changes nothing', async () => {
     [NEWER, '28'],
     ['trip_earnings_export_20261220.csv', '25'],
   ]) {
-    await phone.pickFile(/^Choose (another )?file/, name);
+    await phone.pickFile(/^Choose (another )?file/, name, sample(`turo/${name}`));
     await phone.seesFigure('Already here', rows);
     await phone.tap('Finish');
     await phone.sees('Already up to date');
@@ -61,7 +61,7 @@ test('the host can link a car in the file to one of their own', async () => {
   const phone = await openPhone(host);
   await phone.tab('More');
   await phone.tap('Import');
-  await phone.pickFile('Choose file', NEWER);
+  await phone.pickFile('Choose file', NEWER, sample(`turo/${NEWER}`));
   await phone.sees('The odometer reads 2,324');
   await phone.choose('Change ZZD4K04', 'The van');
   await phone.sees('is your The van');

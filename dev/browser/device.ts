@@ -1,6 +1,9 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 import { v4 as randomId } from 'uuid';
 import type { Device, PickedFile, Unsubscribe } from '../../app/src/device/device';
+import { careDevice } from './care-device';
+import { costsDevice } from './costs-device';
+import { supportDevice } from './support-device';
 
 function listen(events: string[], listener: () => void): Unsubscribe {
   const listening = new AbortController();
@@ -40,7 +43,17 @@ export const browserDevice: Device = {
       return listen(['online', 'offline'], () => listener(navigator.onLine));
     },
   },
+  ...careDevice,
+  ...costsDevice,
+  ...supportDevice,
+  name: 'Browser',
   pickFile,
+  async share({ name, type, contents }) {
+    const href = URL.createObjectURL(new Blob([contents as BlobPart], { type }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  },
+  copyText: (text) => navigator.clipboard.writeText(text),
+  openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   onForeground: (listener) => listen(['focus'], listener),
   randomId: () => randomId(),
   now: () => new Date().toISOString(),

@@ -10,9 +10,17 @@ import { findTable, type Table } from '@fleet/server/uploads/table';
 import { isTripExportHeader } from '@fleet/server/uploads/trip-export/columns';
 import { importTripExport } from '@fleet/server/uploads/trip-export/import';
 import { readTripExport } from '@fleet/server/uploads/trip-export/read';
+import { addDemoCare } from './care';
+import { addDemoCosts } from './costs';
 import { anExpense, inventExpenses } from './invent-expenses';
 import { inventTripExport } from './invent-trips';
+import { addDemoMail } from './mail';
+import { addDemoOffline } from './offline';
 import { seededRandom } from './random';
+import { addDemoReports } from './reports';
+import { addDemoSchedule } from './schedule';
+import { addDemoStatements } from './statements';
+import { addDemoSupport } from './support';
 
 // The Grey Corolla is rented least and carries a loan, so it loses money.
 const cars = [
@@ -106,6 +114,14 @@ export async function fillDemoFleet(write: Write): Promise<void> {
   ) as Table;
   await importTripExport(write, await readTripExport(table, 'USD'), { paidBefore: addDays(today, -2) }, write);
   await addPrivateTrips(write, ids.get('Wrangler'), today);
+  await addDemoSchedule(write);
+  await addDemoCare(write);
+  await addDemoMail(write);
+  await addDemoOffline(write);
+  await addDemoReports(write);
+  await addDemoSupport(write);
+  await addDemoCosts(write);
+  await addDemoStatements(write);
 }
 
 /** A regular borrows a car for two nights whenever it is free. */

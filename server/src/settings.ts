@@ -9,6 +9,12 @@ const settings = z.object({
   MAIL_DOMAIN: required.toLowerCase(),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),
+  SMTP_PORT: port.default(2525),
+  SMTP_TLS_KEY: z.string().optional(),
+  SMTP_TLS_CERT: z.string().optional(),
+  IMPORT_TOKEN: z.string().optional(),
+  SMTP_URL: z.string().optional(),
+  SENTRY_DSN: z.string().optional(),
   PROXY_HOPS: z.coerce.number({ error: 'must be a number' }).int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

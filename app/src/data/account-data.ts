@@ -93,7 +93,6 @@ export async function openAccountData(
     const covered = ready().filter(
       (entry) => !fetched.isEverything && (accepted.get(entry.idempotencyKey) ?? Infinity) <= fetched.version,
     );
-    accepted.clear();
     if (covered.length > 0) await outbox.drop(covered);
     else if (fetched.changes.length > 0) view.setState(currentView());
   }
@@ -106,6 +105,8 @@ export async function openAccountData(
     refetchInterval: POLL_MS,
     async queryFn() {
       if (!connection.getState().online) throw new NoAnswer('network');
+      // The server may have been restored from backup since an earlier exchange broke off.
+      accepted.clear();
       await sendOutbox().catch(async (error) => {
         // An edit that the server keeps failing on must not also keep its news away.
         if (error instanceof NoAnswer && error.reason === 'server') await catchUp();

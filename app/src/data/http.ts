@@ -9,11 +9,14 @@ export interface Request {
   headers?: Record<string, string>;
   json?: unknown;
   file?: Blob;
+  /** The reply is a file, and comes back as `bytes`. */
+  wantsBytes?: boolean;
   timeoutMs?: number;
 }
 
 export interface Reply {
   json: unknown;
+  bytes?: Uint8Array;
   /** The version of the write, if the request was one. */
   version: number;
 }
@@ -30,7 +33,7 @@ export class NoAnswer extends Error {
 const TIMEOUT_MS = 10_000;
 
 export function createSend(network: Network, serverUrl: string): Send {
-  return async ({ method, path, query = {}, headers, json, file, timeoutMs = TIMEOUT_MS }) => {
+  return async ({ method, path, query = {}, headers, json, file, wantsBytes, timeoutMs = TIMEOUT_MS }) => {
     const pairs = Object.entries(query).flatMap(([name, value]) =>
       value ? [`${name}=${encodeURIComponent(value)}`] : [],
     );
@@ -43,6 +46,8 @@ export function createSend(network: Network, serverUrl: string): Send {
         body: file ?? (json === undefined ? undefined : JSON.stringify(json)),
         signal: timeout.signal,
       });
+      if (wantsBytes && response.ok)
+        return { json: undefined, version: 0, bytes: new Uint8Array(await response.arrayBuffer()) };
       return await replyOf(response);
     } catch (error) {
       if (error instanceof Refusal || error instanceof NoAnswer) throw error;

@@ -1,4 +1,7 @@
 import type { Instant } from '@fleet/core/time/zones';
+import type { CareDevice } from './care-device';
+import type { CostsDevice } from './costs-device';
+import type { SupportDevice } from './support-device';
 
 export type Unsubscribe = () => void;
 
@@ -28,8 +31,22 @@ export interface PickedFile {
   contents: Blob;
 }
 
+export interface OutgoingFile {
+  name: string;
+  /** Such as `text/csv`. */
+  type: string;
+  contents: string | Uint8Array;
+}
+
 /** All that the app needs from what it runs on. An entry point builds it. */
-export interface Device {
+export interface Device extends CareDevice, CostsDevice, SupportDevice {
+  /** What a list of signed-in phones calls this one. */
+  name: string;
+  /** Opens the share sheet. */
+  share(file: OutgoingFile): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** Hands a web, `tel:`, `sms:` or `mailto:` address to the app that deals with it. */
+  openUrl(url: string): Promise<void>;
   storage: Storage;
   keychain: Keychain;
   network: Network;

@@ -12,6 +12,14 @@ import { TripScreen } from '../features/trips/trip-screen';
 import { VehicleForm } from '../features/vehicles/vehicle-form';
 import { VehicleScreen } from '../features/vehicles/vehicle-screen';
 import { darkTheme, useTheme } from '../ui/theme';
+import { careScreens } from '../wiring/care';
+import { costsScreens } from '../wiring/costs';
+import { mailScreens } from '../wiring/mail';
+import { offlineScreens } from '../wiring/offline';
+import { reportsScreens } from '../wiring/reports';
+import { scheduleScreens } from '../wiring/schedule';
+import { statementsScreens } from '../wiring/statements';
+import { supportScreens } from '../wiring/support';
 import type { Routes } from './routes';
 import { Tabs } from './tabs';
 
@@ -42,6 +50,18 @@ export const Navigator = memo(function Navigator(): ReactNode {
         <Stack.Screen name="TripForm" component={TripForm} />
         <Stack.Screen name="Vehicle" component={VehicleScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleForm} />
+        {Object.entries({
+          ...scheduleScreens,
+          ...careScreens,
+          ...mailScreens,
+          ...offlineScreens,
+          ...reportsScreens,
+          ...supportScreens,
+          ...costsScreens,
+          ...statementsScreens,
+        }).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name as never} component={screen as never} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -28,7 +28,7 @@ export function BarChart({
       {bars.map(({ month, amount }) => (
         <Tappable
           key={month}
-          aria-label={`${format.month(month)}: ${format.money(amount)}`}
+          aria-label={`${format.date(month, { month: 'short' })}: ${format.money(amount)}`}
           onPress={() => onPress(month)}
           style={styles.column}
         >

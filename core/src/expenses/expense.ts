@@ -30,8 +30,16 @@ export const expenses = defineKind({
     startDate: field.day,
     endDate: field.optionalDay,
     note: field.note,
+    /** The part of a loan payment that is interest, where that is known. */
+    interest: field.optionalAmount,
   },
-  managed: {},
+  managed: {
+    maintenanceId: field.optionalId,
+    /** Identifies the statement row that it came from, so that no row is added twice. */
+    statementKey: field.optionalText,
+    /** When the car passed a toll, which places it in a trip. */
+    tollAt: field.localTime.nullable().default(null),
+  },
   derived: { endDate: field.day },
 });
 

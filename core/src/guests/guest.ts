@@ -6,7 +6,7 @@ export const guests = defineKind({
   noun: 'guest',
   path: '/guests',
   fields: { name: field.name, phone: field.optionalText, email: field.optionalEmail, notes: field.note },
-  managed: {},
+  managed: { platformRef: field.optionalText },
   derived: {},
 });
 

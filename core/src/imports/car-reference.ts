@@ -22,18 +22,13 @@ export function carKey({ platformId, vin, plate, name }: CarReference): string {
  * Only a single result is a match; more are twins.
  */
 export function carsMatching(reference: CarReference, cars: readonly Vehicle[]): Vehicle[] {
-  const agrees = (said?: string, own?: string | null): boolean => Boolean(said) && comparable(said) === comparable(own);
-  const differs = (said?: string, own?: string | null): boolean => Boolean(said && own) && !agrees(said, own);
   const { platformId, vin, plate, name } = reference;
   const tests: ((car: Vehicle) => boolean)[] = [
     (car) => agrees(platformId, car.platformVehicleRef),
     (car) => agrees(vin, car.vin),
     // A plate can move to another car; a VIN cannot.
     (car) => agrees(plate, car.plate) && !differs(vin, car.vin),
-    (car) =>
-      (agrees(name, car.name) || agrees(name, modelName(car))) &&
-      !differs(platformId, car.platformVehicleRef) &&
-      !differs(vin, car.vin),
+    (car) => (agrees(name, car.name) || agrees(name, modelName(car))) && !contradicts(reference, car),
   ];
   let twins: Vehicle[] = [];
   for (const test of tests) {
@@ -42,4 +37,17 @@ export function carsMatching(reference: CarReference, cars: readonly Vehicle[]):
     if (twins.length === 0) twins = found;
   }
   return twins;
+}
+
+/** Whether a car has another platform id or VIN than the reference. */
+export function contradicts({ platformId, vin }: CarReference, car: Vehicle): boolean {
+  return differs(platformId, car.platformVehicleRef) || differs(vin, car.vin);
+}
+
+function agrees(said?: string, own?: string | null): boolean {
+  return Boolean(said && own) && comparable(said) === comparable(own);
+}
+
+function differs(said?: string, own?: string | null): boolean {
+  return Boolean(said && own) && !agrees(said, own);
 }

@@ -61,6 +61,8 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
     cancelledOn: cancelledAt && dayIn(cancelledAt, zone),
     grossAmount: cancelledAt ? 0 : Math.max(earnings, 0),
     platformFee: Math.max(0 - earnings, 0),
+    payments: [],
+    feeBeforeCancelling: 0,
     breakdown: facts.breakdown ?? [],
     payoutState: stored?.hostMarkedPayout ? stored.payoutState : reportedPayout,
     paidAt: stored?.paidAt ?? null,

@@ -55,6 +55,8 @@ export const sum = z.codec(
 export const signedAmount = sum.refine((cents) => Math.abs(cents) < AMOUNT_LIMIT, 'Enter less than 1,000,000,000');
 export const amount = signedAmount.refine((cents) => cents >= 0, 'Enter zero or more');
 
+export const optionalAmount = amount.nullable().default(null);
+
 const isInRange = (value: string): boolean => value >= ALL_TIME.from && value.slice(0, 10) <= ALL_TIME.to;
 const OUT_OF_RANGE = 'Choose a date from 1990 to 2100';
 

@@ -1,10 +1,20 @@
 import type { z } from 'zod';
 import { accounts } from '../account/account';
 import { adjustments } from '../adjustments/adjustment';
+import { blocks } from '../blocks/block';
 import { expenses } from '../expenses/expense';
 import { guests } from '../guests/guest';
+import { tasks } from '../tasks/task';
 import { trips } from '../trips/trip';
 import { vehicles } from '../vehicles/vehicle';
+import { careKinds } from '../wiring/care-kinds';
+import { costsKinds } from '../wiring/costs-kinds';
+import { mailKinds } from '../wiring/mail-kinds';
+import { offlineKinds } from '../wiring/offline-kinds';
+import { reportsKinds } from '../wiring/reports-kinds';
+import { scheduleKinds } from '../wiring/schedule-kinds';
+import { statementsKinds } from '../wiring/statements-kinds';
+import { supportKinds } from '../wiring/support-kinds';
 
 /** Every kind of record that a phone keeps a copy of, by the name of its table. */
 export const kinds = {
@@ -14,6 +24,16 @@ export const kinds = {
   trips,
   adjustments,
   expenses,
+  blocks,
+  tasks,
+  ...scheduleKinds,
+  ...careKinds,
+  ...mailKinds,
+  ...offlineKinds,
+  ...reportsKinds,
+  ...supportKinds,
+  ...costsKinds,
+  ...statementsKinds,
 };
 
 export type Kind = keyof typeof kinds;

@@ -31,7 +31,9 @@ function completed(draft: DraftOf<'trips'>, { previous, stated, account, now }: 
     ...draft,
     // Cancelling twice must not move the fee to a later day.
     cancelledAt: draft.cancelledAt && (previous?.cancelledAt ?? draft.cancelledAt),
-    platformFee: isBeingCancelled ? (stated.platformFee ?? 0) : draft.platformFee,
+    ...(isBeingCancelled && { platformFee: stated.platformFee ?? 0, feeBeforeCancelling: previous?.platformFee ?? 0 }),
+    ...(previous?.cancelledAt &&
+      !draft.cancelledAt && { platformFee: stated.platformFee ?? previous.feeBeforeCancelling }),
     paidAt: draft.payoutState === 'paid' ? draft.paidAt : null,
   };
   return { ...trip, ...localDaysOf(trip, account.timezone), updatedAt: now };

@@ -31,6 +31,10 @@ export const trips = defineKind({
     /** The name that the platform gave, which makes no guest record. */
     guestName: field.optionalText,
     breakdown: breakdown.default([]),
+    /** Cash that a platform's ledger shows for the trip, up to its earnings. */
+    payments: z.array(z.object({ date: field.day, amount: field.signedAmount })).default([]),
+    /** Comes back if the trip is restored. */
+    feeBeforeCancelling: field.amount.default(0),
     startOdometer: field.optionalDistance,
     endOdometer: field.optionalDistance,
     /** How the platform named the car, kept while the trip is Unassigned. */

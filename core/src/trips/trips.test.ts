@@ -91,3 +91,10 @@ test('a trip’s adjustments follow it to another car, and go when that car is d
   host.delete('vehicles', van);
   expect([...host.all('trips'), ...host.all('adjustments')]).toEqual([]);
 });
+
+test('a restored trip has its fee again', () => {
+  const host = someBooks();
+  const trip = host.addTrip('2027-01-10 10:00', '2027-01-11 10:00', '400', { platformFee: '60' });
+  for (const cancelledAt of [host.now, null]) host.update('trips', trip, { cancelledAt });
+  expect(host.byMonth('income')).toEqual({ '2027-01': '340.00' });
+});

@@ -23,6 +23,11 @@ export const vehicles = defineKind({
     oilInterval: field.distance.min(1, 'Enter more than zero').nullable().default(null),
     registrationDue: field.optionalDay,
     platformVehicleRef: field.optionalText,
+    tollTag: field.optionalText,
+    purchasePrice: field.optionalAmount,
+    purchaseDate: field.optionalDay,
+    salePrice: field.optionalAmount,
+    saleDate: field.optionalDay,
   },
   managed: {
     /** The day of the reading in `mileage`, unless that is the figure the car was added with. */

@@ -11,7 +11,7 @@ export interface Scope {
 }
 
 /** The settings that row-level policies read. Each opens its rows until the transaction ends. */
-export type PolicyKey = 'account_id' | 'sign_in_email' | 'all_accounts';
+export type PolicyKey = 'account_id' | 'sign_in_email' | 'mail_recipient' | 'scheduler' | 'agent_id' | 'all_accounts';
 
 export async function openPolicy(tx: Tx, key: PolicyKey, value: string): Promise<void> {
   await sql`select set_config(${`fleet.${key}`}, ${value}, true)`.execute(tx);

@@ -14,12 +14,20 @@ import { recordRoutes } from '../records/routes';
 import type { Services } from '../services';
 import { tripRoutes } from '../trips/routes';
 import { uploadRoutes } from '../uploads/routes';
+import { careHostRoutes, careOpenRoutes } from '../wiring/care';
+import { costsHostRoutes, costsOpenRoutes } from '../wiring/costs';
+import { mailHostRoutes, mailOpenRoutes } from '../wiring/mail';
+import { offlineHostRoutes, offlineOpenRoutes } from '../wiring/offline';
+import { reportsHostRoutes, reportsOpenRoutes } from '../wiring/reports';
+import { scheduleHostRoutes, scheduleOpenRoutes } from '../wiring/schedule';
+import { statementsHostRoutes, statementsOpenRoutes } from '../wiring/statements';
+import { supportHostRoutes, supportOpenRoutes } from '../wiring/support';
 import { replyToError } from './errors';
 import { sizeLimit } from './limits';
 import { createRoutes, describe, type Env, type Routes } from './routes';
 
 /** These take files, and set a limit of their own. */
-const filePaths = ['/uploads'];
+const filePaths = ['/uploads', '/receipts/:id/image'];
 
 export function createApi(services: Services): Routes {
   const api = createRoutes();
@@ -42,6 +50,17 @@ export function createApi(services: Services): Routes {
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Rental Fleet Manager', version: '1' } });
   api.route('/', signInRoutes(services));
+  for (const of of [
+    scheduleOpenRoutes,
+    careOpenRoutes,
+    mailOpenRoutes,
+    offlineOpenRoutes,
+    reportsOpenRoutes,
+    supportOpenRoutes,
+    costsOpenRoutes,
+    statementsOpenRoutes,
+  ])
+    for (const routes of of(services)) api.route('/', routes);
 
   // Every route below needs a host's token.
   api.use(requireSession);
@@ -55,6 +74,17 @@ export function createApi(services: Services): Routes {
   api.route('/', recordRoutes('guests'));
   api.route('/', recordRoutes('adjustments'));
   api.route('/', recordRoutes('expenses'));
+  for (const of of [
+    scheduleHostRoutes,
+    careHostRoutes,
+    mailHostRoutes,
+    offlineHostRoutes,
+    reportsHostRoutes,
+    supportHostRoutes,
+    costsHostRoutes,
+    statementsHostRoutes,
+  ])
+    for (const routes of of(services)) api.route('/', routes);
   return api;
 }
 

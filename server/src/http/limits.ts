@@ -10,7 +10,9 @@ import type { RequestContext } from './routes';
 export function sizeLimit(maxSize: number, message: string): MiddlewareHandler {
   return bodyLimit({
     maxSize,
-    onError() {
+    onError(c) {
+      // The rest of the body is never read, so the connection cannot carry another request.
+      c.header('Connection', 'close');
       throw new Refusal('too_large', message);
     },
   });

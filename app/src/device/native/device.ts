@@ -1,11 +1,16 @@
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { v4 as randomId } from 'uuid';
 import type { Device } from '../device';
+import { careDevice } from './care-device';
+import { costsDevice } from './costs-device';
 import { keychain } from './keychain';
 import { pickFile } from './pick-file';
+import { share } from './share';
+import { supportDevice } from './support-device';
 
 export const nativeDevice: Device = {
   storage: createAsyncStorage('rental-fleet'),
@@ -15,7 +20,14 @@ export const nativeDevice: Device = {
     // The state is null until known, and a request is the quickest way to find out.
     watch: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   },
+  ...careDevice,
+  ...costsDevice,
+  ...supportDevice,
+  name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   pickFile,
+  share,
+  copyText: async (text) => Clipboard.setString(text),
+  openUrl: (url) => Linking.openURL(url),
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
     return () => subscription.remove();

@@ -6,6 +6,14 @@ import { useAccount } from '../../data/hooks';
 import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { TabScreen } from '../../ui/screen';
+import { CareMoreRows } from '../../wiring/care';
+import { CostsMoreRows } from '../../wiring/costs';
+import { MailMoreRows } from '../../wiring/mail';
+import { OfflineMoreRows } from '../../wiring/offline';
+import { ReportsMoreRows } from '../../wiring/reports';
+import { ScheduleMoreRows } from '../../wiring/schedule';
+import { StatementsMoreRows } from '../../wiring/statements';
+import { SupportMoreRows } from '../../wiring/support';
 import { NotAffiliated } from '../account/not-affiliated';
 
 export function MoreScreen(): ReactNode {
@@ -26,6 +34,14 @@ export function MoreScreen(): ReactNode {
       <Rows>
         <Row chevron icon={CircleUser} title="Profile" subtitle={email} onPress={() => navigate('Profile')} />
       </Rows>
+      <ScheduleMoreRows />
+      <CareMoreRows />
+      <MailMoreRows />
+      <OfflineMoreRows />
+      <ReportsMoreRows />
+      <SupportMoreRows />
+      <CostsMoreRows />
+      <StatementsMoreRows />
       <NotAffiliated />
     </TabScreen>
   );

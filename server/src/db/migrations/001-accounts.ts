@@ -34,6 +34,8 @@ create table accounts (
 call isolate_by_account('accounts');
 create policy sign_in on accounts for select using (email = current_setting('fleet.sign_in_email', true));
 
+create policy scheduled_work on accounts for select using (current_setting('fleet.scheduler', true) = 'on');
+
 create table passwords (
   account_id uuid primary key references accounts (account_id) on delete cascade,
   hash text not null

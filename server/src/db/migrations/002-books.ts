@@ -14,6 +14,11 @@ alter table vehicles
   add oil_interval integer not null,
   add registration_due date,
   add platform_vehicle_ref text,
+  add toll_tag text,
+  add purchase_price numeric(14, 2),
+  add purchase_date date,
+  add sale_price numeric(14, 2),
+  add sale_date date,
   add mileage_on date,
   add plate_seen_at timestamptz,
   add created_at timestamptz not null;
@@ -23,6 +28,7 @@ alter table guests
   add name text not null,
   add phone text,
   add email text,
+  add platform_ref text,
   add notes text not null;
 
 call create_record_table('trips');
@@ -49,6 +55,8 @@ alter table trips
   add start_odometer integer,
   add end_odometer integer,
   add unmatched_car jsonb,
+  add fee_before_cancelling numeric(14, 2) not null,
+  add payments jsonb not null,
   add zoneless boolean not null,
   add host_chose_car boolean not null,
   add host_marked_payout boolean not null,
@@ -79,13 +87,36 @@ alter table expenses
   add end_date date not null check (end_date >= start_date),
   add amount numeric(14, 2) not null check (amount >= 0),
   add category text not null,
+  add interest numeric(14, 2),
+  add maintenance_id uuid,
+  add statement_key text,
+  add toll_at text,
   add note text not null,
   add foreign key (account_id, vehicle_id) references vehicles initially deferred;
 create index on expenses (account_id, vehicle_id);
 
+call create_record_table('blocks');
+alter table blocks
+  add vehicle_id uuid not null,
+  add start_date date not null,
+  add end_date date not null check (end_date >= start_date),
+  add reason text not null,
+  add note text not null,
+  add foreign key (account_id, vehicle_id) references vehicles initially deferred;
+create index on blocks (account_id, vehicle_id);
+
+call create_record_table('tasks');
+alter table tasks
+  add vehicle_id uuid,
+  add title text not null,
+  add due_date date,
+  add done boolean not null,
+  add foreign key (account_id, vehicle_id) references vehicles initially deferred;
+
 create table uploads (
   account_id uuid not null references accounts (account_id) on delete cascade,
   digest text not null,
+  paid_before date,
   occurred_at timestamptz not null,
   primary key (account_id, digest)
 );

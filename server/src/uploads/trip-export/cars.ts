@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy, isSame, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
-import { type CarReference, carKey, carsMatching } from '@fleet/core/imports/car-reference';
+import { type CarReference, carKey, carsMatching, contradicts } from '@fleet/core/imports/car-reference';
 import { carFromReference, proposeLinks, withoutReference, withReference } from '@fleet/core/imports/link-cars';
 import type { CarChoice, Problem, TripExportReport } from '@fleet/core/imports/upload';
 import { type Change, put } from '@fleet/core/records/books';
@@ -69,7 +69,9 @@ export async function planCars(
   for (const fileCar of inFile) {
     const { key, reference } = fileCar;
     const isCertain = carsMatching({ ...reference, name: undefined }, stored).length === 1;
-    const earlierChoice = isCertain || !key ? undefined : await carOfStoredTrips(scope, fileCar);
+    const earlierCar = isCertain || !key ? undefined : fleet.get((await carOfStoredTrips(scope, fileCar)) ?? '');
+    // Turo can move a trip to another car, which is then not the one that the trip was on.
+    const earlierChoice = earlierCar && !contradicts(reference, earlierCar) ? earlierCar.id : undefined;
     const choice = chosen[key] ?? earlierChoice ?? proposed.get(key) ?? 'unassigned';
     const car = carChosen(fileCar, choice);
     if (car) {

@@ -26,10 +26,17 @@ export async function importTripExport(
 ): Promise<TripExportReport> {
   const origin = digestOf(file.rows);
   const occurredAt = await whenWritten(scope, origin, options.name);
-  const paidBefore = options.paidBefore ?? addDays(dayIn(occurredAt, scope.account.timezone), -1);
+  const earlier = await scope.tx
+    .selectFrom('uploads')
+    .select('paidBefore')
+    .where('accountId', '=', scope.accountId)
+    .where('digest', '=', origin)
+    .executeTakeFirst();
+  const paidBefore =
+    options.paidBefore ?? earlier?.paidBefore ?? addDays(dayIn(occurredAt, scope.account.timezone), -1);
   const { cars, changes, problems, carFor } = await planCars(scope, file.rows, occurredAt, options.cars);
   if (write) {
-    await upsert(write, 'uploads', ['digest'], [{ digest: origin, occurredAt }]);
+    await upsert(write, 'uploads', ['digest'], [{ digest: origin, occurredAt, paidBefore }]);
     await saveChanges(write, changes);
   }
 
@@ -68,8 +75,8 @@ export async function importTripExport(
 /** Of what the rows say rather than of the bytes, so that a copy saved by a spreadsheet is the same file. */
 function digestOf(rows: ExportRow[]): string {
   const lines = rows.map(
-    ({ externalRef, cancelled, facts }) =>
-      `${externalRef} ${cancelled} ${facts.pickupLocal} ${facts.returnLocal} ${facts.earnings} ${facts.endOdometer} ${facts.car.plate}`,
+    ({ externalRef, cancelled, completed, facts }) =>
+      `${externalRef} ${cancelled} ${completed} ${facts.pickupLocal} ${facts.returnLocal} ${facts.earnings} ${facts.endOdometer} ${facts.car.plate}`,
   );
   return createHash('sha256').update(lines.sort().join('\n')).digest('base64url').slice(0, 22);
 }

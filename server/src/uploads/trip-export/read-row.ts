@@ -17,6 +17,7 @@ export interface ExportRow {
   number: number;
   externalRef: string;
   cancelled: boolean;
+  completed: boolean;
   facts: TripFacts & Required<Pick<TripFacts, 'car' | 'pickupLocal' | 'returnLocal' | 'earnings' | 'breakdown'>>;
 }
 
@@ -74,7 +75,13 @@ export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): E
     startOdometer: readOdometer(cell('startOdometer')),
     endOdometer: readOdometer(cell('endOdometer')),
   };
-  return { number: row.number, externalRef, cancelled, facts: withoutBlanks(facts) };
+  return {
+    number: row.number,
+    externalRef,
+    cancelled,
+    completed: /completed/i.test(status),
+    facts: withoutBlanks(facts),
+  };
 }
 
 function checkShape({ cells, brokenQuotes }: Row, width: number): void {

@@ -133,3 +133,18 @@ test.each([
   });
   expect(await host.list('/vehicles')).toEqual([]);
 });
+
+test('a trip that Turo moved to a new car brings that car in', async () => {
+  const host = await server.newHost();
+  const onCar = (car) =>
+    `Reservation ID,Vehicle name,Vehicle id,Trip start,Trip end,Trip status,Total earnings\n1,${car},2026-11-01,2026-11-03,Completed,`;
+  await host.upload(OLDER, `${onCar('Mazda CX-5 2023,7')}100\n`);
+  await host.upload(NEWER, `${onCar('Tesla Model 3 2024,8')}120\n`);
+  const [{ vehicleId }] = await host.list('/trips');
+  expect(await host.get(`/vehicles/${vehicleId}`)).toMatchObject({ make: 'Tesla' });
+});
+
+test('a file imported again keeps the paid date that the host chose', async () => {
+  const chosen = [NEWER, text, '&paidBefore=2026-12-01'];
+  expect(await booksAfter(chosen, [NEWER])).toEqual(await booksAfter(chosen));
+});

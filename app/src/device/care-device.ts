@@ -1,0 +1,1 @@
+export type CareDevice = Record<never, never>;

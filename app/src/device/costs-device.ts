@@ -1,0 +1,1 @@
+export type CostsDevice = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SupportDevice = Record<never, never>;

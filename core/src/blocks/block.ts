@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
+export const reasonNames = { shop: 'In the shop', own_use: 'Own use', other: 'Unavailable' } as const;
+
 /** Whole days on which a car cannot be rented. */
 export const blocks = defineKind({
   noun: 'block',

@@ -1,11 +1,12 @@
 import type { z } from 'zod';
+import { contactFields } from '../contacts/contact';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
 export const guests = defineKind({
   noun: 'guest',
   path: '/guests',
-  fields: { name: field.name, phone: field.optionalText, email: field.optionalEmail, notes: field.note },
+  fields: contactFields,
   managed: { platformRef: field.optionalText },
   derived: {},
 });

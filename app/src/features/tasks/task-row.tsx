@@ -1,0 +1,51 @@
+import type { Task } from '@fleet/core/tasks/task';
+import { urgencyOf } from '@fleet/core/tasks/urgency';
+import { useNavigation } from '@react-navigation/native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useEditor, useRecord, useToday } from '../../data/hooks';
+import { Tappable } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
+import { Icon } from '../../ui/icon';
+import { Inline, Stack } from '../../ui/layout';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { useAttempt } from '../../ui/toast';
+import { WaitingMark } from '../offline/waiting-mark';
+
+export function TaskRow({ task }: { task: Task }): ReactNode {
+  const { id, title, dueDate, done } = task;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const editor = useEditor();
+  const attempt = useAttempt();
+  const car = useRecord('vehicles', task.vehicleId);
+  const isOverdue = urgencyOf(task, useToday()) === 'overdue';
+  const mark = (isDone: boolean): Promise<void> => editor.update('tasks', id, { done: isDone });
+  const trailing = (
+    <>
+      {dueDate && (
+        <Text variant="caption" color={isOverdue ? 'danger' : 'muted'}>
+          {format.nearDay(dueDate)}
+        </Text>
+      )}
+      <WaitingMark id={id} />
+    </>
+  );
+  return (
+    <Inline gap={0}>
+      <Tappable
+        role="checkbox"
+        aria-label={title}
+        aria-checked={done}
+        onPress={() => attempt(mark(!done), done ? 'Task reopened' : 'Task done', () => mark(done))}
+      >
+        <Icon glyph={done ? CircleCheck : Circle} color={done ? 'accent' : 'muted'} size={26} />
+      </Tappable>
+      <Stack grow>
+        <Row title={title} subtitle={car?.name} trailing={trailing} onPress={() => navigate('TaskForm', { id })} />
+      </Stack>
+    </Inline>
+  );
+}

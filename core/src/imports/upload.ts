@@ -38,15 +38,20 @@ const problem = z.object({
   row: z.int().describe('As a spreadsheet numbers it.'),
   message: z.string(),
   unreadable: z.boolean().describe('The row is left out. Otherwise it is imported, with this remark.'),
+  cutOff: z.boolean().optional().describe('The file stops in the middle of this row, so later rows may be missing.'),
 });
 export type Problem = z.output<typeof problem>;
 
-export const tripExportReport = z.object({
-  kind: z.literal('trip_export'),
+/** What the report on every kind of file holds. */
+export const reportCounts = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
   problems: z.array(problem),
+});
+
+export const tripExportReport = reportCounts.extend({
+  kind: z.literal('trip_export'),
   total: field.sum,
   period: z.object({ from: field.day, to: field.day }),
   paidBefore: field.day,

@@ -1,14 +1,10 @@
-import type { TripExportReport } from '@fleet/core/imports/upload';
+import type { UploadReport } from '@fleet/core/imports/upload-report';
 import { isRefusal, Refusal } from '@fleet/core/refusal';
-import { monthOf } from '@fleet/core/time/days';
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useAccountData, useToday } from '../../data/hooks';
+import { useAccountData } from '../../data/hooks';
 import type { PickedFile } from '../../device/device';
-import { useUiState } from '../../shell/ui-state';
 import { Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { Card } from '../../ui/layout';
@@ -17,7 +13,8 @@ import { Screen } from '../../ui/screen';
 import { useConfirm } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { failureText } from '../../ui/toast';
-import { TripExportPreview } from './trip-export-preview';
+import { viewOf } from './file-views';
+import { Problems } from './problems';
 import { type Upload, useUpload } from './use-upload';
 
 export const IMPORT_TITLE = 'Import from Turo';
@@ -28,12 +25,14 @@ export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAn
   const { preview, commit } = upload;
   const another = <Button kind="neutral" label="Choose another file" onPress={onPickAnother} />;
 
-  if (commit.data)
+  if (commit.data) {
+    const { Result } = viewOf(commit.data);
     return (
       <Screen title={IMPORT_TITLE} footer={another}>
-        <Imported report={commit.data} />
+        <Result report={commit.data} />
       </Screen>
     );
+  }
   if (commit.isPending)
     return (
       <Screen title={IMPORT_TITLE}>
@@ -54,9 +53,11 @@ export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAn
         </Card>
       </Screen>
     );
+  const { Preview } = viewOf(preview.data);
   return (
     <Screen title={IMPORT_TITLE} footer={<ImportButton report={preview.data} upload={upload} />}>
-      <TripExportPreview report={preview.data} upload={upload} />
+      <Problems problems={preview.data.problems.filter(({ unreadable }) => unreadable)} />
+      <Preview report={preview.data} upload={upload} />
       {another}
     </Screen>
   );
@@ -82,13 +83,7 @@ function NotRead({ fileName, error, upload }: { fileName: string; error: Error; 
   );
 }
 
-function ImportButton({
-  report,
-  upload: { preview, commit },
-}: {
-  report: TripExportReport;
-  upload: Upload;
-}): ReactNode {
+function ImportButton({ report, upload: { preview, commit } }: { report: UploadReport; upload: Upload }): ReactNode {
   const format = useFormat();
   const confirm = useConfirm();
   const count = report.created + report.updated;
@@ -107,7 +102,7 @@ function ImportButton({
     <>
       {commit.error && <Notice tone="danger">{failureText(commit.error)}</Notice>}
       <Button
-        label={count > 0 ? `Import ${format.count(count, 'trip')}` : 'Finish'}
+        label={count > 0 ? `Import ${format.count(count, viewOf(report).noun)}` : 'Finish'}
         busy={preview.isFetching}
         onPress={start}
       />
@@ -120,31 +115,7 @@ function Importing(): ReactNode {
   const format = useFormat();
   return (
     <Card>
-      <Working
-        text={fetched > 0 ? `Copying to this phone… ${format.count(fetched, 'record')}` : 'Saving your trips…'}
-      />
+      <Working text={fetched > 0 ? `Copying to this phone… ${format.count(fetched, 'record')}` : 'Saving…'} />
     </Card>
-  );
-}
-
-function Imported({ report: { created, updated, unchanged, period } }: { report: TripExportReport }): ReactNode {
-  const { navigate } = useNavigation();
-  const format = useFormat();
-  const today = useToday();
-  const [, setMonth] = useUiState('financesMonth');
-
-  function showFinances(): void {
-    setMonth(period.to < today ? monthOf(period.to) : undefined);
-    navigate('Tabs', { screen: 'Finances' }, { pop: true });
-  }
-
-  return (
-    <EmptyState
-      icon={CircleCheck}
-      title={created + updated > 0 ? 'Imported' : 'Already up to date'}
-      text={`${format.count(created, 'new trip')}, ${format.number(updated)} changed, ${format.number(unchanged)} already here.`}
-    >
-      <Button label="See profit per car" onPress={showFinances} />
-    </EmptyState>
   );
 }

@@ -39,7 +39,6 @@ export function TripExportPreview({
   const isWhole = !report.problems.some(({ unreadable }) => unreadable);
   return (
     <>
-      <Problems problems={report.problems.filter(({ unreadable }) => unreadable)} />
       <Card gap={8}>
         <Row
           icon={FileSpreadsheet}

@@ -1,11 +1,5 @@
-import {
-  FILE_LIMIT_BYTES,
-  FILE_TOO_LARGE,
-  type TripExportReport,
-  tripExportReport,
-  type UploadOptions,
-  uploadOptions,
-} from '@fleet/core/imports/upload';
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, type UploadOptions, uploadOptions } from '@fleet/core/imports/upload';
+import { type UploadReport, uploadReport } from '@fleet/core/imports/upload-report';
 import { Refusal } from '@fleet/core/refusal';
 import {
   keepPreviousData,
@@ -21,8 +15,8 @@ import type { PickedFile } from '../../device/device';
 export interface Upload {
   choices: UploadOptions;
   choose(choices: UploadOptions): void;
-  preview: UseQueryResult<TripExportReport>;
-  commit: UseMutationResult<TripExportReport, Error, void>;
+  preview: UseQueryResult<UploadReport>;
+  commit: UseMutationResult<UploadReport, Error, void>;
 }
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -38,7 +32,7 @@ export function useUpload(file: PickedFile): Upload {
     [choices, file, randomId],
   );
 
-  async function upload(options: UploadOptions, headers?: Record<string, string>): Promise<TripExportReport> {
+  async function upload(options: UploadOptions, headers?: Record<string, string>): Promise<UploadReport> {
     if (file.contents.size > FILE_LIMIT_BYTES) throw new Refusal('too_large', FILE_TOO_LARGE);
     const query = uploadOptions.encode(options);
     const { json } = await send({
@@ -49,7 +43,7 @@ export function useUpload(file: PickedFile): Upload {
       file: file.contents,
       timeoutMs: UPLOAD_TIMEOUT_MS,
     });
-    return tripExportReport.parse(json);
+    return uploadReport.parse(json);
   }
 
   const preview = useQuery({

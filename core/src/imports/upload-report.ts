@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { tripExportReport } from './upload';
+
+/** The reply of `POST /uploads`, for each kind of file. */
+export const uploadReport = z.discriminatedUnion('kind', [tripExportReport]);
+export type UploadReport = z.output<typeof uploadReport>;

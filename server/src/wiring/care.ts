@@ -1,10 +1,14 @@
+import type { Notification } from '@fleet/core/notifications/notification';
+import type { Owned } from '../db/tables';
 import type { Routes } from '../http/routes';
 import type { Job } from '../scheduler';
 import type { Services } from '../services';
 
 export const careJobs: Job[] = [];
 
-export type CareTables = Record<never, never>;
+export interface CareTables {
+  notifications: Owned<Notification & { version: number }>;
+}
 
 export const careOpenRoutes = (_services: Services): Routes[] => [];
 

@@ -86,7 +86,10 @@ export function createFormat(
     period({ from, to }) {
       const whole = monthPeriod(monthOf(from));
       if (from === whole.from && to === whole.to) return month(from);
-      return from === to ? day(from) : `${day(from)} – ${day(to)}`;
+      const sameYear = from.slice(0, 4) === to.slice(0, 4);
+      return from === to
+        ? day(from)
+        : `${sameYear ? date(from, { day: 'numeric', month: 'short' }) : day(from)} – ${day(to)}`;
     },
     date,
   };

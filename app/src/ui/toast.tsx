@@ -14,9 +14,12 @@ export interface Toast {
   action?: Action;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | undefined>(undefined);
+/** Replaces the toast that is showing, with nothing if given none. */
+type ShowToast = (toast: Toast | undefined) => void;
 
-export const useToast = (): ((toast: Toast) => void) => useProvided(ToastContext);
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+export const useToast = (): ShowToast => useProvided(ToastContext);
 
 /** What to tell the host about a failed save or request. */
 export function failureText(error: unknown): string {

@@ -43,13 +43,21 @@ export function useOnlyCar(): string | undefined {
   return second ? undefined : first?.id;
 }
 
-/** `noCar` names the choice of no car, where there is one. */
+interface CarFieldProps {
+  /** Names the choice of no car, where there is one. */
+  noCar?: string;
+  /** What else the picker says under a car. */
+  noteOn?(vehicleId: string): string | undefined;
+}
+
 export function CarField<Values extends FieldValues>({
   noCar,
+  noteOn,
   ...field
-}: FieldProps<Values> & { noCar?: string }): ReactNode {
+}: FieldProps<Values> & CarFieldProps): ReactNode {
   const { navigate } = useNavigation();
-  const options = [...(noCar ? [{ value: null, label: noCar }] : []), ...useCarOptions()];
+  const cars = useCarOptions().map((car) => ({ ...car, detail: dotted(car.detail, noteOn?.(car.value)) }));
+  const options = [...(noCar ? [{ value: null, label: noCar }] : []), ...cars];
   if (options.length === 0)
     return <ValueRow label={field.label} value="Add your first car" onPress={() => navigate('VehicleForm', {})} />;
   return <PickerField {...field} options={options} />;

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button } from '../buttons';
 import { Notice } from '../notice';
@@ -15,18 +15,29 @@ const DISCARD = {
   no: 'Keep editing',
 };
 
+interface Props<Values extends FieldValues> extends PropsWithChildren {
+  title: string;
+  form: SavingForm<Values>;
+  /** Something outside the fields, such as a new receipt, would be lost by leaving. */
+  unsaved?: boolean;
+}
+
 /** Saves and goes back, and asks before typed text is lost. */
 export function FormScreen<Values extends FieldValues>({
   title,
   form,
+  unsaved = false,
   children,
-}: PropsWithChildren<{ title: string; form: SavingForm<Values> }>): ReactNode {
+}: Props<Values>): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const isSaved = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  // An earlier form's "Saved" must not seem to be about this one.
+  useEffect(() => toast(undefined), [toast]);
+
+  usePreventRemove(form.formState.isDirty || unsaved, async ({ data }) => {
     if (isSaved.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
   });
 

@@ -1,4 +1,4 @@
-import { smallestCoin } from '@fleet/core/money/cents';
+import { DECIMAL, fromDecimal, smallestCoin, toDecimal } from '@fleet/core/money/cents';
 import { readAmount } from '@fleet/core/money/read-amount';
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldError, type FieldValues, useController } from 'react-hook-form';
@@ -61,7 +61,9 @@ function useTypedNumber<Values extends FieldValues>(
 
   const written = field.value === null || field.value === whenEmpty ? '' : notation.write(field.value);
   const value = typed && Object.is(typed.value, field.value) ? typed.text : written;
-  return { input: { ref: field.ref, value, onChangeText, placeholder, autoFocus }, error: fieldState.error };
+  // Once the host moves on, the field shows how it understood them.
+  const onBlur = (): void => setTyped((last) => (Number.isNaN(last?.value) ? last : undefined));
+  return { input: { ref: field.ref, value, onChangeText, onBlur, placeholder, autoFocus }, error: fieldState.error };
 }
 
 const wholeNumbers: Notation = {
@@ -82,6 +84,23 @@ export function NumberField<Values extends FieldValues>({
   );
 }
 
+/** The form holds hundredths of a percent. */
+export function PercentField<Values extends FieldValues>(props: NumberProps<Values>): ReactNode {
+  const { decimalMark } = useFormat();
+  const { input, error } = useTypedNumber(props, {
+    write: (hundredths) => toDecimal(hundredths).replace('.00', '').replace('.', decimalMark),
+    read(text) {
+      const decimal = text.replace(/[\s%]/g, '').replace(',', '.');
+      return DECIMAL.test(decimal) ? fromDecimal(decimal) : 'Enter a percentage with at most two decimals';
+    },
+  });
+  return (
+    <WithError error={error}>
+      <InputRow label={props.label} unit="%" inputMode="decimal" {...input} />
+    </WithError>
+  );
+}
+
 interface AmountProps {
   /** For a form that is mostly about this amount. */
   hero?: boolean;
@@ -97,10 +116,17 @@ export function AmountField<Values extends FieldValues>({
   const signed = (amount: number): number => (negated ? 0 - amount : amount);
   const format = useFormat();
   const coin = smallestCoin(useAccount().currency);
+
+  /** As money is shown elsewhere, provided that the host could edit that text and have it read back. */
+  function write(amount: number): string {
+    const money = format.money(amount);
+    return hero || 'problem' in readAmount(money, format.decimalMark) ? format.typedAmount(amount) : money;
+  }
+
   const { input, error } = useTypedNumber(
-    { placeholder: format.typedAmount(0), ...props },
+    { placeholder: write(0), ...props },
     {
-      write: (amount) => format.typedAmount(signed(amount)),
+      write: (amount) => write(signed(amount)),
       read(text) {
         const reading = readAmount(text, format.decimalMark);
         if ('problem' in reading) return reading.problem;
@@ -111,13 +137,15 @@ export function AmountField<Values extends FieldValues>({
   if (!hero) {
     return (
       <WithError error={error}>
-        <InputRow label={props.label} unit={format.currencySymbol} inputMode="decimal" {...input} />
+        <InputRow label={props.label} inputMode="decimal" {...input} />
       </WithError>
     );
   }
 
-  const { length } = input.value || (input.placeholder ?? '');
-  const fontSize = length > 8 ? 30 : 46;
+  const text = input.value || (input.placeholder ?? '');
+  const fontSize = text.length > 8 ? 30 : 46;
+  // A separator is about half as wide as a digit.
+  const width = ((text.length + text.replace(/[.,\s]/g, '').length) * 0.32 + 0.1) * fontSize;
   return (
     <Stack align="center" gap={0} style={styles.hero}>
       <Text variant="caption">{props.label}</Text>
@@ -129,7 +157,7 @@ export function AmountField<Values extends FieldValues>({
           aria-label={props.label}
           inputMode="decimal"
           allowFontScaling={false}
-          style={[textStyles.hero, styles.heroInput, { fontSize, width: (length * 0.64 + 0.2) * fontSize }]}
+          style={[textStyles.hero, styles.heroInput, { fontSize, width }]}
           {...input}
         />
       </Inline>

@@ -1,8 +1,9 @@
 import { isSame } from '@fleet/core/collections';
 import { type FieldsOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
-import { Refusal } from '@fleet/core/refusal';
+import { Refusal, schemaRefusal } from '@fleet/core/refusal';
 import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
+import type { z } from 'zod';
 import { useEditor } from '../../data/hooks';
 import { failureText } from '../toast';
 
@@ -13,12 +14,13 @@ export interface SavingForm<Values extends FieldValues> extends UseFormReturn<Va
   failure: string | undefined;
 }
 
-const CHECK_FIELDS = 'Not saved yet. Check what is marked in red.';
+const CHECK_FIELDS = 'Not saved yet. See the messages under the fields.';
 
 /** A form whose `save` may reject with a `Refusal`, whose messages then go beside their fields. */
 export function useSavingForm<Values extends FieldValues>(
   initial: Values,
   save: (values: Values) => Promise<unknown>,
+  schema?: z.ZodType,
 ): SavingForm<Values> {
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
   const [failure, setFailure] = useState<string>();
@@ -32,6 +34,15 @@ export function useSavingForm<Values extends FieldValues>(
     setFailure(problems.length > 1 ? CHECK_FIELDS : problems[0] ? `Not saved: ${problems[0][1]}` : failureText(error));
   }
 
+  /** One field could not even be read. The host should learn of the others' faults in the same go. */
+  function showAll(unread: object): void {
+    const error = schema?.safeEncode(form.getValues()).error;
+    for (const [name, message] of Object.entries((error && schemaRefusal(error).fields) ?? {})) {
+      if (!(name in unread)) form.setError(name as FieldPath<Values>, { message });
+    }
+    setFailure(CHECK_FIELDS);
+  }
+
   async function submit(): Promise<boolean> {
     // A double tap must not save twice.
     if (isSaving.current) return false;
@@ -43,9 +54,7 @@ export function useSavingForm<Values extends FieldValues>(
       await save(values);
       saved = true;
     };
-    await form
-      .handleSubmit(trySaving, () => setFailure(CHECK_FIELDS))()
-      .catch(show);
+    await form.handleSubmit(trySaving, showAll)().catch(show);
     isSaving.current = false;
     return saved;
   }
@@ -60,7 +69,7 @@ export interface RecordFormOptions<K extends Kind> {
   defaults?: Partial<FieldsOf<K>>;
   /** Fields that only make sense as a set: if one changes, all are sent. */
   together?: (keyof FieldsOf<K>)[];
-  onSaved?(id: string, values: FieldsOf<K>): void;
+  onSaved?(id: string, values: FieldsOf<K>): unknown;
 }
 
 /** The form for a kind of record. Core's schema and rule check it, and an edit sends only what changed. */
@@ -70,26 +79,32 @@ export function useRecordForm<K extends Kind>(
 ): SavingForm<FieldsOf<K>> {
   const editor = useEditor();
   // What the form opened with. Another phone's changes since then are not this edit's to undo.
-  const [opened] = useState(() => ({ id: record?.id, values: startingValues(kind, record ?? defaults) }));
+  const [initial] = useState(() => startingValues(kind, record ?? defaults));
+  const stored = useRef({ id: record?.id, values: initial });
 
-  return useSavingForm<FieldsOf<K>>(opened.values, async (values) => {
-    const id = opened.id ?? (await editor.create(kind, values));
-    const changed = (Object.keys(values) as (keyof FieldsOf<K>)[]).filter(
-      (name) => !isSame(values[name], opened.values[name]),
-    );
-    if (opened.id && changed.length > 0) {
-      const sent = together.some((name) => changed.includes(name)) ? [...changed, ...together] : changed;
-      await editor.update(
-        kind,
-        id,
-        Object.fromEntries(sent.map((name) => [name, values[name]])) as Partial<FieldsOf<K>>,
-      );
-    }
-    onSaved?.(id, values);
-  });
+  async function save(values: FieldsOf<K>): Promise<void> {
+    const changed = changedValues(stored.current.values, values, together);
+    const id = stored.current.id ?? (await editor.create(kind, values));
+    if (stored.current.id && Object.keys(changed).length > 0) await editor.update(kind, id, changed);
+    // If what follows fails, saving again must not create the record twice.
+    stored.current = { id, values };
+    await onSaved?.(id, values);
+  }
+
+  return useSavingForm(initial, save, kinds[kind].update);
 }
 
-function startingValues<K extends Kind>(kind: K, given: object = {}): FieldsOf<K> {
+export function changedValues<Values extends object>(
+  before: Values,
+  after: Values,
+  together: (keyof Values)[] = [],
+): Partial<Values> {
+  const changed = (Object.keys(after) as (keyof Values)[]).filter((name) => !isSame(after[name], before[name]));
+  const sent = together.some((name) => changed.includes(name)) ? [...changed, ...together] : changed;
+  return Object.fromEntries(sent.map((name) => [name, after[name]])) as Partial<Values>;
+}
+
+export function startingValues<K extends Kind>(kind: K, given: object = {}): FieldsOf<K> {
   const values = Object.entries(kinds[kind].create.shape).map(([name, schema]) => [
     name,
     Reflect.get(given, name) ?? schema.safeParse(undefined).data ?? null,

@@ -4,6 +4,7 @@ import { Chip } from '../buttons';
 import { type Option, OptionSheet } from './option-sheet';
 
 interface Props<Value> {
+  title?: string;
   /** Shown while the filter is off. */
   label: string;
   /** The option that turns it off. */
@@ -13,7 +14,14 @@ interface Props<Value> {
   onChange(value: Value | undefined): void;
 }
 
-export function FilterChip<Value>({ label, anyLabel, options, value, onChange }: Props<Value>): ReactNode {
+export function FilterChip<Value>({
+  label,
+  title = label,
+  anyLabel,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -26,7 +34,7 @@ export function FilterChip<Value>({ label, anyLabel, options, value, onChange }:
       />
       {isOpen && (
         <OptionSheet<Value | undefined>
-          title="Show"
+          title={title}
           options={[{ value: undefined, label: anyLabel }, ...options]}
           value={value}
           onChange={onChange}

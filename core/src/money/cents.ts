@@ -8,8 +8,9 @@ export const DECIMAL = /^-?\d{1,12}(\.\d{1,2})?$/;
 
 /** Reads text that matches `DECIMAL`, digit by digit, so no fraction is ever held. */
 export function fromDecimal(decimal: string): Cents {
-  const [whole, fraction = ''] = decimal.split('.');
-  return Number(whole + fraction.padEnd(2, '0')) || 0;
+  const point = decimal.indexOf('.');
+  const places = point < 0 ? 0 : decimal.length - point - 1;
+  return Number(decimal.replace('.', '')) * 10 ** (2 - places) || 0;
 }
 
 export function toDecimal(amount: Cents): string {

@@ -1,1 +1,3 @@
-export const supportRules = {};
+import { messageRule, threadRule } from '../messages/message-rules';
+
+export const supportRules = { messages: messageRule, threads: threadRule };

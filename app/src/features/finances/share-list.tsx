@@ -1,5 +1,7 @@
 import { sortBy } from '@fleet/core/collections';
 import type { Share } from '@fleet/core/finances/shares';
+import { partInWords } from '@fleet/core/reports/entry';
+import type { Day } from '@fleet/core/time/days';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
@@ -18,15 +20,21 @@ import { ExpenseRow } from '../expenses/expense-row';
 import { WaitingMark } from '../offline/waiting-mark';
 import { useTripNames } from '../trips/trip-names';
 
+interface Props extends PropsWithChildren {
+  shares: Share[];
+  namesCars?: boolean;
+  /** For shares counted by day paid, whose day is not the trip's own. */
+  namesPaidDays?: boolean;
+  empty?: ReactNode;
+}
+
+const nothing = <EmptyState icon={Inbox} title="Nothing here" text="No trip or expense counts toward this figure." />;
+
 /** Each record with the part of it that a period holds. The children head the list. */
-export function ShareList({
-  shares,
-  namesCars = true,
-  children,
-}: PropsWithChildren<{ shares: Share[]; namesCars?: boolean }>): ReactNode {
+export function ShareList({ shares, namesCars = true, namesPaidDays, empty = nothing, children }: Props): ReactNode {
   const sections = useMemo(() => {
     const inOrder = sortBy(
-      shares.filter(({ spread }) => spread.amount !== 0),
+      shares.filter(({ spread, amount }) => spread.amount !== 0 || amount !== 0),
       ({ spread }) => spread.firstDay,
     );
     return [
@@ -38,27 +46,30 @@ export function ShareList({
     <List
       header={children}
       sections={sections}
-      keyOf={({ record }) => record.id}
-      renderItem={(share) => <ShareRow share={share} namesCar={namesCars} />}
-      empty={<EmptyState icon={Inbox} title="Nothing here" text="No trip or expense counts toward this figure." />}
+      // A trip paid in parts has a row for each day.
+      keyOf={({ record, spread }) => record.id + spread.firstDay}
+      renderItem={(share) => (
+        <ShareRow share={share} namesCar={namesCars} paidOn={namesPaidDays ? share.spread.firstDay : undefined} />
+      )}
+      empty={empty}
     />
   );
 }
 
-function ShareRow({ share, namesCar }: { share: Share; namesCar: boolean }): ReactNode {
+function ShareRow({ share, namesCar, paidOn }: { share: Share; namesCar: boolean; paidOn?: Day }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { kind, record, amount, days, spread } = share;
+  const { kind, record, amount } = share;
   const carName = useRecord('vehicles', record.vehicleId)?.name ?? (kind === 'expenses' ? 'Fleet-wide' : 'Unassigned');
   const car = namesCar ? carName : undefined;
-  const part =
-    days < spread.days ? `${days} of ${format.count(spread.days, kind === 'trips' ? 'night' : 'day')}` : undefined;
+  const part = partInWords(share);
   if (kind === 'expenses') return <ExpenseRow expense={record} car={car} amount={amount} part={part} />;
 
+  const counted = kind === 'trips' && paidOn ? `on ${format.day(paidOn)}` : part;
   const trailing = (
     <>
       <Money amount={amount} />
-      {part ? <Text variant="caption">{part}</Text> : null}
+      {counted ? <Text variant="caption">{counted}</Text> : null}
       <WaitingMark id={record.id} />
     </>
   );
@@ -70,22 +81,16 @@ function ShareRow({ share, namesCar }: { share: Share; namesCar: boolean }): Rea
       icon={Diff}
       tone="accent"
       title={record.note || 'Adjustment'}
-      subtitle={dotted(car, format.day(record.date))}
+      subtitle={car}
       trailing={trailing}
       onPress={open || undefined}
-    />
+    >
+      <Text variant="caption">{format.day(record.date)}</Text>
+    </Row>
   );
 }
 
-function TripShareRow({
-  trip,
-  car,
-  trailing,
-}: {
-  trip: Trip;
-  car: string | undefined;
-  trailing: ReactNode;
-}): ReactNode {
+function TripShareRow({ trip, car, trailing }: { trip: Trip; car?: string; trailing: ReactNode }): ReactNode {
   const { navigate } = useNavigation();
   const dates = useFormat().period({ from: dayOf(trip.pickupLocal), to: dayOf(trip.returnLocal) });
   return (
@@ -93,9 +98,11 @@ function TripShareRow({
       icon={CalendarDays}
       tone="accent"
       title={useTripNames(trip).guest}
-      subtitle={dotted(car, dates, trip.cancelledAt && 'Cancelled')}
+      subtitle={dotted(car, trip.cancelledAt && 'Cancelled')}
       trailing={trailing}
       onPress={() => navigate('Trip', { id: trip.id })}
-    />
+    >
+      <Text variant="caption">{dates}</Text>
+    </Row>
   );
 }

@@ -1,0 +1,61 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { type ReactNode, useState } from 'react';
+import { Button, Tappable, TextButton } from '../../ui/buttons';
+import { Icon } from '../../ui/icon';
+import { Stack } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Row } from '../../ui/row';
+import { matcherFor, SearchBox } from '../../ui/search';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { size } from '../../ui/theme';
+import { useCarOptions } from '../vehicles/car-options';
+import { type Choice, ChoiceChip, type OpenChoice } from './choice-chip';
+import { useCarsName } from './scope-names';
+
+export function CarsChoice(choice: Choice<string[]>): ReactNode {
+  return <ChoiceChip label={useCarsName(choice.value)} sheet={CarOptions} {...choice} />;
+}
+
+function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNode {
+  const [ticked, setTicked] = useState(value);
+  const [query, setQuery] = useState('');
+  const matches = matcherFor(query);
+  const cars = useCarOptions().filter(({ label, detail }) => matches(label, detail));
+  const toggle = (id: string): void =>
+    setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
+
+  function choose(vehicleIds: string[]): void {
+    onClose();
+    onChange(vehicleIds);
+  }
+
+  return (
+    <Sheet tall title="Cars" onClose={onClose}>
+      <SearchBox label="Search" value={query} onChange={setQuery} />
+      <List
+        sections={[{ items: cars.map((car) => ({ ...car, isTicked: ticked.includes(car.value) })) }]}
+        keyOf={(car) => car.value}
+        renderItem={({ value: id, label, detail, isTicked }) => (
+          <Tappable role="checkbox" aria-checked={isTicked} onPress={() => toggle(id)}>
+            <Row
+              title={label}
+              subtitle={detail}
+              trailing={isTicked ? <Icon glyph={SquareCheck} color="accent" /> : <Icon glyph={Square} />}
+            />
+          </Tappable>
+        )}
+        empty={
+          <Text color="muted" align="center">
+            No car matches.
+          </Text>
+        }
+      />
+      <Stack gap={0} style={{ paddingBottom: size.margin }}>
+        {ticked.length > 0 && <TextButton label="All cars instead" onPress={() => choose([])} />}
+        <Button label={`Use ${useCarsName(ticked)}`} onPress={() => choose(ticked)} />
+      </Stack>
+    </Sheet>
+  );
+}

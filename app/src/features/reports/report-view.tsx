@@ -1,0 +1,119 @@
+import type { Cents } from '@fleet/core/money/cents';
+import { yearOf } from '@fleet/core/reports/periods';
+import type { Report } from '@fleet/core/reports/report';
+import type { ReportScope } from '@fleet/core/reports/scope';
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/buttons';
+import { Money } from '../../ui/figures';
+import { useFormat } from '../../ui/format';
+import { Inline, Rows, SectionTitle } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { EmptyState } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { TotalsCard } from '../finances/totals-card';
+import { BasisChoice } from './basis-choice';
+import { CarsChoice } from './cars-choice';
+import { Caveats } from './caveats';
+import { ExportButton } from './export-button';
+import { PeriodChoice } from './period-choice';
+import { usePeriodName } from './scope-names';
+import { useOpenTotal } from './use-open-total';
+import { useReport } from './use-report';
+import { summaryPrintout } from '@fleet/core/reports/summary-printout';
+
+export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(scope: ReportScope): void }): ReactNode {
+  const { navigate } = useNavigation();
+  const { money } = useFormat();
+  const report = useReport(scope);
+  const open = useOpenTotal(report);
+  const isEmpty = report.entries.length === 0;
+  const header = (
+    <>
+      <Inline wrap gap={6}>
+        <PeriodChoice value={scope.period} onChange={(period) => onChange({ ...scope, period })} />
+        <CarsChoice value={report.vehicleIds} onChange={(vehicleIds) => onChange({ ...scope, vehicleIds })} />
+        <BasisChoice value={scope.basis} onChange={(basis) => onChange({ ...scope, basis })} />
+      </Inline>
+      <Overview report={report} />
+      <Caveats report={report} />
+      {!isEmpty && <Lines title="Income by kind" report={report} side="income" />}
+      {!isEmpty && <Lines title="Expenses by category" report={report} side="expenses" />}
+    </>
+  );
+  return (
+    <List
+      header={header}
+      sections={[{ title: 'Totals by car', items: isEmpty ? [] : report.cars }]}
+      keyOf={({ vehicleId, name }) => vehicleId ?? name}
+      renderItem={({ vehicleId, only, name, income, expenses, net, netBefore }) => (
+        <Row
+          title={name}
+          subtitle={`${money(income)}\u00a0in · ${money(expenses)}\u00a0out`}
+          trailing={<Compared amount={net} before={netBefore} />}
+          onPress={() => open({ vehicleId, only })}
+        />
+      )}
+      empty={
+        <EmptyState icon={Inbox} title="Nothing in this period" text="Choose another above, or bring in your trips.">
+          <Button kind="secondary" label="Import a file" onPress={() => navigate('Import')} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+function Overview({ report }: { report: Report }): ReactNode {
+  const { navigate } = useNavigation();
+  const { money } = useFormat();
+  const open = useOpenTotal(report);
+  const { period, basis, vehicleIds, total, before } = report;
+  const openTaxSummary = (): void => navigate('TaxSummary', { year: yearOf(period.from), basis, vehicleIds });
+  return (
+    <>
+      <TotalsCard label={`${usePeriodName(period)} net`} totals={total} onPress={(only) => open({ only })}>
+        <Text variant="caption">
+          The period before, {usePeriodName(before.period)}: {money(before.net)} net, from {money(before.income)} in and{' '}
+          {money(before.expenses)} out.
+        </Text>
+      </TotalsCard>
+      <Inline wrap>
+        <View style={styles.action}>
+          <Button small kind="secondary" label="Tax summary" onPress={openTaxSummary} />
+        </View>
+        <View style={styles.action}>
+          <ExportButton small kind="summary" report={report} summaryOf={summaryPrintout} />
+        </View>
+      </Inline>
+    </>
+  );
+}
+
+function Lines({ title, report, side }: { title: string; report: Report; side: 'income' | 'expenses' }): ReactNode {
+  const open = useOpenTotal(report);
+  if (report[side].length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={title} />
+      <Rows>
+        {report[side].map(({ key, name, ...amounts }) => (
+          <Row key={key} title={name} trailing={<Compared {...amounts} />} onPress={() => open({ only: side, line: key })} />
+        ))}
+      </Rows>
+    </>
+  );
+}
+
+function Compared({ amount, before }: { amount: Cents; before: Cents }): ReactNode {
+  return (
+    <>
+      <Money amount={amount} />
+      <Text variant="caption">was {useFormat().money(before)}</Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

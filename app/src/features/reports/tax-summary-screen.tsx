@@ -1,0 +1,101 @@
+import { yearPeriod } from '@fleet/core/reports/periods';
+import { taxPrintout } from '@fleet/core/reports/tax-printout';
+import { REMAINDER_NAME, type TaxItem, type TaxSummary, taxSummaryOf } from '@fleet/core/reports/tax-summary';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useBooks } from '../../data/hooks';
+import type { ScreenProps } from '../../shell/routes';
+import { Money } from '../../ui/figures';
+import { dotted, useFormat } from '../../ui/format';
+import { Inline, Rows, SectionTitle } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TotalsCard } from '../finances/totals-card';
+import { BasisChoice } from './basis-choice';
+import { CarsChoice } from './cars-choice';
+import { Caveats } from './caveats';
+import { ExportButton } from './export-button';
+import { useOpenTotal } from './use-open-total';
+import { useReport } from './use-report';
+import { YearStepper } from './year-stepper';
+
+export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<'TaxSummary'>): ReactNode {
+  const format = useFormat();
+  const books = useBooks();
+  const report = useReport({ ...params, period: yearPeriod(params.year) });
+  const summary = useMemo(() => taxSummaryOf(books, report), [books, report]);
+  const open = useOpenTotal(summary);
+  const header = (
+    <>
+      <Inline wrap gap={6}>
+        <CarsChoice value={summary.vehicleIds} onChange={(vehicleIds) => navigation.setParams({ vehicleIds })} />
+        <BasisChoice value={summary.basis} onChange={(basis) => navigation.setParams({ basis })} />
+      </Inline>
+      <TotalsCard label="Net for the year" totals={summary.total} onPress={(only) => open({ only })} />
+      <Caveats report={summary} />
+      <TaxItems summary={summary} />
+    </>
+  );
+  return (
+    <Screen fixed title="Tax summary" footer={<ExportButton kind="tax summary" report={summary} summaryOf={taxPrintout} />}>
+      <YearStepper year={params.year} onChange={(year) => navigation.setParams({ year })} />
+      <List
+        header={header}
+        sections={[{ title: 'Distance driven on trips', items: summary.distances.cars }]}
+        keyOf={({ car }) => car.id}
+        renderItem={({ car, trips, nights, distance, unmeasured }) => (
+          <Row
+            title={car.name}
+            subtitle={dotted(format.count(trips, 'trip'), format.count(nights, 'night'))}
+            trailing={<Text variant="amount">{unmeasured < trips ? format.distance(distance) : 'Not known'}</Text>}
+            onPress={() => navigation.navigate('Vehicle', { id: car.id })}
+          >
+            {unmeasured > 0 && (
+              <Text variant="caption" color="warning">
+                No usable readings for {format.count(unmeasured, 'trip')}
+              </Text>
+            )}
+          </Row>
+        )}
+        empty={
+          <Text color="muted" align="center">
+            No trip has ended in {params.year}, so there is no distance to show.
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}
+
+function TaxItems({ summary }: { summary: TaxSummary }): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const open = useOpenTotal(summary);
+  const { scheduleC, toDecide } = summary;
+  const rowOf = ({ source, name, day, detail, amount }: TaxItem, number?: string): ReactNode => (
+    <Row
+      key={name + JSON.stringify(source)}
+      title={name}
+      subtitle={dotted(number && `Line ${number}`, day && format.day(day), detail)}
+      trailing={<Money amount={amount} />}
+      onPress={() => ('line' in source ? open(source) : navigate('Vehicle', { id: source.vehicleId }))}
+    />
+  );
+  return (
+    <>
+      {scheduleC && (
+        <>
+          <SectionTitle title="By Schedule C line" />
+          <Rows>
+            {scheduleC.items.map((item) => rowOf(item, item.number))}
+            <Row title={REMAINDER_NAME} trailing={<Money amount={scheduleC.remainder} />} />
+          </Rows>
+        </>
+      )}
+      {toDecide.length > 0 && <SectionTitle title="For an accountant to decide" />}
+      <Rows>{toDecide.map((item) => rowOf(item))}</Rows>
+    </>
+  );
+}

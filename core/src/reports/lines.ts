@@ -1,0 +1,52 @@
+import { type Category, categories, categoryNames } from '../expenses/expense';
+import type { Cents } from '../money/cents';
+import type { Entry } from './entry';
+
+/** A named figure, and what any entry adds to it. A total and the list behind it both come from this. */
+interface Line {
+  name: string;
+  amountOf(entry: Entry): Cents;
+}
+
+const income = ({ kind, amount }: Entry): Cents => (kind === 'expenses' ? 0 : amount);
+const spent = ({ kind, record, amount }: Entry, category: Category): Cents =>
+  kind === 'expenses' && record.category === category ? amount : 0;
+const isSplit = ({ kind, record }: Entry): boolean => kind === 'expenses' && record.interest !== null;
+
+const categoryLines = Object.fromEntries(
+  categories.map((category): [Category, Line] => [
+    category,
+    { name: categoryNames[category], amountOf: (entry) => spent(entry, category) },
+  ]),
+) as Record<Category, Line>;
+
+export const lines = {
+  rent: { name: 'Rent', amountOf: (entry) => income(entry) - entry.parts.reimbursements - entry.parts.otherIncome },
+  reimbursements: { name: 'Reimbursements', amountOf: ({ parts }) => parts.reimbursements },
+  otherIncome: { name: 'Other income', amountOf: ({ parts }) => parts.otherIncome },
+  ...categoryLines,
+
+  receipts: { name: 'Gross receipts', amountOf: (entry) => income(entry) + entry.parts.platformFee },
+  carExpenses: {
+    name: 'Car and truck expenses',
+    amountOf: (entry) => spent(entry, 'fuel') + spent(entry, 'tolls') + spent(entry, 'cleaning'),
+  },
+  commissions: { name: 'Commissions and fees', amountOf: (entry) => spent(entry, 'fees') + entry.parts.platformFee },
+  interest: { name: 'Interest', amountOf: ({ parts }) => parts.interest },
+  upkeep: {
+    name: 'Repairs and maintenance',
+    amountOf: (entry) => spent(entry, 'repair') + spent(entry, 'maintenance'),
+  },
+  licences: { name: 'Taxes and licenses', amountOf: (entry) => spent(entry, 'registration') },
+  unsplitLoans: { name: 'Loan payments not split', amountOf: (entry) => (isSplit(entry) ? 0 : spent(entry, 'loan')) },
+  principal: {
+    name: 'Loan principal',
+    amountOf: (entry) => (isSplit(entry) ? spent(entry, 'loan') - entry.parts.interest : 0),
+  },
+  otherExpenses: { name: 'Other expenses', amountOf: (entry) => spent(entry, 'other') },
+  salesTax: { name: 'Sales tax passed to you', amountOf: ({ parts }) => parts.salesTax },
+} satisfies Record<string, Line>;
+
+export type LineKey = keyof typeof lines;
+
+export const incomeLines = ['rent', 'reimbursements', 'otherIncome'] as const;

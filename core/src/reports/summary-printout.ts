@@ -1,0 +1,81 @@
+import { money, type Printout, type Table } from '../exports/printout';
+import { type Cents, toDecimal } from '../money/cents';
+import type { Period } from '../time/days';
+import { caveatsOf, counted } from './caveats';
+import { calendarName } from './periods';
+import { carLabel, type Report } from './report';
+import { bases } from './scope';
+
+const NAMED_CARS = 4;
+
+const dates = ({ from, to }: Period): string => `${from} to ${to}`;
+const nameOf = (period: Period): string => calendarName(period) ?? dates(period);
+
+/** Such as `summary-q1-2027-by-day-earned`. */
+export function exportName(kind: string, { period, basis, vehicleIds }: Report): string {
+  const cars = vehicleIds.length > 0 ? ` ${counted(vehicleIds.length, 'car')}` : '';
+  return `${kind} ${nameOf(period)} ${bases[basis].name}${cars}`.toLowerCase().replaceAll(' ', '-');
+}
+
+function carsCovered({ vehicleIds, cars }: Report): string {
+  if (vehicleIds.length === 0) return 'All cars';
+  return cars.length > NAMED_CARS ? counted(cars.length, 'chosen car') : cars.map(carLabel).join(', ');
+}
+
+/** Tables under a heading that says what the report covers, and above its notes. */
+export function reportPrintout(title: string, report: Report, tables: Table[]): Printout {
+  const { period, basis, account, entries } = report;
+  const written = (amount: Cents): string => `${toDecimal(amount)} ${account.currency}`;
+  const hasTuroTrips = entries.some(({ kind, record }) => kind === 'trips' && record.platformName === 'Turo');
+  const turoNotes = [
+    'Turo reports earnings after its own fee. That fee is in neither income nor expenses, so a tax form from Turo may show a higher gross.',
+    'Reimbursements are the tolls, tickets, fuel and charging that Turo’s trip export names. They are not netted against expenses. A trip with no such detail counts as rent.',
+  ];
+  return {
+    title: `${title}, ${nameOf(period)}`,
+    facts: [
+      ['Period', dates(period)],
+      ['Basis', `${bases[basis].name}. ${bases[basis].meaning}.`],
+      ['Cars', carsCovered(report)],
+      ['Currency', account.currency],
+      ['Prepared', `${report.preparedOn} for ${account.email}`],
+    ],
+    tables,
+    notes: [...caveatsOf(report, written), ...(hasTuroTrips ? turoNotes : [])],
+  };
+}
+
+export function summaryTables(report: Report): [totals: Table, ...details: Table[]] {
+  const { total, before, cars } = report;
+  const periods = [calendarName(report.period) ?? 'This period', calendarName(before.period) ?? 'Period before'];
+  const linesOf = (side: 'income' | 'expenses', title: string, column: string): Table => ({
+    title,
+    columns: [column, ...periods],
+    rows: report[side].map((line) => [line.name, money(line.amount), money(line.before)]),
+    total: [`Total ${side}`, money(total[side]), money(before[side])],
+  });
+  return [
+    {
+      title: 'Totals',
+      columns: ['Figure', ...periods],
+      rows: [
+        ['Income', money(total.income), money(before.income)],
+        ['Expenses', money(total.expenses), money(before.expenses)],
+      ],
+      total: ['Net', money(total.net), money(before.net)],
+      note: `The period before is ${dates(before.period)}.`,
+    },
+    linesOf('income', 'Income by kind', 'Kind'),
+    linesOf('expenses', 'Expenses by category', 'Category'),
+    {
+      title: 'By car',
+      columns: ['Car', 'Income', 'Expenses', 'Net', 'Net before'],
+      rows: cars.map((car) => [carLabel(car), ...[car.income, car.expenses, car.net, car.netBefore].map(money)]),
+      total: ['Total', ...[total.income, total.expenses, total.net, before.net].map(money)],
+    },
+  ];
+}
+
+export function summaryPrintout(report: Report): Printout {
+  return reportPrintout('Income and expenses', report, summaryTables(report));
+}

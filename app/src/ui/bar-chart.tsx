@@ -15,7 +15,7 @@ type Bar = { month: Month; amount: Cents; expenses?: Cents };
 
 const HEIGHT = 84;
 /** The chart keeps this much room around its plot, and has no setting for it. */
-const INSET = { top: 18, right: 14, bottom: 12, left: 10 };
+const INSET = { top: 18, right: 14, bottom: 34, left: 10 };
 const LEAST_BAR = 2;
 
 /** One bar a month, or a pair. A negative amount hangs below the line, and a loss is red. */
@@ -25,7 +25,7 @@ export function BarChart({ bars, onPress }: { bars: Bar[]; onPress(month: Month)
   const figuresOf = ({ amount, expenses }: Bar): string =>
     expenses === undefined ? format.money(amount) : `${format.money(amount)} in, ${format.money(expenses)} out`;
   return (
-    <Inline gap={0} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Inline gap={0} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.chart}>
       {width > 0 && <Plot bars={bars} width={width} />}
       {bars.map((bar) => (
         <Tappable
@@ -85,7 +85,7 @@ function Plot({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
         theme={{ background: 'transparent', plotBackground: 'transparent' }}
         legend={false}
         showHorizontalGridLines={false}
-        // A hidden label would still take room, but an empty one takes none.
+        // A hidden label would still widen the inset, but an empty one does not.
         formatXLabel={() => ''}
         formatYLabel={() => ''}
       />
@@ -94,6 +94,7 @@ function Plot({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  chart: { marginTop: 6 },
   plot: { position: 'absolute', top: -INSET.top, left: -INSET.left, pointerEvents: 'none' },
   column: { flex: 1, minWidth: 0, paddingTop: HEIGHT + 6 },
 });

@@ -2,6 +2,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
 import { Button, Tappable, TextButton } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
@@ -19,6 +20,7 @@ export function CarsChoice(choice: Choice<string[]>): ReactNode {
 }
 
 function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNode {
+  const { count } = useFormat();
   const [ticked, setTicked] = useState(value);
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
@@ -54,7 +56,10 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
       />
       <Stack gap={0} style={{ paddingBottom: size.margin }}>
         {ticked.length > 0 && <TextButton label="All cars instead" onPress={() => choose([])} />}
-        <Button label={`Use ${useCarsName(ticked)}`} onPress={() => choose(ticked)} />
+        <Button
+          label={ticked.length > 0 ? `Use ${count(ticked.length, 'car')}` : 'Use all cars'}
+          onPress={() => choose(ticked)}
+        />
       </Stack>
     </Sheet>
   );

@@ -41,11 +41,7 @@ function MonthCell({ month, income, expenses, net, isEmpty, onPress }: MonthTota
   const isNow = month === monthOf(useToday());
   const details = isEmpty ? ['No activity'] : [`${format.money(income)} in`, `${format.money(expenses)} out`];
   return (
-    <Tappable
-      aria-label={`${format.month(month)}: ${[`${format.money(net)} net`, ...details].join(', ')}`}
-      onPress={onPress}
-      style={[styles.cell, { backgroundColor: useTheme().card }]}
-    >
+    <Tappable onPress={onPress} style={[styles.cell, { backgroundColor: useTheme().card }]}>
       <Text variant="caption" color={isNow ? 'accent' : 'muted'}>
         {format.date(month, { month: 'short' })}
         {isNow && ' · now'}

@@ -39,8 +39,16 @@ function PeriodOptions({ value, onChange, onClose }: OpenChoice<Period>): ReactN
       {gridOf(recentPresets(today), 2)}
       {gridOf(quarterPresets(today), 4)}
       <Rows>
-        <DayRow label="Start date" value={draft.from} onChange={(from) => setDraft({ from, to: laterOf(from, draft.to) })} />
-        <DayRow label="End date" value={draft.to} onChange={(to) => setDraft({ from: earlierOf(draft.from, to), to })} />
+        <DayRow
+          label="Start date"
+          value={draft.from}
+          onChange={(from) => setDraft({ from, to: laterOf(from, draft.to) })}
+        />
+        <DayRow
+          label="End date"
+          value={draft.to}
+          onChange={(to) => setDraft({ from: earlierOf(draft.from, to), to })}
+        />
       </Rows>
       <Button label="Use these dates" onPress={() => choose(draft)} />
     </Sheet>

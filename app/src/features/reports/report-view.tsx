@@ -2,6 +2,7 @@ import type { Cents } from '@fleet/core/money/cents';
 import { yearOf } from '@fleet/core/reports/periods';
 import type { Report } from '@fleet/core/reports/report';
 import type { ReportScope } from '@fleet/core/reports/scope';
+import { summaryPrintout } from '@fleet/core/reports/summary-printout';
 import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
@@ -23,7 +24,6 @@ import { PeriodChoice } from './period-choice';
 import { usePeriodName } from './scope-names';
 import { useOpenTotal } from './use-open-total';
 import { useReport } from './use-report';
-import { summaryPrintout } from '@fleet/core/reports/summary-printout';
 
 export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(scope: ReportScope): void }): ReactNode {
   const { navigate } = useNavigation();
@@ -100,7 +100,12 @@ function Lines({ title, report, side }: { title: string; report: Report; side: '
       <SectionTitle title={title} />
       <Rows>
         {report[side].map(({ key, name, ...amounts }) => (
-          <Row key={key} title={name} trailing={<Compared {...amounts} />} onPress={() => open({ only: side, line: key })} />
+          <Row
+            key={key}
+            title={name}
+            trailing={<Compared {...amounts} />}
+            onPress={() => open({ only: side, line: key })}
+          />
         ))}
       </Rows>
     </>

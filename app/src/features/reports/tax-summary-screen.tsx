@@ -39,7 +39,11 @@ export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<
     </>
   );
   return (
-    <Screen fixed title="Tax summary" footer={<ExportButton kind="tax summary" report={summary} summaryOf={taxPrintout} />}>
+    <Screen
+      fixed
+      title="Tax summary"
+      footer={<ExportButton kind="tax summary" report={summary} summaryOf={taxPrintout} />}
+    >
       <YearStepper year={params.year} onChange={(year) => navigation.setParams({ year })} />
       <List
         header={header}

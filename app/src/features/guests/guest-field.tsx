@@ -1,4 +1,5 @@
 import { sortBy } from '@fleet/core/collections';
+import type { Trip } from '@fleet/core/trips/trip';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useMemo } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -11,17 +12,23 @@ import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
 
 /** Picks a guest, or adds one by name without leaving the form. */
-export function GuestField<Values extends FieldValues>(props: FieldProps<Values>): ReactNode {
+export function GuestField<Values extends FieldValues>({
+  trip,
+  ...props
+}: FieldProps<Values> & { trip: Trip | undefined }): ReactNode {
   const guests = useRecords('guests');
   const editor = useEditor();
   const attempt = useAttempt();
   const options = useMemo(() => {
     const inOrder = sortBy(guests.values(), ({ name }) => name.toLowerCase());
+    const unlinked = trip?.guestName
+      ? { label: trip.guestName, detail: `The name from ${trip.platformName}` }
+      : { label: 'No guest' };
     return [
-      { value: null, label: 'No guest' },
+      { value: null, ...unlinked },
       ...inOrder.map(({ id, name, phone, email }) => ({ value: id, label: name, detail: dotted(phone, email) })),
     ];
-  }, [guests]);
+  }, [guests, trip]);
 
   const offerToAdd = (name: string, choose: (id: string) => void): ReactNode =>
     name ? (

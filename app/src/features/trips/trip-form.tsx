@@ -1,51 +1,63 @@
-import type { FieldsOf } from '@fleet/core/records/kinds';
-import { addDays, daysBetween, earlierOf } from '@fleet/core/time/days';
-import { dayIn, type LocalTime, toInstant, toLocal } from '@fleet/core/time/zones';
+import { addDays, type Day, earlierOf } from '@fleet/core/time/days';
+import { dayIn, toInstant } from '@fleet/core/time/zones';
 import { holdsCarOn } from '@fleet/core/trips/schedule';
 import { localDaysOf, tripSpread } from '@fleet/core/trips/trip-days';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useAccount, useRecord, useToday } from '../../data/hooks';
+import { useAccount, useRecord, useRecords, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { SwitchRow } from '../../ui/form/choice-fields';
-import { DayRow, InstantField } from '../../ui/form/date-fields';
+import { DayRow } from '../../ui/form/date-fields';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
 import { type SavingForm, useRecordForm } from '../../ui/form/use-saving-form';
+import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { ValueRow } from '../../ui/row';
+import { HoldNotices } from '../availability/hold-notices';
+import { useHoldsByCar, useHoldText, usualTimesFrom } from '../availability/use-holds';
 import { SplitNotice } from '../finances/split-notice';
 import { GuestField } from '../guests/guest-field';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
+import { type TripFields, TripTimes } from './trip-times';
 import { useTripsOfCar } from './use-clashes';
 
 export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactNode {
   const record = useRecord('trips', params.id);
-  const { timezone } = useAccount();
-  const today = useToday();
   const onlyCar = useOnlyCar();
-  const morningIn = (days: number): string => toInstant(`${addDays(today, days)}T10:00`, timezone);
   const defaults = {
-    pickupAt: morningIn(1),
-    returnAt: morningIn(4),
+    ...usualTimesFrom(addDays(useToday(), 1), useAccount().timezone),
     ...params.defaults,
     vehicleId: params.defaults?.vehicleId ?? onlyCar,
   };
   const form = useRecordForm('trips', { record, defaults, together: ['pickupAt', 'returnAt'] });
   const { control } = form;
+  const [vehicleId, pickupAt, returnAt] = form.watch(['vehicleId', 'pickupAt', 'returnAt']);
+  const holds = useHoldsByCar({ pickupAt, returnAt, tripId: params.id });
+  const textOf = useHoldText();
+  const isTaken = useTakenDays(vehicleId, params.id);
+
+  function whyBusy(carId: string): string | undefined {
+    const hold = holds.get(carId)?.[0];
+    return hold && `Busy: ${textOf(hold)}`;
+  }
+
   return (
     <FormScreen title={params.id ? 'Edit trip' : 'New private trip'} form={form}>
       <Rows>
-        <CarField control={control} name="vehicleId" label="Car" />
-        <GuestField control={control} name="guestId" label="Guest" />
+        <CarField control={control} name="vehicleId" label="Car" noteOn={whyBusy} />
+        <GuestField control={control} name="guestId" label="Guest" trip={record} />
       </Rows>
       {record?.source === 'platform' ? (
         <Notice tone="info" icon={Lock}>
           The times and amounts come from {record.platformName}, and change only with the next import.
         </Notice>
       ) : (
-        <RentalFields form={form} tripId={params.id} />
+        <TripTimes form={form} isBooked={isTaken} />
       )}
+      {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} />}
+      {record?.source !== 'platform' && <MoneyFields form={form} />}
       <Rows>
         <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       </Rows>
@@ -53,27 +65,25 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   );
 }
 
-function RentalFields({
-  form,
-  tripId,
-}: {
-  form: SavingForm<FieldsOf<'trips'>>;
-  tripId: string | undefined;
-}): ReactNode {
+function useTakenDays(vehicleId: string | null, tripId: string | undefined): ((day: Day) => boolean) | undefined {
+  const trips = useTripsOfCar(vehicleId);
+  const blocks = [...useRecords('blocks').values()].filter((block) => block.vehicleId === vehicleId);
+  if (!vehicleId) return undefined;
+  return (day) =>
+    trips.some((trip) => trip.id !== tripId && holdsCarOn(trip, day)) ||
+    blocks.some(({ startDate, endDate }) => startDate <= day && day <= endDate);
+}
+
+function MoneyFields({ form }: { form: SavingForm<TripFields> }): ReactNode {
   const { control, setValue } = form;
   const { timezone } = useAccount();
   const today = useToday();
+  const format = useFormat();
   const values = form.watch();
-  const others = useTripsOfCar(values.vehicleId).filter(({ id }) => id !== tripId);
-  const isBooked = values.vehicleId ? (day: string) => others.some((trip) => holdsCarOn(trip, day)) : undefined;
+  const spread = tripSpread({ ...values, ...localDaysOf(values, timezone) });
+  const showsEarnings = values.platformFee > 0 && !Number.isNaN(spread.amount);
   const setPaidOn = (day: string): void =>
     setValue('paidAt', toInstant(`${day}T12:00`, timezone), { shouldDirty: true });
-
-  /** A pickup moved past the return takes the return along, keeping the trip's length. */
-  function keepReturnAfter(from: LocalTime, to: LocalTime): void {
-    const back = toLocal(values.returnAt, timezone);
-    if (to >= back) setValue('returnAt', toInstant(addDays(back, daysBetween(from, to)) + back.slice(10), timezone));
-  }
 
   function setPaid(isPaid: boolean): void {
     const returnDay = dayIn(values.returnAt, timezone);
@@ -84,18 +94,18 @@ function RentalFields({
   return (
     <>
       <Rows>
-        <InstantField control={control} name="pickupAt" label="Pickup" isBooked={isBooked} onMove={keepReturnAfter} />
-        <InstantField control={control} name="returnAt" label="Return" isBooked={isBooked} />
-      </Rows>
-      <Rows>
         <AmountField control={control} name="grossAmount" label="Gross amount" />
         <AmountField control={control} name="platformFee" label="Fee" whenEmpty={0} />
+        {showsEarnings && <ValueRow label="You earn" value={format.money(spread.amount)} />}
         <SwitchRow label="Paid" value={values.payoutState === 'paid'} onChange={setPaid} />
         {values.payoutState === 'paid' && (
           <DayRow label="Paid on" value={values.paidAt && dayIn(values.paidAt, timezone)} onChange={setPaidOn} />
         )}
       </Rows>
-      <SplitNotice spread={tripSpread({ ...values, ...localDaysOf(values, timezone) })} by="night" />
+      {showsEarnings && spread.amount < 0 && !values.cancelledAt && (
+        <Notice tone="warning">The fee is more than the gross amount, so this trip loses money.</Notice>
+      )}
+      <SplitNotice spread={spread} by="night" />
     </>
   );
 }

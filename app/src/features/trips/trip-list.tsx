@@ -7,7 +7,7 @@ import { TextButton } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { idOf, List, type Section } from '../../ui/list';
 import { matcherFor } from '../../ui/search';
-import type { TripFilters } from './trip-filters';
+import { sourceOf, type TripFilters } from './trip-filters';
 import { TripRow } from './trip-row';
 
 const byPickup = ({ pickupAt }: Trip): string => pickupAt;
@@ -23,7 +23,7 @@ function useFilteredTrips({ vehicleId, source, state, search }: TripFilters): Tr
     return [...trips.values()].filter(
       (trip) =>
         (vehicleId === undefined || trip.vehicleId === vehicleId) &&
-        (!source || trip.source === source) &&
+        (!source || sourceOf(trip) === source) &&
         (!state || tripState(trip, now) === state) &&
         (!query ||
           matches(

@@ -4,9 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRecords } from '../../data/hooks';
 import { useUiState } from '../../shell/ui-state';
-import { AddButton, Button } from '../../ui/buttons';
+import { AddButton, Button, TextButton } from '../../ui/buttons';
+import { Inline } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
 import { TabScreen } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
+import { Calendar } from '../calendar/calendar';
 import { TripFilterBar } from './trip-filters';
 import { TripList } from './trip-list';
 
@@ -29,10 +32,18 @@ export function TripsScreen(): ReactNode {
       <Button kind="secondary" label="Add a private trip" onPress={addTrip} />
     </EmptyState>
   );
+  const { view = 'List' } = filters;
+  const actions = (
+    <Inline gap={16}>
+      {view === 'Calendar' && <TextButton label="Block days" onPress={() => navigate('BlockForm', {})} />}
+      <AddButton label="Add trip" onPress={addTrip} />
+    </Inline>
+  );
   return (
-    <TabScreen fixed title="Trips" action={<AddButton label="Add trip" onPress={addTrip} />}>
-      {hasTrips && <TripFilterBar />}
-      <TripList {...filters} empty={empty} />
+    <TabScreen fixed title="Trips" action={actions}>
+      <Segmented options={['List', 'Calendar']} value={view} onChange={(to) => setFilters({ ...filters, view: to })} />
+      {view === 'List' && hasTrips && <TripFilterBar />}
+      {view === 'List' ? <TripList {...filters} empty={empty} /> : <Calendar />}
     </TabScreen>
   );
 }

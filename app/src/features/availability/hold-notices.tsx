@@ -1,0 +1,23 @@
+import type { Hold } from '@fleet/core/availability/spans';
+import type { ReactNode } from 'react';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { useHoldText, useOpenHold } from './use-holds';
+
+const NAMED = 3;
+
+/** Warns, while a form is being filled in, of what already has the car. */
+export function HoldNotices({ holds = [] }: { holds: Hold[] | undefined }): ReactNode {
+  const textOf = useHoldText();
+  const open = useOpenHold();
+  return (
+    <>
+      {holds.slice(0, NAMED).map((hold) => (
+        <Notice key={hold.record.id} tone="warning" onPress={() => open(hold)}>
+          {textOf(hold)}
+        </Notice>
+      ))}
+      {holds.length > NAMED && <Text variant="caption">And {holds.length - NAMED} more on those days.</Text>}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { addDays, type Month } from '@fleet/core/time/days';
+import { useNavigation } from '@react-navigation/native';
+import Car from 'lucide-react-native/icons/car';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ReactNode, useState } from 'react';
+import { useToday } from '../../data/hooks';
+import { Button, Chip, Tappable } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
+import { Inline, Stack } from '../../ui/layout';
+import { EmptyState } from '../../ui/notice';
+import { MonthGrid } from '../../ui/pickers/month-picker';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { Grid } from './grid';
+import { Legend } from './legend';
+import { type CalendarRow, useCalendarRows } from './use-calendar-rows';
+import { useViewport, type Viewport } from './use-viewport';
+
+export function Calendar(): ReactNode {
+  const { navigate } = useNavigation();
+  const rows = useCalendarRows();
+  if (rows.length > 0) return <FilledCalendar rows={rows} />;
+  return (
+    <EmptyState icon={Car} title="No cars to show" text="Each car gets a row here, with its booked and free days.">
+      <Button label="Add a car" onPress={() => navigate('VehicleForm', {})} />
+    </EmptyState>
+  );
+}
+
+function FilledCalendar({ rows }: { rows: CalendarRow[] }): ReactNode {
+  const viewport = useViewport(addDays(useToday(), -1));
+  return (
+    <>
+      <Toolbar month={viewport.month} startAt={viewport.startAt} />
+      <Grid rows={rows} viewport={viewport} />
+      <Legend />
+    </>
+  );
+}
+
+const Toolbar = memo(function Toolbar({ month, startAt }: Pick<Viewport, 'month' | 'startAt'>): ReactNode {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const title = useFormat().month(month);
+  const [isChoosing, setChoosing] = useState(false);
+
+  function jump(to: Month): void {
+    setChoosing(false);
+    startAt(`${to}-01`);
+  }
+
+  return (
+    <Inline>
+      <Stack grow>
+        <Tappable aria-label={`${title}, choose another month`} onPress={() => setChoosing(true)}>
+          <Text variant="heading">{title}</Text>
+        </Tappable>
+      </Stack>
+      <Chip icon={Search} label="Free cars" onPress={() => navigate('FreeCars')} />
+      <Chip label="Today" onPress={() => startAt(addDays(today, -1))} />
+      {isChoosing && (
+        <Sheet title="Month" onClose={() => setChoosing(false)}>
+          <MonthGrid month={month} onChange={jump} />
+        </Sheet>
+      )}
+    </Inline>
+  );
+});

@@ -1,0 +1,58 @@
+import { dayFromNumber, dayNumber } from '@fleet/core/time/days';
+import { memo, type ReactNode, useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useToday } from '../../data/hooks';
+import { useFormat } from '../../ui/format';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { DAY_WIDTH, GRID_WIDTH, NAME_WIDTH, numbersIn, xOf } from './geometry';
+import type { Viewport } from './use-viewport';
+
+export const DateStrip = memo(function DateStrip({ days, scrollX }: Pick<Viewport, 'days' | 'scrollX'>): ReactNode {
+  const today = dayNumber(useToday());
+  const following = useMemo(() => ({ transform: [{ translateX: Animated.multiply(scrollX, -1) }] }), [scrollX]);
+  return (
+    <View aria-hidden style={[styles.strip, { borderColor: useTheme().line }]}>
+      <View style={styles.opening}>
+        <Animated.View style={[styles.dates, following]}>
+          {numbersIn(days).map((day) => (
+            <DateLabel key={day} number={day} isToday={day === today} />
+          ))}
+        </Animated.View>
+      </View>
+    </View>
+  );
+});
+
+const DateLabel = memo(function DateLabel({ number, isToday }: { number: number; isToday: boolean }): ReactNode {
+  const format = useFormat();
+  const theme = useTheme();
+  const day = dayFromNumber(number);
+  const date = Number(day.slice(8));
+  return (
+    <View style={[styles.day, { left: xOf(number) }]}>
+      <Text variant="label" color={date === 1 ? 'accent' : 'muted'} allowFontScaling={false} style={styles.weekday}>
+        {format.date(day, date === 1 ? { month: 'short' } : { weekday: 'narrow' })}
+      </Text>
+      <Text
+        variant="label"
+        color={isToday ? 'card' : 'ink'}
+        align="center"
+        allowFontScaling={false}
+        style={[styles.date, isToday && [styles.today, { backgroundColor: theme.accent }]]}
+      >
+        {date}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { paddingLeft: NAME_WIDTH, borderBottomWidth: 1 },
+  opening: { height: 55, overflow: 'hidden' },
+  dates: { width: GRID_WIDTH, flex: 1 },
+  day: { position: 'absolute', top: 8, width: DAY_WIDTH, alignItems: 'center' },
+  weekday: { fontSize: 11, lineHeight: 15, fontWeight: '500' },
+  date: { fontSize: 13, lineHeight: 26, width: 26 },
+  today: { borderRadius: 13, overflow: 'hidden' },
+});

@@ -1,0 +1,30 @@
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '../../ui/buttons';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { useShowTrips } from '../trips/trip-filters';
+import { NAME_WIDTH, ROW_HEIGHT, TEXT_GROWTH } from './geometry';
+
+/** It also draws the line above its row, which then need not be as long as the grid. */
+export const RowName = memo(function RowName({ car, top }: { car: Vehicle | undefined; top: number }): ReactNode {
+  const { navigate } = useNavigation();
+  const showTrips = useShowTrips();
+  const open = (): void => (car ? navigate('Vehicle', { id: car.id }) : showTrips({ vehicleId: null }));
+  return (
+    <View style={[styles.row, { top: top - 1, borderColor: useTheme().line }]}>
+      <Tappable onPress={open} style={styles.name}>
+        <Text variant="label" color={car ? 'ink' : 'warning'} numberOfLines={3} maxFontSizeMultiplier={TEXT_GROWTH}>
+          {car?.name ?? 'Unassigned'}
+        </Text>
+      </Tappable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, borderTopWidth: 1 },
+  name: { flex: 1, width: NAME_WIDTH, paddingLeft: 12, paddingRight: 2 },
+});

@@ -2,6 +2,8 @@ import { Refusal } from '@fleet/core/refusal';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { createLog } from './log';
+import { smtpMailer } from './mailer';
+import { createErrorReporter } from './monitoring/error-reporter';
 import type { Services } from './services';
 import { readSettings, SettingsError } from './settings';
 
@@ -9,11 +11,13 @@ import { readSettings, SettingsError } from './settings';
 export async function productionServices(): Promise<Services> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
+  const mailer = smtpMailer(settings);
   const database = await connect(settings.DATABASE_URL, log).catch((error: NodeJS.ErrnoException) => {
     throw new SettingsError(`PostgreSQL cannot be used at DATABASE_URL: ${error.message || error.code}`);
   });
   await migrate(database);
-  return { settings, database, log, now: () => new Date().toISOString() };
+  const reportError = await createErrorReporter(settings, log);
+  return { settings, database, log, reportError, mailer, now: () => new Date().toISOString() };
 }
 
 /** An operator's mistake gets a sentence; anything else keeps its stack. */

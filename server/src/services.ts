@@ -1,6 +1,8 @@
 import type { Instant } from '@fleet/core/time/zones';
 import type { Logger } from 'pino';
 import type { Database } from './db/connect';
+import type { Mailer } from './mailer';
+import type { ErrorReporter } from './monitoring/error-reporter';
 import type { Settings } from './settings';
 
 /** What an entry point hands to the server. */
@@ -9,4 +11,7 @@ export interface Services {
   database: Database;
   now(): Instant;
   log: Logger;
+  reportError: ErrorReporter;
+  /** Absent when the server sends no mail. */
+  mailer: Mailer | undefined;
 }

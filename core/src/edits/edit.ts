@@ -11,10 +11,16 @@ export interface Edit {
   id: string;
   /** Only the fields that the host set, as the API writes them. */
   fields?: Record<string, unknown>;
+  /** How many other records the host saw go with a deleted one. If more would go by now, the edit is refused. */
+  dependents?: number;
 }
+
+/** The header in which a request says when its edit was made, which may be weeks before it is sent. */
+export const MADE_AT_HEADER = 'Made-At';
 
 export interface EditContext {
   account: Account;
+  /** When the edit was made. */
   now: Instant;
 }
 

@@ -1,8 +1,12 @@
 import { accounts } from '@fleet/core/account/account';
 import { encodeRecord } from '@fleet/core/records/kinds';
-import { createRoutes, describe, reading } from '../http/routes';
+import { tryLimit } from '../http/limits';
+import { createRoutes, describe, type Routes, reading } from '../http/routes';
 import { saveRecord } from '../records/routes';
 import { accountOf } from '../records/store';
+import type { Services } from '../services';
+import { archiveOf } from './archive';
+import { deleteAccount } from './delete-account';
 
 export const accountRoutes = createRoutes();
 
@@ -17,3 +21,29 @@ describe(accountRoutes, 'patch', '/account', {
 accountRoutes.patch('/account', async (c) =>
   c.json(await saveRecord(c, { action: 'update', kind: 'accounts', id: c.var.session.accountId })),
 );
+
+describe(accountRoutes, 'delete', '/account', { summary: 'Delete the account and all that it holds, at once' });
+accountRoutes.delete('/account', async (c) => {
+  await deleteAccount(c.var.services, c.var.session.accountId);
+  return c.body(null, 204);
+});
+
+export function archiveRoutes(services: Services): Routes {
+  const routes = createRoutes();
+  // Each download holds a database connection while it lasts.
+  const downloads = tryLimit(services, 'archive', 5, 15);
+
+  describe(routes, 'get', '/account/archive', {
+    summary: 'Download all of the account’s data',
+    reply: 'application/zip',
+  });
+  routes.get('/account/archive', async (c) => {
+    const { accountId } = c.var.session;
+    await downloads.spend(c, accountId);
+    return c.body(archiveOf(services, accountId), 200, {
+      'Content-Type': 'application/zip',
+      'Content-Disposition': 'attachment; filename="rental-fleet.zip"',
+    });
+  });
+  return routes;
+}

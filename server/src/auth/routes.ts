@@ -1,12 +1,13 @@
-import { credentials, tokens } from '@fleet/core/account/sign-in';
+import { signedInPhones, signInRequest, tokens } from '@fleet/core/account/sign-in';
 import { Refusal } from '@fleet/core/refusal';
 import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 import { clientAddress, tryLimit } from '../http/limits';
 import { bodyOf, createRoutes, describe, type Env, type RequestContext, type Routes } from '../http/routes';
+import { idParam } from '../records/routes';
 import type { Services } from '../services';
 import { checkCredentials } from './passwords';
-import { endSession, refreshSession, sessionOf, startSession } from './sessions';
+import { endSession, listSessions, refreshSession, sessionOf, startSession } from './sessions';
 
 const refreshRequest = z.object({ refresh_token: z.string() });
 
@@ -25,19 +26,23 @@ export function signInRoutes(services: Services): Routes {
   const routes = createRoutes();
   const failures = tryLimit(services, 'sign-in', 10, 15);
 
-  describe(routes, 'post', '/auth/login', { summary: 'Sign in', body: credentials, reply: tokens, needsToken: false });
+  describe(routes, 'post', '/auth/login', {
+    summary: 'Sign in',
+    body: signInRequest,
+    reply: tokens,
+    needsToken: false,
+  });
   routes.post('/auth/login', async (c) => {
-    const given = await bodyOf(c, credentials);
+    const given = await bodyOf(c, signInRequest);
     const subject = `${given.email} ${clientAddress(c)}`;
     await failures.check(c, subject);
-    const accountId = await checkCredentials(services.database, given);
-    if (!accountId) {
-      await failures.spend(c, subject);
-      throw new Refusal('unauthorized', 'Wrong email or password');
-    }
+    const password = await checkCredentials(services.database, given);
     // Guesses sent together all pass the first check.
     await failures.check(c, subject);
-    return c.json(await startSession(services, accountId));
+    const started = password && (await startSession(services, password, given.deviceName));
+    if (started) return c.json(started);
+    await failures.spend(c, subject);
+    throw new Refusal('unauthorized', 'Wrong email or password');
   });
 
   describe(routes, 'post', '/auth/refresh', {
@@ -59,5 +64,17 @@ export const signOutRoutes = createRoutes();
 describe(signOutRoutes, 'post', '/auth/logout', { summary: 'End this session' });
 signOutRoutes.post('/auth/logout', async (c) => {
   await endSession(c.var.services, c.var.session);
+  return c.body(null, 204);
+});
+
+describe(signOutRoutes, 'get', '/sessions', { summary: 'List the signed-in phones', reply: signedInPhones });
+signOutRoutes.get('/sessions', async (c) =>
+  c.json({ items: await listSessions(c.var.services, c.var.session), nextCursor: null }),
+);
+
+describe(signOutRoutes, 'delete', '/sessions/{id}', { summary: 'Sign one phone out' });
+signOutRoutes.delete('/sessions/:id', async (c) => {
+  const hasEnded = await endSession(c.var.services, { ...c.var.session, id: idParam(c) });
+  if (!hasEnded) throw new Refusal('not_found', 'That phone is already signed out');
   return c.body(null, 204);
 });

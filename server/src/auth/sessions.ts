@@ -1,42 +1,78 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { SESSION_MS, type Tokens } from '@fleet/core/account/sign-in';
+import { SESSION_MS, type SignedInPhone, type Tokens } from '@fleet/core/account/sign-in';
 import * as field from '@fleet/core/records/fields';
 import { instantOf } from '@fleet/core/time/zones';
 import { jwtVerify, SignJWT } from 'jose';
 import { inAccount } from '../db/scope';
 import type { Services } from '../services';
+import type { StoredPassword } from './passwords';
 
 export interface Session {
   accountId: string;
   id: string;
 }
 
+type PhoneColumns = { sessions: { deviceName: string; lastSeenAt: string } };
 const ACCESS_SECONDS = 3600;
 
 const digestOf = (token: string): string => createHash('sha256').update(token).digest('hex');
 const keyOf = ({ settings }: Services): Uint8Array => Buffer.from(settings.TOKEN_SECRET);
 
-export async function startSession(services: Services, accountId: string): Promise<Tokens> {
+/** Resolves to nothing if the password has changed since it was checked. */
+export function startSession(
+  services: Services,
+  { accountId, hash }: StoredPassword,
+  deviceName: string,
+): Promise<Tokens | undefined> {
   const session = { accountId, id: randomUUID() };
   // The token names its account, so that it is looked up inside that account like everything else.
   const refreshToken = `${accountId}.${randomBytes(32).toString('base64url')}`;
   const createdAt = services.now();
-  const expiresAt = instantOf(Date.parse(createdAt) + SESSION_MS);
-  await inAccount(services.database, accountId, async ({ tx }) => {
+  const times = { createdAt, lastSeenAt: createdAt, expiresAt: instantOf(Date.parse(createdAt) + SESSION_MS) };
+  return inAccount(services.database, accountId, async ({ tx }) => {
+    const password = tx.selectFrom('passwords').select('hash').where('accountId', '=', accountId).forShare();
+    if ((await password.executeTakeFirst())?.hash !== hash) return undefined;
     await tx.deleteFrom('sessions').where('accountId', '=', accountId).where('expiresAt', '<=', createdAt).execute();
     await tx
+      .withTables<PhoneColumns>()
       .insertInto('sessions')
-      .values({ ...session, refreshHash: digestOf(refreshToken), createdAt, expiresAt })
+      .values({ ...session, ...times, deviceName, refreshHash: digestOf(refreshToken) })
       .execute();
+    return tokensFor(services, session, refreshToken);
   });
-  return tokensFor(services, session, refreshToken);
 }
 
 /** The refresh token stays the same, so a lost reply costs nothing. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<Tokens | undefined> {
   const accountId = field.id.safeParse(refreshToken.split('.')[0]).data;
-  const session = accountId && (await liveSession(services, accountId, 'refreshHash', digestOf(refreshToken)));
-  return session ? tokensFor(services, session, refreshToken) : undefined;
+  if (!accountId) return undefined;
+  const now = services.now();
+  const session = await inAccount(services.database, accountId, ({ tx }) =>
+    tx
+      .withTables<PhoneColumns>()
+      .updateTable('sessions')
+      .set({ lastSeenAt: now })
+      .where('accountId', '=', accountId)
+      .where('refreshHash', '=', digestOf(refreshToken))
+      .where('expiresAt', '>', now)
+      .returning(['accountId', 'id'])
+      .executeTakeFirst(),
+  );
+  return session && tokensFor(services, session, refreshToken);
+}
+
+export async function listSessions({ database, now }: Services, { accountId, id }: Session): Promise<SignedInPhone[]> {
+  const sessions = await inAccount(database, accountId, ({ tx }) =>
+    tx
+      .withTables<PhoneColumns>()
+      .selectFrom('sessions')
+      .select(['id', 'deviceName', 'createdAt', 'lastSeenAt'])
+      .where('accountId', '=', accountId)
+      .where('expiresAt', '>', now())
+      .orderBy('lastSeenAt', 'desc')
+      .execute(),
+  );
+  return sessions.map((session) => ({ ...session, current: session.id === id }));
 }
 
 export async function sessionOf(services: Services, accessToken: string): Promise<Session | undefined> {
@@ -44,27 +80,24 @@ export async function sessionOf(services: Services, accessToken: string): Promis
   const claims = await jwtVerify<{ sub: string; sid: string }>(accessToken, keyOf(services), options).catch(
     () => undefined,
   );
-  return claims && liveSession(services, claims.payload.sub, 'id', claims.payload.sid);
+  return claims && liveSession(services, claims.payload.sub, claims.payload.sid);
 }
 
-export async function endSession({ database }: Services, { accountId, id }: Session): Promise<void> {
-  await inAccount(database, accountId, ({ tx }) =>
-    tx.deleteFrom('sessions').where('accountId', '=', accountId).where('id', '=', id).execute(),
+/** Resolves to whether there was such a session. */
+export async function endSession({ database }: Services, { accountId, id }: Session): Promise<boolean> {
+  const { numDeletedRows } = await inAccount(database, accountId, ({ tx }) =>
+    tx.deleteFrom('sessions').where('accountId', '=', accountId).where('id', '=', id).executeTakeFirstOrThrow(),
   );
+  return numDeletedRows > 0;
 }
 
-function liveSession(
-  { database, now }: Services,
-  accountId: string,
-  column: 'id' | 'refreshHash',
-  value: string,
-): Promise<Session | undefined> {
+function liveSession({ database, now }: Services, accountId: string, id: string): Promise<Session | undefined> {
   return inAccount(database, accountId, ({ tx }) =>
     tx
       .selectFrom('sessions')
       .select(['accountId', 'id'])
       .where('accountId', '=', accountId)
-      .where(column, '=', value)
+      .where('id', '=', id)
       .where('expiresAt', '>', now())
       .executeTakeFirst(),
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Edit } from '@fleet/core/edits/edit';
+import { type Edit, MADE_AT_HEADER } from '@fleet/core/edits/edit';
 import type { Filter } from '@fleet/core/edits/lookup';
 import * as field from '@fleet/core/records/fields';
 import { type EncodedOf, type Kind, kinds } from '@fleet/core/records/kinds';
@@ -19,7 +19,7 @@ import {
   writing,
 } from '../http/routes';
 import { findEncoded } from './store';
-import { applyEdit } from './write';
+import { applyEdit, type Write } from './write';
 
 type Fields = Record<string, unknown>;
 
@@ -33,6 +33,9 @@ export interface View<K extends Kind> {
 const plainView = { shape: {}, show: () => ({}), accept: (body: Fields) => body };
 const anyFields = z.record(z.string(), z.unknown(), { error: 'Send a JSON object' });
 const clientId = z.object({ id: field.id.optional() });
+const deleteQuery = z.object({
+  dependents: z.coerce.number().int().min(0).optional().describe('Refuse if more records than this would go with it.'),
+});
 
 export const listQuery = z.object({
   cursor: z.guid('Pass the nextCursor of the page before').optional(),
@@ -101,9 +104,13 @@ export function recordRoutes<K extends Kind>(kind: K, view: View<K> = plainView)
     c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) }, view)),
   );
 
-  describe(routes, 'delete', `${path}/{id}`, { summary: `Delete one ${noun}, and what belongs to it` });
+  describe(routes, 'delete', `${path}/{id}`, {
+    summary: `Delete one ${noun}, and what belongs to it`,
+    query: deleteQuery,
+  });
   routes.delete(`${path}/:id`, async (c) => {
-    await writing(c, async (write) => void (await applyEdit(write, { action: 'delete', kind, id: idParam(c) })));
+    const edit: Edit = { action: 'delete', kind, id: idParam(c), ...queryOf(c, deleteQuery) };
+    await writing(c, async (write) => void (await applyEdit(backdated(c, write), edit)));
     return c.body(null, 204);
   });
   return routes;
@@ -118,9 +125,16 @@ export async function saveRecord<K extends Kind>(
   const body = await bodyOf(c, anyFields);
   validOrRefused(z.object(view.shape).partial().safeParse(body));
   return writing(c, async (write) => {
-    await applyEdit(write, { ...edit, fields: view.accept(body, write.now) });
+    const asMade = backdated(c, write);
+    await applyEdit(asMade, { ...edit, fields: view.accept(body, asMade.now) });
     return showRecord<K>(write, edit.kind, edit.id, write.now, view);
   });
+}
+
+/** The write, at the time that the host made the edit. A phone's clock may be wrong, which must not cost the edit. */
+export function backdated(c: RequestContext, write: Write): Write {
+  const madeAt = field.instant.safeParse(c.req.header(MADE_AT_HEADER)).data;
+  return madeAt && madeAt < write.now ? { ...write, now: madeAt } : write;
 }
 
 export function idParam(c: RequestContext): string {

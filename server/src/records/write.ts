@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Account } from '@fleet/core/account/account';
 import type { Edit, EditContext } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
 import type { Change } from '@fleet/core/records/books';
@@ -34,6 +35,12 @@ export async function latestWrite({ tx, accountId }: Scope): Promise<{ version: 
     .executeTakeFirstOrThrow();
 }
 
+export async function lockAccount(scope: Scope): Promise<Account> {
+  // Waiting longer behind an import would let one account drain the pool.
+  await sql`set local lock_timeout = '1500ms'`.execute(scope.tx);
+  return accountOf(scope, sql`for no key update`);
+}
+
 /** The only way in which an account's records change: one write at a time, each with the next version. */
 export function writeAccount<Reply>(
   { database, now }: Services,
@@ -42,9 +49,7 @@ export function writeAccount<Reply>(
   idempotency?: Idempotency,
 ): Promise<Written<Reply>> {
   return inAccount(database, accountId, async (scope) => {
-    // Waiting longer behind an import would let one account drain the pool.
-    await sql`set local lock_timeout = '1500ms'`.execute(scope.tx);
-    const account = await accountOf(scope, sql`for no key update`);
+    const account = await lockAccount(scope);
     const earlier = idempotency && (await earlierWrite<Reply>(scope, idempotency));
     if (earlier) return earlier;
 

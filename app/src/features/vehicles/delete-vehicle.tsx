@@ -1,5 +1,5 @@
 import { groupBy } from '@fleet/core/collections';
-import { deletionOf } from '@fleet/core/edits/effects';
+import { deletionOf } from '@fleet/core/edits/deletion';
 import { answerFrom } from '@fleet/core/edits/lookup';
 import { kinds } from '@fleet/core/records/kinds';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';

@@ -7,6 +7,7 @@ export function memoryDevice(now) {
   let secret = null;
   let online = true;
   return {
+    name: 'Test phone',
     disk,
     setOnline(isOnline) {
       online = isOnline;

@@ -10,11 +10,11 @@ export interface Authenticator {
 
 export const bearer = (token: string): Record<string, string> => ({ Authorization: `Bearer ${token}` });
 
-export function serverAuthenticator(send: Send): Authenticator {
+export function serverAuthenticator(send: Send, deviceName: string): Authenticator {
   const askForTokens = async (path: string, json: object): Promise<Tokens> =>
     tokens.parse((await send({ method: 'POST', path, json })).json);
   return {
-    signIn: (credentials) => askForTokens('/auth/login', credentials),
+    signIn: (credentials) => askForTokens('/auth/login', { ...credentials, deviceName }),
     refresh: (refreshToken) => askForTokens('/auth/refresh', { refresh_token: refreshToken }),
     async signOut(accessToken) {
       await send({ method: 'POST', path: '/auth/logout', headers: bearer(accessToken) });

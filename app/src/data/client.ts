@@ -17,5 +17,5 @@ export function createClient(device: Device, serverUrl: string): Client {
   const send = createSend(device.network, serverUrl);
   const connection = createStore(() => ({ online: true }));
   device.network.watch((online) => connection.setState({ online }));
-  return { device, send, connection, sessions: createSessions(device, serverAuthenticator(send)) };
+  return { device, send, connection, sessions: createSessions(device, serverAuthenticator(send, device.name)) };
 }

@@ -13,3 +13,7 @@ export function folderIn(storage: Storage, name: string): Storage {
     removeMany: (keys) => storage.removeMany(keys.map((key) => prefix + key)),
   };
 }
+
+export async function empty(folder: Storage): Promise<void> {
+  await folder.removeMany(await folder.getAllKeys());
+}

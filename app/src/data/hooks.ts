@@ -43,8 +43,11 @@ export function useAccount(): Account {
   return useStore(useAccountData().view, ({ books }) => books.accounts.values().next().value as Account);
 }
 
+/** Whether an edit to the record is held up. One that is on its way as usual is not. */
 export function useIsWaiting(id: string): boolean {
-  return useStore(useAccountData().view, ({ waitingIds }) => waitingIds.has(id));
+  const { view, status } = useAccountData();
+  const isUnsent = useStore(view, ({ waitingIds }) => waitingIds.has(id));
+  return useStore(status, ({ isDelayed }) => isUnsent && isDelayed);
 }
 
 export function useEditor(): Editor {

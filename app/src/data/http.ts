@@ -8,7 +8,7 @@ export interface Request {
   query?: Record<string, string | undefined>;
   headers?: Record<string, string>;
   json?: unknown;
-  file?: Blob;
+  file?: Blob | Uint8Array;
   /** The reply is a file, and comes back as `bytes`. */
   wantsBytes?: boolean;
   timeoutMs?: number;
@@ -24,9 +24,16 @@ export interface Reply {
 /** Rejects with a `Refusal` when the server says no, and with `NoAnswer` when it is worth asking again. */
 export type Send = (request: Request) => Promise<Reply>;
 
+const reasons = {
+  network: 'No connection to the server',
+  timeout: 'The server is taking too long',
+  server: 'The server is not answering',
+  unreadable: 'This version of the app cannot read the server’s reply. Update the app.',
+};
+
 export class NoAnswer extends Error {
-  constructor(readonly reason: 'network' | 'timeout' | 'server') {
-    super(reason === 'network' ? 'No connection to the server' : 'The server is not answering');
+  constructor(readonly reason: keyof typeof reasons) {
+    super(reasons[reason]);
   }
 }
 
@@ -43,7 +50,7 @@ export function createSend(network: Network, serverUrl: string): Send {
       const response = await network.fetch(serverUrl + path + (pairs.length > 0 ? `?${pairs.join('&')}` : ''), {
         method,
         headers: { 'Content-Type': file ? 'application/octet-stream' : 'application/json', ...headers },
-        body: file ?? (json === undefined ? undefined : JSON.stringify(json)),
+        body: (file as RequestInit['body']) ?? (json === undefined ? undefined : JSON.stringify(json)),
         signal: timeout.signal,
       });
       if (wantsBytes && response.ok)

@@ -2,6 +2,7 @@ import type { Edit } from '@fleet/core/edits/edit';
 import type { Instant } from '@fleet/core/time/zones';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../device/device';
+import { oneAtATime } from './one-at-a-time';
 
 /** An edit that the phone's copy does not show yet. Every later release must be able to read these. */
 export interface OutboxEntry {
@@ -13,56 +14,71 @@ export interface OutboxEntry {
   edit: Edit;
   /** The server's reason. A refused edit is parked until the host fixes or discards it. */
   refusal?: string;
+  /** The numbers of the record's entries that were parked when this one was made, so it cannot depend on them. */
+  overrules?: number[];
 }
 
 /** Each call resolves, and shows in `store`, only once it is on disk. */
 export interface Outbox {
-  store: StoreApi<{ entries: OutboxEntry[] }>;
+  /** `damaged` holds the keys of stored entries that cannot be read. */
+  store: StoreApi<{ entries: OutboxEntry[]; damaged: string[] }>;
   add(entry: Omit<OutboxEntry, 'format' | 'number'>): Promise<void>;
-  replace(entry: OutboxEntry): Promise<void>;
+  /** Does nothing if the entry has been dropped meanwhile. */
+  amend(entry: OutboxEntry, changes: Partial<OutboxEntry>): Promise<void>;
   drop(entries: OutboxEntry[]): Promise<void>;
+  dropDamaged(): Promise<void>;
 }
 
 const keyOf = ({ number }: OutboxEntry): string => String(number).padStart(12, '0');
 
+function parsed(text: string | null): OutboxEntry | undefined {
+  try {
+    const entry: OutboxEntry = JSON.parse(text ?? '');
+    return entry.edit.id ? entry : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /** One stored value for each entry, so that adding one never rewrites, or risks, the others. */
 export async function openOutbox(storage: Storage): Promise<Outbox> {
-  const texts = await Promise.all((await storage.getAllKeys()).sort().map((key) => storage.getItem(key)));
-  const stored = texts.flatMap((text): OutboxEntry[] => (text ? [JSON.parse(text)] : []));
-  const store = createStore(() => ({ entries: stored }));
+  const keys = (await storage.getAllKeys()).sort();
+  const stored = await Promise.all(keys.map(async (key) => parsed(await storage.getItem(key))));
+  const store = createStore(() => ({
+    entries: stored.filter((entry) => entry !== undefined),
+    damaged: keys.filter((_, at) => !stored[at]),
+  }));
   const update = (change: (entries: OutboxEntry[]) => OutboxEntry[]): void =>
     store.setState(({ entries }) => ({ entries: change(entries) }));
-  let lastNumber = stored.at(-1)?.number ?? 0;
+  const inTurn = oneAtATime();
+  let lastNumber = Number(keys.at(-1) ?? 0);
 
   return {
     store,
-    async add(details) {
-      const entry: OutboxEntry = { format: 1, number: ++lastNumber, ...details };
-      await storage.setItem(keyOf(entry), JSON.stringify(entry));
-      update((entries) => [...entries, entry]);
-    },
-    async replace(entry) {
-      await storage.setItem(keyOf(entry), JSON.stringify(entry));
-      update((entries) => entries.map((each) => (each.number === entry.number ? entry : each)));
-    },
-    async drop(dropped) {
-      const keys = new Set(dropped.map(keyOf));
-      if (keys.size === 0) return;
-      await storage.removeMany([...keys]);
-      update((entries) => entries.filter((each) => !keys.has(keyOf(each))));
+    add: (details) =>
+      inTurn(async () => {
+        const entry: OutboxEntry = { format: 1, number: ++lastNumber, ...details };
+        await storage.setItem(keyOf(entry), JSON.stringify(entry));
+        update((entries) => [...entries, entry]);
+      }),
+    amend: ({ number }, changes) =>
+      inTurn(async () => {
+        const current = store.getState().entries.find((each) => each.number === number);
+        if (!current) return;
+        const entry = { ...current, ...changes };
+        await storage.setItem(keyOf(entry), JSON.stringify(entry));
+        update((entries) => entries.map((each) => (each === current ? entry : each)));
+      }),
+    drop: (dropped) =>
+      inTurn(async () => {
+        const droppedKeys = new Set(dropped.map(keyOf));
+        if (droppedKeys.size === 0) return;
+        await storage.removeMany([...droppedKeys]);
+        update((entries) => entries.filter((each) => !droppedKeys.has(keyOf(each))));
+      }),
+    async dropDamaged() {
+      await storage.removeMany(store.getState().damaged);
+      store.setState({ damaged: [] });
     },
   };
-}
-
-/** The entries that can go on: all but the refused ones and those that depend on them. */
-export function unblocked(entries: OutboxEntry[]): OutboxEntry[] {
-  const heldRecords = new Set<string>();
-  const neverCreated = new Set<unknown>();
-  return entries.filter(({ edit, refusal }) => {
-    const isHeld =
-      refusal || heldRecords.has(edit.id) || Object.values(edit.fields ?? {}).some((value) => neverCreated.has(value));
-    if (isHeld) heldRecords.add(edit.id);
-    if (isHeld && edit.action === 'create') neverCreated.add(edit.id);
-    return !isHeld;
-  });
 }

@@ -1,0 +1,30 @@
+import { dependentsIn } from '@fleet/core/edits/deletion';
+import type { Edit } from '@fleet/core/edits/edit';
+import type { Books } from '@fleet/core/records/books';
+import type { Device } from '../device/device';
+import type { Outbox } from './outbox';
+import { dropSuperseded, sortOut } from './parking';
+import { tryEdit } from './view';
+
+/** Checks an edit against the books that the host sees, and puts it in the outbox. */
+export async function enqueue(
+  outbox: Outbox,
+  books: Books,
+  edit: Edit,
+  { now, randomId }: Pick<Device, 'now' | 'randomId'>,
+): Promise<void> {
+  const madeAt = now();
+  const changes = tryEdit(books, edit, madeAt);
+  const entry = {
+    edit: edit.action === 'delete' ? { ...edit, dependents: dependentsIn(changes, edit) } : edit,
+    madeAt,
+    idempotencyKey: randomId(),
+  };
+  const parked = sortOut(outbox.store.getState().entries).parked.filter((each) => each.edit.id === edit.id);
+  // A corrected record takes its refused self's place in the queue, ahead of the edits that wait for it.
+  if (edit.action === 'create' && parked[0]) return outbox.amend(parked[0], { ...entry, refusal: undefined });
+
+  await outbox.add({ ...entry, overrules: parked.map(({ number }) => number) });
+  // The edit is saved even if this fails, and it is done again before anything is sent.
+  await dropSuperseded(outbox).catch(() => {});
+}

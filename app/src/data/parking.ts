@@ -1,0 +1,51 @@
+import type { Outbox, OutboxEntry } from './outbox';
+
+const fieldNames = ({ edit }: OutboxEntry): string[] => Object.keys(edit.fields ?? {});
+
+function dependsOn(later: OutboxEntry, earlier: OutboxEntry): boolean {
+  const { action, id } = earlier.edit;
+  if (action === 'create') return later.edit.id === id || Object.values(later.edit.fields ?? {}).includes(id);
+  if (later.edit.id !== id || later.overrules?.includes(earlier.number)) return false;
+  return fieldNames(later).some((name) => fieldNames(earlier).includes(name));
+}
+
+/** The refused entries are parked, with those that depend on them. The rest are ready to go on. */
+export function sortOut(entries: OutboxEntry[]): { ready: OutboxEntry[]; parked: OutboxEntry[] } {
+  const ready: OutboxEntry[] = [];
+  const parked: OutboxEntry[] = [];
+  for (const entry of entries) {
+    const isParked = entry.refusal || parked.some((earlier) => dependsOn(entry, earlier));
+    (isParked ? parked : ready).push(entry);
+  }
+  return { ready, parked };
+}
+
+/** Takes out of the parked entries whatever the host has since decided otherwise. */
+export async function dropSuperseded(outbox: Outbox): Promise<void> {
+  const { entries } = outbox.store.getState();
+  for (const entry of sortOut(entries).parked) {
+    const { edit, number } = entry;
+    const later = entries.filter((each) => each.number > number && each.edit.id === edit.id);
+    if (later.some((each) => each.edit.action === 'delete')) await outbox.drop([entry]);
+    else if (edit.action === 'update') {
+      const names = fieldNames(entry);
+      const setAgain = later
+        .filter((each) => each.overrules?.includes(number) || names.every((name) => fieldNames(each).includes(name)))
+        .flatMap(fieldNames);
+      const left = Object.entries(edit.fields ?? {}).filter(([name]) => !setAgain.includes(name));
+      if (left.length === 0) await outbox.drop([entry]);
+      else if (left.length < names.length)
+        await outbox.amend(entry, { edit: { ...edit, fields: Object.fromEntries(left) } });
+    }
+  }
+}
+
+/**
+ * A record that was never created takes its own later edits with it. Other records that refer to it are sent,
+ * and come back refused, so that the host decides about each.
+ */
+export function discard(outbox: Outbox, entry: OutboxEntry): Promise<void> {
+  const { action, id } = entry.edit;
+  const { entries } = outbox.store.getState();
+  return outbox.drop(action === 'create' ? entries.filter(({ edit }) => edit.id === id) : [entry]);
+}

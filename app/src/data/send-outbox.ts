@@ -1,0 +1,52 @@
+import { type Edit, MADE_AT_HEADER } from '@fleet/core/edits/edit';
+import { kinds } from '@fleet/core/records/kinds';
+import { Refusal } from '@fleet/core/refusal';
+import { NoAnswer, type Request, type Send } from './http';
+import type { Outbox, OutboxEntry } from './outbox';
+import { dropSuperseded, sortOut } from './parking';
+
+/** Sends the ready entries in order, and parks those that are refused. It stops at the first with no answer. */
+export async function sendOutbox(
+  send: Send,
+  outbox: Outbox,
+  onAccepted: (entry: OutboxEntry, version: number) => void,
+): Promise<void> {
+  const accepted = new Set<number>();
+  for (;;) {
+    await dropSuperseded(outbox);
+    const entry = sortOut(outbox.store.getState().entries).ready.find(({ number }) => !accepted.has(number));
+    if (!entry) return;
+    const verdict = await sendEntry(send, entry);
+    if ('refusal' in verdict) await outbox.amend(entry, verdict);
+    else {
+      accepted.add(entry.number);
+      onAccepted(entry, verdict.version);
+    }
+  }
+}
+
+/** Rejects when the edit should simply be sent again later. */
+async function sendEntry(
+  send: Send,
+  { edit, idempotencyKey, madeAt }: OutboxEntry,
+): Promise<{ version: number } | { refusal: string }> {
+  try {
+    const headers = { 'Idempotency-Key': idempotencyKey, [MADE_AT_HEADER]: madeAt };
+    const { version } = await send({ ...requestFor(edit), headers });
+    // A success with no version did not come from our server.
+    if (!version) throw new NoAnswer('server');
+    return { version };
+  } catch (error) {
+    if (!(error instanceof Refusal) || error.code === 'unauthorized' || error.code === 'too_many_tries') throw error;
+    const wasAlreadyDeleted = edit.action === 'delete' && error.code === 'not_found';
+    if (wasAlreadyDeleted) return { version: 0 };
+    return { refusal: Object.values(error.fields ?? {}).join('. ') || error.message };
+  }
+}
+
+function requestFor({ action, kind, id, fields, dependents }: Edit): Request {
+  const { path } = kinds[kind];
+  if (action === 'create') return { method: 'POST', path, json: { ...fields, id } };
+  if (action === 'update') return { method: 'PATCH', path: kind === 'accounts' ? path : `${path}/${id}`, json: fields };
+  return { method: 'DELETE', path: `${path}/${id}`, query: { dependents: dependents?.toString() } };
+}

@@ -10,7 +10,7 @@ export default defineConfig({
           ...slow,
           name: 'node',
           include: ['{core,server,app}/src/**/*.test.ts', 'test/*.test.ts'],
-          globalSetup: 'test/setup/template-database.ts',
+          globalSetup: ['test/setup/template-database.ts', 'test/setup/server-build.ts'],
           setupFiles: 'test/setup/seed.ts',
         },
       },

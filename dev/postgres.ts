@@ -14,7 +14,7 @@ export function databaseUrl(name: string): string {
   return `postgresql:///${name}?${where}`;
 }
 
-async function administer(statement: string): Promise<void> {
+export async function administer(statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString: process.env.DATABASE_URL || databaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,

@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../dev/postgres';
-import { buildServer, startProductionServer } from '../dev/production-server';
+import { startProductionServer } from '../dev/production-server';
 import { developmentSettings } from '../dev/services';
 import { request } from './server';
 
 const run = promisify(execFile);
-await buildServer();
 
 test('the built server migrates an empty database, and serves an account that the admin command made', async () => {
   const name = `rental_fleet_test_${randomUUID().slice(0, 8)}`;

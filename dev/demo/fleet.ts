@@ -87,8 +87,9 @@ export async function fillDemoFleet(write: Write): Promise<void> {
   const costs = months.map((month) => anExpense(null, 'fees', 12_000, `${month}-01`, undefined, 'Airport parking'));
   const ids = new Map<string, string>();
 
-  for (const { name, model: title, plate, mileage, loan } of cars) {
+  for (const { name, model: title, plate, mileage, loan, nightly } of cars) {
     const [, make, model, year] = /^(\S+) (.+) (\d+)$/.exec(title) ?? [];
+    const purchase = { purchasePrice: String(9000 + nightly * 3), purchaseDate: from };
     const registrationDue = addDays(today, 20 + 55 * ids.size);
     const id = await create(write, 'vehicles', {
       name,
@@ -98,6 +99,7 @@ export async function fillDemoFleet(write: Write): Promise<void> {
       plate,
       mileage,
       registrationDue,
+      ...purchase,
     });
     ids.set(name, id);
     costs.push(...inventExpenses(id, { from, to: today }, random));

@@ -17,7 +17,7 @@ export async function runScheduledWork(services: Services, stopping?: AbortSigna
   for (const { id } of accounts) {
     if (stopping?.aborted) return;
     for (const job of jobs)
-      await job(services, id).catch((err) => services.log.error({ err, job: job.name }, 'scheduled work failed'));
+      await job(services, id).catch((err) => services.reportError(err, { during: job.name, accountId: id }));
   }
 }
 
@@ -27,7 +27,7 @@ export function startScheduler(services: Services): { stop(): Promise<void> } {
 
   async function keepRunning(): Promise<void> {
     while (!signal.aborted) {
-      await runScheduledWork(services, signal).catch((err) => services.log.error({ err }, 'scheduled work failed'));
+      await runScheduledWork(services, signal).catch((err) => services.reportError(err, { during: 'scheduled work' }));
       await pause(INTERVAL_MS, undefined, { signal }).catch(() => {});
     }
   }

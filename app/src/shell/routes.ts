@@ -13,7 +13,7 @@ import type { StatementsRoutes } from '../wiring/statements';
 import type { SupportRoutes } from '../wiring/support';
 
 /** A form edits the record with this id, or starts a new one from these values. */
-export type FormParams<K extends Kind> = { id?: string; defaults?: Partial<FieldsOf<K>> };
+export type FormParams<K extends Kind> = { id?: string; defaults?: Partial<FieldsOf<K>> & { id?: string } };
 
 export type TabRoutes = Record<'Dashboard' | 'Trips' | 'Fleet' | 'Finances' | 'More', undefined>;
 

@@ -72,9 +72,3 @@ export function sumTotals(rows: readonly Totals[]): Totals {
   const expenses = sumOf(rows, (row) => row.expenses);
   return { income, expenses, net: income - expenses };
 }
-
-export function recordsOfCar({ trips, adjustments, expenses }: MoneyRecords, vehicleId: string): MoneyRecords {
-  const ofCar = <Item extends { vehicleId: string | null }>(records: { values(): Iterable<Item> }): Item[] =>
-    [...records.values()].filter((record) => record.vehicleId === vehicleId);
-  return { trips: ofCar(trips), adjustments: ofCar(adjustments), expenses: ofCar(expenses) };
-}

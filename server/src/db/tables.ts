@@ -36,7 +36,14 @@ export interface Tables
   }>;
   deletions: Owned<{ version: number; id: string; kind: Kind; recordId: string }>;
   passwords: Owned<{ hash: string }>;
-  sessions: Owned<{ id: string; refreshHash: string; createdAt: Instant; expiresAt: Instant }>;
+  sessions: Owned<{
+    id: string;
+    refreshHash: string;
+    deviceName: string;
+    lastSeenAt: Instant;
+    createdAt: Instant;
+    expiresAt: Instant;
+  }>;
   uploads: Owned<{ digest: string; occurredAt: Instant; paidBefore: string | null }>;
   importEvents: Owned<TripEvent & { platformName: string; receivedAt: Instant }>;
 }

@@ -1,45 +1,74 @@
-import { type CarTotals, fleetTotals } from '@fleet/core/finances/fleet-totals';
-import type { Cents } from '@fleet/core/money/cents';
-import { monthOf, monthPeriod } from '@fleet/core/time/days';
+import { sortBy } from '@fleet/core/collections';
+import { fleetTotals } from '@fleet/core/finances/fleet-totals';
+import { carsOnLosingStreak } from '@fleet/core/performance/losing-streak';
+import { monthOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { useAccount, useBooks, useToday } from '../../data/hooks';
+import { type ReactNode, useMemo, useState } from 'react';
 import type { Routes } from '../../shell/routes';
 import { useUiState } from '../../shell/ui-state';
 import { Button } from '../../ui/buttons';
-import { Meter, Money } from '../../ui/figures';
-import { useFormat } from '../../ui/format';
-import { Rows, Stack } from '../../ui/layout';
+import { Money } from '../../ui/figures';
+import { Rows } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { MonthPicker } from '../../ui/pickers/month-picker';
 import { Row } from '../../ui/row';
+import { measures, useSetting } from '../performance/measures';
+import { type Ranking, RankingChips, rankingPeriod } from '../performance/ranking-chips';
+import { CarRow } from './car-row';
 import { TotalsCard } from './totals-card';
 
 export function ByCar(): ReactNode {
   const { navigate } = useNavigation();
-  const books = useBooks();
-  const { currency } = useAccount();
-  const thisMonth = monthOf(useToday());
-  const [month = thisMonth, setMonth] = useUiState('financesMonth');
+  const setting = useSetting();
+  const {
+    books,
+    today,
+    format,
+    account: { currency },
+  } = setting;
+  const [month = monthOf(today), setMonth] = useUiState('financesMonth');
+  const [ranking, setRanking] = useState<Ranking>({});
+  const period = useMemo(() => rankingPeriod(month, ranking.span), [month, ranking.span]);
   const { cars, unassigned, fleetWide, total } = useMemo(
-    () => fleetTotals(books, monthPeriod(month), currency),
-    [books, month, currency],
+    () => fleetTotals(books, period, currency),
+    [books, period, currency],
   );
+  const losing = useMemo(() => carsOnLosingStreak(books, month, today, currency), [books, month, today, currency]);
+  const ranked = useMemo(() => {
+    const rows = cars.map((totals) => ({
+      ...totals,
+      measured: ranking.measure && measures[ranking.measure].of(totals.car, period, setting),
+    }));
+    return sortBy(rows, ({ measured }) => measured?.score ?? -Infinity, 'descending');
+  }, [cars, ranking.measure, period, setting]);
+
   const largest = Math.max(1, ...cars.flatMap(({ income, expenses }) => [income, expenses]));
-  const open = (part: Omit<Routes['Shares'], 'period'>): void =>
-    navigate('Shares', { period: monthPeriod(month), ...part });
+  const open = (part: Omit<Routes['Shares'], 'period'>): void => navigate('Shares', { period, ...part });
   return (
     <>
       <MonthPicker month={month} onChange={setMonth} />
       <List
-        header={<TotalsCard label="Fleet net" totals={total} onPress={(only) => open({ only })} />}
-        sections={[{ items: cars }]}
+        header={
+          <>
+            <TotalsCard
+              label={ranking.span ? `Fleet net, ${format.period(period)}` : 'Fleet net'}
+              totals={total}
+              onPress={(only) => open({ only })}
+            />
+            {cars.length > 0 && <RankingChips ranking={ranking} onChange={setRanking} />}
+          </>
+        }
+        sections={[{ items: ranked }]}
         keyOf={({ car }) => car.id}
-        renderItem={(totals) => (
-          <CarRow {...totals} largest={largest} onPress={() => open({ vehicleId: totals.car.id })} />
+        renderItem={(row) => (
+          <CarRow
+            {...row}
+            largest={largest}
+            isLosing={losing.has(row.car.id)}
+            onPress={() => open({ vehicleId: row.car.id })}
+          />
         )}
         footer={
           <Rows>
@@ -68,39 +97,10 @@ export function ByCar(): ReactNode {
             text="Each car’s income, expenses and net appear here, month by month."
           >
             <Button label="Add a car" onPress={() => navigate('VehicleForm', {})} />
+            <Button kind="secondary" label="Import from Turo" onPress={() => navigate('Import')} />
           </EmptyState>
         }
       />
     </>
   );
 }
-
-function CarRow({
-  car,
-  income,
-  expenses,
-  net,
-  largest,
-  onPress,
-}: CarTotals & { largest: Cents; onPress(): void }): ReactNode {
-  const { money } = useFormat();
-  const trailing = (
-    <>
-      <Money amount={net} />
-      <Stack gap={3} style={styles.bars}>
-        <Meter parts={[{ color: 'accent', value: income }]} outOf={largest} track={false} />
-        <Meter parts={[{ color: 'faint', value: expenses }]} outOf={largest} track={false} />
-      </Stack>
-    </>
-  );
-  return (
-    <Row
-      title={car.name}
-      subtitle={`${money(income)} in · ${money(expenses)} out`}
-      trailing={trailing}
-      onPress={onPress}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ bars: { width: 88 } });

@@ -1,43 +1,39 @@
-import { recordsOfCar, sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
-import { addMonths, type Month, monthOf, monthPeriod, monthsOf } from '@fleet/core/time/days';
+import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
+import type { Cents } from '@fleet/core/money/cents';
+import { carBooks } from '@fleet/core/performance/car-books';
+import { addDays, addMonths, type Month, monthOf, monthPeriod, monthsOf } from '@fleet/core/time/days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
-import { useAccount, useBooks, useToday } from '../../data/hooks';
+import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge';
 import { BarChart } from '../../ui/bar-chart';
 import { Figure } from '../../ui/figures';
-import { useFormat } from '../../ui/format';
-import { Card, Inline, Stack } from '../../ui/layout';
+import { Card, Divider, Inline, Stack } from '../../ui/layout';
 import { WaitingMark } from '../offline/waiting-mark';
+import { MeasureFigure } from '../performance/measure-figure';
+import { useSetting } from '../performance/measures';
 import { statusBadges } from './car-options';
 
 export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
   const { navigate } = useNavigation();
-  const books = useBooks();
-  const { currency } = useAccount();
-  const thisMonth = monthOf(useToday());
+  const { books, account, today, format } = useSetting();
+  const thisMonth = monthOf(today);
   const firstMonth = addMonths(thisMonth, -5);
-  const rows = useMemo(
-    () =>
-      totalsByCarAndMonth(
-        recordsOfCar(books, car.id),
-        { from: monthPeriod(firstMonth).from, to: monthPeriod(thisMonth).to },
-        currency,
-      ),
-    [books, car.id, firstMonth, thisMonth, currency],
+  const period = monthPeriod(thisMonth);
+  const rows = totalsByCarAndMonth(
+    carBooks(books, car),
+    { ...period, from: monthPeriod(firstMonth).from },
+    account.currency,
   );
-  const totalsOf = (month: Month) => sumTotals(rows.filter((row) => row.month === month));
-  const open = (month: Month, only?: 'income' | 'expenses'): void =>
-    navigate('Shares', { period: monthPeriod(month), vehicleId: car.id, only });
-  const { income, expenses, net } = totalsOf(thisMonth);
+  const profitIn = (month: Month): Cents => sumTotals(rows.filter((row) => row.month === month)).net;
+  const open = (month: Month): void => navigate('Shares', { period: monthPeriod(month), vehicleId: car.id });
   return (
     <Card>
       <Inline spread wrap align="flex-start">
         <Figure
           variant="hero"
-          label={`${useFormat().date(thisMonth, { month: 'long' })} profit`}
-          value={net}
+          label={`${format.date(thisMonth, { month: 'long' })} profit`}
+          value={profitIn(thisMonth)}
           onPress={() => open(thisMonth)}
         />
         <Stack gap={4} align="flex-end">
@@ -45,16 +41,22 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
           <WaitingMark id={car.id} />
         </Stack>
       </Inline>
-      <Inline gap={32} wrap>
-        <Figure label="Income" value={income} onPress={() => open(thisMonth, 'income')} />
-        <Figure label="Expenses" value={expenses} onPress={() => open(thisMonth, 'expenses')} />
+      <Inline spread wrap>
+        <MeasureFigure name="bookedNights" car={car} period={period} />
+        <MeasureFigure name="perNight" car={car} period={period} />
+        <MeasureFigure name="runningCost" car={car} period={{ from: addDays(today, -364), to: today }} />
       </Inline>
       {rows.length > 0 && (
         <BarChart
-          bars={monthsOf(firstMonth, thisMonth).map((month) => ({ month, amount: totalsOf(month).net }))}
+          bars={monthsOf(firstMonth, thisMonth).map((month) => ({ month, amount: profitIn(month) }))}
           onPress={open}
         />
       )}
+      <Divider />
+      <Inline gap={32} wrap>
+        <MeasureFigure name="paidBack" car={car} period={period} />
+        <MeasureFigure name="paidBackBy" car={car} period={period} />
+      </Inline>
     </Card>
   );
 }

@@ -65,8 +65,8 @@ export function useSavingForm<Values extends FieldValues>(
 export interface RecordFormOptions<K extends Kind> {
   /** The record to edit. Without one, the form creates a record. */
   record: RecordOf<K> | undefined;
-  /** A new record's starting values, on top of the schema's defaults. */
-  defaults?: Partial<FieldsOf<K>>;
+  /** A new record's starting values, on top of the schema's defaults. With an `id`, it replaces a record that the server refused. */
+  defaults?: Partial<FieldsOf<K>> & { id?: string };
   /** Fields that only make sense as a set: if one changes, all are sent. */
   together?: (keyof FieldsOf<K>)[];
   onSaved?(id: string, values: FieldsOf<K>): unknown;
@@ -84,7 +84,7 @@ export function useRecordForm<K extends Kind>(
 
   async function save(values: FieldsOf<K>): Promise<void> {
     const changed = changedValues(stored.current.values, values, together);
-    const id = stored.current.id ?? (await editor.create(kind, values));
+    const id = stored.current.id ?? (await editor.create(kind, values, defaults?.id));
     if (stored.current.id && Object.keys(changed).length > 0) await editor.update(kind, id, changed);
     // If what follows fails, saving again must not create the record twice.
     stored.current = { id, values };

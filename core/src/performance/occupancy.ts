@@ -1,0 +1,40 @@
+import { sumTotals, totalsByCarAndMonth } from '../finances/totals';
+import type { Cents } from '../money/cents';
+import { dayNumber, daysBetween, type Period } from '../time/days';
+import { nightsOf } from '../trips/trip-days';
+import { type CarBooks, ownedSince } from './car-books';
+
+export interface Occupancy {
+  booked: number;
+  /** The nights on which the car was owned and not blocked. A booked night always is. */
+  available: number;
+  income: Cents;
+  /** Absent with no booked night. */
+  perNight: Cents | undefined;
+}
+
+const [UNAVAILABLE, FREE, BOOKED] = [0, 1, 2];
+
+export function occupancyOf(books: CarBooks, period: Period, currency: string): Occupancy {
+  const nights = new Uint8Array(daysBetween(period.from, period.to) + 1);
+  const indexOf = (day: string): number => dayNumber(day) - dayNumber(period.from);
+  const mark = (state: number, from: number, until: number): unknown =>
+    nights.fill(state, Math.max(0, from), Math.max(0, until));
+
+  const { saleDate } = books.car;
+  mark(FREE, indexOf(ownedSince(books) ?? period.from), saleDate ? indexOf(saleDate) : nights.length);
+  for (const block of books.blocks) mark(UNAVAILABLE, indexOf(block.startDate), indexOf(block.endDate) + 1);
+  for (const trip of books.trips) {
+    if (!trip.cancelledAt) mark(BOOKED, indexOf(trip.pickupLocal), indexOf(trip.pickupLocal) + nightsOf(trip));
+  }
+
+  const count = (state: number): number => nights.reduce((sum, night) => sum + Number(night === state), 0);
+  const booked = count(BOOKED);
+  const { income } = sumTotals(totalsByCarAndMonth({ ...books, expenses: [] }, period, currency));
+  return {
+    booked,
+    available: booked + count(FREE),
+    income,
+    perNight: booked > 0 ? Math.round(income / booked) : undefined,
+  };
+}

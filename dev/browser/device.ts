@@ -1,26 +1,15 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 import { v4 as randomId } from 'uuid';
-import type { Device, PickedFile, Unsubscribe } from '../../app/src/device/device';
+import type { Device, Unsubscribe } from '../../app/src/device/device';
 import { careDevice } from './care-device';
 import { costsDevice } from './costs-device';
+import { pickFile } from './pick-file';
 import { supportDevice } from './support-device';
 
 function listen(events: string[], listener: () => void): Unsubscribe {
   const listening = new AbortController();
   for (const event of events) window.addEventListener(event, listener, { signal: listening.signal });
   return () => listening.abort();
-}
-
-export function pickFile(accept = ''): Promise<PickedFile | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-  return new Promise((resolve) => {
-    input.oncancel = () => resolve(undefined);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file && { name: file.name, contents: file });
-    };
-    input.click();
-  });
 }
 
 /** A browser's stand-ins for the phone's parts. */

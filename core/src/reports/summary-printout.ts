@@ -39,9 +39,10 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
       ['Cars', carsCovered(report)],
       ['Currency', account.currency],
       ['Prepared', `${report.preparedOn} for ${account.email}`],
+      ...caveatsOf(report, written).map((caveat): [string, string] => ['Note', caveat]),
     ],
     tables,
-    notes: [...caveatsOf(report, written), ...(hasTuroTrips ? turoNotes : [])],
+    notes: hasTuroTrips ? turoNotes : [],
   };
 }
 

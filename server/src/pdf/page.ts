@@ -35,11 +35,15 @@ export function styled(pdf: Pdf, style: TextStyle, scale = 1): Pdf {
     .fillColor(color);
 }
 
+/** The font has no emoji, and PDFKit needs seconds to break a very long word unless it is shown where. */
+export const printable = (text: string): string =>
+  text.replace(/\p{Emoji_Presentation}|\ufe0f/gu, '').replace(/[^ ]{40}/gu, '$&\u200b');
+
 export const textWidth = (pdf: Pdf): number => pdf.page.width - 2 * MARGIN;
 export const hasRoom = (pdf: Pdf, height: number): boolean => pdf.y + height <= pdf.page.maxY();
 
 export function drawParagraph(pdf: Pdf, style: TextStyle, text: string): void {
-  styled(pdf, style).text(text, MARGIN, pdf.y + 5, { width: textWidth(pdf), lineGap: 1.5 });
+  styled(pdf, style).text(printable(text), MARGIN, pdf.y + 5, { width: textWidth(pdf), lineGap: 1.5 });
 }
 
 /** Starts a new page unless `following` points of what it heads fit under it. */
@@ -57,7 +61,7 @@ export function drawFooters(pdf: Pdf, text: string): void {
     // Text with a height of its own never starts a new page.
     const line = { width: textWidth(pdf), height: 12 };
     styled(pdf, 'caption')
-      .text(text, MARGIN, y, { ...line, width: line.width - 80, ellipsis: true })
+      .text(printable(text), MARGIN, y, { ...line, width: line.width - 80, ellipsis: true })
       .text(`Page ${page + 1} of ${count}`, MARGIN, y, { ...line, align: 'right' });
   }
 }

@@ -16,7 +16,7 @@ import {
 export type CellText = (cell: Cell) => string;
 
 interface Layout {
-  columns: (PDFKit.Mixins.TextOptions & { x: number })[];
+  columns: { x: number; width: number; align: 'left' | 'right' }[];
   /** Below 1 when the type must shrink for every figure to stay on one line. */
   scale: number;
 }
@@ -27,7 +27,7 @@ const LEAST_FIGURE_WIDTH = 56;
 const LEAST_TEXT_WIDTH = 64;
 /** A table this short moves whole to the next page rather than break. */
 const UNBROKEN_ROWS = 12;
-const figureOptions: PDFKit.Mixins.TextOptions = { align: 'right', features: ['tnum'] };
+const figureOptions: PDFKit.Mixins.TextOptions = { features: ['tnum'], lineBreak: false };
 
 /** Figures take the width that they need, and text wraps in what is left. */
 function layOut(pdf: Pdf, titles: string[], rows: Cell[][], textOf: CellText): Layout {
@@ -50,7 +50,7 @@ function layOut(pdf: Pdf, titles: string[], rows: Cell[][], textOf: CellText): L
 
   let x = MARGIN;
   const columns = needs.map(({ isText, least, growth }) => {
-    const column = { x, width: least * scale + growth * spare, ...(isText ? {} : figureOptions) };
+    const column = { x, width: least * scale + growth * spare, align: isText ? 'left' : 'right' } as const;
     x += column.width + GAP * scale;
     return column;
   });
@@ -78,7 +78,10 @@ export async function drawTable(pdf: Pdf, table: Table, textOf: CellText): Promi
     const top = pdf.y;
     styled(pdf, style, scale);
     columns.forEach(({ x, ...options }, at) => {
-      pdf.text(textOf(row[at] ?? null), x, top + PADDING, { ...options, height: height - PADDING, ellipsis: true });
+      const text = textOf(row[at] ?? null);
+      const y = top + PADDING;
+      if (typeof row[at] === 'string') pdf.text(text, x, y, { ...options, height: height - PADDING, ellipsis: true });
+      else pdf.text(text, x + options.width - pdf.widthOfString(text, figureOptions), y, figureOptions);
     });
     pdf.y = top + height;
     pdf
@@ -102,4 +105,5 @@ export async function drawTable(pdf: Pdf, table: Table, textOf: CellText): Promi
   }
   if (table.total) drawRow(table.total, 'strong', colors.line);
   if (table.note) drawParagraph(pdf, 'caption', table.note);
+  await giveWay();
 }

@@ -6,4 +6,4 @@ export type ReportsTables = Record<never, never>;
 
 export const reportsOpenRoutes = (_services: Services): Routes[] => [];
 
-export const reportsHostRoutes = (_services: Services): Routes[] => [pdfRoutes];
+export const reportsHostRoutes = (services: Services): Routes[] => [pdfRoutes(services)];

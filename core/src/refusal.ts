@@ -7,6 +7,7 @@ export const refusalStatuses = {
   not_found: 404,
   already_exists: 409,
   car_already_booked: 409,
+  changed_meanwhile: 409,
   cursor_unknown: 410,
   too_large: 413,
   invalid: 422,

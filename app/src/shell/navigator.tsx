@@ -7,6 +7,7 @@ import { IncomeScreen } from '../features/dashboard/income-screen';
 import { ExpenseForm } from '../features/expenses/expense-form';
 import { SharesScreen } from '../features/finances/shares-screen';
 import { ImportScreen } from '../features/imports/import-screen';
+import { OfflineBanner } from '../features/offline/offline-banner';
 import { TripForm } from '../features/trips/trip-form';
 import { TripScreen } from '../features/trips/trip-screen';
 import { VehicleForm } from '../features/vehicles/vehicle-form';
@@ -38,6 +39,7 @@ export const Navigator = memo(function Navigator(): ReactNode {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <OfflineBanner />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AdjustmentForm" component={AdjustmentForm} />

@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { type AccountData, openAccountData } from '../data/account-data';
 import { AccountDataContext, useAccount, useAccountData, useClient, useToday } from '../data/hooks';
-import { OfflineBanner } from '../features/offline/offline-banner';
 import { Button } from '../ui/buttons';
 import { createFormat, FormatContext } from '../ui/format';
 import { Working } from '../ui/notice';
@@ -75,7 +74,6 @@ function Screens(): ReactNode {
   return (
     <FormatContext value={format}>
       <UiStateContext value={uiState}>
-        <OfflineBanner />
         <Navigator />
       </UiStateContext>
     </FormatContext>

@@ -1,1 +1,3 @@
-export const careDevice = {};
+import { push } from './push-log';
+
+export const careDevice = { push };

@@ -1,1 +1,5 @@
-export type CareDevice = Record<never, never>;
+import type { PushSender } from './push-sender';
+
+export interface CareDevice {
+  push: PushSender;
+}

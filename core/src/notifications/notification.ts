@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { derivedId } from '../records/derived-id';
+import * as field from '../records/fields';
 
 /** One item of `GET /notifications`. */
 export const notification = z.object({
@@ -23,3 +25,16 @@ export interface News {
   screen: string;
   recordId?: string | null;
 }
+
+/** A phone that schedules news ahead arrives at the feed's id for it, and so never shows it twice. */
+export const notificationId = (accountId: string, key: string): string => derivedId(accountId, key);
+
+export const newDevice = z.object({
+  token: field.longText.min(1, 'Fill this in').max(500, 'Use at most 500 characters'),
+  name: field.shortText.default(''),
+});
+
+export const registeredDevice = z.object({
+  id: z.guid(),
+  cursor: z.string().nullable().describe('Pass it to `/notifications` for what happens from now on.'),
+});

@@ -34,6 +34,8 @@ export const vehicles = defineKind({
     mileageOn: field.optionalDay,
     /** When a platform last reported the plate; null while the plate is the host's own word. */
     plateSeenAt: field.optionalInstant,
+    /** The registration date that was last met by moving it on. */
+    registrationRenewedFrom: field.optionalDay,
   },
   derived: { oilInterval: field.distance, createdAt: field.instant },
 });

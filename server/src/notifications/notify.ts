@@ -1,5 +1,4 @@
-import type { News } from '@fleet/core/notifications/notification';
-import { derivedId } from '@fleet/core/records/derived-id';
+import { type News, notificationId } from '@fleet/core/notifications/notification';
 import type { Write } from '../records/write';
 
 /** Adds to the feed that the account's phones read, once for each key. */
@@ -7,7 +6,7 @@ export async function notify({ tx, accountId, version, now }: Write, news: News)
   const { key, title, body, screen, recordId = null } = news;
   await tx
     .insertInto('notifications')
-    .values({ accountId, id: derivedId(accountId, key), version, title, body, screen, recordId, createdAt: now })
+    .values({ accountId, id: notificationId(accountId, key), version, title, body, screen, recordId, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

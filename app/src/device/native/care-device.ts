@@ -1,1 +1,3 @@
-export const careDevice = {};
+import { push } from './push-sender';
+
+export const careDevice = { push };

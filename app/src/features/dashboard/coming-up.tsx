@@ -1,57 +1,75 @@
-import { type Handover, handoversAhead } from '@fleet/core/trips/schedule';
+import { type AgendaItem, agendaOf } from '@fleet/core/agenda/agenda';
+import { groupBy } from '@fleet/core/collections';
+import { dayOf } from '@fleet/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useMemo } from 'react';
-import { useNow, useRecords } from '../../data/hooks';
-import { Button } from '../../ui/buttons';
-import { dotted, useFormat } from '../../ui/format';
+import { useNow, useRecords, useToday } from '../../data/hooks';
+import { Button, TextButton } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
 import { Rows, SectionTitle } from '../../ui/layout';
+import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
-import { Row } from '../../ui/row';
-import { Text } from '../../ui/text';
-import { useTripNames } from '../trips/trip-names';
+import { Screen } from '../../ui/screen';
+import { useReminders } from '../reminders/use-reminders';
+import { AgendaRow } from './agenda-row';
 
-const looks = {
-  pickup: { label: 'Pickup', icon: ArrowUpRight, tone: 'info' },
-  return: { label: 'Return', icon: ArrowDownLeft, tone: 'accent' },
-} as const;
+const SHOWN = 5;
+
+function useAgenda(): AgendaItem[] {
+  const trips = useRecords('trips');
+  const tasks = useRecords('tasks');
+  const reminders = useReminders();
+  const now = useNow();
+  const today = useToday();
+  return useMemo(() => agendaOf({ trips, tasks }, reminders, now, today), [trips, tasks, reminders, now, today]);
+}
 
 export function ComingUp(): ReactNode {
   const { navigate } = useNavigation();
-  const trips = useRecords('trips');
-  const now = useNow();
-  const next = useMemo(() => handoversAhead(trips.values(), now).slice(0, 5), [trips, now]);
+  const agenda = useAgenda();
+  const seeAll = <TextButton label="See all" hint="that is coming up" onPress={() => navigate('ComingUp')} />;
   return (
     <>
-      <SectionTitle title="Coming up" />
+      <SectionTitle title="Coming up" action={agenda.length > 0 && seeAll} />
       <Rows>
-        {next.map((handover) => (
-          <HandoverRow key={handover.kind + handover.trip.id} {...handover} />
+        {agenda.slice(0, SHOWN).map((item) => (
+          <AgendaRow key={item.key} item={item} />
         ))}
       </Rows>
-      {next.length === 0 && (
-        <EmptyState icon={CalendarDays} title="Nothing ahead" text="Pickups and returns appear here.">
-          <Button kind="secondary" label="Add a private trip" onPress={() => navigate('TripForm', {})} />
-        </EmptyState>
-      )}
+      {agenda.length === 0 && <NothingAhead />}
     </>
   );
 }
 
-function HandoverRow({ kind, at, trip }: Handover): ReactNode {
-  const { navigate } = useNavigation();
+export function ComingUpScreen(): ReactNode {
   const format = useFormat();
-  const { car, guest } = useTripNames(trip);
-  const { label, ...look } = looks[kind];
+  const agenda = useAgenda();
+  const sections = useMemo(() => {
+    const ahead = agenda.filter(({ isOverdue }) => !isOverdue);
+    const days = [...groupBy(ahead, ({ at }) => at && dayOf(at))];
+    return [
+      { title: 'Overdue', items: agenda.filter(({ isOverdue }) => isOverdue) },
+      ...days.map(([day, items]) => ({ title: day ? format.nearDay(day) : 'No date', items })),
+    ];
+  }, [agenda, format]);
   return (
-    <Row
-      {...look}
-      title={dotted(label, guest)}
-      subtitle={car}
-      trailing={<Text variant="caption" align="right">{`${format.nearDay(at)}\n${format.time(at)}`}</Text>}
-      onPress={() => navigate('Trip', { id: trip.id })}
-    />
+    <Screen fixed title="Coming up">
+      <List
+        sections={sections}
+        keyOf={({ key }) => key}
+        renderItem={(item) => <AgendaRow item={item} />}
+        empty={<NothingAhead />}
+      />
+    </Screen>
+  );
+}
+
+function NothingAhead(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <EmptyState icon={CalendarDays} title="Nothing ahead" text="Pickups, returns, due reminders and tasks appear here.">
+      <Button kind="secondary" label="Add a private trip" onPress={() => navigate('TripForm', {})} />
+    </EmptyState>
   );
 }

@@ -17,6 +17,7 @@ import { TabScreen } from '../../ui/screen';
 import { matcherFor, SearchBox } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { WaitingMark } from '../offline/waiting-mark';
+import { ReminderBadge } from '../reminders/reminder-badge';
 import { statusBadges, useCars } from './car-options';
 
 export function FleetScreen(): ReactNode {
@@ -64,6 +65,7 @@ const VehicleCard = memo(function VehicleCard({ car }: { car: Vehicle }): ReactN
             <Fact icon={FileText} name="Registration due" value={format.day(car.registrationDue)} />
           ) : null}
         </Inline>
+        <ReminderBadge car={car} />
         <WaitingMark id={car.id} />
       </Inline>
     </Tappable>

@@ -1,21 +1,30 @@
+import { otherCarWithPlate } from '@fleet/core/vehicles/same-plate';
 import { usualOilInterval } from '@fleet/core/vehicles/vehicle';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount, useRecord } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { ChipsField, optionsOf } from '../../ui/form/choice-fields';
 import { DayField } from '../../ui/form/date-fields';
 import { FormScreen } from '../../ui/form/form-screen';
-import { NumberField, TextField } from '../../ui/form/typed-fields';
+import { AmountField, NumberField, TextField } from '../../ui/form/typed-fields';
 import { useRecordForm } from '../../ui/form/use-saving-form';
-import { Rows } from '../../ui/layout';
-import { statusBadges } from './car-options';
+import { Rows, SectionTitle, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useMileageCheck } from '../mileage/use-mileage-check';
+import { statusBadges, useCars } from './car-options';
 import { DeleteVehicle } from './delete-vehicle';
 
 export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): ReactNode {
   const record = useRecord('vehicles', params.id);
   const unit = useAccount().distanceUnit;
-  const form = useRecordForm('vehicles', { record, defaults: { oilInterval: usualOilInterval[unit] } });
+  const defaults = { oilInterval: usualOilInterval[unit] };
+  const form = useMileageCheck(useRecordForm('vehicles', { record, defaults }), record);
   const { control } = form;
+  // As they were on opening, or a new car would meet its own plate while the form closes.
+  const [cars] = useState(useCars());
+  const twin = otherCarWithPlate(cars, form.watch('plate'), params.id);
+  const code = { control, placeholder: 'Optional', autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <FormScreen title={params.id ? 'Edit car' : 'New car'} form={form}>
       {record && <ChipsField control={control} name="status" label="Status" options={optionsOf(statusBadges)} />}
@@ -31,22 +40,16 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
         <TextField control={control} name="make" label="Make" placeholder="Optional" autoCapitalize="words" />
         <TextField control={control} name="model" label="Model" placeholder="Optional" autoCapitalize="words" />
         <NumberField control={control} name="year" label="Year" placeholder="Optional" whenEmpty={null} />
-        <TextField
-          control={control}
-          name="plate"
-          label="Plate"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="vin"
-          label="VIN"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <Stack gap={0}>
+          <TextField {...code} name="plate" label="Plate" />
+          {twin && (
+            <Text role="status" variant="caption" color="warning" style={styles.warning}>
+              {twin.name} has this plate too, so imports may not tell the two apart.
+            </Text>
+          )}
+        </Stack>
+        <TextField {...code} name="vin" label="VIN" />
+        <TextField {...code} name="tollTag" label="Toll tag" />
       </Rows>
       <Rows>
         <NumberField control={control} name="mileage" label="Mileage" unit={unit} placeholder="0" whenEmpty={0} />
@@ -61,7 +64,22 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
         <NumberField control={control} name="oilInterval" label="Change oil every" unit={unit} whenEmpty={null} />
         <DayField control={control} name="registrationDue" label="Registration due" optional />
       </Rows>
+      <SectionTitle title="Purchase and sale" />
+      <Rows>
+        <AmountField
+          control={control}
+          name="purchasePrice"
+          label="Purchase price"
+          placeholder="Optional"
+          whenEmpty={null}
+        />
+        <DayField control={control} name="purchaseDate" label="Purchase date" optional />
+        <AmountField control={control} name="salePrice" label="Sale price" placeholder="Optional" whenEmpty={null} />
+        <DayField control={control} name="saleDate" label="Sale date" optional />
+      </Rows>
       {record && <DeleteVehicle car={record} />}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ warning: { paddingBottom: 10 } });

@@ -8,15 +8,17 @@ import { EmptyState } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { ExpenseList } from '../expenses/expense-list';
+import { MaintenanceList } from '../maintenance/maintenance-list';
+import { ReminderList } from '../reminders/reminder-list';
 import { TripList } from '../trips/trip-list';
 import { VehicleOverview } from './vehicle-overview';
 
-const tabs = ['Overview', 'Trips', 'Expenses'] as const;
+const tabs = ['Overview', 'Trips', 'Expenses', 'Maintenance', 'Reminders'] as const;
 
-export function VehicleScreen({ route, navigation }: ScreenProps<'Vehicle'>): ReactNode {
+export function VehicleScreen({ route, navigation }: ScreenProps<'Vehicle' | 'CarReminders'>): ReactNode {
   const { id } = route.params;
   const car = useRecord('vehicles', id);
-  const [tab, setTab] = useState<(typeof tabs)[number]>('Overview');
+  const [tab, setTab] = useState<(typeof tabs)[number]>(route.name === 'CarReminders' ? 'Reminders' : 'Overview');
   if (!car) return <GoneScreen kind="vehicles" />;
 
   const noTrips = (
@@ -37,6 +39,8 @@ export function VehicleScreen({ route, navigation }: ScreenProps<'Vehicle'>): Re
       {tab === 'Overview' && <VehicleOverview car={car} />}
       {tab === 'Trips' && <TripList vehicleId={id} empty={noTrips} />}
       {tab === 'Expenses' && <ExpenseList vehicleId={id} />}
+      {tab === 'Maintenance' && <MaintenanceList vehicleId={id} />}
+      {tab === 'Reminders' && <ReminderList car={car} />}
     </Screen>
   );
 }

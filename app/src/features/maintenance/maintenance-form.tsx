@@ -1,0 +1,77 @@
+import { maintenanceTypeNames } from '@fleet/core/maintenance/maintenance';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { type ReactNode, useEffect } from 'react';
+import { useAccount, useRecord, useRecords, useToday } from '../../data/hooks';
+import type { ScreenProps } from '../../shell/routes';
+import { ChipsField, optionsOf, PickerField } from '../../ui/form/choice-fields';
+import { DayField } from '../../ui/form/date-fields';
+import { DeleteButton } from '../../ui/form/delete-button';
+import { FormScreen } from '../../ui/form/form-screen';
+import { AmountField, NumberField, TextField } from '../../ui/form/typed-fields';
+import { useRecordForm } from '../../ui/form/use-saving-form';
+import { useFormat } from '../../ui/format';
+import { Rows } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { CarField, useOnlyCar } from '../vehicles/car-options';
+
+const types = optionsOf(maintenanceTypeNames);
+
+export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceForm'>): ReactNode {
+  const record = useRecord('maintenance', params.id);
+  const format = useFormat();
+  const form = useRecordForm('maintenance', {
+    record,
+    defaults: { type: 'oil_change', date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
+  });
+  const { control, getFieldState, resetField } = form;
+  const [vehicleId, mileage] = form.watch(['vehicleId', 'mileage']);
+  const carMileage = useRecord('vehicles', vehicleId)?.mileage;
+  const reminders = [...useRecords('ownReminders').values()]
+    .filter((reminder) => reminder.vehicleId === vehicleId)
+    .map(({ id, title }) => ({ value: id, label: title }));
+
+  // The mileage follows the chosen car until the host types one.
+  useEffect(() => {
+    if (!params.id && !getFieldState('mileage').isDirty) resetField('mileage', { defaultValue: carMileage || null });
+  }, [params.id, carMileage, getFieldState, resetField]);
+
+  return (
+    <FormScreen title={params.id ? 'Edit maintenance' : 'Log maintenance'} form={form}>
+      <ChipsField control={control} name="type" label="Type" options={types} />
+      <Rows>
+        <CarField control={control} name="vehicleId" label="Car" />
+        <DayField control={control} name="date" label="Date" />
+        <NumberField control={control} name="mileage" label="Mileage" unit={useAccount().distanceUnit} />
+        <AmountField control={control} name="cost" label="Cost" whenEmpty={0} />
+        {reminders.length > 0 && (
+          <PickerField
+            control={control}
+            name="ownReminderId"
+            label="Finishes your reminder"
+            options={[{ value: null, label: 'None' }, ...reminders]}
+          />
+        )}
+        <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+      </Rows>
+      <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
+      {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (
+        <Notice tone="accent" icon={Gauge}>
+          This raises the car’s mileage from {format.distance(carMileage)} to {format.distance(mileage)}.
+        </Notice>
+      )}
+      {record && record.mileage === carMileage && mileage !== null && mileage < record.mileage && (
+        <Notice tone="warning" icon={Gauge}>
+          The car stays at {format.distance(record.mileage)}. If that is wrong too, use Update mileage on the car.
+        </Notice>
+      )}
+      {record && (
+        <DeleteButton
+          kind="maintenance"
+          id={record.id}
+          warning={record.cost > 0 ? `Its ${format.money(record.cost)} expense goes with it.` : undefined}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { needsAction } from '@fleet/core/reminders/reminders';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { type ReactNode, useMemo } from 'react';
+import { Badge } from '../../ui/badge';
+import { reminderIcons } from './reminder-looks';
+import { useForecaster, useReminders } from './use-reminders';
+
+/** The most pressing thing that a car needs now, or else will need while a guest has it. */
+export function ReminderBadge({ car }: { car: Vehicle }): ReactNode {
+  const reminders = useReminders(car);
+  const forecastOf = useForecaster();
+  const first = useMemo(
+    () => reminders.find((reminder) => needsAction(reminder) || forecastOf(reminder)?.trip),
+    [reminders, forecastOf],
+  );
+  if (!first) return null;
+
+  const { routine, state } = first;
+  const others = reminders.filter((reminder) => reminder !== first && needsAction(reminder)).length;
+  const what = routine.kind === 'oil_change' ? 'Oil' : routine.title;
+  return (
+    <Badge
+      icon={reminderIcons[routine.kind]}
+      tone={state === 'overdue' ? 'danger' : 'warning'}
+      label={`${what} ${state === 'upcoming' ? 'due mid-trip' : state}${others > 0 ? ` +${others}` : ''}`}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { needsAction, type Reminder } from '@fleet/core/reminders/reminders';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge';
+import { dotted, useFormat } from '../../ui/format';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { ForecastNote } from './forecast-note';
+import { WithReminderAction } from './reminder-action';
+import { reminderBadges, reminderIcons, whenDue } from './reminder-looks';
+
+/** A reminder on its car's screen. An open one leads to the form that sets it. */
+export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { routine, car, state, dueMileage } = reminder;
+  const badge = reminderBadges[state];
+  const icon = reminderIcons[routine.kind];
+  const title = dueMileage === null ? routine.title : `${routine.title} at ${format.distance(dueMileage)}`;
+  const when = whenDue(reminder, format);
+  if (state === 'done') return <Row icon={icon} title={title} subtitle={when} trailing={<Badge {...badge} />} />;
+
+  const subtitle = (
+    <>
+      <Text variant={needsAction(reminder) ? 'label' : 'caption'} color={badge.tone}>
+        {badge.label}
+      </Text>
+      {` · ${when}`}
+    </>
+  );
+  const edit = (): void =>
+    routine.ownReminderId
+      ? navigate('OwnReminderForm', { id: routine.ownReminderId })
+      : navigate('VehicleForm', { id: car.id });
+  return (
+    <WithReminderAction reminder={reminder}>
+      <Row icon={icon} tone={badge.tone} title={title} subtitle={subtitle} onPress={edit}>
+        <ForecastNote reminder={reminder} />
+      </Row>
+    </WithReminderAction>
+  );
+}
+
+/** A due or overdue reminder in a list that mixes cars. */
+export function DueReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+  const { navigate } = useNavigation();
+  const { routine, car, state } = reminder;
+  return (
+    <WithReminderAction reminder={reminder}>
+      <Row
+        icon={reminderIcons[routine.kind]}
+        tone={reminderBadges[state].tone}
+        title={`${routine.title} ${state}`}
+        subtitle={dotted(car.name, whenDue(reminder, useFormat()))}
+        onPress={() => navigate('CarReminders', { id: car.id })}
+      >
+        <ForecastNote reminder={reminder} />
+      </Row>
+    </WithReminderAction>
+  );
+}

@@ -1,0 +1,50 @@
+import { groupBy, memoized, sortBy } from '../collections';
+import { servicesByCar } from '../maintenance/service-history';
+import type { Books } from '../records/books';
+import type { Day } from '../time/days';
+import type { Trip } from '../trips/trip';
+import { type OdometerReading, sortOutReadings } from './odometer';
+import type { Vehicle } from './vehicle';
+
+export type MileageBooks = Pick<Books, 'readings' | 'maintenance' | 'trips'>;
+
+export interface DatedReading extends OdometerReading {
+  source: 'host' | 'maintenance' | 'pickup' | 'return';
+  /** Of the reading, maintenance record or trip. */
+  id: string;
+}
+
+const tripsByCar = memoized((trips: Books['trips']) => groupBy(trips.values(), ({ vehicleId }) => vehicleId));
+
+/** The trips on which a car was or will be driven, in order. */
+export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {
+  const driven = tripsByCar(trips)
+    .get(car.id)
+    ?.filter(({ cancelledAt }) => !cancelledAt);
+  return sortBy(driven ?? [], ({ pickupAt }) => pickupAt);
+}
+
+/** Every dated figure of a car's odometer, oldest first, without a platform's typos. */
+export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[] {
+  const typed = [...books.readings.values()].filter(({ vehicleId }) => vehicleId === car.id);
+  const serviced = servicesByCar(books.maintenance).get(car.id) ?? [];
+  const imported = drivenTrips(car, books.trips)
+    .flatMap(({ id, pickupLocal, returnLocal, startOdometer, endOdometer }): DatedReading[] => [
+      { id, source: 'pickup', at: pickupLocal, mileage: startOdometer ?? 0 },
+      { id, source: 'return', at: returnLocal, mileage: endOdometer ?? 0 },
+    ])
+    .filter(({ mileage }) => mileage > 0);
+  return sortBy(
+    [...typed.map(atNoon('host')), ...serviced.map(atNoon('maintenance')), ...sortOutReadings(imported, car).accepted],
+    ({ at }) => at,
+  );
+}
+
+const atNoon =
+  (source: DatedReading['source']) =>
+  ({ id, date, mileage }: { id: string; date: Day; mileage: number }): DatedReading => ({
+    id,
+    source,
+    at: `${date}T12:00`,
+    mileage,
+  });

@@ -1,5 +1,5 @@
+import { deletionOf } from '../edits/deletion';
 import type { Rule } from '../edits/edit';
-import { deletionOf } from '../edits/effects';
 import { findById, type Lookup } from '../edits/lookup';
 import { expenses } from '../expenses/expense';
 import { toDecimal } from '../money/cents';

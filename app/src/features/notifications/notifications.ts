@@ -18,7 +18,7 @@ export function Notifications(): null {
     void notifierOf(client).plan(pushesAhead(reminders, account, now));
   }, [client, reminders, account, now]);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: `now` moves on each minute, and whenever the app is opened.
+  // `now` moves on each minute, and whenever the app is opened.
   useEffect(() => {
     void notifierOf(client).check();
   }, [client, now]);

@@ -7,6 +7,7 @@ import { IncomeScreen } from '../features/dashboard/income-screen';
 import { ExpenseForm } from '../features/expenses/expense-form';
 import { SharesScreen } from '../features/finances/shares-screen';
 import { ImportScreen } from '../features/imports/import-screen';
+import { Notifications } from '../features/notifications/notifications';
 import { OfflineBanner } from '../features/offline/offline-banner';
 import { TripForm } from '../features/trips/trip-form';
 import { TripScreen } from '../features/trips/trip-screen';
@@ -65,6 +66,7 @@ export const Navigator = memo(function Navigator(): ReactNode {
           <Stack.Screen key={name} name={name as never} component={screen as never} />
         ))}
       </Stack.Navigator>
+      <Notifications />
     </NavigationContainer>
   );
 });

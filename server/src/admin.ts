@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { program } from 'commander';
 import { createAccount } from './account/create-account';
+import { rereadMail } from './mail/reread';
 import { exitWith, productionServices } from './production';
 import type { Services } from './services';
 
@@ -32,6 +33,17 @@ program
     command(async (services, options: { email: string; currency: string; timezone: string; unit?: string }) => {
       const account = await createAccount(services, { ...options, password: await readPassword() });
       return `Created ${account.email} with id ${account.id}`;
+    }),
+  );
+
+program
+  .command('reread-mail')
+  .description('Read stored mail again, after a reader has improved. Nothing is counted twice.')
+  .option('--email <address>', 'only this host’s mail')
+  .action(
+    command(async (services, { email }: { email?: string }) => {
+      const { read, waiting } = await rereadMail(services, email);
+      return `Mails read: ${read}. Still under Needs review: ${waiting}.`;
     }),
   );
 

@@ -1,12 +1,16 @@
 import type { Adjustment } from '../adjustments/adjustment';
-import { sortBy } from '../collections';
 import type { EditContext } from '../edits/edit';
+import { carInLedger, type LedgerEntry, ledgerEntries } from '../payouts/ledger';
+import { paymentOf } from '../payouts/trip-payment';
 import { derivedId } from '../records/derived-id';
-import { earlierOf } from '../time/days';
-import { dayIn, dayOf, type Instant, toInstant } from '../time/zones';
+import { type Day, earlierOf } from '../time/days';
+import { dayIn, dayOf, type Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
-import type { CarReference } from './car-reference';
-import type { TripEvent, TripFacts } from './trip-event';
+import type { CarFinder } from './car-reference';
+import { replay, type Standing, UNKNOWN } from './standing';
+import type { GuestContact, TripEvent } from './trip-event';
+
+export const CANCELLATION_PAY = 'Pay for a cancelled trip';
 
 export interface Reservation {
   tripId: string;
@@ -18,82 +22,117 @@ export interface Reservation {
 }
 
 export interface FoldContext extends EditContext {
-  carFor(reference: CarReference): string | null;
+  carFor: CarFinder;
+  /** The days on which the platform paid out its whole balance, in order. */
+  payoutDays: Day[];
 }
 
 export interface Folded {
-  trip: Trip;
-  /** The imported adjustments that the trip owns. */
+  /** Absent until the reservation's times are known. */
+  trip?: Trip;
+  guest?: GuestContact;
+  /** The imported adjustments that the reservation owns. */
   adjustments: Adjustment[];
 }
 
-/** The trip that a reservation's events add up to, in whatever order they came; nothing until its times are known. */
-export function foldReservation(reservation: Reservation, context: FoldContext): Folded | undefined {
-  const { tripId, platformName, externalRef, stored } = reservation;
-  const { facts, cancelledSince } = latestFacts(reservation.events);
-  const { pickupLocal, returnLocal, earnings = 0 } = facts;
-  if (!pickupLocal || !returnLocal) return undefined;
-
+/** What a reservation's events add up to, in whatever order they came. */
+export function foldReservation(reservation: Reservation, context: FoldContext): Folded {
+  const { tripId, platformName, externalRef, events, stored } = reservation;
   const zone = context.account.timezone;
-  const pickupAt = toInstant(pickupLocal, zone);
-  // An export does not date a cancellation. Only a fee needs a day, and it gets the first on which it was known.
-  const cancelledAt = cancelledSince && (earnings < 0 ? earlierOf(cancelledSince, pickupAt) : pickupAt);
-  const matchedCar = facts.car && !stored?.hostChoseCar ? context.carFor(facts.car) : null;
-  const vehicleId = matchedCar ?? stored?.vehicleId ?? null;
-  const reportedPayout = facts.paid ? 'paid' : 'pending';
+  const reported = replay(events, zone).at(-1)?.standing ?? UNKNOWN;
+  const isHostsOwn = stored?.source === 'private' && !(reported.pickup && reported.back);
+  const standing = isHostsOwn ? standingOf(stored, reported) : reported;
+  const entries = ledgerEntries(platformName, events);
+  const ledgerCar = carInLedger(entries);
+  const carByLedger = (): string | null => (ledgerCar ? context.carFor(ledgerCar, null) : null);
+  const { pickup, back, car, gross, fee } = standing;
+  if (!pickup || !back) return { adjustments: entries.map((entry) => adjustmentOf(entry, null, carByLedger())) };
+
+  const storedCar = stored?.vehicleId ?? null;
+  const vehicleId = stored?.hostChoseCar
+    ? storedCar
+    : ((car ? context.carFor(car, storedCar) : storedCar) ?? carByLedger());
+  const cancelledAt = cancellationTime(standing, pickup.at) ?? (isHostsOwn ? stored.cancelledAt : null);
+  const { payments, extras, ...reportedMark } = paymentOf(
+    { ...standing, back },
+    events,
+    entries,
+    context.payoutDays,
+    zone,
+  );
+  const { payoutState, paidAt, paidOn } = stored?.hostMarkedPayout ? stored : reportedMark;
 
   const trip: Trip = {
     id: tripId,
-    source: 'platform',
+    source: isHostsOwn ? 'private' : 'platform',
     platformName,
     externalRef,
     vehicleId,
-    unmatchedCar: vehicleId ? null : (facts.car ?? null),
+    unmatchedCar: vehicleId ? null : (car ?? ledgerCar ?? null),
     hostChoseCar: stored?.hostChoseCar ?? false,
     guestId: stored?.guestId ?? null,
-    guestName: facts.guestName ?? null,
-    zoneless: true,
-    pickupLocal,
-    returnLocal,
-    pickupAt,
-    returnAt: toInstant(returnLocal, zone),
+    hostChoseGuest: stored?.hostChoseGuest ?? false,
+    guestName: standing.guestName ?? null,
+    zoneless: pickup.zoneless && back.zoneless,
+    pickupLocal: pickup.local,
+    returnLocal: back.local,
+    pickupAt: pickup.at,
+    returnAt: back.at,
     cancelledAt,
     cancelledOn: cancelledAt && dayIn(cancelledAt, zone),
-    grossAmount: cancelledAt ? 0 : Math.max(earnings, 0),
-    platformFee: Math.max(0 - earnings, 0),
-    payments: [],
-    feeBeforeCancelling: 0,
-    breakdown: facts.breakdown ?? [],
-    payoutState: stored?.hostMarkedPayout ? stored.payoutState : reportedPayout,
-    paidAt: stored?.paidAt ?? null,
-    paidOn: stored?.paidOn ?? null,
+    grossAmount: cancelledAt && !isHostsOwn ? 0 : gross,
+    platformFee: fee,
+    payments,
+    feeBeforeCancelling: stored?.feeBeforeCancelling ?? 0,
+    breakdown: standing.breakdown,
+    payoutState,
+    paidAt,
+    paidOn,
     hostMarkedPayout: stored?.hostMarkedPayout ?? false,
-    startOdometer: facts.startOdometer ?? null,
-    endOdometer: facts.endOdometer ?? null,
+    startOdometer: standing.startOdometer ?? null,
+    endOdometer: standing.endOdometer ?? null,
     notes: stored?.notes ?? '',
     updatedAt: stored?.updatedAt ?? context.now,
   };
-  return { trip, adjustments: cancelledAt && earnings > 0 ? [cancellationPay(trip, earnings)] : [] };
+  const adjustments = extras.map((entry) => adjustmentOf(entry, tripId, vehicleId));
+  if (gross > trip.grossAmount) adjustments.push(cancellationPay(trip, gross));
+  return { trip, guest: standing.guest, adjustments };
 }
 
-function latestFacts(events: TripEvent[]): { facts: TripFacts; cancelledSince: Instant | null } {
-  const facts: TripFacts = {};
-  let cancelledSince: Instant | null = null;
-  for (const event of sortBy(events, ({ occurredAt, origin }) => occurredAt + origin)) {
-    Object.assign(facts, event.payload);
-    cancelledSince = event.kind === 'booking_cancelled' ? (cancelledSince ?? event.occurredAt) : null;
-  }
-  return { facts, cancelledSince };
-}
-
-function cancellationPay(trip: Trip, amount: number): Adjustment {
+/** A trip that the host made of an unreadable mail stands as typed, until its platform describes it. */
+function standingOf(trip: Trip, { cancellation }: Standing): Standing {
   return {
-    id: derivedId(trip.id, 'cancellation'),
-    tripId: trip.id,
-    vehicleId: trip.vehicleId,
-    date: dayOf(trip.pickupLocal),
+    pickup: { at: trip.pickupAt, local: trip.pickupLocal, zoneless: false },
+    back: { at: trip.returnAt, local: trip.returnLocal, zoneless: false },
+    gross: trip.grossAmount,
+    fee: trip.platformFee,
+    breakdown: [],
+    guestName: trip.guestName ?? undefined,
+    cancellation,
+  };
+}
+
+function cancellationTime({ cancellation, fee }: Standing, pickupAt: Instant): Instant | undefined {
+  if (cancellation?.via !== 'export') return cancellation?.occurredAt;
+  // An export does not date a cancellation. Only a fee needs a day, and it gets the first on which it was known.
+  return fee > 0 ? earlierOf(cancellation.occurredAt, pickupAt) : pickupAt;
+}
+
+function adjustmentOf(entry: LedgerEntry, tripId: string | null, vehicleId: string | null): Adjustment {
+  const { id, date, amount, label, externalRef } = entry;
+  const ofKnownTrip = amount > 0 ? 'Paid beyond the trip’s total' : 'Refunded';
+  const note = label ?? (tripId ? ofKnownTrip : `Reservation ${externalRef}`);
+  return { id, tripId, vehicleId, date, amount, note, imported: true };
+}
+
+function cancellationPay({ id, vehicleId, pickupLocal }: Trip, amount: number): Adjustment {
+  return {
+    id: derivedId(id, 'cancellation'),
+    tripId: id,
+    vehicleId,
+    date: dayOf(pickupLocal),
     amount,
-    note: 'Pay for a cancelled trip',
+    note: CANCELLATION_PAY,
     imported: true,
   };
 }

@@ -1,8 +1,8 @@
 import { sumOf } from '../collections';
 import type { Cents } from '../money/cents';
 import type { Spread } from '../money/spread';
-import { daysBetween, earlierOf } from '../time/days';
-import { dayIn, dayOf, toInstant, toLocal } from '../time/zones';
+import { type Day, daysBetween, earlierOf } from '../time/days';
+import { dayIn, dayOf, type Instant, toInstant, toLocal } from '../time/zones';
 import type { Trip } from './trip';
 
 type Instants = Pick<Trip, 'pickupAt' | 'returnAt' | 'cancelledAt' | 'paidAt'>;
@@ -22,6 +22,9 @@ export function localDaysOf({ pickupAt, returnAt, cancelledAt, paidAt }: Instant
   };
 }
 
+/** Stands for a payment of which only the day is known. */
+export const noonOf = (day: Day, zone: string): Instant => toInstant(`${day}T12:00`, zone);
+
 export function movedToZone(trip: Trip, zone: string): Trip {
   const moved = { ...trip, ...localDaysOf(trip, zone) };
   if (!trip.zoneless) return moved;
@@ -29,6 +32,8 @@ export function movedToZone(trip: Trip, zone: string): Trip {
   // A cancellation of unknown date is dated at the pickup, and stays with it.
   if (trip.cancelledAt === trip.pickupAt)
     Object.assign(moved, { cancelledAt: toInstant(pickupLocal, zone), cancelledOn: trip.cancelledOn });
+  if (trip.paidOn && !trip.hostMarkedPayout)
+    Object.assign(moved, { paidAt: noonOf(trip.paidOn, zone), paidOn: trip.paidOn });
   return {
     ...moved,
     pickupLocal,

@@ -1,5 +1,6 @@
 import type { Rule, Saving } from '../edits/edit';
-import { find, type Lookup } from '../edits/lookup';
+import type { Lookup } from '../edits/lookup';
+import { followersOf } from '../imports/choose-car';
 import { put } from '../records/books';
 import type { DraftOf } from '../records/kinds';
 import { fieldRefusal, Refusal } from '../refusal';
@@ -15,9 +16,8 @@ export const tripRule: Rule<'trips'> = {
     const { previous } = saving;
     const edited = completed(draft, saving);
     const trip = previous?.source === 'platform' ? asImported(edited, previous) : yield* asPrivate(edited, previous);
-    const changedCar = previous && previous.vehicleId !== trip.vehicleId;
-    const following = changedCar ? yield* find('adjustments', { tripId: trip.id }) : [];
-    return [put('trips', trip), ...following.map((each) => put('adjustments', { ...each, vehicleId: trip.vehicleId }))];
+    if (!previous) return [put('trips', trip)];
+    return [put('trips', withHostsChoices(trip, previous)), ...(yield* followersOf(trip, previous))];
   },
   delete(trip) {
     if (trip.source === 'platform') throw new Refusal('read_only', 'Only a private trip can be deleted');
@@ -42,12 +42,17 @@ function completed(draft: DraftOf<'trips'>, { previous, stated, account, now }: 
 function asImported(trip: Trip, previous: Trip): Trip {
   const touched = platformFields.find((field) => trip[field] !== previous[field]);
   if (touched) throw fieldRefusal(touched, 'An imported trip’s amounts and times come from its platform', 'read_only');
+  return { ...trip, pickupLocal: previous.pickupLocal, returnLocal: previous.returnLocal };
+}
+
+/** Notes what the host decided about a platform's reservation, which no import may then overwrite. */
+function withHostsChoices(trip: Trip, previous: Trip): Trip {
+  if (!trip.externalRef) return trip;
   return {
     ...trip,
-    pickupLocal: previous.pickupLocal,
-    returnLocal: previous.returnLocal,
     unmatchedCar: trip.vehicleId ? null : trip.unmatchedCar,
     hostChoseCar: trip.hostChoseCar || trip.vehicleId !== previous.vehicleId,
+    hostChoseGuest: trip.hostChoseGuest || trip.guestId !== previous.guestId,
     hostMarkedPayout:
       trip.hostMarkedPayout || trip.payoutState !== previous.payoutState || trip.paidAt !== previous.paidAt,
   };

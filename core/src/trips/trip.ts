@@ -42,6 +42,7 @@ export const trips = defineKind({
     /** The platform named no zone, so the local times stay as written if the account's zone changes. */
     zoneless: z.boolean().default(false),
     hostChoseCar: z.boolean().default(false),
+    hostChoseGuest: z.boolean().default(false),
     hostMarkedPayout: z.boolean().default(false),
   },
   derived: {

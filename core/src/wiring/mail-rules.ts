@@ -1,1 +1,3 @@
-export const mailRules = {};
+import { reviewRule } from '../mail/review-rule';
+
+export const mailRules = { reviewItems: reviewRule };

@@ -1,73 +1,92 @@
 import { randomUUID } from 'node:crypto';
-import { groupBy, isSame } from '@fleet/core/collections';
-import { type FoldContext, foldReservation } from '@fleet/core/imports/fold';
+import type { Adjustment } from '@fleet/core/adjustments/adjustment';
+import { chunks, groupBy, isSame } from '@fleet/core/collections';
+import type { EditContext } from '@fleet/core/edits/edit';
+import { type CarFinder, carFinder } from '@fleet/core/imports/car-reference';
+import { type FoldContext, type Folded, foldReservation } from '@fleet/core/imports/fold';
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type Change, put, remove } from '@fleet/core/records/books';
-import { sql } from 'kysely';
+import type { Trip } from '@fleet/core/trips/trip';
 import type { Scope } from '../db/scope';
-import { upsert } from '../db/upsert';
-import { findRecords } from '../records/store';
+import { payoutDaysOf } from '../payouts/payouts';
+import { BATCH_SIZE, findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
+import { withGuest } from './guests';
+import { loadReservations } from './reservations';
+import { storeEvents } from './stored-events';
 
+export interface Arrival {
+  platformName: string;
+  events: TripEvent[];
+  /** Reservations with no new event that may fold differently now, after a payout or a new car. */
+  affected?: string[];
+  carFor?: CarFinder;
+  onOutcome?(outcome: Outcome): void;
+}
+
+/** What became of one reservation. */
 export interface Outcome {
   result: 'created' | 'updated' | 'unchanged';
-  changes: Change[];
+  trip: Trip | undefined;
+  before: Trip | undefined;
+  arrived: TripEvent[];
+  /** Those of the arrived events that are no repeats. */
+  news: TripEvent[];
 }
 
-/** What new events would do to each of their reservations, together with the events already stored. */
-export async function outcomesOf(
-  scope: Scope,
-  platformName: string,
-  events: TripEvent[],
-  context: FoldContext,
-): Promise<Outcome[]> {
-  const arriving = groupBy(events, (event) => event.externalRef);
-  const references = [...arriving.keys()];
-  const storedEvents = groupBy(await eventsOf(scope, platformName, references), (event) => event.externalRef);
-  const trips = await findRecords(scope, 'trips', { platformName, externalRef: { oneOf: references } });
-  const adjustments = await findRecords(scope, 'adjustments', {
-    imported: true,
-    tripId: { oneOf: trips.map(({ id }) => id) },
-  });
-  const storedTrips = new Map(trips.map((trip) => [trip.externalRef, trip]));
-  const storedAdjustments = groupBy(adjustments, ({ tripId }) => tripId);
+/** The one path from events to trips, for mail, files and the API. It saves only when given a `write`. */
+export async function importEvents(scope: Scope & EditContext, arrival: Arrival, write?: Write): Promise<void> {
+  const { platformName, events, affected = [], onOutcome } = arrival;
+  const arriving = groupBy(events, ({ externalRef }) => externalRef);
+  const context: FoldContext = {
+    ...scope,
+    carFor: arrival.carFor ?? carFinder(await findRecords(scope, 'vehicles')),
+    payoutDays: await payoutDaysOf(scope, platformName),
+  };
+  // News that names no car, such as a payout, must not undo how the host linked the cars of a file.
+  const keepingCar: FoldContext = { ...context, carFor: (car, current) => current ?? context.carFor(car, null) };
 
-  return [...arriving].map(([externalRef, fresh]) => {
-    const stored = storedTrips.get(externalRef);
-    const tripId = stored?.id ?? randomUUID();
-    const earlier =
-      storedEvents.get(externalRef)?.filter((old) => !fresh.some(({ origin }) => origin === old.origin)) ?? [];
-    const folded = foldReservation(
-      { tripId, platformName, externalRef, stored, events: [...earlier, ...fresh] },
-      context,
-    );
-    if (!folded) return { result: 'unchanged', changes: [] };
+  for (const references of chunks([...new Set([...arriving.keys(), ...affected])], BATCH_SIZE)) {
+    const storedOf = await loadReservations(scope, platformName, references);
+    const changes: Change[] = [];
+    const unstored: TripEvent[] = [];
+    for (const externalRef of references) {
+      const { stored, earlier, owned } = storedOf(externalRef);
+      const arrived = arriving.get(externalRef) ?? [];
+      const byOrigin = new Map(earlier.map((event) => [event.origin, event]));
+      const news = arrived.filter((event) => !isSame(event, byOrigin.get(event.origin)));
+      for (const event of news) byOrigin.set(event.origin, event);
+      const folded = foldReservation(
+        { tripId: stored?.id ?? randomUUID(), platformName, externalRef, stored, events: [...byOrigin.values()] },
+        arrived.some(({ payload }) => payload.car) ? context : keepingCar,
+      );
+      const { trip, guest } = folded;
+      const meetsGuest = trip && guest && (!stored || news.some(({ payload }) => payload.guest));
+      if (write && meetsGuest) folded.trip = await withGuest(write, trip, guest);
 
-    const owned = storedAdjustments.get(tripId) ?? [];
-    const changes = [
-      ...(isSame(folded.trip, stored) ? [] : [put('trips', { ...folded.trip, updatedAt: context.now })]),
-      ...folded.adjustments
-        .filter((each) => !owned.some((old) => isSame(old, each)))
-        .map((each) => put('adjustments', each)),
-      ...owned
-        .filter((old) => !folded.adjustments.some(({ id }) => id === old.id))
-        .map(({ id }) => remove('adjustments', id)),
-    ];
-    return { result: !stored ? 'created' : changes.length > 0 ? 'updated' : 'unchanged', changes };
-  });
+      const own = differences(folded, stored, owned, scope.now);
+      const result = own.length === 0 ? 'unchanged' : stored ? 'updated' : 'created';
+      onOutcome?.({ result, trip: folded.trip, before: stored, arrived, news });
+      for (const change of own) changes.push(change);
+      for (const event of news) unstored.push(event);
+    }
+    if (!write) continue;
+    await storeEvents(write, platformName, unstored);
+    await saveChanges(write, changes);
+  }
 }
 
-export async function storeEvents(write: Write, platformName: string, events: TripEvent[]): Promise<void> {
-  const rows = events.map((event) => ({ ...event, platformName, receivedAt: write.now }));
-  await upsert(write, 'importEvents', ['externalRef', 'platformName', 'origin'], rows);
-}
-
-function eventsOf({ tx, accountId }: Scope, platformName: string, references: string[]): Promise<TripEvent[]> {
-  return tx
-    .selectFrom('importEvents')
-    .select(['kind', 'externalRef', 'origin', 'occurredAt', 'payload'])
-    .where('accountId', '=', accountId)
-    .where('platformName', '=', platformName)
-    .where('externalRef', '=', sql<string>`any(${references})`)
-    .execute();
+function differences(
+  { trip, adjustments }: Folded,
+  stored: Trip | undefined,
+  owned: Adjustment[],
+  now: string,
+): Change[] {
+  const unclaimed = new Map(owned.map((old) => [old.id, old]));
+  const changes = trip && !isSame(trip, stored) ? [put('trips', { ...trip, updatedAt: now })] : [];
+  for (const adjustment of adjustments) {
+    if (!isSame(adjustment, unclaimed.get(adjustment.id))) changes.push(put('adjustments', adjustment));
+    unclaimed.delete(adjustment.id);
+  }
+  return [...changes, ...[...unclaimed.keys()].map((id) => remove('adjustments', id))];
 }

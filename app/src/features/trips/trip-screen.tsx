@@ -1,10 +1,9 @@
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEditor, useRecord } from '../../data/hooks';
+import { useRecord } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { TextButton } from '../../ui/buttons';
-import { PickerRow } from '../../ui/form/choice-fields';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { useFormat } from '../../ui/format';
 import { GoneScreen } from '../../ui/gone-screen';
@@ -13,9 +12,9 @@ import { Notice } from '../../ui/notice';
 import { ValueRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useAttempt } from '../../ui/toast';
-import { useCarOptions } from '../vehicles/car-options';
 import { CancelTrip } from './cancel-trip';
+import { PickCar } from './pick-car';
+import { TripHistory } from './trip-history';
 import { TripBreakdown, TripEarnings } from './trip-money';
 import { useTripNames } from './trip-names';
 import { useClashes } from './use-clashes';
@@ -28,9 +27,6 @@ export function TripScreen({ route }: ScreenProps<'Trip'>): ReactNode {
 function TripDetail({ trip }: { trip: Trip }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const editor = useEditor();
-  const attempt = useAttempt();
-  const cars = useCarOptions();
   const { car, guest, source } = useTripNames(trip);
   const { id, vehicleId } = trip;
   const when = (local: string): string => `${format.nearDay(local)}, ${format.time(local)}`;
@@ -42,17 +38,9 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
         </Notice>
       ))}
       <TripEarnings trip={trip} />
+      {!vehicleId && <PickCar trip={trip} />}
       <Rows>
-        {vehicleId ? (
-          <ValueRow label="Car" value={car} onPress={() => navigate('Vehicle', { id: vehicleId })} />
-        ) : (
-          <PickerRow
-            label="Car"
-            options={cars}
-            value=""
-            onChange={(chosen) => attempt(editor.update('trips', id, { vehicleId: chosen }), 'Saved')}
-          />
-        )}
+        {vehicleId && <ValueRow label="Car" value={car} onPress={() => navigate('Vehicle', { id: vehicleId })} />}
         <ValueRow label="Pickup" value={when(trip.pickupLocal)} />
         <ValueRow label="Return" value={when(trip.returnLocal)} />
         <ValueRow label="Source" value={trip.externalRef ? `${source} reservation ${trip.externalRef}` : source} />
@@ -64,6 +52,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
         </Card>
       ) : null}
       <TripBreakdown trip={trip} />
+      {trip.source === 'platform' && <TripHistory trip={trip} />}
       {trip.source === 'private' && (
         <>
           <CancelTrip trip={trip} />

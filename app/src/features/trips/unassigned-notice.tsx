@@ -1,4 +1,4 @@
-import { sumOf } from '@fleet/core/collections';
+import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useMemo } from 'react';
 import { useRecords } from '../../data/hooks';
@@ -7,14 +7,17 @@ import { Notice } from '../../ui/notice';
 import { useShowTrips } from './trip-filters';
 
 export function UnassignedNotice(): ReactNode {
+  const { navigate } = useNavigation();
   const trips = useRecords('trips');
   const format = useFormat();
   const showTrips = useShowTrips();
-  const count = useMemo(() => sumOf(trips.values(), (trip) => (trip.vehicleId || trip.cancelledAt ? 0 : 1)), [trips]);
-  if (count === 0) return null;
+  const waiting = useMemo(() => [...trips.values()].filter((trip) => !trip.vehicleId && !trip.cancelledAt), [trips]);
+  const [first, second] = waiting;
+  if (!first) return null;
+  const show = (): void => (second ? showTrips({ vehicleId: null }) : navigate('Trip', { id: first.id }));
   return (
-    <Notice tone="warning" icon={Inbox} onPress={() => showTrips({ vehicleId: null })}>
-      {format.count(count, 'booking needs', 'bookings need')} a car
+    <Notice tone="warning" icon={Inbox} onPress={show}>
+      {format.count(waiting.length, 'booking needs', 'bookings need')} a car
     </Notice>
   );
 }

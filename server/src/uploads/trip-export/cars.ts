@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy, isSame, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
-import { type CarReference, carKey, carsMatching, contradicts } from '@fleet/core/imports/car-reference';
+import {
+  type CarFinder,
+  type CarReference,
+  carFinder,
+  carKey,
+  carsMatching,
+  contradicts,
+} from '@fleet/core/imports/car-reference';
 import { carFromReference, proposeLinks, withoutReference, withReference } from '@fleet/core/imports/link-cars';
 import type { CarChoice, Problem, TripExportReport } from '@fleet/core/imports/upload';
 import { type Change, put } from '@fleet/core/records/books';
@@ -19,7 +26,7 @@ export interface CarPlan {
   cars: TripExportReport['cars'];
   changes: Change[];
   problems: Problem[];
-  carFor(reference: CarReference): string | null;
+  carFor: CarFinder;
 }
 
 interface FileCar {
@@ -97,11 +104,15 @@ export async function planCars(
   }
 
   const changed = [...fleet.values()].filter((car, at) => !isSame(car, stored[at]));
+  const inFleet = carFinder([...fleet.values()]);
   return {
     cars,
     problems,
     changes: changed.map((car) => put('vehicles', car)),
-    carFor: (reference) => links.get(carKey(reference)) ?? null,
+    carFor(reference, currentId) {
+      const linked = links.get(carKey(reference));
+      return linked === undefined ? inFleet(reference, currentId) : (linked ?? currentId);
+    },
   };
 }
 

@@ -1,21 +1,20 @@
-import { createHash } from 'node:crypto';
-import { chunks, sortBy, sumOf } from '@fleet/core/collections';
+import { sortBy, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
-import type { TripEvent } from '@fleet/core/imports/trip-event';
+import { type TripEvent, TURO } from '@fleet/core/imports/trip-event';
 import type { TripExportReport, UploadOptions } from '@fleet/core/imports/upload';
 import { addDays, earlierOf, laterOf, type Period } from '@fleet/core/time/days';
 import { dayIn, dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../../db/scope';
 import { upsert } from '../../db/upsert';
-import { outcomesOf, storeEvents } from '../../imports/events';
-import { BATCH_SIZE, saveChanges } from '../../records/store';
+import { digestOf } from '../../imports/digest';
+import { importEvents, type Outcome } from '../../imports/events';
+import { reservationsWithoutCar } from '../../imports/stored-events';
+import { saveChanges } from '../../records/store';
 import type { Write } from '../../records/write';
 import { whenWritten } from '../written-at';
 import { planCars } from './cars';
 import type { TripExport } from './read';
 import type { ExportRow } from './read-row';
-
-const PLATFORM = 'Turo';
 
 /** Reports what the file does to the account, and does it when given a `write`. A preview is thus never wrong. */
 export async function importTripExport(
@@ -24,7 +23,7 @@ export async function importTripExport(
   options: UploadOptions,
   write?: Write,
 ): Promise<TripExportReport> {
-  const origin = digestOf(file.rows);
+  const origin = originOf(file.rows);
   const occurredAt = await whenWritten(scope, origin, options.name);
   const earlier = await scope.tx
     .selectFrom('uploads')
@@ -43,23 +42,18 @@ export async function importTripExport(
   const toEvent = ({ externalRef, cancelled, facts }: ExportRow): TripEvent => ({
     kind: cancelled ? 'booking_cancelled' : 'booking_changed',
     externalRef,
+    via: 'export',
     origin,
     occurredAt,
+    undated: false,
     payload: dayOf(facts.returnLocal) < paidBefore ? { ...facts, paid: true } : facts,
   });
   const counts = { created: 0, updated: 0, unchanged: 0 };
-  for (const rows of chunks(file.rows, BATCH_SIZE)) {
-    const events = rows.map(toEvent);
-    const outcomes = await outcomesOf(scope, PLATFORM, events, { ...scope, carFor });
-    for (const { result } of outcomes) counts[result] += 1;
-    if (write) {
-      await storeEvents(write, PLATFORM, events);
-      await saveChanges(
-        write,
-        outcomes.flatMap((outcome) => outcome.changes),
-      );
-    }
+  function onOutcome({ result, arrived }: Outcome): void {
+    if (arrived.length > 0) counts[result] += 1;
   }
+  const affected = changes.length > 0 ? await reservationsWithoutCar(scope, TURO) : [];
+  await importEvents(scope, { platformName: TURO, events: file.rows.map(toEvent), affected, carFor, onOutcome }, write);
 
   return {
     kind: 'trip_export',
@@ -73,12 +67,12 @@ export async function importTripExport(
 }
 
 /** Of what the rows say rather than of the bytes, so that a copy saved by a spreadsheet is the same file. */
-function digestOf(rows: ExportRow[]): string {
+function originOf(rows: ExportRow[]): string {
   const lines = rows.map(
     ({ externalRef, cancelled, completed, facts }) =>
       `${externalRef} ${cancelled} ${completed} ${facts.pickupLocal} ${facts.returnLocal} ${facts.earnings} ${facts.endOdometer} ${facts.car.plate}`,
   );
-  return createHash('sha256').update(lines.sort().join('\n')).digest('base64url').slice(0, 22);
+  return digestOf(lines.sort().join('\n'));
 }
 
 function periodOf(rows: ExportRow[]): Period {

@@ -3,7 +3,6 @@ import type { CarReference } from '@fleet/core/imports/car-reference';
 import type { TripFacts } from '@fleet/core/imports/trip-event';
 import type { DateOrder } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
-import { NAME_LIMIT } from '@fleet/core/records/fields';
 import { SPAN_LIMIT_DAYS } from '@fleet/core/time/days';
 import type { LocalTime } from '@fleet/core/time/zones';
 import type { Breakdown } from '@fleet/core/trips/trip';
@@ -12,6 +11,7 @@ import { quoted, readCellAmount, UnreadableRow } from '../cells';
 import type { Row } from '../table';
 import { readWrittenTime } from '../written-time';
 import { type Column, type Layout, titleOf } from './columns';
+import { checkShape, plainId, tidy, withoutBlanks } from './turo-cells';
 
 export interface ExportRow {
   number: number;
@@ -84,15 +84,6 @@ export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): E
   };
 }
 
-function checkShape({ cells, brokenQuotes }: Row, width: number): void {
-  if (brokenQuotes)
-    throw new UnreadableRow('A quotation mark is out of place or never closed, so the file may be cut off.');
-  if (cells.length < width)
-    throw new UnreadableRow(`It has ${cells.length} of ${width} columns, so the file may be cut off.`);
-  if (cells.slice(width).some((cell) => cell.trim()))
-    throw new UnreadableRow(`It has more than the header’s ${width} columns.`);
-}
-
 function readBreakdown({ cells }: Row, layout: Layout, total: Cents, currency: string): Breakdown {
   const lines: Breakdown = [];
   const unfamiliar: Breakdown = [];
@@ -116,31 +107,10 @@ function carOf(label: string | undefined, reference: CarReference): CarReference
   return withoutBlanks({ ...reference, name: reference.name ?? (words || label), plate: plate?.trim().toUpperCase() });
 }
 
-function tidy(cell: string): string | undefined {
-  if (/^(n\/a|null|-)?$/i.test(cell)) return undefined;
-  return cell
-    .slice(0, NAME_LIMIT)
-    .replace(/[\ud800-\udfff]/gu, '')
-    .replace(/\s+/g, ' ')
-    .normalize()
-    .trim();
-}
-
-/** Undoes a spreadsheet's number formatting: `90,010,114` and `90010114.0` are `90010114`. */
-function plainId(cell: string): string {
-  const bare = cell.replace(/^['#]|^="|"$/g, '');
-  return /^[\d\s.,']+$/.test(bare) ? bare.replace(/[.,]00?$/, '').replace(/\D/g, '') : bare;
-}
-
 function readOdometer(cell: string): number | undefined {
   const digits = cell
     .replace(/\s*(mi|km)\w*$/i, '')
     .replace(/[.,]\d\d?$/, '')
     .replace(/[\s.,'’]/g, '');
   return /^\d{1,7}$/.test(digits) ? Number(digits) : undefined;
-}
-
-/** A blank must not erase what an earlier event said. */
-function withoutBlanks<Facts extends object>(facts: Facts): Facts {
-  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined)) as Facts;
 }

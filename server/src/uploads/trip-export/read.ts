@@ -8,6 +8,7 @@ import type { Row, Table } from '../table';
 import { readWrittenTime } from '../written-time';
 import { type Layout, layoutOf } from './columns';
 import { cellOf, type ExportRow, readRow } from './read-row';
+import { isTotalsLabel } from './turo-cells';
 
 export interface TripExport {
   rows: ExportRow[];
@@ -79,7 +80,7 @@ export async function readTripExport(table: Table, currency: string, dateOrder?:
 }
 
 function isTotalsRow(row: Row, layout: Layout): boolean {
-  return !cellOf(row, layout, 'start') && row.cells.some((cell) => /^(grand )?(total|sum)s?:?$/i.test(cell.trim()));
+  return !cellOf(row, layout, 'start') && row.cells.some(isTotalsLabel);
 }
 
 async function dateOrderOf(table: Table, layout: Layout): Promise<DateOrder> {

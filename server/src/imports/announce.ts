@@ -1,0 +1,41 @@
+import { type Cents, toDecimal } from '@fleet/core/money/cents';
+import type { Payout } from '@fleet/core/payouts/payout';
+import type { LocalTime } from '@fleet/core/time/zones';
+import type { Trip } from '@fleet/core/trips/trip';
+import { tripSpread } from '@fleet/core/trips/trip-days';
+import { notify } from '../notifications/notify';
+import { findRecords } from '../records/store';
+import type { Write } from '../records/write';
+import type { Outcome } from './events';
+
+const days = new Intl.DateTimeFormat('en', { month: 'short', day: 'numeric', timeZone: 'UTC' });
+const day = (local: LocalTime): string => days.format(Date.parse(`${local}Z`));
+const money = (amount: Cents, currency: string): string =>
+  new Intl.NumberFormat('en', { style: 'currency', currency }).format(toDecimal(amount) as `${number}`);
+
+export async function announceTrip(write: Write, { trip, before }: Outcome, origin: string): Promise<void> {
+  const title = trip && headline(trip, before);
+  if (!title) return;
+  const [car] = trip.vehicleId ? await findRecords(write, 'vehicles', { id: trip.vehicleId }) : [];
+  const parts = [
+    trip.guestName,
+    car?.name ?? (!trip.cancelledAt && 'Needs a car'),
+    `${day(trip.pickupLocal)} to ${day(trip.returnLocal)}`,
+    !trip.cancelledAt && money(tripSpread(trip).amount, write.account.currency),
+  ];
+  const body = parts.filter(Boolean).join(' · ');
+  await notify(write, { key: `import ${origin}`, title, body, screen: 'Trip', recordId: trip.id });
+}
+
+function headline(trip: Trip, before: Trip | undefined): string | undefined {
+  if (trip.cancelledAt) return before?.cancelledAt ? undefined : 'Trip cancelled';
+  if (!before) return 'New booking';
+  const terms = ['pickupAt', 'returnAt', 'grossAmount', 'platformFee', 'vehicleId'] as const;
+  if (terms.some((term) => trip[term] !== before[term])) return 'Trip changed';
+  return trip.payoutState === 'paid' && before.payoutState !== 'paid' ? 'Trip paid' : undefined;
+}
+
+export function announcePayout(write: Write, { id, platformName, amount }: Payout): Promise<void> {
+  const body = `${platformName} sent you ${money(amount, write.account.currency)}.`;
+  return notify(write, { key: `payout ${id}`, title: 'Payout on its way', body, screen: 'Payouts' });
+}

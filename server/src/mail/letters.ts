@@ -1,0 +1,64 @@
+import * as field from '@fleet/core/records/fields';
+import { type Instant, instantOf } from '@fleet/core/time/zones';
+import { type ParsedMail, simpleParser } from 'mailparser';
+import { unwrapForward } from './forwards';
+import { textOfHtml, tidyLine, tidyText } from './plain-text';
+
+/** One mail as its first sender wrote it, out of whatever it was forwarded in. */
+export interface Letter {
+  /** An address, in lower case. */
+  sender: string;
+  subject: string;
+  sentAt: Instant | undefined;
+  /** Trimmed lines, with no runs of spaces or of empty lines. */
+  text: string;
+  html: string;
+  /** Why it cannot be read, whoever sent it. */
+  flaw?: string;
+}
+
+const NESTING_LIMIT = 3;
+const TEXT_LIMIT = 50_000;
+const HTML_LIMIT = 500_000;
+const BLANK: Letter = { sender: '', subject: '', sentAt: undefined, text: '', html: '' };
+
+// `ignoreEmbedded` hands an attached mail over whole, instead of adding its text to this one's.
+const parsing = { ignoreEmbedded: true, skipHtmlToText: true, skipTextToHtml: true, skipImageLinks: true };
+
+/** The letters in a mail: itself, the one that it forwards, or those attached to it. It never rejects. */
+export async function lettersIn(raw: Buffer, zone: string, depth = 0): Promise<Letter[]> {
+  const mail = await simpleParser(raw, parsing).catch(() => undefined);
+  const start = (): string => tidyText(raw.toString('utf8', 0, TEXT_LIMIT));
+  if (!mail) return [{ ...BLANK, text: start(), flaw: 'The mail is damaged, or has too many parts.' }];
+
+  const letter = letterOf(mail);
+  const attached = mail.attachments.filter(
+    ({ contentType, filename }) => contentType === 'message/rfc822' || filename?.toLowerCase().endsWith('.eml'),
+  );
+  if (attached.length === 0) {
+    if (letter.flaw) return [letter];
+    return [
+      letter.text ? unwrapForward(letter, zone) : { ...letter, text: start(), flaw: 'The mail is empty or damaged.' },
+    ];
+  }
+  if (depth === NESTING_LIMIT) return [{ ...letter, flaw: 'It holds mails within mails, too many layers deep.' }];
+  const letters: Letter[] = [];
+  for (const { content } of attached) letters.push(...(await lettersIn(content, zone, depth + 1)));
+  return letters;
+}
+
+function letterOf(mail: ParsedMail): Letter {
+  const html = mail.html || '';
+  const text = mail.text?.trim() || textOfHtml(html.slice(0, HTML_LIMIT));
+  // The parser puts the present time in place of a date that it cannot read.
+  const sentAt = Date.parse(mail.headerLines.find(({ key }) => key === 'date')?.line.slice('date:'.length) ?? '');
+  return {
+    sender: tidyLine(mail.from?.value[0]?.address ?? '').toLowerCase(),
+    subject: tidyLine(mail.subject ?? ''),
+    sentAt: Number.isNaN(sentAt) ? undefined : field.instant.safeParse(instantOf(sentAt)).data,
+    text: tidyText(text.slice(0, TEXT_LIMIT)),
+    html: html.slice(0, HTML_LIMIT),
+    // Reading only its start could take a guest's words for the platform's.
+    flaw: text.length > TEXT_LIMIT || html.length > HTML_LIMIT ? 'The mail is too long to be a booking.' : undefined,
+  };
+}

@@ -1,0 +1,35 @@
+import { NAME_LIMIT } from '@fleet/core/records/fields';
+import { compile } from 'html-to-text';
+
+const LINE_LIMIT = 1000;
+
+/** Each table cell becomes a line, and a link's address follows its text in angle brackets. */
+export const textOfHtml: (html: string) => string = compile({
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    { selector: 'a', options: { linkBrackets: ['<', '>'], hideLinkHrefIfSameAsText: true } },
+    ...['td', 'th', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, format: 'block' })),
+  ],
+});
+
+/** At most `limit` characters, all of which PostgreSQL can store. */
+export const storable = (text: string, limit: number): string =>
+  text
+    .slice(0, limit)
+    .replaceAll('\0', '')
+    .replace(/[\ud800-\udfff]/gu, '');
+
+export const tidyLine = (line: string, limit = NAME_LIMIT): string =>
+  storable(line.replace(/[\u00ad\u200b\u200e\u200f]/g, '').replace(/\s+/g, ' '), limit).trim();
+
+/** Evens out the spacing. Short lines also keep every pattern that is later tried on them quick. */
+export function tidyText(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map((line) => tidyLine(line, LINE_LIMIT))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}

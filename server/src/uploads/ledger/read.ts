@@ -1,0 +1,96 @@
+import type { LedgerRow } from '@fleet/core/imports/trip-event';
+import type { DateOrder, Problem } from '@fleet/core/imports/upload';
+import type { Cents } from '@fleet/core/money/cents';
+import { dayOf } from '@fleet/core/time/zones';
+import { quoted, readCellAmount, UnreadableRow } from '../cells';
+import { dateOrderClues } from '../date-order';
+import { columnKey, type Row, type Table, unreadable } from '../table';
+import { checkShape, isTotalsLabel, plainId, tidy, withoutBlanks } from '../trip-export/turo-cells';
+import { readWrittenTime } from '../written-time';
+
+/** Earnings for a reservation, or a payout. `externalRef` is empty where a row names no reservation. */
+export interface LedgerLine extends LedgerRow {
+  isPayout: boolean;
+  externalRef: string;
+}
+
+export interface Ledger {
+  lines: LedgerLine[];
+  problems: Problem[];
+}
+
+const required = ['Type', 'Reservation URL', 'Date', 'Earnings', 'Payment'] as const;
+type Title = (typeof required)[number] | 'Vehicle' | 'Vehicle ID' | 'Failed payment';
+type Cells = (title: Title) => string;
+
+export function isLedgerHeader(keys: string[]): boolean {
+  const has = (title: Title): boolean => keys.includes(columnKey(title));
+  return required.filter(has).length >= 3 && (has('Reservation URL') || has('Failed payment'));
+}
+
+/** Every row of the file ends up as a line or as a problem, unless it moves no money. */
+export async function readLedger(table: Table, currency: string, dateOrder?: DateOrder): Promise<Ledger> {
+  const cellsOf = columnsOf(table.header);
+  const width = table.header.findLastIndex(Boolean) + 1;
+  const clues = dateOrderClues();
+  if (!dateOrder) await table.eachRow((row) => clues.notice(row.number, cellsOf(row)('Date')));
+  const order = dateOrder ?? clues.decide();
+
+  const ledger: Ledger = { lines: [], problems: [] };
+  await table.eachRow((row) => {
+    const cell = cellsOf(row);
+    const report = (message: string, unreadable = false): unknown =>
+      ledger.problems.push({ row: row.number, message, unreadable });
+    if (!cell('Date') && row.cells.some(isTotalsLabel)) return report('It holds totals, and is not counted.');
+    try {
+      checkShape(row, width);
+      ledger.lines.push(...readLines(cell, order, currency));
+      if (/[1-9]/.test(cell('Failed payment'))) report('It shows a payment that failed, which is not counted.');
+    } catch (error) {
+      if (!(error instanceof UnreadableRow)) throw error;
+      report(error.message, true);
+    }
+    return undefined;
+  });
+  return ledger;
+}
+
+function columnsOf(header: string[]): (row: Row) => Cells {
+  const keys = header.map(columnKey);
+  const titles: Title[] = [...required, 'Vehicle', 'Vehicle ID', 'Failed payment'];
+  const positions = new Map(titles.map((title) => [title, keys.indexOf(columnKey(title))]));
+  for (const title of required) {
+    if (positions.get(title) === -1)
+      throw unreadable(`The column “${title}” is missing. Download the export from Turo again.`);
+    if (positions.get(title) !== keys.lastIndexOf(columnKey(title)))
+      throw unreadable(`The column “${title}” appears twice.`);
+  }
+  return (row) => (title) => row.cells[positions.get(title) ?? -1]?.trim() ?? '';
+}
+
+function readLines(cell: Cells, order: DateOrder, currency: string): LedgerLine[] {
+  const written = readWrittenTime(cell('Date'), order);
+  if (!written) throw new UnreadableRow(`Date ${quoted(cell('Date'))} is not a date from 1990 to 2100.`);
+  if (!tidy(cell('Earnings')) && !tidy(cell('Payment')) && !tidy(cell('Failed payment')))
+    throw new UnreadableRow('It has no amount.');
+  const date = dayOf(written);
+  const amountIn = (title: Title): Cents => readCellAmount(tidy(cell(title)) ?? '', title, currency);
+
+  const link = tidy(cell('Reservation URL'));
+  const externalRef = /reservation\/([\w-]{1,60})/i.exec(link ?? '')?.[1] ?? '';
+  if (link && !externalRef) throw new UnreadableRow(`${quoted(link)} is not a link to a reservation.`);
+  const type = tidy(cell('Type'));
+  const car = withoutBlanks({ name: tidy(cell('Vehicle')), platformId: tidy(plainId(cell('Vehicle ID'))) });
+  const namesCar = Boolean(car.name || car.platformId);
+  const isForTrip = type ? /\Ws? trip( ?with |$)/i.test(type) : namesCar;
+  if (isForTrip && !externalRef) throw new UnreadableRow('It is for a trip, but names no reservation.');
+
+  const details = withoutBlanks({
+    label: isForTrip ? undefined : (type ?? 'Adjustment'),
+    car: namesCar ? car : undefined,
+  });
+  return [
+    { isPayout: false, externalRef, date, amount: amountIn('Earnings'), ...details },
+    { isPayout: true, externalRef: '', date, amount: Math.abs(amountIn('Payment')) },
+  ].filter(({ amount }) => amount !== 0);
+}

@@ -1,0 +1,35 @@
+import { NAME_LIMIT } from '@fleet/core/records/fields';
+import { UnreadableRow } from '../cells';
+import type { Row } from '../table';
+
+export function checkShape({ cells, brokenQuotes }: Row, width: number): void {
+  if (brokenQuotes)
+    throw new UnreadableRow('A quotation mark is out of place or never closed, so the file may be cut off.');
+  if (cells.length < width)
+    throw new UnreadableRow(`It has ${cells.length} of ${width} columns, so the file may be cut off.`);
+  if (cells.slice(width).some((cell) => cell.trim()))
+    throw new UnreadableRow(`It has more than the header’s ${width} columns.`);
+}
+
+export function tidy(cell: string): string | undefined {
+  if (/^(n\/a|null|-)?$/i.test(cell)) return undefined;
+  return cell
+    .slice(0, NAME_LIMIT)
+    .replace(/[\ud800-\udfff]/gu, '')
+    .replace(/\s+/g, ' ')
+    .normalize()
+    .trim();
+}
+
+/** Undoes a spreadsheet's number formatting: `90,010,114` and `90010114.0` are `90010114`. */
+export function plainId(cell: string): string {
+  const bare = cell.replace(/^['#]|^="|"$/g, '');
+  return /^[\d\s.,']+$/.test(bare) ? bare.replace(/[.,]00?$/, '').replace(/\D/g, '') : bare;
+}
+
+/** A blank must not erase what an earlier event said. */
+export function withoutBlanks<Facts extends object>(facts: Facts): Facts {
+  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined)) as Facts;
+}
+
+export const isTotalsLabel = (cell: string): boolean => /^(grand )?(total|sum)s?:?$/i.test(cell.trim());

@@ -4,9 +4,9 @@ const fieldNames = ({ edit }: OutboxEntry): string[] => Object.keys(edit.fields 
 
 function dependsOn(later: OutboxEntry, earlier: OutboxEntry): boolean {
   const { action, id } = earlier.edit;
+  if (later.overrules?.includes(earlier.number)) return false;
   if (action === 'create') return later.edit.id === id || Object.values(later.edit.fields ?? {}).includes(id);
-  if (later.edit.id !== id || later.overrules?.includes(earlier.number)) return false;
-  return fieldNames(later).some((name) => fieldNames(earlier).includes(name));
+  return later.edit.id === id && fieldNames(later).some((name) => fieldNames(earlier).includes(name));
 }
 
 /** The refused entries are parked, with those that depend on them. The rest are ready to go on. */

@@ -21,7 +21,7 @@ export function* effectsOf<K extends Kind>(edit: Edit & { kind: K }, context: Ed
     const others = yield* resolved(previous && rule.delete?.(previous, context));
     const changes = [...others, ...(yield* deletionOf(kind, [edit.id]))];
     if (dependentsIn(changes, edit) > (edit.dependents ?? Infinity)) {
-      throw new Refusal('invalid', `This ${noun} has new records, which would be deleted with it`);
+      throw new Refusal('changed_meanwhile', `This ${noun} has new records, which would be deleted with it`);
     }
     return changes;
   }

@@ -37,3 +37,13 @@ test('signing out ends both tokens at once', async () => {
   expect((await host.send('GET', '/account')).status).toBe(401);
   expect((await server.request('POST', '/auth/refresh', host.tokens)).status).toBe(401);
 });
+
+test('a host sees and signs out their own phones, and nobody else’s', async () => {
+  const [host, stranger] = [await server.newHost(), await server.newHost()];
+  const { body: tokens } = await server.request('POST', '/auth/login', { ...host, deviceName: 'Pixel 9' });
+  const [pixel, own] = await host.list('/sessions');
+  expect([pixel, own]).toMatchObject([{ deviceName: 'Pixel 9', current: false }, { current: true }]);
+  expect((await stranger.send('DELETE', `/sessions/${pixel.id}`)).status).toBe(404);
+  await host.delete(`/sessions/${pixel.id}`);
+  expect((await server.request('POST', '/auth/refresh', tokens)).status).toBe(401);
+});

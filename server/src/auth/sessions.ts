@@ -12,7 +12,6 @@ export interface Session {
   id: string;
 }
 
-type PhoneColumns = { sessions: { deviceName: string; lastSeenAt: string } };
 const ACCESS_SECONDS = 3600;
 
 const digestOf = (token: string): string => createHash('sha256').update(token).digest('hex');
@@ -34,7 +33,6 @@ export function startSession(
     if ((await password.executeTakeFirst())?.hash !== hash) return undefined;
     await tx.deleteFrom('sessions').where('accountId', '=', accountId).where('expiresAt', '<=', createdAt).execute();
     await tx
-      .withTables<PhoneColumns>()
       .insertInto('sessions')
       .values({ ...session, ...times, deviceName, refreshHash: digestOf(refreshToken) })
       .execute();
@@ -49,7 +47,6 @@ export async function refreshSession(services: Services, refreshToken: string): 
   const now = services.now();
   const session = await inAccount(services.database, accountId, ({ tx }) =>
     tx
-      .withTables<PhoneColumns>()
       .updateTable('sessions')
       .set({ lastSeenAt: now })
       .where('accountId', '=', accountId)
@@ -64,7 +61,6 @@ export async function refreshSession(services: Services, refreshToken: string): 
 export async function listSessions({ database, now }: Services, { accountId, id }: Session): Promise<SignedInPhone[]> {
   const sessions = await inAccount(database, accountId, ({ tx }) =>
     tx
-      .withTables<PhoneColumns>()
       .selectFrom('sessions')
       .select(['id', 'deviceName', 'createdAt', 'lastSeenAt'])
       .where('accountId', '=', accountId)

@@ -1,26 +1,22 @@
-import type { ReactNode } from 'react';
-import { useAccount, useAccountData, useClient } from '../../data/hooks';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { type ReactNode, useState } from 'react';
+import { useAccount } from '../../data/hooks';
+import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
-import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
-import { ValueRow } from '../../ui/row';
+import { Row, ValueRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { useConfirm } from '../../ui/sheet';
+import { UnsentChangesRow } from '../offline/unsent-changes-row';
+import { ChangePasswordSheet } from './change-password-sheet';
+import { DeleteAccountSheet } from './delete-account-sheet';
+import { DownloadRow } from './download-row';
+import { SignOutButton } from './sign-out';
 
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const account = useAccount();
-  const data = useAccountData();
-  const { sessions } = useClient();
-  const confirm = useConfirm();
-  const format = useFormat();
-
-  async function signOut(): Promise<void> {
-    const unsent = data.outbox.store.getState().entries.length;
-    const text = `${format.count(unsent, 'change has', 'changes have')} not reached the server, and will be lost if you sign out now.`;
-    if (unsent > 0 && !(await confirm({ title: 'Sign out anyway?', text, yes: 'Discard and sign out' }))) return;
-    await data.erase();
-    await sessions.signOut();
-  }
+  const [sheet, setSheet] = useState<'password' | 'deletion'>();
+  const close = (): void => setSheet(undefined);
 
   return (
     <Screen title="Profile">
@@ -29,7 +25,16 @@ export function ProfileScreen(): ReactNode {
         <ValueRow label="Currency" value={account.currency} />
         <ValueRow label="Time zone" value={account.timezone.replaceAll('_', ' ')} />
       </Rows>
-      <Button kind="neutral" label="Sign out" onPress={signOut} />
+      <Rows>
+        <Row chevron icon={KeyRound} title="Change password" onPress={() => setSheet('password')} />
+        <Row chevron icon={Smartphone} title="Signed-in phones" onPress={() => navigation.navigate('Phones')} />
+        <UnsentChangesRow />
+        <DownloadRow />
+      </Rows>
+      <SignOutButton />
+      <Button kind="danger" label="Delete Account" onPress={() => setSheet('deletion')} />
+      {sheet === 'password' && <ChangePasswordSheet onClose={close} />}
+      {sheet === 'deletion' && <DeleteAccountSheet onClose={close} />}
     </Screen>
   );
 }

@@ -2,25 +2,27 @@ import type { Credentials } from '@fleet/core/account/sign-in';
 import { Refusal } from '@fleet/core/refusal';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useClient } from '../../data/hooks';
-import { Button } from '../../ui/buttons';
-import { TextField } from '../../ui/form/typed-fields';
+import { Button, TextButton } from '../../ui/buttons';
 import { IconTile } from '../../ui/icon';
 import { Rows, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { size } from '../../ui/theme';
+import { EmailField, PasswordField } from './credential-fields';
+import { ForgotPassword } from './forgot-password';
 import { NotAffiliated } from './not-affiliated';
 
 export function SignInScreen({ hasExpired }: { hasExpired: boolean }): ReactNode {
   const { sessions, connection } = useClient();
-  const { control, handleSubmit, formState, setFocus } = useForm<Credentials>({
+  const { control, handleSubmit, formState, setFocus, getValues, reset } = useForm<Credentials>({
     defaultValues: { email: '', password: '' },
   });
   const [failure, setFailure] = useState<string>();
+  const [isForgotten, setForgotten] = useState(false);
 
   const signIn = handleSubmit(async (credentials) => {
     if (!credentials.email.trim() || !credentials.password) return setFailure('Enter your email and password');
@@ -32,6 +34,55 @@ export function SignInScreen({ hasExpired }: { hasExpired: boolean }): ReactNode
     });
   });
 
+  function signInWith(credentials: Credentials): void {
+    setForgotten(false);
+    reset(credentials);
+    void signIn();
+  }
+
+  if (isForgotten) {
+    return (
+      <Page>
+        <ForgotPassword email={getValues('email')} onReset={signInWith} />
+        <TextButton label="Back to Sign in" onPress={() => setForgotten(false)} />
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      {hasExpired && (
+        <Notice tone="info" icon={Clock}>
+          Your session has ended. Sign in again, and any unsent changes will be sent.
+        </Notice>
+      )}
+      <Rows>
+        <EmailField
+          control={control}
+          name="email"
+          label="Email"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          enterKeyHint="go"
+          onSubmitEditing={() => signIn()}
+        />
+      </Rows>
+      {failure ? <Notice tone="danger">{failure}</Notice> : null}
+      <Button label="Sign in" busy={formState.isSubmitting} onPress={signIn} />
+      <TextButton label="Forgot password?" onPress={() => setForgotten(true)} />
+      <Text variant="caption" align="center">
+        You need an existing account. Ask whoever runs your fleet’s server to create one.
+      </Text>
+      <NotAffiliated />
+    </Page>
+  );
+}
+
+function Page({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
       <Stack align="center" gap={8} style={styles.brand}>
@@ -43,40 +94,7 @@ export function SignInScreen({ hasExpired }: { hasExpired: boolean }): ReactNode
           What each car really earns.
         </Text>
       </Stack>
-      {hasExpired && (
-        <Notice tone="info" icon={Clock}>
-          Your session has ended. Sign in again, and any unsent changes will be sent.
-        </Notice>
-      )}
-      <Rows>
-        <TextField
-          control={control}
-          name="email"
-          label="Email"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <TextField
-          control={control}
-          name="password"
-          label="Password"
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          enterKeyHint="go"
-          onSubmitEditing={() => signIn()}
-        />
-      </Rows>
-      {failure ? <Notice tone="danger">{failure}</Notice> : null}
-      <Button label="Sign in" busy={formState.isSubmitting} onPress={signIn} />
-      <Text variant="caption" align="center">
-        You need an existing account. Ask whoever runs your fleet’s server to create one.
-      </Text>
-      <NotAffiliated />
+      {children}
     </ScrollView>
   );
 }

@@ -1,0 +1,28 @@
+import type { Edit } from '@fleet/core/edits/edit';
+import type { Kind } from '@fleet/core/records/kinds';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRecord } from '../../data/hooks';
+import type { Routes } from '../../shell/routes';
+import { decodedFields } from './describe-edit';
+
+const forms: Partial<Record<Kind, keyof Routes>> = {
+  adjustments: 'AdjustmentForm',
+  blocks: 'BlockForm',
+  expenses: 'ExpenseForm',
+  guests: 'GuestForm',
+  partnerPayments: 'PartnerPaymentForm',
+  partners: 'PartnerForm',
+  partnerShares: 'PartnerShareForm',
+  tasks: 'TaskForm',
+  trips: 'TripForm',
+};
+
+/** Opens the form whose save takes a refused edit's place, if there is one. */
+export function useFix(edit: Edit): (() => void) | undefined {
+  const { dispatch } = useNavigation();
+  const { action, kind, id } = edit;
+  const record = useRecord(kind, id);
+  const form = forms[kind];
+  if (!form || action === 'delete' || (action === 'update' && !record)) return undefined;
+  return () => dispatch(StackActions.push(form, record ? { id } : { defaults: { ...decodedFields(edit), id } }));
+}

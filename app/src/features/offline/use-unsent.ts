@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useAccountData } from '../../data/hooks';
+import type { OutboxEntry } from '../../data/outbox';
+import { sortOut } from '../../data/parking';
+
+export interface Unsent {
+  ready: OutboxEntry[];
+  parked: OutboxEntry[];
+  damaged: number;
+  photos: number;
+  total: number;
+  /** How many will not go until the host decides. */
+  needingHost: number;
+}
+
+export function useUnsent(): Unsent {
+  const { outbox, images } = useAccountData();
+  const { entries, damaged } = useStore(outbox.store);
+  const photos = useStore(images.waiting, ({ ids }) => ids.length);
+  return useMemo(
+    () => ({
+      ...sortOut(entries),
+      damaged: damaged.length,
+      photos,
+      total: entries.length + damaged.length + photos,
+      needingHost: entries.filter(({ refusal }) => refusal).length + damaged.length,
+    }),
+    [entries, damaged, photos],
+  );
+}

@@ -1,0 +1,164 @@
+import { join } from 'node:path';
+import { writeAccount } from '@fleet/server/records/write';
+import { expect, inject, test } from 'vitest';
+import { fillDemoFleet } from '../../dev/demo/fleet';
+import { testProduct } from './phone';
+
+const { server, openPhone } = testProduct();
+
+const setOffline = ({ page }, isOffline) => page.context().setOffline(isOffline);
+
+/** A phone has the app itself on its disk, so only that is served while the network stays cut. */
+async function restartOffline({ page }) {
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/api/'),
+    (route) =>
+      route
+        .fulfill({ path: join(inject('pageFolder'), new URL(route.request().url()).pathname.slice(1) || 'index.html') })
+        .catch(() => route.abort()),
+  );
+  await page.reload();
+}
+
+async function fillExpense(phone, amount) {
+  await phone.tap(/^Add$/);
+  await phone.tap('Expense');
+  await phone.type('Amount', amount);
+}
+
+async function offlinePhone() {
+  const host = await server.newHost();
+  const car = await host.post('/vehicles', { name: 'White Corolla' });
+  const phone = await openPhone(host);
+  await setOffline(phone, true);
+  return { host, car, phone };
+}
+
+test.each([
+  ['', async () => {}],
+  [', across a restart', restartOffline],
+])('acceptance 10: an expense added offline counts at once, and reaches the server later%s', async (_, meanwhile) => {
+  const { host, phone } = await offlinePhone();
+  await phone.sees('Changes are kept on this phone');
+  await fillExpense(phone, '42.50');
+  await phone.save();
+  await meanwhile(phone);
+
+  await phone.sees(/^Offline$/);
+  await phone.sees('1 change is saved on this phone');
+  await phone.tab('Finances');
+  await phone.seesFigure('Fleet net', '−$42.50');
+  await phone.tap('Fleet net');
+  await phone.sees('Waiting to send');
+  expect(await host.list('/expenses')).toEqual([]);
+
+  await setOffline(phone, false);
+  await phone.seesNo('Waiting to send');
+  await phone.seesNo(/^Offline$/);
+  expect(await host.list('/expenses')).toMatchObject([{ amount: '42.50' }]);
+});
+
+test('after a cold start with no connection, tabs that were never opened are filled', async () => {
+  const host = await server.newHost();
+  await writeAccount(server.services, host.id, fillDemoFleet);
+  const [car] = (await host.list('/vehicles')).filter(({ status }) => status === 'active');
+  const phone = await openPhone(host);
+  await setOffline(phone, true);
+  await restartOffline(phone);
+  for (const [tab, text] of Object.entries({
+    Trips: /· Turo/,
+    Fleet: car.name,
+    Finances: car.name,
+    More: host.email,
+  })) {
+    await phone.tab(tab);
+    await phone.sees(tab, 'heading');
+    await phone.sees(text);
+  }
+});
+
+test('refused edits are listed with their reasons, to fix or discard', async () => {
+  const { host, car, phone } = await offlinePhone();
+  await phone.tab('Trips');
+  await phone.tap('Add trip');
+  await phone.type('Gross amount', '400');
+  await phone.save();
+  await phone.tab('Fleet');
+  await phone.tap(/White Corolla/);
+  await phone.tap('Edit');
+  await phone.tap('Delete car');
+  await phone.tap('Delete with 1 record');
+  await phone.sees('2 changes are saved on this phone');
+  const slot = { pickupAt: '2027-01-01T10:00Z', returnAt: '2027-01-20T10:00Z' };
+  await host.post('/trips', { vehicleId: car.id, ...slot, grossAmount: '90' });
+  await host.post('/expenses', { vehicleId: car.id, category: 'fuel', amount: '40', startDate: '2027-01-07' });
+  const free = await host.post('/vehicles', { name: 'Sienna' });
+
+  await setOffline(phone, false);
+  await phone.tap(/2 changes need you/);
+  await phone.sees('Car already booked');
+  await phone.sees('This car has new records');
+  await phone.tap('Fix it');
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.save();
+  await phone.seesNo('Fix it', 'button');
+  await phone.tap('Discard');
+  await phone.tap('Discard change');
+  await phone.sees('Everything is sent');
+  expect(await host.list('/trips')).toContainEqual(
+    expect.objectContaining({ vehicleId: free.id, grossAmount: '400.00' }),
+  );
+  expect(await host.list('/vehicles')).toHaveLength(2);
+});
+
+test('a request that takes 10 seconds offers a retry', async () => {
+  const host = await server.newHost();
+  await host.post('/vehicles', { name: 'Sienna' });
+  const phone = await openPhone(host);
+  let isStuck = true;
+  await phone.page.route('**/api/expenses', (route) => isStuck || route.continue());
+  await fillExpense(phone, '9');
+  await Promise.all([phone.page.waitForRequest('**/api/expenses'), phone.save()]);
+  await phone.page.clock.fastForward(10_000);
+  await phone.sees('The server is taking too long');
+  isStuck = false;
+  await phone.tap('Retry');
+  await phone.seesNo('Slow connection');
+  expect(await host.list('/expenses')).toHaveLength(1);
+});
+
+test('a full disk fails the save, and the form stays filled in', async () => {
+  const { phone } = await offlinePhone();
+  await fillExpense(phone, '42.50');
+  await phone.page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put });
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await phone.tap(/^Save$/);
+  await phone.sees('Not saved. This phone’s storage may be full.');
+  await phone.page.evaluate(() => void window.freeSpace());
+  await phone.save();
+  await phone.tap(/1 change is saved/);
+  await phone.sees(/^\$42\.50$/);
+});
+
+test('a session that expires offline returns to Sign in, and signing in sends what was waiting', async () => {
+  const { host, phone } = await offlinePhone();
+  await fillExpense(phone, '42.50');
+  await phone.save();
+  await phone.tab('More');
+  await phone.tap('Profile');
+  await phone.tap('Sign out');
+  await phone.sees('1 change has not reached the server');
+  await phone.tap('Cancel');
+
+  await phone.page.clock.setSystemTime('2027-02-07T00:00:00Z');
+  await phone.page.clock.fastForward(60_000);
+  await phone.sees('Your session has ended');
+  await setOffline(phone, false);
+  await phone.signIn(host);
+  await expect.poll(() => host.list('/expenses')).toMatchObject([{ amount: '42.50' }]);
+});

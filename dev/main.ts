@@ -17,6 +17,7 @@ Rental Fleet Manager is running.
 
   App        ${page.resolvedUrls?.local[0] ?? page.resolvedUrls?.network[0]}
   API        ${server.url} (described at /openapi.json)
+  Mail       smtp://${services.settings.HOST}:${server.smtpPort} (npm run dev:mail sends a booking)
   Support    ${server.url}/support (the back office, for ${AGENT_EMAIL})
 
   Sign in as ${DEMO_EMAIL} (a demo fleet) or ${EMPTY_EMAIL} (empty)

@@ -9,6 +9,7 @@ const root = resolve(import.meta.dirname, '..');
 
 export interface ServerProcess {
   url: string;
+  smtpPort: number;
   process: ChildProcess;
   /** Every line logged so far. */
   log: string[];

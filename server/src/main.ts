@@ -3,7 +3,7 @@ import { startServer } from './server';
 
 const services = await productionServices().catch(exitWith);
 const server = await startServer(services).catch(exitWith);
-services.log.info({ url: server.url }, 'listening');
+services.log.info({ url: server.url, smtpPort: server.smtpPort }, 'listening');
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, async () => {

@@ -34,7 +34,12 @@ test('a car’s figures explain themselves, and Finances ranks by them and point
   await phone.goHome();
 
   await phone.tab('Finances');
-  const order = () => phone.page.getByRole('button', { name: /^(Jeep|Van)/ }).allTextContents();
+  const order = () =>
+    phone.page
+      .getByRole('button', { name: /^(Jeep|Van)/ })
+      .evaluateAll((rows) =>
+        rows.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.textContent),
+      );
   await expect
     .poll(order)
     .toEqual([expect.stringMatching(/^Jeep/), expect.stringMatching(/^Van.*Lost money 3 months running/)]);

@@ -87,9 +87,10 @@ export function createFormat(
       const whole = monthPeriod(monthOf(from));
       if (from === whole.from && to === whole.to) return month(from);
       const sameYear = from.slice(0, 4) === to.slice(0, 4);
-      return from === to
-        ? day(from)
-        : `${sameYear ? date(from, { day: 'numeric', month: 'short' }) : day(from)} – ${day(to)}`;
+      if (from === to) return day(from);
+      const ends = [sameYear ? date(from, { day: 'numeric', month: 'short' }) : day(from), day(to)];
+      // A span may wrap at its dash, but never inside a date.
+      return ends.map((end) => end.replaceAll(' ', '\u00a0')).join(' – ');
     },
     date,
   };

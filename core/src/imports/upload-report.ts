@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { statementReport } from '../statements/report';
 import { tripExportReport } from './upload';
 
 /** The reply of `POST /uploads`, for each kind of file. */
-export const uploadReport = z.discriminatedUnion('kind', [tripExportReport]);
+export const uploadReport = z.discriminatedUnion('kind', [tripExportReport, statementReport]);
 export type UploadReport = z.output<typeof uploadReport>;

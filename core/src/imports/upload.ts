@@ -50,20 +50,22 @@ export const reportCounts = z.object({
   problems: z.array(problem),
 });
 
+/** A car as a file names it, and what becomes of its rows. */
+export const fileCar = z.object({
+  key: z.string(),
+  name: z.string().nullable(),
+  plate: z.string().nullable(),
+  choice: carChoice,
+  rows: z.int(),
+  total: field.sum,
+});
+export type FileCar = z.output<typeof fileCar>;
+
 export const tripExportReport = reportCounts.extend({
   kind: z.literal('trip_export'),
   total: field.sum,
   period: z.object({ from: field.day, to: field.day }),
   paidBefore: field.day,
-  cars: z.array(
-    z.object({
-      key: z.string(),
-      name: z.string().nullable(),
-      plate: z.string().nullable(),
-      choice: carChoice,
-      trips: z.int(),
-      total: field.sum,
-    }),
-  ),
+  cars: z.array(fileCar.omit({ rows: true }).extend({ trips: z.int() })),
 });
 export type TripExportReport = z.output<typeof tripExportReport>;

@@ -4,29 +4,35 @@ import { Refusal } from '@fleet/core/refusal';
 import { sizeLimit } from '../http/limits';
 import { createRoutes, describe, queryOf, reading, writing } from '../http/routes';
 import { accountOf } from '../records/store';
+import { cutOffRow } from './cut-off';
+import { uploadedIn } from './request';
 import { recognise } from './file-kinds';
 import { textOf, unreadable } from './table';
 
 export const uploadRoutes = createRoutes();
 
 describe(uploadRoutes, 'post', '/uploads', {
-  summary: 'Preview or import a file, all of it or nothing',
+  summary: 'Preview or import a file, all of it or nothing. To add choices, send a form of `file` and `choices` (JSON).',
   query: uploadOptions,
   body: 'text/csv',
   reply: uploadReport,
 });
 uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async (c) => {
   const options = queryOf(c, uploadOptions);
-  const { kind, table } = recognise(textOf(new Uint8Array(await c.req.arrayBuffer())));
+  const { bytes, choices } = await uploadedIn(c);
+  const { kind, table } = recognise(textOf(bytes));
   const account = await reading(c, accountOf);
-  const file = await kind.read(table, { account, options });
-  if (!options.skipUnreadable || file.rowCount === 0) refuseUnreadable(file.problems);
-  if (file.rowCount === 0) throw unreadable(kind.whenEmpty);
+  const file = await kind.read(table, { account, options, choices, lookUp: (work) => reading(c, work) });
+  const isEmpty = file.rowCount === 0 && !(options.dryRun && file.canBeRemapped);
+  if (!options.skipUnreadable || isEmpty) refuseUnreadable(file.problems);
+  if (isEmpty) throw unreadable(kind.whenEmpty);
+  const cutRow = await cutOffRow(table, file.problems);
 
   const report = options.dryRun
     ? await reading(c, (scope) => file.apply({ ...scope, account, now: c.var.services.now() }))
     : await writing(c, (write) => file.apply(write, write));
-  return c.json(uploadReport.encode(report));
+  const problems = report.problems.map((each) => (each.unreadable && each.row === cutRow ? { ...each, cutOff: true } : each));
+  return c.json(uploadReport.encode({ ...report, problems }));
 });
 
 function refuseUnreadable(problems: Problem[]): void {

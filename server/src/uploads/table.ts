@@ -42,24 +42,46 @@ export function textOf(bytes: Uint8Array): string {
 
 /** Finds the header that `isHeader` accepts, whatever the separator and below any titles. */
 export function findTable(text: string, isHeader: (columnKeys: string[]) => boolean): Table | undefined {
-  const opening = withoutPadding(text.slice(0, ROW_LENGTH_LIMIT));
-  for (const delimiter of SEPARATORS) {
-    const { data } = Papa.parse<string[]>(opening, { delimiter, preview: TITLE_ROWS_LIMIT });
-    const header = data.find((cells) => isHeader(cells.map(columnKey)));
-    if (!header) continue;
-    const headerNumber = data.indexOf(header) + 1;
-    const isRepeatedHeader = (cells: string[]): boolean => cells.every((cell, at) => cell === header[at]);
-    return {
-      header: header.map((title) => title.trim()),
-      endsCleanly: /[\r\n]$/.test(text),
-      eachRow: (visit) =>
-        parseRows(text.startsWith(opening) ? text : withoutPadding(text), delimiter, (row) => {
-          if (row.number > headerNumber && row.cells.some((cell) => cell.trim()) && !isRepeatedHeader(row.cells))
-            visit(row);
-        }),
-    };
+  for (const { delimiter, rows } of openingsOf(text)) {
+    const header = rows.find((cells) => isHeader(cells.map(columnKey)));
+    if (header) return tableOf(text, delimiter, header, rows.indexOf(header) + 1);
   }
   return undefined;
+}
+
+/** Finds a table whose titles are unfamiliar, or that has none, by its first record. */
+export function findTableByRows(text: string, isRecord: (cells: string[]) => boolean): Table | undefined {
+  for (const { delimiter, rows } of openingsOf(text)) {
+    const first = rows.find(isRecord);
+    if (!first) continue;
+    const above = rows.slice(0, rows.indexOf(first));
+    const header = above.findLast((cells) => cells.filter((cell) => /^\D+$/.test(cell)).length > first.length * 0.7);
+    // With no header, whatever is above may be a damaged record, which must not go unmentioned.
+    return tableOf(text, delimiter, header ?? first.map(() => ''), header ? rows.indexOf(header) + 1 : 0);
+  }
+  return undefined;
+}
+
+const openingOf = (text: string): string => withoutPadding(text.slice(0, ROW_LENGTH_LIMIT));
+
+/** A file's first rows, as each separator would part them. */
+function* openingsOf(text: string): Generator<{ delimiter: string; rows: string[][] }> {
+  const opening = openingOf(text);
+  for (const delimiter of SEPARATORS)
+    yield { delimiter, rows: Papa.parse<string[]>(opening, { delimiter, preview: TITLE_ROWS_LIMIT }).data };
+}
+
+function tableOf(text: string, delimiter: string, header: string[], headerNumber: number): Table {
+  const isRepeatedHeader = (cells: string[]): boolean => cells.every((cell, at) => cell === header[at]);
+  return {
+    header: header.map((title) => title.trim()),
+    endsCleanly: /[\r\n]$/.test(text),
+    eachRow: (visit) =>
+      parseRows(text.startsWith(openingOf(text)) ? text : withoutPadding(text), delimiter, (row) => {
+        if (row.number > headerNumber && row.cells.some((cell) => cell.trim()) && !isRepeatedHeader(row.cells))
+          visit(row);
+      }),
+  };
 }
 
 /** Some exports put spaces outside their quotes, which a CSV parser takes for part of the value. */

@@ -1,7 +1,11 @@
+import type { Owned } from '../db/tables';
+import type { StatementMemoryRow } from '../statements/memory';
 import type { Routes } from '../http/routes';
 import type { Services } from '../services';
 
-export type StatementsTables = Record<never, never>;
+export interface StatementsTables {
+  statementMemory: Owned<StatementMemoryRow>;
+}
 
 export const statementsOpenRoutes = (_services: Services): Routes[] => [];
 

@@ -1,4 +1,3 @@
-import type { UploadReport } from '@fleet/core/imports/upload-report';
 import { isRefusal, Refusal } from '@fleet/core/refusal';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
@@ -10,20 +9,17 @@ import { useFormat } from '../../ui/format';
 import { Card } from '../../ui/layout';
 import { EmptyState, Notice, Working } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { useConfirm } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { failureText } from '../../ui/toast';
 import { viewOf } from './file-views';
-import { Problems } from './problems';
+import { IMPORT_TITLE, PreviewScreen } from './preview-screen';
 import { type Upload, useUpload } from './use-upload';
-
-export const IMPORT_TITLE = 'Import from Turo';
 
 /** Takes one file from its preview to its result. */
 export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
   const upload = useUpload(file);
   const { preview, commit } = upload;
-  const another = <Button kind="neutral" label="Choose another file" onPress={onPickAnother} />;
+  const another = <Button kind={isRefusal(preview.error, 'unreadable_file') ? 'primary' : 'neutral'} label="Choose another file" onPress={onPickAnother} />;
 
   if (commit.data) {
     const { Result } = viewOf(commit.data);
@@ -53,14 +49,7 @@ export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAn
         </Card>
       </Screen>
     );
-  const { Preview } = viewOf(preview.data);
-  return (
-    <Screen title={IMPORT_TITLE} footer={<ImportButton report={preview.data} upload={upload} />}>
-      <Problems problems={preview.data.problems.filter(({ unreadable }) => unreadable)} />
-      <Preview report={preview.data} upload={upload} />
-      {another}
-    </Screen>
-  );
+  return <PreviewScreen report={preview.data} upload={upload} onPickAnother={onPickAnother} />;
 }
 
 function NotRead({ fileName, error, upload }: { fileName: string; error: Error; upload: Upload }): ReactNode {
@@ -79,33 +68,6 @@ function NotRead({ fileName, error, upload }: { fileName: string; error: Error; 
       {!(error instanceof Refusal) && (
         <Button label="Try again" busy={upload.preview.isFetching} onPress={upload.preview.refetch} />
       )}
-    </>
-  );
-}
-
-function ImportButton({ report, upload: { preview, commit } }: { report: UploadReport; upload: Upload }): ReactNode {
-  const format = useFormat();
-  const confirm = useConfirm();
-  const count = report.created + report.updated;
-  const leftOut = report.problems.filter(({ unreadable }) => unreadable).length;
-
-  async function start(): Promise<void> {
-    const question = {
-      title: `Leave out ${format.count(leftOut, 'row')}?`,
-      text: 'Your totals will lack what cannot be read. You can import a complete file later, and nothing will be added twice.',
-      yes: 'Import the rest',
-    };
-    if (leftOut === 0 || (await confirm(question))) commit.mutate();
-  }
-
-  return (
-    <>
-      {commit.error && <Notice tone="danger">{failureText(commit.error)}</Notice>}
-      <Button
-        label={count > 0 ? `Import ${format.count(count, viewOf(report).noun)}` : 'Finish'}
-        busy={preview.isFetching}
-        onPress={start}
-      />
     </>
   );
 }

@@ -1,4 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Car from 'lucide-react-native/icons/car';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Table from 'lucide-react-native/icons/table';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/hooks';
 import type { PickedFile } from '../../device/device';
@@ -8,7 +12,8 @@ import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
-import { FileImport, IMPORT_TITLE } from './file-import';
+import { FileImport } from './file-import';
+import { IMPORT_TITLE } from './preview-screen';
 
 export function ImportScreen(): ReactNode {
   const { device } = useClient();
@@ -25,19 +30,14 @@ export function ImportScreen(): ReactNode {
     <Screen title={IMPORT_TITLE} footer={<Button label="Choose file" onPress={pickFile} />}>
       <EmptyState
         icon={FileSpreadsheet}
-        title="Every trip, with no retyping"
-        text="One file brings in your cars, trips and earnings. Importing it again adds nothing twice."
+        title="Trips and costs, with no retyping"
+        text="Choose a CSV file and check its preview. Nothing is saved until you confirm, and nothing is added twice."
       />
       <Rows>
-        <Row
-          title="1. Download it"
-          subtitle="On Turo’s website, open your earnings and export your trip earnings as CSV."
-        />
-        <Row
-          title="2. Choose it here"
-          subtitle="Its name starts with trip_earnings_export. A copy saved by Excel, Numbers or Sheets works too."
-        />
-        <Row title="3. Check the preview" subtitle="Nothing is saved until you confirm." />
+        <Row icon={Car} title="Turo’s trip export or ledger" subtitle="On Turo’s website, open your earnings and export them as CSV. Start with trip_earnings_export: it brings your cars too." />
+        <Row icon={Landmark} title="A bank or card statement" subtitle="Tick the business rows, and they become expenses." />
+        <Row icon={Ticket} title="A toll statement" subtitle="Each toll finds its car and its trip." />
+        <Row icon={Table} title="Your own spreadsheet" subtitle="Past expenses or trips, or another platform’s export." />
       </Rows>
     </Screen>
   );

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../data/hooks';
 import { useUiState } from '../../shell/ui-state';
 import { Button } from '../../ui/buttons';
+import type { FileCar } from '@fleet/core/imports/upload';
+import { type Format, listed } from '../../ui/format';
 import { EmptyState } from '../../ui/notice';
 
 interface ImportedProps {
@@ -21,6 +23,16 @@ export function Imported({ report, text, children }: ImportedProps): ReactNode {
       {children}
     </EmptyState>
   );
+}
+
+const CARS_NAMED = 6;
+
+/** The sentence that names the cars that a file added, if it added any. */
+export function carsAdded(cars: Pick<FileCar, 'choice' | 'name' | 'plate'>[], format: Format): string | undefined {
+  const names = cars.filter(({ choice }) => choice === 'add').map(({ name, plate }) => [name, plate && `(${plate})`].join(' ').trim());
+  if (names.length === 0) return undefined;
+  const rest = names.length > CARS_NAMED ? [`${format.number(names.length - CARS_NAMED)} more`] : [];
+  return `${format.count(names.length, 'car')} added: ${listed([...names.slice(0, CARS_NAMED), ...rest])}.`;
 }
 
 /** Opens Finances on the last month that a file covers. */

@@ -1,6 +1,8 @@
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, type UploadOptions, uploadOptions } from '@fleet/core/imports/upload';
 import { type UploadReport, uploadReport } from '@fleet/core/imports/upload-report';
 import { Refusal } from '@fleet/core/refusal';
+import type { Layout } from '@fleet/core/statements/layout';
+import type { RowChoices } from '@fleet/core/statements/report';
 import {
   keepPreviousData,
   type UseMutationResult,
@@ -11,10 +13,17 @@ import {
 import { useId, useMemo, useState } from 'react';
 import { useAccountData, useClient } from '../../data/hooks';
 import type { PickedFile } from '../../device/device';
+import { formBody } from './form-body';
+
+/** The choices that change how the file is read, and so need a new preview. */
+type Choices = UploadOptions & { layout?: Partial<Layout> };
 
 export interface Upload {
-  choices: UploadOptions;
-  choose(choices: UploadOptions): void;
+  choices: Choices;
+  choose(choices: Choices): void;
+  /** Ticks, categories and cars. They stay on the phone until the import. */
+  rowChoices: RowChoices;
+  chooseRows(choices: RowChoices): void;
   preview: UseQueryResult<UploadReport>;
   commit: UseMutationResult<UploadReport, Error, void>;
 }
@@ -25,22 +34,21 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 export function useUpload(file: PickedFile): Upload {
   const { send, sync } = useAccountData();
   const { randomId } = useClient().device;
-  const [choices, setChoices] = useState<UploadOptions>({});
-  // The preview names every unreadable row, and the host must agree to leave them out before importing.
-  const attempt = useMemo(
-    () => ({ key: randomId(), options: { ...choices, name: file.name, skipUnreadable: true } }),
-    [choices, file, randomId],
-  );
+  const [choices, setChoices] = useState<Choices>({});
+  const [rowChoices, chooseRows] = useState<RowChoices>({});
+  const attempt = useMemo(() => ({ ...choices, key: randomId(), rows: rowChoices }), [choices, rowChoices, randomId]);
 
-  async function upload(options: UploadOptions, headers?: Record<string, string>): Promise<UploadReport> {
+  async function upload(dryRun: boolean): Promise<UploadReport> {
     if (file.contents.size > FILE_LIMIT_BYTES) throw new Refusal('too_large', FILE_TOO_LARGE);
-    const query = uploadOptions.encode(options);
+    const { key, layout, rows, ...options } = attempt;
+    const body = formBody(file.contents, dryRun ? { layout } : { layout, rows }, key);
     const { json } = await send({
       method: 'POST',
       path: '/uploads',
-      query,
-      headers,
-      file: file.contents,
+      // The preview names every unreadable row, and the host must agree to leave them out before importing.
+      query: uploadOptions.encode({ ...options, name: file.name, skipUnreadable: true, dryRun }),
+      headers: { 'Content-Type': body.type, ...(!dryRun && { 'Idempotency-Key': key }) },
+      file: body,
       timeoutMs: UPLOAD_TIMEOUT_MS,
     });
     return uploadReport.parse(json);
@@ -54,12 +62,10 @@ export function useUpload(file: PickedFile): Upload {
     async queryFn() {
       // A car added a moment ago must be on the server to be linked.
       await sync();
-      return upload({ ...attempt.options, dryRun: true });
+      return upload(true);
     },
   });
-  const commit = useMutation({
-    mutationFn: () => upload(attempt.options, { 'Idempotency-Key': attempt.key }),
-    onSuccess: sync,
-  });
-  return { choices, choose: (changed) => setChoices({ ...choices, ...changed }), preview, commit };
+  const commit = useMutation({ mutationFn: () => upload(false), onSuccess: sync });
+  const choose = (changed: Choices): void => setChoices({ ...choices, ...changed });
+  return { choices, choose, rowChoices, chooseRows, preview, commit };
 }

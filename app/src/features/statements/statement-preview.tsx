@@ -1,0 +1,78 @@
+import { groupBy } from '@fleet/core/collections';
+import { canBeAdded, choosingFor, withChoices } from '@fleet/core/statements/choices';
+import type { RowChoice, StatementReport, StatementRow } from '@fleet/core/statements/report';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useToday } from '../../data/hooks';
+import { TextButton } from '../../ui/buttons';
+import { List } from '../../ui/list';
+import { matcherFor, SearchBox } from '../../ui/search';
+import { Text } from '../../ui/text';
+import { FileCars } from '../imports/file-cars';
+import type { PreviewProps } from '../imports/file-view';
+import { PaidBefore } from '../imports/paid-before';
+import { Problems } from '../imports/problems';
+import { BulkChoices, RowChoiceSheet } from './row-choices';
+import { StatementLine } from './statement-line';
+import { StatementSummary } from './statement-summary';
+import { rowNouns, sectionOf, sectionTitles } from './statement-words';
+
+export function StatementPreview({ report, upload, above, below }: PreviewProps<StatementReport>): ReactNode {
+  const { kind } = report;
+  const { rowChoices, chooseRows } = upload;
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [openRow, setOpenRow] = useState<StatementRow>();
+  const rows = useMemo(() => withChoices(report.rows, rowChoices), [report.rows, rowChoices]);
+  const found = useMemo(() => {
+    const matches = matcherFor(query);
+    return rows.filter(({ description }) => matches(description));
+  }, [rows, query]);
+  const hasCategories = kind === 'bank_statement' || kind === 'expense_sheet';
+
+  const choose = (some: StatementRow[], choice: Partial<RowChoice>): void => chooseRows(choosingFor(some, choice, rowChoices));
+  const bySection = groupBy(found, ({ standing }) => sectionOf[standing]);
+  const sections = sectionTitles.map((title) => {
+    const items = bySection.get(title) ?? [];
+    const ticked = items.some((row) => !row.ticked);
+    const action = (title === sectionOf.new || title === sectionOf.left_out) && (
+      <TextButton label={ticked ? 'Tick all' : 'Untick all'} hint={`under ${title}`} onPress={() => choose(items, { ticked })} />
+    );
+    return { title, items, action };
+  });
+
+  const header = (
+    <>
+      {above}
+      <StatementSummary report={report} rows={rows} upload={upload} />
+      <FileCars cars={report.cars} noun={rowNouns[kind]} canAdd={kind !== 'toll_statement'} upload={upload} />
+      {kind === 'trip_sheet' && <PaidBefore proposed={today} upload={upload} />}
+      <Problems problems={report.problems.filter(({ unreadable }) => !unreadable)} />
+      {rows.length > 0 && <SearchBox label="Search the rows" value={query} onChange={setQuery} />}
+      {hasCategories && <BulkChoices rows={found.filter((row) => row.ticked && canBeAdded(row))} onChoose={choose} />}
+    </>
+  );
+  return (
+    <>
+      <List
+        header={header}
+        footer={below}
+        sections={sections}
+        keyOf={({ row }) => String(row)}
+        renderItem={(row) => (
+          <StatementLine
+            row={row}
+            kind={kind}
+            onTick={() => choose([row], { ticked: !row.ticked })}
+            onChange={hasCategories ? () => setOpenRow(row) : undefined}
+          />
+        )}
+        empty={
+          <Text color="muted" align="center">
+            {rows.length > 0 ? 'Nothing matches.' : 'No row can be read yet. Check the columns above.'}
+          </Text>
+        }
+      />
+      {openRow && <RowChoiceSheet row={openRow} rows={rows} onChoose={choose} onClose={() => setOpenRow(undefined)} />}
+    </>
+  );
+}

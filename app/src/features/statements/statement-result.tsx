@@ -1,0 +1,28 @@
+import type { StatementReport } from '@fleet/core/statements/report';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/buttons';
+import { useFormat } from '../../ui/format';
+import { carsAdded, Imported, SeeProfitButton } from '../imports/imported';
+import { rowNouns } from './statement-words';
+
+export function StatementResult({ report }: { report: StatementReport }): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { kind, created, updated, unchanged, leftOut, removed, total, lastDay } = report;
+  const lines = [
+    `${format.count(created, `new ${rowNouns[kind]}`)}, ${format.money(total)} in all.`,
+    `${format.number(updated)} changed, ${format.number(unchanged)} already here, ${format.number(leftOut)} left out.`,
+    removed > 0 && `${format.count(removed, 'top-up')} taken out of your expenses.`,
+    carsAdded(report.cars, format),
+  ];
+  return (
+    <Imported report={report} text={lines.filter(Boolean).join('\n')}>
+      {kind === 'toll_statement' ? (
+        <Button label="See tolls to claim" onPress={() => navigate('TollsToClaim')} />
+      ) : (
+        lastDay && <SeeProfitButton lastDay={lastDay} />
+      )}
+    </Imported>
+  );
+}

@@ -1,0 +1,87 @@
+import { type TripTolls, tollsToClaim } from '@fleet/core/tolls/trip-tolls';
+import { useNavigation } from '@react-navigation/native';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useBooks } from '../../data/hooks';
+import { Button } from '../../ui/buttons';
+import { Figure, Money } from '../../ui/figures';
+import { dotted, useFormat } from '../../ui/format';
+import { Card } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { EmptyState } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { matcherFor, SearchBox } from '../../ui/search';
+import { Text } from '../../ui/text';
+import { useTripNames } from '../trips/trip-names';
+import { useTollAge } from './toll-age';
+
+const SEARCH_FROM = 8;
+
+export function TollsToClaimScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const { trips, expenses, adjustments, vehicles, guests } = useBooks();
+  const [query, setQuery] = useState('');
+  const { claims, total } = useMemo(() => tollsToClaim({ trips, expenses, adjustments }), [trips, expenses, adjustments]);
+  const matches = matcherFor(query);
+  const found = claims.filter(({ trip }) =>
+    matches(trip.guestName, trip.externalRef, guests.get(trip.guestId ?? '')?.name, vehicles.get(trip.vehicleId ?? '')?.name),
+  );
+
+  if (claims.length === 0)
+    return (
+      <Screen title="Tolls to claim">
+        <EmptyState icon={Ticket} title="No tolls to claim" text="Import your toll statement, and any toll that a guest has not paid back shows here.">
+          <Button label="Import a toll statement" onPress={() => navigate('Import')} />
+        </EmptyState>
+      </Screen>
+    );
+  const header = (
+    <>
+      <Card gap={8}>
+        <Figure variant="hero" label="Not reimbursed yet" value={total} />
+        <Text variant="caption">
+          Oldest first. A reimbursement can take two months, and shows once you import a newer trip export.
+        </Text>
+      </Card>
+      {(claims.length >= SEARCH_FROM || query !== '') && <SearchBox label="Search guest, car or reservation" value={query} onChange={setQuery} />}
+    </>
+  );
+  return (
+    <Screen title="Tolls to claim" fixed>
+      <List
+        header={header}
+        sections={[{ items: found }]}
+        keyOf={({ trip }) => trip.id}
+        renderItem={(claim) => <ClaimRow {...claim} />}
+        empty={
+          <Text color="muted" align="center">
+            Nothing matches.
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}
+
+function ClaimRow({ trip, tolls, paid, toClaim }: TripTolls): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const ageOf = useTollAge();
+  const { guest, car, source } = useTripNames(trip);
+  const trailing = (
+    <>
+      <Money amount={toClaim} />
+      {toClaim < paid && <Text variant="caption">of {format.money(paid)}</Text>}
+    </>
+  );
+  return (
+    <Row title={guest} subtitle={dotted(car, source, trip.externalRef)} trailing={trailing} onPress={() => navigate('Trip', { id: trip.id })}>
+      {tolls.map((toll) => (
+        <Text key={toll.id} variant="caption" color="ink">
+          {dotted(format.money(toll.amount), format.day(toll.at), ageOf(toll))}
+        </Text>
+      ))}
+    </Row>
+  );
+}

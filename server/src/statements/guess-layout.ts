@@ -1,0 +1,84 @@
+import { sortBy, sumOf } from '@fleet/core/collections';
+import type { Cents } from '@fleet/core/money/cents';
+import { readAmount } from '@fleet/core/money/read-amount';
+import { guessCategory, isOwnTransfer } from '@fleet/core/statements/descriptions';
+import { type Layout, type Role, rolesOf, type StatementKind } from '@fleet/core/statements/layout';
+import { columnKey } from '../uploads/table';
+import { readWrittenTime } from '../uploads/written-time';
+import { guessKind, titlesOf } from './column-titles';
+import { directionOf, splitOffset } from './row-cells';
+
+/** The first rows of a file. */
+type Sample = string[][];
+
+const COMES_IN = /\b(payout|deposit|payroll|salary|refund|thank you|ach credit|turo|transfer from)\b/i;
+
+function isDate(cell: string): boolean {
+  const [written] = splitOffset(cell.trim());
+  // A bare number could be a spreadsheet's date, but is more often an amount or an id.
+  if (/^\d+([.,]\d+)?$/.test(written)) return false;
+  return Boolean(readWrittenTime(written, 'day-first') ?? readWrittenTime(written, 'month-first'));
+}
+
+function amountIn(cell = ''): Cents | undefined {
+  const reading = readAmount(cell, '.');
+  return 'amount' in reading ? reading.amount : undefined;
+}
+
+const isAmount = (cell: string): boolean => amountIn(cell) !== undefined;
+
+export const looksLikeRecord = (cells: string[]): boolean => cells.some(isDate) && cells.some(isAmount);
+
+/** Fills in whatever the host has not set. */
+export function guessLayout(header: string[], sample: Sample, set: Partial<Layout> = {}): Layout {
+  const keys = header.map(columnKey);
+  const kind = set.kind ?? guessKind(keys);
+  const known = Object.entries(set.columns ?? guessColumns(kind, keys, sample));
+  const columns = Object.fromEntries(known.filter(([role]) => rolesOf(kind).includes(role as Role)));
+  const spending = set.spending ?? guessSpending(columns, sample, keys);
+  return { kind, columns, spending, platformName: set.platformName ?? null };
+}
+
+function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layout['columns'] {
+  const columns: Layout['columns'] = {};
+  const free = (): number[] => [...keys.keys()].filter((at) => !Object.values(columns).includes(at));
+  const filled = (at: number): string[] => sample.map((cells) => cells[at]?.trim() ?? '').filter(Boolean);
+  const holding = (test: (cell: string) => unknown, share = 0.5): number[] =>
+    free().filter((at) => filled(at).some(test) && filled(at).filter(test).length >= filled(at).length * share);
+
+  function offer(role: Role, [position]: number[]): void {
+    if (position !== undefined) columns[role] ??= position;
+  }
+
+  for (const role of rolesOf(kind)) {
+    const titled = titlesOf(kind, role).flatMap((title) => free().filter((at) => title.test(keys[at] ?? '')));
+    offer(role, titled);
+  }
+
+  // Where the titles say nothing, the cells do.
+  offer('date', holding(isDate));
+  if (kind === 'trip_sheet') offer('endDate', holding(isDate));
+  offer('amount', [...holding((cell) => isAmount(cell) && /\D/.test(cell)), ...holding(isAmount)]);
+  if (kind !== 'trip_sheet') {
+    offer('direction', holding(directionOf, 1));
+    const worded = holding((cell) => /\p{L}{3}/u.test(cell) && !isDate(cell));
+    offer('description', sortBy(worded, (at) => [...new Set(filled(at))].join('').length, 'descending'));
+  }
+  // What a platform pays out is already less its fee.
+  if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
+  return columns;
+}
+
+/** Most rows are spending, and a row whose words say which way the money went counts for more. */
+function guessSpending(columns: Layout['columns'], sample: Sample, keys: string[]): Layout['spending'] {
+  const votes = sample.map((cells) => {
+    const description = cells[columns.description ?? -1] ?? '';
+    const sign = Math.sign(amountIn(cells[columns.amount ?? -1]) ?? 0);
+    if (columns.moneyIn !== undefined || cells[columns.car ?? -1]) return { sign, isSure: true };
+    if (COMES_IN.test(description)) return { sign: -sign, isSure: true };
+    return { sign: isOwnTransfer(description) ? 0 : sign, isSure: Boolean(guessCategory(description)) };
+  });
+  const sure = sumOf(votes, ({ sign, isSure }) => (isSure ? sign : 0));
+  const runningBalance = keys.some((key) => key.includes('balance')) ? -1 : 0;
+  return (sure || runningBalance || sumOf(votes, ({ sign }) => sign)) > 0 ? 'positive' : 'negative';
+}

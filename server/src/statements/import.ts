@@ -1,0 +1,48 @@
+import type { EditContext } from '@fleet/core/edits/edit';
+import { put } from '@fleet/core/records/books';
+import { canBeAdded, merchantChoices, tallyOf, withChoices } from '@fleet/core/statements/choices';
+import type { Layout } from '@fleet/core/statements/layout';
+import type { StatementReport } from '@fleet/core/statements/report';
+import { laterOf } from '@fleet/core/time/days';
+import type { Scope } from '../db/scope';
+import { saveChanges } from '../records/store';
+import type { Write } from '../records/write';
+import type { Upload } from '../uploads/file-kind';
+import { linkCars, unknownCar } from './cars';
+import { remember } from './memory';
+import { planExpenses } from './plan-expenses';
+import { planTrips } from './plan-trips';
+import type { Line } from './read-line';
+
+type Outcome = Omit<StatementReport, 'problems' | 'header' | 'layoutIsRemembered'>;
+
+/** Reports what the lines do to the account, and does it when given a `write`. */
+export async function importLines(
+  scope: Scope & EditContext,
+  { lines, layout }: { lines: Line[]; layout: Layout },
+  { options, choices }: Upload,
+  write?: Write,
+): Promise<Outcome> {
+  const { kind } = layout;
+  const cars = await linkCars(scope, kind, lines, options.cars);
+  const plan = await (kind === 'trip_sheet' ? planTrips : planExpenses)(lines, { scope, layout, options, cars });
+  const rows = withChoices(plan.rows, choices.rows);
+  const ticked = rows.filter((row) => row.ticked);
+  if (ticked.some(({ vehicleId }) => vehicleId && !cars.exists(vehicleId))) throw unknownCar();
+
+  if (write) {
+    await saveChanges(write, cars.added.map((car) => put('vehicles', car)));
+    await plan.save(write, ticked);
+    await remember(write, 'car', cars.learned);
+    await remember(write, 'row', rows.filter(canBeAdded).map(({ key }) => [key, true] as const));
+    if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
+  }
+  return {
+    kind,
+    layout,
+    ...tallyOf(rows),
+    lastDay: (ticked.length > 0 ? ticked : rows).map(({ date }) => date).reduce(laterOf, '') || null,
+    cars: cars.inFile,
+    rows: write ? [] : rows,
+  };
+}

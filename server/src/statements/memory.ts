@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto';
+import type { Layout } from '@fleet/core/statements/layout';
+import type { RowChoice } from '@fleet/core/statements/report';
+import { sql } from 'kysely';
+import type { Scope } from '../db/scope';
+import { upsert } from '../db/upsert';
+import type { Write } from '../records/write';
+
+/** What one import leaves for the next. */
+interface Memory {
+  /** The layout that the host set, by the file's header. */
+  layout: Layout;
+  merchant: RowChoice;
+  /** By a tag, plate or name that matches no car. */
+  car: { vehicleId: string };
+  /** The rows that the host has had the chance to tick. */
+  row: true;
+}
+
+export interface StatementMemoryRow {
+  topic: keyof Memory;
+  key: string;
+  value: unknown;
+}
+
+export function digestOf(parts: (string | number)[]): string {
+  return createHash('sha256').update(parts.join('\n')).digest('base64url').slice(0, 22);
+}
+
+export async function recall<Topic extends keyof Memory>(
+  { tx, accountId }: Scope,
+  topic: Topic,
+  keys: string[],
+): Promise<Map<string, Memory[Topic]>> {
+  const rows = await tx
+    .selectFrom('statementMemory')
+    .select(['key', 'value'])
+    .where('accountId', '=', accountId)
+    .where('topic', '=', sql<Topic>`${topic}`)
+    .where('key', '=', sql<string>`any(${[...new Set(keys)]})`)
+    .execute();
+  return new Map(rows.map(({ key, value }) => [key, value as Memory[Topic]]));
+}
+
+export function remember<Topic extends keyof Memory>(
+  write: Write,
+  topic: Topic,
+  entries: Iterable<readonly [string, Memory[Topic]]>,
+): Promise<void> {
+  const rows = Array.from(entries, ([key, value]) => ({ topic, key, value }));
+  return upsert(write, 'statementMemory', ['topic', 'key'], rows);
+}

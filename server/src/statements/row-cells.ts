@@ -1,0 +1,71 @@
+import type { Account } from '@fleet/core/account/account';
+import type { DateOrder } from '@fleet/core/imports/upload';
+import type { Cents } from '@fleet/core/money/cents';
+import { symbolFits } from '@fleet/core/money/read-amount';
+import { NAME_LIMIT } from '@fleet/core/records/fields';
+import { type Layout, type Role, roleNames } from '@fleet/core/statements/layout';
+import { dayOf, instantOf, type LocalTime, toLocal } from '@fleet/core/time/zones';
+import { quoted, readCellAmount, UnreadableRow } from '../uploads/cells';
+import type { Row } from '../uploads/table';
+import { readWrittenTime } from '../uploads/written-time';
+
+export interface RowFormat {
+  layout: Layout;
+  dateOrder: DateOrder;
+  /** False if every date is at midnight, which is how spreadsheets and databases write a plain day. */
+  datesHaveTimes: boolean;
+  account: Account;
+}
+
+/** A row's cells, by what they stand for. Each may throw `UnreadableRow`. */
+export interface RowCells {
+  text(role: Role): string;
+  amount(role: Role): Cents;
+  /** `usualTime` stands in where the file gives only a day. */
+  time(dateRole: Role, timeRole: Role, usualTime: string): LocalTime;
+}
+
+/** Parts `2027-01-03T10:00:00Z` into the time as written and its offset. Most times have none. */
+export function splitOffset(cell: string): [written: string, offset?: string] {
+  const [, written, offset] = /^(.{8,40}:\d\d(?:\.\d+)?) ?(Z|UTC|[+-][01]\d:?[0-5]\d)$/.exec(cell) ?? [];
+  return written && offset ? [written, offset.replace('UTC', 'Z')] : [cell];
+}
+
+/** Some banks write every amount without a sign, and its direction in a column of its own. */
+export function directionOf(cell: string): 'out' | 'in' | undefined {
+  if (/^(debit|dr|withdrawal)$/i.test(cell)) return 'out';
+  return /^(credit|cr|deposit)$/i.test(cell) ? 'in' : undefined;
+}
+
+export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, account }: RowFormat): RowCells {
+  const nameOf = (role: Role): string => roleNames[layout.kind][role] ?? role;
+
+  function text(role: Role): string {
+    const cell = cells[layout.columns[role] ?? -1];
+    if (!cell) return '';
+    const tidy = cell.normalize().replace(/\s+/g, ' ').trim().slice(0, NAME_LIMIT);
+    return /^(n\/a|null|-+)$/i.test(tidy) ? '' : tidy.replace(/[\ud800-\udfff]/gu, '').trim();
+  }
+
+  function amount(role: Role): Cents {
+    if (!symbolFits(text('currency').toUpperCase(), account.currency))
+      throw new UnreadableRow(`It is in ${quoted(text('currency'))}, not ${account.currency}, the account’s currency.`);
+    return readCellAmount(text(role), nameOf(role), account.currency);
+  }
+
+  function time(dateRole: Role, timeRole: Role, usualTime: string): LocalTime {
+    if (!text(dateRole)) throw new UnreadableRow(`${nameOf(dateRole)} is empty.`);
+    const [written, offset] = splitOffset(text(dateRole));
+    const local = readWrittenTime(written, dateOrder);
+    if (!local) throw new UnreadableRow(`${nameOf(dateRole)} ${quoted(written)} is not a date from 1990 to 2100.`);
+    if (!text(timeRole) && datesHaveTimes && (written.includes(':') || !local.endsWith('T00:00')))
+      return offset ? toLocal(instantOf(Date.parse(local + offset)), account.timezone) : local;
+
+    const clock = (text(timeRole) || usualTime).replace(/^(\d\d?) ?(?=[ap])/i, '$1:00 ');
+    const timed = readWrittenTime(`${dayOf(local)} ${clock}`, dateOrder);
+    if (!timed) throw new UnreadableRow(`${nameOf(timeRole)} ${quoted(text(timeRole))} is not a time of day.`);
+    return timed;
+  }
+
+  return { text, amount, time };
+}

@@ -1,0 +1,39 @@
+import type { FileKind } from '../uploads/file-kind';
+import { columnKey } from '../uploads/table';
+import { isStatementHeader } from './column-titles';
+import { guessLayout } from './guess-layout';
+import { importLines } from './import';
+import { digestOf, recall, remember } from './memory';
+import { readLines, rowsOf } from './read';
+
+const SAMPLE_ROWS = 200;
+const EXAMPLE_LENGTH = 60;
+
+/** Any table of dates and amounts, read through the column mapper. */
+export const statementFile: FileKind = {
+  isHeader: isStatementHeader,
+  whenEmpty: 'The file has no rows below its header.',
+  async read(table, upload) {
+    const rows = await rowsOf(table);
+    const sample = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
+    const headerKey = digestOf(table.header.map(columnKey));
+    const chosen = upload.choices.layout;
+    const remembered = chosen ? undefined : (await upload.lookUp((scope) => recall(scope, 'layout', [headerKey]))).get(headerKey);
+    const layout = guessLayout(table.header, sample, chosen ?? remembered);
+    const { lines, problems } = readLines(table, rows, layout, upload);
+    const header = table.header.map((title, at) => ({
+      title: title.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
+      example: sample.map((cells) => cells[at]?.trim().slice(0, EXAMPLE_LENGTH)).find(Boolean) ?? '',
+    }));
+    return {
+      rowCount: lines.length,
+      problems,
+      canBeRemapped: rows.length > 0,
+      async apply(scope, write) {
+        if (write && chosen) await remember(write, 'layout', [[headerKey, layout]]);
+        const outcome = await importLines(scope, { lines, layout }, upload, write);
+        return { ...outcome, problems, header, layoutIsRemembered: Boolean(remembered) };
+      },
+    };
+  },
+};

@@ -13,10 +13,12 @@ const dollars = (decimal) => Number(decimal).toLocaleString('en-US', { style: 'c
 test.each(exports)('%s gives its totals for each car and overall', async (name, expected) => {
   const host = await server.newHost();
   const phone = await openPhone(host);
-  await phone.tap('Import from Turo');
+  await phone.tap('Import');
   await phone.pickFile('Choose file', name, sample(`turo/${name}`));
   await phone.seesFigure('Total earnings, the same as in your file', dollars(expected.totalEarnings));
   await phone.tap(`Import ${expected.rows} trips`);
+  await phone.sees(`Together they earn ${dollars(expected.totalEarnings)}.`);
+  await phone.sees(`${expected.perCar.length} cars added`);
   await phone.tap('See profit per car');
 
   // Add up what the Finances screen shows, month by month.
@@ -71,18 +73,19 @@ test('the host can link a car in the file to one of their own', async () => {
   expect(await host.get(`/vehicles/${van.id}`)).toMatchObject({ name: 'The van', platformVehicleRef: '9100304' });
 });
 
-test('a wrong or cut-off file is explained, and a row is left out only if the host agrees', async () => {
+test('a wrong or cut-off file is explained, and a part is imported only if the host agrees', async () => {
   const host = await server.newHost();
   const phone = await openPhone(host);
-  await phone.tap('Import from Turo');
+  await phone.tap('Import');
   await phone.pickFile('Choose file', 'notes.txt', 'Buy floor mats\n');
   await phone.sees('Nothing was imported from notes.txt');
+  await phone.sees('a bank, card or toll statement');
 
   await phone.pickFile('Choose another file', NEWER, sample(`turo/${NEWER}`).subarray(0, -100));
-  await phone.sees(/Row 29:.*cut off/);
-  await phone.tap('Import 27 trips');
-  await phone.sees('Leave out 1 row?');
+  await phone.sees(/Row 29:.*cut off.*Everything from this row on may be missing/);
+  await phone.tap('Import only 27 trips');
+  await phone.sees('Everything from row 29 on may be missing');
   expect(await host.list('/trips')).toEqual([]);
-  await phone.tap('Import the rest');
+  await phone.tap('Import this part');
   await phone.sees('27 new trips');
 });

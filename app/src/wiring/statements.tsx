@@ -13,7 +13,13 @@ export function StatementsMoreRows(): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Rows>
-      <Row chevron icon={Ticket} title="Tolls to claim" subtitle="What guests have yet to pay back" onPress={() => navigate('TollsToClaim')} />
+      <Row
+        chevron
+        icon={Ticket}
+        title="Tolls to claim"
+        subtitle="What guests have yet to pay back"
+        onPress={() => navigate('TollsToClaim')}
+      />
     </Rows>
   );
 }

@@ -12,7 +12,11 @@ export function withChoices<Row extends StatementRow>(rows: readonly Row[], choi
   return rows.map((row) => (choices[row.row] && canBeTicked(row) ? { ...row, ...choices[row.row] } : row));
 }
 
-export function choosingFor(rows: readonly StatementRow[], choice: Partial<RowChoice>, earlier: RowChoices): RowChoices {
+export function choosingFor(
+  rows: readonly StatementRow[],
+  choice: Partial<RowChoice>,
+  earlier: RowChoices,
+): RowChoices {
   return { ...earlier, ...Object.fromEntries(rows.map(({ row }) => [row, { ...earlier[row], ...choice }])) };
 }
 

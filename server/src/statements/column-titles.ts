@@ -4,11 +4,23 @@ type Titles = Partial<Record<Role, RegExp[]>>;
 
 /** What each column tends to be called, likeliest first. They are matched against a `columnKey`. */
 const usualTitles: Titles = {
-  date: [/^(trans(action)?|txn|purchase|exit)?date(time)?$/, /^(?!post|end|due).*date/, /^(start|from|day|when)$|date|datum|fecha|^posted/],
+  date: [
+    /^(trans(action)?|txn|purchase|exit)?date(time)?$/,
+    /^(?!post|end|due).*date/,
+    /^(start|from|day|when)$|date|datum|fecha|^posted/,
+  ],
   time: [/^(trans(action)?|txn|exit)?time$/, /^(?!post)(?!.*date).*time$/],
   endDate: [/^(end(date)?|until|through|lastday)$/],
-  description: [/^(merchant|payee|vendor|counterparty)(name)?$/, /descri/, /^(details|narrative|name|item|what|notes?|memo)$|libell/],
-  amount: [/^(debit|withdrawal|paidout|moneyout|outflow)s?(amount)?([a-z]{3})?$/, /^(amount|cost|total|price|spent|charge)s?([a-z]{3})?$/, /amount|montant|betrag|importe/],
+  description: [
+    /^(merchant|payee|vendor|counterparty)(name)?$/,
+    /descri/,
+    /^(details|narrative|name|item|what|notes?|memo)$|libell/,
+  ],
+  amount: [
+    /^(debit|withdrawal|paidout|moneyout|outflow)s?(amount)?([a-z]{3})?$/,
+    /^(amount|cost|total|price|spent|charge)s?([a-z]{3})?$/,
+    /amount|montant|betrag|importe/,
+  ],
   moneyIn: [/^(credit|deposit|paidin|moneyin|inflow)s?(amount)?([a-z]{3})?$/],
   currency: [/^(currency|ccy)(code)?$/],
   car: [/^(car|vehicle)(name)?$/, /plate|^(reg|registration|vin)$/],
@@ -35,20 +47,26 @@ const ownTitles: Partial<Record<StatementKind, Titles>> = {
   },
 };
 
-export const titlesOf = (kind: StatementKind, role: Role): RegExp[] => ownTitles[kind]?.[role] ?? usualTitles[role] ?? [];
+export const titlesOf = (kind: StatementKind, role: Role): RegExp[] =>
+  ownTitles[kind]?.[role] ?? usualTitles[role] ?? [];
 
 const names = (keys: string[], kind: StatementKind, role: Role): boolean =>
   keys.some((key) => titlesOf(kind, role).some((title) => title.test(key)));
 
 export function guessKind(keys: string[]): StatementKind {
   const has = (title: RegExp): boolean => keys.some((key) => title.test(key));
-  if (has(/plaza|transponder|^(toll)?tag(plate|id|no|number)/) || (has(/^toll/) && has(/plate|^tag$/) && !names(keys, 'trip_sheet', 'endDate')))
+  if (
+    has(/plaza|transponder|^(toll)?tag(plate|id|no|number)/) ||
+    (has(/^toll/) && has(/plate|^tag$/) && !names(keys, 'trip_sheet', 'endDate'))
+  )
     return 'toll_statement';
   const namesCosts = has(/category|expense|^(cost|item|vendor|merchant|payee|balance)/);
   if (has(/^(guest|renter|pickup)/) || (names(keys, 'trip_sheet', 'endDate') && !namesCosts && !has(/descri/)))
     return 'trip_sheet';
   if (names(keys, 'expense_sheet', 'car')) return 'expense_sheet';
-  return namesCosts && !has(/balance|^post|card|debit|credit|^trans|statement|account/) ? 'expense_sheet' : 'bank_statement';
+  return namesCosts && !has(/balance|^post|card|debit|credit|^trans|statement|account/)
+    ? 'expense_sheet'
+    : 'bank_statement';
 }
 
 export function isStatementHeader(keys: string[]): boolean {

@@ -62,7 +62,10 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
   if (kind !== 'trip_sheet') {
     offer('direction', holding(directionOf, 1));
     const worded = holding((cell) => /\p{L}{3}/u.test(cell) && !isDate(cell));
-    offer('description', sortBy(worded, (at) => [...new Set(filled(at))].join('').length, 'descending'));
+    offer(
+      'description',
+      sortBy(worded, (at) => [...new Set(filled(at))].join('').length, 'descending'),
+    );
   }
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;

@@ -31,10 +31,17 @@ export async function importLines(
   if (ticked.some(({ vehicleId }) => vehicleId && !cars.exists(vehicleId))) throw unknownCar();
 
   if (write) {
-    await saveChanges(write, cars.added.map((car) => put('vehicles', car)));
+    await saveChanges(
+      write,
+      cars.added.map((car) => put('vehicles', car)),
+    );
     await plan.save(write, ticked);
     await remember(write, 'car', cars.learned);
-    await remember(write, 'row', rows.filter(canBeAdded).map(({ key }) => [key, true] as const));
+    await remember(
+      write,
+      'row',
+      rows.filter(canBeAdded).map(({ key }) => [key, true] as const),
+    );
     if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
   }
   return {

@@ -23,7 +23,11 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
     comparable(car).replace(/^0+/, ''),
   ]).map((row) => byItself(row, layout.kind));
 
-  const merchants = await recall(scope, 'merchant', fresh.map(({ merchant }) => merchant));
+  const merchants = await recall(
+    scope,
+    'merchant',
+    fresh.map(({ merchant }) => merchant),
+  );
   const habitFor = ({ merchant, standing }: PlannedRow): RowChoice | undefined => {
     const habit = layout.kind === 'bank_statement' && standing === 'new' ? merchants.get(merchant) : undefined;
     return habit && (cars.exists(habit.vehicleId) ? habit : { ...habit, vehicleId: null });
@@ -61,12 +65,15 @@ async function besideTheBooks(rows: PlannedRow[], { scope, layout: { kind } }: P
   const known = await expensesAround(scope, rows);
   const imported = new Map(known.map((expense) => [expense.statementKey, expense]));
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
-  const open = (standing: Standing): PlannedRow[] => rows.filter((row) => row.standing === standing && !imported.has(row.key));
+  const open = (standing: Standing): PlannedRow[] =>
+    rows.filter((row) => row.standing === standing && !imported.has(row.key));
   const matches = pairUp(open('new'), others, (row, expense) => couldBeSame(row, expense, kind));
   const topUps = pairUp(open('top_up'), others, (_, { category, tollAt }) => category === 'tolls' && !tollAt);
   const tollMonths = new Set(known.flatMap(({ tollAt }) => (tollAt ? [monthNumber(tollAt)] : [])));
   const paysCountedTolls = ({ category, date }: PlannedRow): boolean =>
-    kind !== 'toll_statement' && category === 'tolls' && [-1, 0, 1].some((step) => tollMonths.has(monthNumber(date) + step));
+    kind !== 'toll_statement' &&
+    category === 'tolls' &&
+    [-1, 0, 1].some((step) => tollMonths.has(monthNumber(date) + step));
 
   return rows.map((row) => {
     const own = imported.get(row.key);

@@ -10,7 +10,8 @@ import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { differs, isCancelled, tripOf } from './trip-of-row';
 
-const slotOf = (vehicleId: string | null, from: string, to: string): string => `${vehicleId} ${dayOf(from)} ${dayOf(to)}`;
+const slotOf = (vehicleId: string | null, from: string, to: string): string =>
+  `${vehicleId} ${dayOf(from)} ${dayOf(to)}`;
 
 /** For a host's own list of trips, or another platform's export. */
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
@@ -26,13 +27,18 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
   const byNumber = new Map(numbered.map((trip) => [trip.externalRef, trip]));
   const others = (await bookedSlots(scope)).filter(({ id }) => !byId.has(id));
   const taken = new Set(others.map(({ slot }) => slot));
-  const offered = await recall(scope, 'row', fresh.map(({ key }) => key));
+  const offered = await recall(
+    scope,
+    'row',
+    fresh.map(({ key }) => key),
+  );
 
   const rows = fresh.map((row): PlannedRow => {
     const externalRef = references.has(row.line.reference) ? row.line.reference : null;
     const booking = externalRef ? byNumber.get(externalRef) : undefined;
     // A trip that came from the platform's own mail or export knows more than a spreadsheet does.
-    if (booking?.source === 'private' && differs(booking, row.line)) return { ...row, standing: 'changed', recordId: booking.id };
+    if (booking?.source === 'private' && differs(booking, row.line))
+      return { ...row, standing: 'changed', recordId: booking.id };
     const inSlot = byId.get(idOf(row));
     // A cancelled booking's car and days can be booked again, under another number.
     const isRebooked = Boolean(externalRef && inSlot?.externalRef);
@@ -72,5 +78,8 @@ async function bookedSlots({ tx, accountId }: Scope): Promise<{ id: string; slot
     .where('accountId', '=', accountId)
     .where('cancelledAt', 'is', null)
     .execute();
-  return trips.map(({ id, vehicleId, pickupLocal, returnLocal }) => ({ id, slot: slotOf(vehicleId, pickupLocal, returnLocal) }));
+  return trips.map(({ id, vehicleId, pickupLocal, returnLocal }) => ({
+    id,
+    slot: slotOf(vehicleId, pickupLocal, returnLocal),
+  }));
 }

@@ -31,7 +31,11 @@ export interface Planning {
 }
 
 /** Each line as a new, ticked row. Identical lines are numbered, so two in one file stay two. */
-export function newRows(lines: Line[], { layout, cars }: Planning, identify: (line: Line) => (string | number)[]): PlannedRow[] {
+export function newRows(
+  lines: Line[],
+  { layout, cars }: Planning,
+  identify: (line: Line) => (string | number)[],
+): PlannedRow[] {
   const counts = new Map<string, number>();
   return lines.map((line) => {
     const identity = digestOf(identify(line));

@@ -28,7 +28,8 @@ export function readLine(row: Row, format: RowFormat): Line {
   const cells = rowCells(row, format);
   const { text } = cells;
   const figures = format.layout.kind === 'trip_sheet' ? tripFigures(cells) : costFigures(cells, format.layout);
-  if (daysBetween(figures.start, figures.end) >= SPAN_LIMIT_DAYS) throw new UnreadableRow('It spans more than 10 years.');
+  if (daysBetween(figures.start, figures.end) >= SPAN_LIMIT_DAYS)
+    throw new UnreadableRow('It spans more than 10 years.');
   return {
     row: row.number,
     ...figures,

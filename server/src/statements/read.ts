@@ -24,7 +24,12 @@ export async function rowsOf(table: Table): Promise<Row[]> {
 }
 
 /** Every row ends up as a line or as a problem. */
-export function readLines(table: Table, rows: Row[], layout: Layout, upload: Upload): { lines: Line[]; problems: Problem[] } {
+export function readLines(
+  table: Table,
+  rows: Row[],
+  layout: Layout,
+  upload: Upload,
+): { lines: Line[]; problems: Problem[] } {
   const lines: Line[] = [];
   const problems = missingRoles(layout).map((role): Problem => {
     const message = `No column is set for “${roleNames[layout.kind][role]}”.`;

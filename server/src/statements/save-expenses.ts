@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { type Expense, expenses } from '@fleet/core/expenses/expense';
 import { put } from '@fleet/core/records/books';
 import { canBeAdded } from '@fleet/core/statements/choices';
 import type { StatementKind } from '@fleet/core/statements/layout';
-import { randomUUID } from 'node:crypto';
 import { findRecords, saveChanges } from '../records/store';
 import { applyEdit, type Write } from '../records/write';
 import type { PlannedRow } from './plan';
@@ -12,19 +12,28 @@ const unmanaged = expenses.managed.parse({});
 export async function saveExpenses(write: Write, ticked: PlannedRow[], kind: StatementKind): Promise<void> {
   const added = ticked.filter(canBeAdded).map((row) => expenseOf(row, kind));
   const newCars = new Map(
-    ticked.flatMap(({ standing, recordId, vehicleId }) => (standing === 'changed' && recordId ? [[recordId, vehicleId]] : [])),
+    ticked.flatMap(({ standing, recordId, vehicleId }) =>
+      standing === 'changed' && recordId ? [[recordId, vehicleId]] : [],
+    ),
   );
   const moved = (await findRecords(write, 'expenses', { id: { oneOf: [...newCars.keys()] } })).map((expense) => ({
     ...expense,
     vehicleId: newCars.get(expense.id) ?? null,
   }));
-  await saveChanges(write, [...added, ...moved].map((expense) => put('expenses', expense)));
+  await saveChanges(
+    write,
+    [...added, ...moved].map((expense) => put('expenses', expense)),
+  );
   for (const { standing, recordId } of ticked) {
-    if (standing === 'counted_top_up' && recordId) await applyEdit(write, { action: 'delete', kind: 'expenses', id: recordId });
+    if (standing === 'counted_top_up' && recordId)
+      await applyEdit(write, { action: 'delete', kind: 'expenses', id: recordId });
   }
 }
 
-function expenseOf({ key, line, date, endDate, amount, category, vehicleId }: PlannedRow, kind: StatementKind): Expense {
+function expenseOf(
+  { key, line, date, endDate, amount, category, vehicleId }: PlannedRow,
+  kind: StatementKind,
+): Expense {
   // The note keeps what the file said and the expense has no other place for.
   const said = [line.description, category === 'other' && line.category, !vehicleId && line.car];
   return {

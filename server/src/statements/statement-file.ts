@@ -18,7 +18,9 @@ export const statementFile: FileKind = {
     const sample = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
     const headerKey = digestOf(table.header.map(columnKey));
     const chosen = upload.choices.layout;
-    const remembered = chosen ? undefined : (await upload.lookUp((scope) => recall(scope, 'layout', [headerKey]))).get(headerKey);
+    const remembered = chosen
+      ? undefined
+      : (await upload.lookUp((scope) => recall(scope, 'layout', [headerKey]))).get(headerKey);
     const layout = guessLayout(table.header, sample, chosen ?? remembered);
     const { lines, problems } = readLines(table, rows, layout, upload);
     const header = table.header.map((title, at) => ({

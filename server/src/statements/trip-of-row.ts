@@ -25,7 +25,8 @@ export function tripOf(
   { scope: { account, now }, layout, options }: Planning,
 ): Trip {
   const pickupAt = toInstant(line.start, account.timezone);
-  const isPaid = dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) && !/unpaid|not paid/i.test(line.status);
+  const isPaid =
+    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) && !/unpaid|not paid/i.test(line.status);
   return {
     ...unmanaged,
     ...identity,

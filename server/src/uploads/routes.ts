@@ -5,14 +5,15 @@ import { sizeLimit } from '../http/limits';
 import { createRoutes, describe, queryOf, reading, writing } from '../http/routes';
 import { accountOf } from '../records/store';
 import { cutOffRow } from './cut-off';
-import { uploadedIn } from './request';
 import { recognise } from './file-kinds';
+import { uploadedIn } from './request';
 import { textOf, unreadable } from './table';
 
 export const uploadRoutes = createRoutes();
 
 describe(uploadRoutes, 'post', '/uploads', {
-  summary: 'Preview or import a file, all of it or nothing. To add choices, send a form of `file` and `choices` (JSON).',
+  summary:
+    'Preview or import a file, all of it or nothing. To add choices, send a form of `file` and `choices` (JSON).',
   query: uploadOptions,
   body: 'text/csv',
   reply: uploadReport,
@@ -31,7 +32,9 @@ uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async
   const report = options.dryRun
     ? await reading(c, (scope) => file.apply({ ...scope, account, now: c.var.services.now() }))
     : await writing(c, (write) => file.apply(write, write));
-  const problems = report.problems.map((each) => (each.unreadable && each.row === cutRow ? { ...each, cutOff: true } : each));
+  const problems = report.problems.map((each) =>
+    each.unreadable && each.row === cutRow ? { ...each, cutOff: true } : each,
+  );
   return c.json(uploadReport.encode({ ...report, problems }));
 });
 

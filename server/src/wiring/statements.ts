@@ -1,7 +1,7 @@
 import type { Owned } from '../db/tables';
-import type { StatementMemoryRow } from '../statements/memory';
 import type { Routes } from '../http/routes';
 import type { Services } from '../services';
+import type { StatementMemoryRow } from '../statements/memory';
 
 export interface StatementsTables {
   statementMemory: Owned<StatementMemoryRow>;

@@ -19,7 +19,13 @@ import { type Upload, useUpload } from './use-upload';
 export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
   const upload = useUpload(file);
   const { preview, commit } = upload;
-  const another = <Button kind={isRefusal(preview.error, 'unreadable_file') ? 'primary' : 'neutral'} label="Choose another file" onPress={onPickAnother} />;
+  const another = (
+    <Button
+      kind={isRefusal(preview.error, 'unreadable_file') ? 'primary' : 'neutral'}
+      label="Choose another file"
+      onPress={onPickAnother}
+    />
+  );
 
   if (commit.data) {
     const { Result } = viewOf(commit.data);

@@ -1,5 +1,5 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Car from 'lucide-react-native/icons/car';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Table from 'lucide-react-native/icons/table';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -34,10 +34,22 @@ export function ImportScreen(): ReactNode {
         text="Choose a CSV file and check its preview. Nothing is saved until you confirm, and nothing is added twice."
       />
       <Rows>
-        <Row icon={Car} title="Turo’s trip export or ledger" subtitle="On Turo’s website, open your earnings and export them as CSV. Start with trip_earnings_export: it brings your cars too." />
-        <Row icon={Landmark} title="A bank or card statement" subtitle="Tick the business rows, and they become expenses." />
+        <Row
+          icon={Car}
+          title="Turo’s trip export or ledger"
+          subtitle="On Turo’s website, open your earnings and export them as CSV. Start with trip_earnings_export: it brings your cars too."
+        />
+        <Row
+          icon={Landmark}
+          title="A bank or card statement"
+          subtitle="Tick the business rows, and they become expenses."
+        />
         <Row icon={Ticket} title="A toll statement" subtitle="Each toll finds its car and its trip." />
-        <Row icon={Table} title="Your own spreadsheet" subtitle="Past expenses or trips, or another platform’s export." />
+        <Row
+          icon={Table}
+          title="Your own spreadsheet"
+          subtitle="Past expenses or trips, or another platform’s export."
+        />
       </Rows>
     </Screen>
   );

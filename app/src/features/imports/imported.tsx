@@ -1,3 +1,4 @@
+import type { FileCar } from '@fleet/core/imports/upload';
 import { type Day, monthOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -5,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../data/hooks';
 import { useUiState } from '../../shell/ui-state';
 import { Button } from '../../ui/buttons';
-import type { FileCar } from '@fleet/core/imports/upload';
 import { type Format, listed } from '../../ui/format';
 import { EmptyState } from '../../ui/notice';
 
@@ -29,7 +29,9 @@ const CARS_NAMED = 6;
 
 /** The sentence that names the cars that a file added, if it added any. */
 export function carsAdded(cars: Pick<FileCar, 'choice' | 'name' | 'plate'>[], format: Format): string | undefined {
-  const names = cars.filter(({ choice }) => choice === 'add').map(({ name, plate }) => [name, plate && `(${plate})`].join(' ').trim());
+  const names = cars
+    .filter(({ choice }) => choice === 'add')
+    .map(({ name, plate }) => [name, plate && `(${plate})`].join(' ').trim());
   if (names.length === 0) return undefined;
   const rest = names.length > CARS_NAMED ? [`${format.number(names.length - CARS_NAMED)} more`] : [];
   return `${format.count(names.length, 'car')} added: ${listed([...names.slice(0, CARS_NAMED), ...rest])}.`;

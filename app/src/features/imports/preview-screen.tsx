@@ -28,7 +28,9 @@ export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNo
   const cut = leftOut.find(({ cutOff }) => cutOff);
 
   async function start(): Promise<void> {
-    const lack = cut ? `Everything from row ${cut.row} on may be missing from your totals.` : 'Your totals will lack what cannot be read.';
+    const lack = cut
+      ? `Everything from row ${cut.row} on may be missing from your totals.`
+      : 'Your totals will lack what cannot be read.';
     const question = {
       title: cut ? 'Import only part of the file?' : `Leave out ${format.count(leftOut.length, 'row')}?`,
       text: `${lack} You can import a complete file later, and nothing will be added twice.`,

@@ -6,7 +6,11 @@ import { Text } from '../../ui/text';
 import { useShortened } from '../../ui/use-shortened';
 
 export function Problems({ problems }: { problems: Problem[] }): ReactNode {
-  const { shown, more } = useShortened(sortBy(problems, ({ cutOff }) => (cutOff ? 0 : 1)), 3, 'row');
+  const { shown, more } = useShortened(
+    sortBy(problems, ({ cutOff }) => (cutOff ? 0 : 1)),
+    3,
+    'row',
+  );
   return (
     <>
       {shown.map(({ row, message, unreadable, cutOff }) => {

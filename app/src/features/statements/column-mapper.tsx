@@ -40,7 +40,9 @@ export function ColumnMapper({ report, upload: { choices, choose, preview }, onC
             label="Booked through"
             options={platforms.map((value) => ({ value, label: value ?? 'No platform' }))}
             extra={(typed, use) =>
-              typed !== '' && <Button kind="secondary" label={`Use “${typed}”`} onPress={() => use(typed.slice(0, NAME_LIMIT))} />
+              typed !== '' && (
+                <Button kind="secondary" label={`Use “${typed}”`} onPress={() => use(typed.slice(0, NAME_LIMIT))} />
+              )
             }
             value={platformName}
             onChange={(name) => choose({ layout: { ...layout, platformName: name } })}
@@ -54,7 +56,12 @@ export function ColumnMapper({ report, upload: { choices, choose, preview }, onC
           />
         )}
         {choices.dateOrder && (
-          <PickerRow label="Order of dates" options={dateOrders} value={choices.dateOrder} onChange={(dateOrder) => choose({ dateOrder })} />
+          <PickerRow
+            label="Order of dates"
+            options={dateOrders}
+            value={choices.dateOrder}
+            onChange={(dateOrder) => choose({ dateOrder })}
+          />
         )}
       </Rows>
       <Rows>

@@ -35,23 +35,38 @@ export function BulkChoices({ rows, onChoose }: Props): ReactNode {
         <Chip icon={Car} label="Car" onPress={() => setPicking('Car')} />
       </Inline>
       {picking === 'Category' && (
-        <OptionSheet<Category | undefined> {...sheet} options={categoryOptions} onChange={(category) => onChoose(rows, { category })} />
+        <OptionSheet<Category | undefined>
+          {...sheet}
+          options={categoryOptions}
+          onChange={(category) => onChoose(rows, { category })}
+        />
       )}
       {picking === 'Car' && (
-        <OptionSheet<string | null | undefined> {...sheet} options={cars} onChange={(vehicleId) => onChoose(rows, { vehicleId })} />
+        <OptionSheet<string | null | undefined>
+          {...sheet}
+          options={cars}
+          onChange={(vehicleId) => onChoose(rows, { vehicleId })}
+        />
       )}
     </Inline>
   );
 }
 
 /** One row's category and car, which the merchant's other new rows can share. */
-export function RowChoiceSheet({ row, rows, onChoose, onClose }: Props & { row: StatementRow; onClose(): void }): ReactNode {
+export function RowChoiceSheet({
+  row,
+  rows,
+  onChoose,
+  onClose,
+}: Props & { row: StatementRow; onClose(): void }): ReactNode {
   const cars = useCarsOrFleet();
   const format = useFormat();
   const [changed, setChanged] = useState<Partial<RowChoice>>({});
   const [isForAll, setForAll] = useState(true);
   const { category, vehicleId } = { ...row, ...changed };
-  const others = rows.filter((each) => each.merchant && each.merchant === row.merchant && each.standing === 'new' && each.row !== row.row);
+  const others = rows.filter(
+    (each) => each.merchant && each.merchant === row.merchant && each.standing === 'new' && each.row !== row.row,
+  );
 
   function finish(choice: Partial<RowChoice>): void {
     onChoose(isForAll ? [row, ...others] : [row], choice);
@@ -61,10 +76,24 @@ export function RowChoiceSheet({ row, rows, onChoose, onClose }: Props & { row: 
   return (
     <Sheet title={row.description || `Row ${row.row}`} onClose={onClose}>
       <Rows>
-        <PickerRow label="Category" options={categoryOptions} value={category} onChange={(value) => setChanged({ ...changed, category: value })} />
-        <PickerRow label="Car" options={cars} value={vehicleId} onChange={(value) => setChanged({ ...changed, vehicleId: value })} />
+        <PickerRow
+          label="Category"
+          options={categoryOptions}
+          value={category}
+          onChange={(value) => setChanged({ ...changed, category: value })}
+        />
+        <PickerRow
+          label="Car"
+          options={cars}
+          value={vehicleId}
+          onChange={(value) => setChanged({ ...changed, vehicleId: value })}
+        />
         {others.length > 0 && (
-          <SwitchRow label={`Also ${format.count(others.length, 'other row')} of this merchant`} value={isForAll} onChange={setForAll} />
+          <SwitchRow
+            label={`Also ${format.count(others.length, 'other row')} of this merchant`}
+            value={isForAll}
+            onChange={setForAll}
+          />
         )}
       </Rows>
       <Button label="Business expense" onPress={() => finish({ ...changed, ticked: true })} />

@@ -41,7 +41,12 @@ export function StatementLine({ row, kind, onTick, onChange }: Props): ReactNode
         <Icon glyph={row.ticked ? SquareCheck : Square} color={row.ticked ? 'accent' : 'muted'} size={24} />
       </Tappable>
       <Stack grow>
-        <Row title={title} subtitle={dotted(days, isAdded && !onChange && car)} trailing={amount} onPress={onChange ?? onTick}>
+        <Row
+          title={title}
+          subtitle={dotted(days, isAdded && !onChange && car)}
+          trailing={amount}
+          onPress={onChange ?? onTick}
+        >
           {isAdded && onChange && (
             <Inline gap={2}>
               <Text variant="caption" color="accent">

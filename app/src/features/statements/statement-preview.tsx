@@ -29,13 +29,18 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   }, [rows, query]);
   const hasCategories = kind === 'bank_statement' || kind === 'expense_sheet';
 
-  const choose = (some: StatementRow[], choice: Partial<RowChoice>): void => chooseRows(choosingFor(some, choice, rowChoices));
+  const choose = (some: StatementRow[], choice: Partial<RowChoice>): void =>
+    chooseRows(choosingFor(some, choice, rowChoices));
   const bySection = groupBy(found, ({ standing }) => sectionOf[standing]);
   const sections = sectionTitles.map((title) => {
     const items = bySection.get(title) ?? [];
     const ticked = items.some((row) => !row.ticked);
     const action = (title === sectionOf.new || title === sectionOf.left_out) && (
-      <TextButton label={ticked ? 'Tick all' : 'Untick all'} hint={`under ${title}`} onPress={() => choose(items, { ticked })} />
+      <TextButton
+        label={ticked ? 'Tick all' : 'Untick all'}
+        hint={`under ${title}`}
+        onPress={() => choose(items, { ticked })}
+      />
     );
     return { title, items, action };
   });

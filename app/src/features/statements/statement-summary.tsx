@@ -32,7 +32,12 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
   return (
     <>
       <Card gap={8}>
-        <Row icon={FileSpreadsheet} tone="accent" title={statementNames[kind]} subtitle={format.count(rows.length, 'row')} />
+        <Row
+          icon={FileSpreadsheet}
+          tone="accent"
+          title={statementNames[kind]}
+          subtitle={format.count(rows.length, 'row')}
+        />
         <Figure variant="hero" label="Total to add" value={total} />
         <Inline spread wrap>
           <Figure label="Ticked" value={format.number(created + updated)} />
@@ -43,7 +48,10 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
       <Rows>
         <Row
           title={`Columns, ${source}`}
-          subtitle={dotted(...readings, kind !== 'trip_sheet' && `Spending: ${spendingNames[layout.spending].toLowerCase()}`)}
+          subtitle={dotted(
+            ...readings,
+            kind !== 'trip_sheet' && `Spending: ${spendingNames[layout.spending].toLowerCase()}`,
+          )}
           trailing={<TextButton label="Change" hint="columns" onPress={() => setMapping(true)} />}
         />
       </Rows>

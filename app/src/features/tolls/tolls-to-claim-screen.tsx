@@ -22,16 +22,28 @@ export function TollsToClaimScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { trips, expenses, adjustments, vehicles, guests } = useBooks();
   const [query, setQuery] = useState('');
-  const { claims, total } = useMemo(() => tollsToClaim({ trips, expenses, adjustments }), [trips, expenses, adjustments]);
+  const { claims, total } = useMemo(
+    () => tollsToClaim({ trips, expenses, adjustments }),
+    [trips, expenses, adjustments],
+  );
   const matches = matcherFor(query);
   const found = claims.filter(({ trip }) =>
-    matches(trip.guestName, trip.externalRef, guests.get(trip.guestId ?? '')?.name, vehicles.get(trip.vehicleId ?? '')?.name),
+    matches(
+      trip.guestName,
+      trip.externalRef,
+      guests.get(trip.guestId ?? '')?.name,
+      vehicles.get(trip.vehicleId ?? '')?.name,
+    ),
   );
 
   if (claims.length === 0)
     return (
       <Screen title="Tolls to claim">
-        <EmptyState icon={Ticket} title="No tolls to claim" text="Import your toll statement, and any toll that a guest has not paid back shows here.">
+        <EmptyState
+          icon={Ticket}
+          title="No tolls to claim"
+          text="Import your toll statement, and any toll that a guest has not paid back shows here."
+        >
           <Button label="Import a toll statement" onPress={() => navigate('Import')} />
         </EmptyState>
       </Screen>
@@ -44,7 +56,9 @@ export function TollsToClaimScreen(): ReactNode {
           Oldest first. A reimbursement can take two months, and shows once you import a newer trip export.
         </Text>
       </Card>
-      {(claims.length >= SEARCH_FROM || query !== '') && <SearchBox label="Search guest, car or reservation" value={query} onChange={setQuery} />}
+      {(claims.length >= SEARCH_FROM || query !== '') && (
+        <SearchBox label="Search guest, car or reservation" value={query} onChange={setQuery} />
+      )}
     </>
   );
   return (
@@ -76,7 +90,12 @@ function ClaimRow({ trip, tolls, paid, toClaim }: TripTolls): ReactNode {
     </>
   );
   return (
-    <Row title={guest} subtitle={dotted(car, source, trip.externalRef)} trailing={trailing} onPress={() => navigate('Trip', { id: trip.id })}>
+    <Row
+      title={guest}
+      subtitle={dotted(car, source, trip.externalRef)}
+      trailing={trailing}
+      onPress={() => navigate('Trip', { id: trip.id })}
+    >
       {tolls.map((toll) => (
         <Text key={toll.id} variant="caption" color="ink">
           {dotted(format.money(toll.amount), format.day(toll.at), ageOf(toll))}

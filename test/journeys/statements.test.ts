@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import { sample } from '../server';
+import { csv } from '../statements';
+import { testProduct } from './phone';
+
+const { server, openPhone } = testProduct();
+
+async function openFile(host, contents) {
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Import');
+  await phone.pickFile('Choose file', 'file.csv', contents);
+  return phone;
+}
+
+test('the host ticks a card statement’s business rows, and the next one follows those choices', async () => {
+  const host = await server.newHost();
+  const car = await host.post('/vehicles', { name: 'Corolla' });
+  await host.post('/expenses', { category: 'registration', amount: '312.44', startDate: '2026-12-21' });
+  const phone = await openFile(host, sample('bank/card_purchases_positive.csv'));
+  await phone.sees(/Description: “Merchant Name”.*Spending: positive amounts/);
+  await phone.sees('Looks like your Registration expense of Dec 21');
+  await phone.seesFigure('Total to add', '$1,477.89');
+
+  await phone.type('Search the rows', 'wash');
+  await phone.choose(/^Car$/, 'Corolla');
+  await phone.type('Search the rows', 'copper');
+  await phone.tap('Untick all');
+  await phone.type('Search the rows', 'grocer');
+  await phone.tap('PALO VERDE GROCER');
+  await phone.choose('Category:', 'Cleaning');
+  await phone.tap('Business expense');
+  await phone.tap('Import 9 expenses');
+  await phone.sees('9 new expenses, $1,495.60 in all');
+  expect((await host.list('/expenses')).filter(({ vehicleId }) => vehicleId === car.id)).toHaveLength(3);
+
+  const next = csv(
+    'Merchant Name,Card Used For Transaction,Date,Time,Amount',
+    'SUDSY SAGUARO CAR WASH,0077,01/06/2027,01:10 PM,15.00',
+    'COPPER FUEL #0977,0077,01/05/2027,08:00 AM,30.00',
+    'SUDSY SAGUARO CAR WASH,0077,12/16/2026,02:05 PM,14.00',
+  );
+  await phone.pickFile('Choose another file', 'next.csv', next);
+  await phone.sees('Cleaning · Corolla');
+  await phone.seesFigure('Already here', '1');
+  await phone.tap('Import 1 expense');
+  await phone.sees('1 new expense, $15.00 in all');
+});
+
+test('a toll statement leads to the tolls that are yet to be claimed', async () => {
+  const host = await server.newHost();
+  await host.upload('trip_earnings_export_20270107.csv');
+  const phone = await openFile(host, sample('tolls/toll_statement_20270107.csv'));
+  await phone.seesFigure('Total to add', '$78.75');
+  await phone.choose('Change 7700000304', 'Honda Odyssey');
+  await phone.sees(/is your Honda Odyssey 2021\s+3 tolls/);
+  await phone.tap('Import 15 tolls');
+  await phone.tap('See tolls to claim');
+  await phone.seesFigure('Not reimbursed yet', '$13.00');
+  await phone.sees('$6.50 · Jan 1 · 6 days old');
+});
+
+test('a spreadsheet with unclear dates asks, and its columns can be put right', async () => {
+  const host = await server.newHost();
+  const phone = await openFile(host, csv('Day,Item,Price,With tax', '03/04/2026,Floor mats,50.00,54.00'));
+  await phone.tap('Day first');
+  await phone.seesFigure('Total to add', '$50.00');
+  await phone.tap('Change columns');
+  await phone.choose('Amount:', 'With tax');
+  await phone.tap('Done');
+  await phone.tap('Import 1 expense');
+  await phone.sees('$54.00 in all');
+  expect(await host.list('/expenses')).toMatchObject([{ startDate: '2026-04-03', note: 'Floor mats' }]);
+
+  await phone.pickFile('Choose another file', 'more.csv', csv('Day,Item,Price,With tax', '23/04/2026,Mints,5.00,5.40'));
+  await phone.sees('Columns, as last time');
+  await phone.seesFigure('Total to add', '$5.40');
+});
+
+test('a spreadsheet of trips brings its cars and its income', async () => {
+  const host = await server.newHost();
+  const phone = await openFile(
+    host,
+    csv('Car,Guest,Pickup,Return,Price', 'Jeep,Ann,2026-11-29,2026-12-03,400', 'Jeep,Bo,2026-12-20,2026-12-22,90'),
+  );
+  await phone.tap('Bo,', 'checkbox');
+  await phone.tap('Import 1 trip');
+  await phone.sees('1 car added: Jeep.');
+  await phone.tap('See profit per car');
+  await phone.seesFigure('Fleet net', '$200.00');
+});

@@ -1,11 +1,12 @@
 import { looksLikeRecord } from '../statements/guess-layout';
 import { statementFile } from '../statements/statement-file';
 import type { FileKind } from './file-kind';
+import { ledgerFile } from './ledger-file';
 import { findTable, findTableByRows, type Table, unreadable } from './table';
 import { tripExportFile } from './trip-export-file';
 
 /** The most particular comes first. */
-const fileKinds: FileKind[] = [tripExportFile, statementFile];
+const fileKinds: FileKind[] = [tripExportFile, ledgerFile, statementFile];
 
 const NOT_RECOGNISED =
   'This file is not one that can be imported. Choose a CSV file: Turo’s trip earnings export or ledger, a bank, card or toll statement, or a spreadsheet of expenses or trips with a date and an amount in each row.';

@@ -35,6 +35,10 @@ export const expenses = defineKind({
   },
   managed: {
     maintenanceId: field.optionalId,
+    recurringId: field.optionalId,
+    loanId: field.optionalId,
+    /** Its number within that recurring expense or loan, from 1. */
+    occurrence: z.int().nullable().default(null),
     /** Identifies the statement row that it came from, so that no row is added twice. */
     statementKey: field.optionalText,
     /** When the car passed a toll, which places it in a trip. */

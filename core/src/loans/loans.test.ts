@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { someBooks } from '../../../test/books';
+import { sumOf } from '../collections';
+import { monthlyPayment, paymentsOf, standingOn } from './amortization';
+
+function aLoan(fields) {
+  const host = someBooks();
+  const terms = { principal: '20000', rate: '6', months: 60, startDate: '2026-11-01', ...fields };
+  return { host, loan: host.create('loans', { vehicleId: host.car.id, ...terms }) };
+}
+
+test('20,000 at 6% over 60 months is 386.66 a month, of which 100.00 is interest at first', () => {
+  const { host, loan } = aLoan();
+  expect(host.all('expenses')).toMatchObject([
+    { category: 'loan', vehicleId: host.car.id, startDate: '2026-11-01', amount: 386_66, interest: 100_00 },
+    { startDate: '2026-12-01', amount: 386_66, interest: 98_57 },
+    { startDate: '2027-01-01', amount: 386_66, interest: 97_13 },
+  ]);
+  expect(standingOn('2027-01-07', loan, 1).owed).toBe(19_135_72);
+});
+
+test('after the last payment nothing is owed, and nothing more is added', () => {
+  const { host, loan } = aLoan({ startDate: '2020-01-31' });
+  expect(host.all('expenses')).toHaveLength(60);
+  expect(sumOf(host.all('expenses'), ({ amount, interest }) => amount - interest)).toBe(20_000_00);
+  expect(loan.nextDate).toBeNull();
+  expect(standingOn('2027-01-07', loan, 1)).toMatchObject({ owed: 0, toCome: [] });
+});
+
+test('correcting the rate corrects past payments, but revives none and keeps the host’s notes', () => {
+  const { host, loan } = aLoan({ rate: '9' });
+  const [first, second] = host.all('expenses');
+  host.update('expenses', first, { note: 'By cheque' });
+  host.delete('expenses', second);
+  host.update('loans', loan, { rate: '6' });
+  expect(host.all('expenses')).toMatchObject([
+    { amount: 386_66, interest: 100_00, note: 'By cheque' },
+    { amount: 386_66, interest: 97_13 },
+  ]);
+});
+
+test('a loan paid off early owes nothing, and has no later payments until that is undone', () => {
+  const { host, loan } = aLoan();
+  expect(standingOn('2027-01-07', host.update('loans', loan, { until: '2026-12-15' }), 1).owed).toBe(0);
+  expect(host.all('expenses')).toHaveLength(2);
+  host.update('loans', loan, { until: null });
+  expect(host.all('expenses')).toHaveLength(3);
+});
+
+test.each([
+  { principal: '0' },
+  { rate: '100' },
+  { rate: '-1' },
+  { rate: '5.1234' },
+  { months: 0 },
+  { months: 361 },
+  { principal: '999999999', months: 1 },
+  { startDate: '2099-01-01' },
+])('a loan with %o is refused', (fields) =>
+  expect(() => aLoan(fields)).toThrow(expect.objectContaining({ code: 'invalid' })),
+);
+
+test('any loan’s payments repay exactly what was borrowed, in whole coins', () => {
+  const anyRate = fc.nat(36_000).map((thousandths) => (thousandths / 1000).toFixed(3));
+  const anyMonths = fc.integer({ min: 1, max: 360 });
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 50_000_000 }),
+      anyRate,
+      anyMonths,
+      fc.constantFrom(1, 100),
+      (coins, rate, months, coin) => {
+        const terms = { principal: coins * coin, rate, months, startDate: '2027-01-31' };
+        const payments = paymentsOf(terms, coin);
+        expect(sumOf(payments, ({ amount, interest }) => amount - interest)).toBe(terms.principal);
+        expect(payments.length).toBeLessThanOrEqual(months);
+        expect(payments.filter(({ amount, principal }) => principal < 0 || amount % coin !== 0)).toEqual([]);
+
+        const monthly = Number(rate) / 1200;
+        const byFormula = terms.principal * (monthly ? monthly / (1 - (1 + monthly) ** -months) : 1 / months);
+        expect(Math.abs(monthlyPayment(terms, coin) - byFormula)).toBeLessThan(0.51 * coin);
+      },
+    ),
+  );
+});

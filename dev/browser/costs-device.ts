@@ -1,1 +1,3 @@
-export const costsDevice = {};
+import { pickPicture } from './camera';
+
+export const costsDevice = { pickPicture };

@@ -1,1 +1,3 @@
-export type CostsDevice = Record<never, never>;
+import type { PickPicture } from './camera';
+
+export type CostsDevice = { pickPicture: PickPicture };

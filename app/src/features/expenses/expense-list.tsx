@@ -8,10 +8,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useRecords } from '../../data/hooks';
 import { AddButton, Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline, Rows, Stack } from '../../ui/layout';
 import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { matcherFor, SearchBox } from '../../ui/search';
+import { RecurringCostsRow } from '../recurring-expenses/recurring-costs-row';
 import { ExpenseRow } from './expense-row';
 
 /** One car's expenses, latest first. */
@@ -48,6 +49,13 @@ export function ExpenseList({ vehicleId }: { vehicleId: string }): ReactNode {
           items,
         }))}
         keyOf={idOf}
+        header={
+          !query && (
+            <Rows>
+              <RecurringCostsRow vehicleId={vehicleId} />
+            </Rows>
+          )
+        }
         renderItem={(expense) => <ExpenseRow expense={expense} />}
         empty={
           <EmptyState

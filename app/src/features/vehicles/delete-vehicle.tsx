@@ -11,6 +11,7 @@ import { listed, useFormat } from '../../ui/format';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
+import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs';
 
 export function DeleteVehicle({ car }: { car: Vehicle }): ReactNode {
   const [isAsking, setAsking] = useState(false);
@@ -27,6 +28,7 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
   const editor = useEditor();
   const attempt = useAttempt();
   const format = useFormat();
+  const offerToEndCosts = useOfferToEndCosts(car);
   const history = answerFrom(useBooks(), deletionOf('vehicles', [car.id])).filter(
     ({ id, record }) => id !== car.id && !record,
   );
@@ -35,9 +37,15 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
   );
   const offersArchive = history.length > 0 && car.status !== 'inactive';
 
-  async function finish(work: Promise<void>, done: string): Promise<void> {
+  async function finish(work: Promise<void>, done: string): Promise<boolean> {
     onClose();
-    if (await attempt(work, done)) navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+    const worked = await attempt(work, done);
+    if (worked) navigate('Tabs', { screen: 'Fleet' }, { pop: true });
+    return worked;
+  }
+
+  async function archive(): Promise<void> {
+    if (await finish(editor.update('vehicles', car.id, { status: 'inactive' }), 'Archived')) await offerToEndCosts();
   }
 
   return (
@@ -47,12 +55,7 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
         It cannot be undone.
         {offersArchive && ' Archiving takes the car out of use and keeps its history.'}
       </Text>
-      {offersArchive && (
-        <Button
-          label="Archive"
-          onPress={() => finish(editor.update('vehicles', car.id, { status: 'inactive' }), 'Archived')}
-        />
-      )}
+      {offersArchive && <Button label="Archive" onPress={archive} />}
       <Button
         kind="danger"
         label={history.length > 0 ? `Delete with ${format.count(history.length, 'record')}` : 'Delete'}

@@ -1,0 +1,87 @@
+import { categoryNames } from '@fleet/core/expenses/expense';
+import { smallestCoin } from '@fleet/core/money/cents';
+import { amountEachTime, intervalOf, type RecurringCost } from '@fleet/core/recurring-expenses/recurring-costs';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useAccount, useRecord } from '../../data/hooks';
+import type { ScreenProps } from '../../shell/routes';
+import { Button } from '../../ui/buttons';
+import { Figure, Money } from '../../ui/figures';
+import { dotted, useFormat } from '../../ui/format';
+import { Card, Inline } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { EmptyState } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { categoryIcons } from '../expenses/expense-row';
+import { WaitingMark } from '../offline/waiting-mark';
+import { useRecurringCosts } from './use-recurring-costs';
+
+export function RecurringCostsScreen({ route: { params }, navigation }: ScreenProps<'RecurringCosts'>): ReactNode {
+  const car = useRecord('vehicles', params?.vehicleId);
+  const { running, ended, perMonth } = useRecurringCosts(params?.vehicleId);
+  const forCar = car ? { defaults: { vehicleId: car.id } } : {};
+  const addExpense = (): void => navigation.navigate('RecurringExpenseForm', forCar);
+  const addLoan = (): void => navigation.navigate('LoanForm', forCar);
+  const header = (running.length > 0 || ended.length > 0) && (
+    <Card>
+      <Figure variant="hero" label={dotted(car?.name, 'In an average month')} value={perMonth} />
+      <Inline wrap>
+        <Button small kind="secondary" icon={Plus} label="Add expense" onPress={addExpense} />
+        <Button small kind="secondary" icon={Plus} label="Add loan" onPress={addLoan} />
+      </Inline>
+    </Card>
+  );
+  return (
+    <Screen fixed title="Recurring costs">
+      <List
+        header={header}
+        sections={[{ items: running }, { title: 'Ended', items: ended }]}
+        keyOf={({ record }) => record.id}
+        renderItem={(cost) => <CostRow cost={cost} />}
+        empty={
+          <EmptyState
+            icon={Repeat}
+            title="Nothing repeats yet"
+            text="Enter insurance, parking or a loan once, and each payment adds itself on its day."
+          >
+            <Button label="Add a recurring expense" onPress={addExpense} />
+            <Button kind="secondary" label="Add a loan" onPress={addLoan} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+function CostRow({ cost }: { cost: RecurringCost }): ReactNode {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { id, vehicleId, nextDate } = cost.record;
+  const car = useRecord('vehicles', vehicleId);
+  const { category, note } =
+    cost.kind === 'loans' ? { category: 'loan' as const, note: cost.record.lender } : cost.record;
+  const trailing = (
+    <>
+      <Money amount={amountEachTime(cost, smallestCoin(useAccount().currency))} />
+      <Text variant="caption">a {intervalOf(cost)}</Text>
+      <WaitingMark id={id} />
+    </>
+  );
+  return (
+    <Row
+      icon={categoryIcons[category]}
+      title={categoryNames[category]}
+      trailing={trailing}
+      onPress={() => navigate(cost.kind === 'loans' ? 'Loan' : 'RecurringExpenseForm', { id })}
+    >
+      <Text variant="caption" numberOfLines={2}>
+        {dotted(car?.name ?? 'Fleet-wide', note)}
+      </Text>
+      {nextDate && <Text variant="caption">Next on {format.day(nextDate)}</Text>}
+    </Row>
+  );
+}

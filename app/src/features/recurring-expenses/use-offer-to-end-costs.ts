@@ -1,0 +1,37 @@
+import { groupBy } from '@fleet/core/collections';
+import { kinds } from '@fleet/core/records/kinds';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useEditor, useToday } from '../../data/hooks';
+import { listed, useFormat } from '../../ui/format';
+import { useConfirm } from '../../ui/sheet';
+import { useAttempt } from '../../ui/toast';
+import { useRecurringCosts } from './use-recurring-costs';
+
+/** For a car that was just archived. It asks only if the car has costs that are still running. */
+export function useOfferToEndCosts(car: Vehicle | undefined): () => Promise<void> {
+  const editor = useEditor();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
+  const format = useFormat();
+  const until = useToday();
+  const { running, perMonth } = useRecurringCosts(car?.id);
+
+  async function endAll(): Promise<void> {
+    for (const { kind, record } of running) await editor.update(kind, record.id, { until });
+  }
+
+  return async () => {
+    if (!car || running.length === 0) return;
+    const counts = [...groupBy(running, ({ kind }) => kind)].map(([kind, { length }]) =>
+      format.count(length, kinds[kind].noun),
+    );
+    const agrees = await confirm({
+      title: 'End its recurring costs too?',
+      text: `${car.name} has ${listed(counts)}, at ${format.money(perMonth)} a month. Those up to today stay in your totals.`,
+      yes: 'End them today',
+      no: 'Keep them running',
+      harmless: true,
+    });
+    if (agrees) await attempt(endAll(), 'Recurring costs ended');
+  };
+}

@@ -1,0 +1,134 @@
+import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { receiptPicture } from '../../dev/demo/receipt-picture';
+import { testProduct } from './phone';
+
+const { server, openPhone } = testProduct();
+
+const onServer = (read) => expect.poll(read, { timeout: 20_000 });
+const expensesOf = (host) =>
+  onServer(async () => (await host.list('/expenses')).map((each) => `${each.startDate} ${each.amount}`).sort());
+
+async function hostWithCar() {
+  const host = await server.newHost();
+  return { host, car: await host.post('/vehicles', { name: 'Sienna' }) };
+}
+
+async function openCar(phone, section = 'Overview') {
+  await phone.tab('Fleet');
+  await phone.tap('Sienna');
+  await phone.tab(section);
+}
+
+async function addReceipt(phone, picture = receiptPicture()) {
+  await phone.tap('Add a receipt');
+  await phone.pickFile('Take a photo', 'receipt.png', picture);
+  await phone.sees('View photo', 'button');
+}
+
+test('a monthly expense catches up offline, and changes one at a time or from one on', async () => {
+  const { host } = await hostWithCar();
+  const phone = await openPhone(host);
+  await phone.page.context().setOffline(true);
+  await openCar(phone, 'Expenses');
+  await phone.tap('Add an expense');
+  await phone.type('Amount', '100');
+  await phone.tap('Insurance', 'radio');
+  await phone.tap('Dates');
+  await phone.pickDay('2026-08-31');
+  await phone.tap('Use Aug 31');
+  await phone.choose('Repeat', 'Every month');
+  await phone.sees('That makes 5 expenses so far. The next is added on Jan 31.');
+  await phone.save();
+
+  await phone.tap('Insurance Aug 31');
+  await phone.type('Amount', '90');
+  await phone.save();
+  await phone.tap('Insurance Oct 31');
+  await phone.tap('Delete expense');
+  await phone.tap('Delete only this one');
+  await phone.tap('Insurance Sep 30');
+  await phone.type('Amount', '120');
+  await phone.tap('This and later ones', 'radio');
+  await phone.save();
+  await phone.sees('$120.00 a month');
+  await phone.tap('Insurance Dec 31');
+  await phone.tap('Delete expense');
+  await phone.tap('Delete this and later ones');
+  await phone.sees('Insurance, parking and loans');
+
+  await phone.page.context().setOffline(false);
+  await expensesOf(host).toEqual(['2026-08-31 90.00', '2026-09-30 120.00', '2026-11-30 120.00']);
+});
+
+test('an expense starts repeating, and archiving its car offers to end that', async () => {
+  const { host, car } = await hostWithCar();
+  await host.post('/expenses', { vehicleId: car.id, category: 'fees', amount: '60', startDate: '2026-12-02' });
+  const phone = await openPhone(host);
+  await openCar(phone, 'Expenses');
+  await phone.tap('Fees');
+  await phone.choose('Repeat', 'Every month');
+  await phone.save();
+  await phone.tap('Edit');
+  await phone.tap('Delete car');
+  await phone.tap('Archive');
+  await phone.sees('Sienna has 1 recurring expense, at $60.00 a month.');
+  await phone.tap('End them today');
+  await onServer(() => host.list('/recurring-expenses')).toMatchObject([{ until: '2027-01-07', nextDate: null }]);
+  await expensesOf(host).toEqual(['2026-12-02 60.00', '2027-01-02 60.00']);
+});
+
+test('a loan adds its payments with their interest, and the car shows what is still owed', async () => {
+  const { host } = await hostWithCar();
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Recurring costs');
+  await phone.tap('Add a loan');
+  await phone.type('Amount borrowed', '20,000');
+  await phone.tap('Save');
+  await phone.sees('Enter a percentage below 100');
+  await phone.type('Interest rate', '6');
+  await phone.sees('60 monthly payments of $386.66');
+  await phone.save();
+  await expensesOf(host).toEqual(['2027-01-07 386.66']);
+
+  await phone.goHome();
+  await openCar(phone);
+  await phone.seesFigure('Still owed', '$19,713.34');
+  await phone.tap('View loan');
+  await phone.tap('Jan 7 $100.00 interest $286.66 principal');
+  await phone.sees('Payment 1 of 60 on a loan');
+});
+
+test('a receipt taken offline survives a restart, and reaches a second phone scaled down', async () => {
+  const { host } = await hostWithCar();
+  const phone = await openPhone(host);
+  await phone.page.route(/\/(expenses|receipts|changes)/, (route) => route.abort());
+  await openCar(phone, 'Expenses');
+  await phone.tap('Add an expense');
+  await phone.type('Amount', '42.50');
+  await phone.tap('Add a receipt');
+  await phone.pickFile('Choose a photo', 'notes.txt', 'not a picture');
+  await phone.sees('That picture could not be read');
+  await phone.tap('Close');
+  await addReceipt(phone, receiptPicture(2250, 4000));
+  await phone.save();
+
+  await phone.page.reload();
+  await phone.sees('Dashboard', 'heading');
+  expect(await host.list('/receipts')).toEqual([]);
+  await phone.page.unrouteAll();
+  await phone.page.evaluate(() => window.dispatchEvent(new Event('focus')));
+  await onServer(() => host.list('/receipts')).toMatchObject([{ size: expect.any(Number) }]);
+
+  const second = await openPhone(host);
+  await openCar(second, 'Expenses');
+  await second.tap(/Has a receipt/);
+  await second.tap('View photo');
+  const picture = second.page.getByAltText('Photo of the receipt');
+  expect(await picture.evaluate((image) => image.decode().then(() => image.naturalHeight))).toBe(2000);
+  await second.tap('Remove receipt');
+  await second.save();
+  await onServer(() => host.list('/receipts')).toEqual([]);
+});

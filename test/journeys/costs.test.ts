@@ -132,3 +132,25 @@ test('a receipt taken offline survives a restart, and reaches a second phone sca
   await second.save();
   await onServer(() => host.list('/receipts')).toEqual([]);
 });
+
+test('a maintenance record’s receipt is in the report’s archive, named for its itemised row', async () => {
+  const { host } = await hostWithCar();
+  const phone = await openPhone(host);
+  await openCar(phone);
+  await phone.tap('Maintenance');
+  await phone.type('Cost', '60');
+  await addReceipt(phone);
+  await phone.save();
+
+  async function exported(button) {
+    const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
+    return readFile(await download.path());
+  }
+  await phone.goHome();
+  await phone.tab('Finances');
+  await phone.tab('Reports');
+  await phone.tap('Export');
+  const names = Object.keys(unzipSync(await exported('Receipts')));
+  expect(names).toEqual([expect.stringMatching(/^E-\w+ 2027-01-07 Maintenance 60\.00\.jpg$/)]);
+  expect(String(await exported(/^Itemised/))).toContain(names[0].split(' ')[0]);
+});

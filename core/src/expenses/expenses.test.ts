@@ -23,3 +23,23 @@ test('only a loan payment states interest, and never more than its amount', () =
   expect(() => host.update('expenses', payment, { amount: '80' })).toThrow('cannot be more than the payment');
   expect(host.update('expenses', payment, { category: 'fees' }).interest).toBeNull();
 });
+
+test('a maintenance record’s expense changes only through that record, which also holds its receipts', () => {
+  const host = someBooks();
+  const record = host.create('maintenance', {
+    vehicleId: host.car.id,
+    type: 'brakes',
+    date: '2027-01-05',
+    mileage: 100,
+    cost: '300',
+  });
+  const [expense] = host.all('expenses');
+  expect(() => host.update('expenses', expense, { amount: '1' })).toThrow('belongs to a maintenance record');
+  expect(() => host.delete('expenses', expense)).toThrow('belongs to a maintenance record');
+
+  host.create('receipts', { expenseId: expense.id });
+  host.update('maintenance', record, { cost: '0' });
+  expect(host.all('receipts')).toMatchObject([{ maintenanceId: record.id, expenseId: null }]);
+  host.delete('maintenance', record);
+  expect(host.all('receipts')).toEqual([]);
+});

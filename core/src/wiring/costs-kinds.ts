@@ -12,4 +12,5 @@ export const costsReferences: Reference[] = [
   { from: 'loans', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
   { from: 'expenses', field: 'loanId', to: 'loans', onDelete: 'delete' },
   { from: 'receipts', field: 'expenseId', to: 'expenses', onDelete: 'delete' },
+  { from: 'receipts', field: 'maintenanceId', to: 'maintenance', onDelete: 'delete' },
 ];

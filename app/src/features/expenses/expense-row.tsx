@@ -48,7 +48,7 @@ interface Props {
 
 export function ExpenseRow({ expense, car, amount = expense.amount, part }: Props): ReactNode {
   const { navigate } = useNavigation();
-  const { id, category, startDate, endDate, note, recurringId, interest } = expense;
+  const { id, category, startDate, endDate, note, maintenanceId, recurringId, interest } = expense;
   const format = useFormat();
   const hasReceipt = receiptsBehind(useRecords('receipts'), expense).length > 0;
   const details = dotted(interest !== null && `${format.money(interest)} interest`, note);
@@ -65,7 +65,9 @@ export function ExpenseRow({ expense, car, amount = expense.amount, part }: Prop
       title={categoryNames[category]}
       subtitle={car}
       trailing={trailing}
-      onPress={() => navigate('ExpenseForm', { id })}
+      onPress={() =>
+        maintenanceId ? navigate('MaintenanceForm', { id: maintenanceId }) : navigate('ExpenseForm', { id })
+      }
     >
       <Inline gap={5} wrap>
         <Text variant="caption">{format.period({ from: startDate, to: endDate })}</Text>

@@ -49,7 +49,8 @@ alter table receipts
   add size integer,
   add created_at timestamptz not null,
   add check (num_nonnulls(expense_id, maintenance_id) = 1),
-  add foreign key (account_id, expense_id) references expenses initially deferred;
+  add foreign key (account_id, expense_id) references expenses initially deferred,
+  add foreign key (account_id, maintenance_id) references maintenance initially deferred;
 create index on receipts (account_id, expense_id);
 create index on receipts (account_id, maintenance_id);
 

@@ -6,6 +6,7 @@ import type { Client } from './data/client';
 import { ClientContext, NowContext } from './data/hooks';
 import { SignInScreen } from './features/account/sign-in-screen';
 import { Blocked } from './shell/blocked';
+import { CrashBoundary } from './shell/crash-boundary';
 import { SignedIn } from './shell/signed-in';
 import { Questions } from './ui/sheet';
 import { darkTheme, lightTheme, ThemeContext } from './ui/theme';
@@ -17,6 +18,11 @@ export function App({ client }: { client: Client }): ReactNode {
   const theme = isDark ? darkTheme : lightTheme;
   const { status, session } = useStore(sessions.store);
   const [now, setNow] = useState(device.now);
+  const accountId = session?.accountId;
+
+  useEffect(() => {
+    device.crashReports.setAccount(accountId);
+  }, [device, accountId]);
 
   useEffect(() => {
     function tick(): void {
@@ -40,21 +46,23 @@ export function App({ client }: { client: Client }): ReactNode {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
               <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-                <Toasts>
-                  <Questions>
-                    {session && <SignedIn key={session.accountId} accountId={session.accountId} />}
-                    {(status === 'signed-out' || status === 'expired') && (
-                      <SignInScreen hasExpired={status === 'expired'} />
-                    )}
-                    {status === 'locked' && (
-                      <Blocked
-                        title="Unlock your phone"
-                        text="Your sign-in is kept in the keychain, which would not open."
-                        onRetry={sessions.resume}
-                      />
-                    )}
-                  </Questions>
-                </Toasts>
+                <CrashBoundary>
+                  <Toasts>
+                    <Questions>
+                      {accountId && <SignedIn key={accountId} accountId={accountId} />}
+                      {(status === 'signed-out' || status === 'expired') && (
+                        <SignInScreen hasExpired={status === 'expired'} />
+                      )}
+                      {status === 'locked' && (
+                        <Blocked
+                          title="Unlock your phone"
+                          text="Your sign-in is kept in the keychain, which would not open."
+                          onRetry={sessions.resume}
+                        />
+                      )}
+                    </Questions>
+                  </Toasts>
+                </CrashBoundary>
               </SafeAreaView>
             </KeyboardAvoidingView>
           </SafeAreaProvider>

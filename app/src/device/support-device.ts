@@ -1,1 +1,5 @@
-export type SupportDevice = Record<never, never>;
+import type { CrashReports } from './crash-reports';
+
+export interface SupportDevice {
+  crashReports: CrashReports;
+}

@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
+import { MessagesRow } from '../features/messages/messages-row';
+import { MessagesScreen } from '../features/messages/messages-screen';
+import { Rows } from '../ui/layout';
 
-export type SupportRoutes = Record<never, never>;
+export type SupportRoutes = { Messages: undefined };
 
-export const supportScreens = {};
+export const supportScreens = { Messages: MessagesScreen };
 
 export function SupportMoreRows(): ReactNode {
-  return null;
+  return (
+    <Rows>
+      <MessagesRow />
+    </Rows>
+  );
 }

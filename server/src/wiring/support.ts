@@ -1,7 +1,9 @@
 import type { Instant } from '@fleet/core/time/zones';
 import type { Article } from '../assistant/articles';
 import type { Agent } from '../back-office/agents';
+import { backOfficeRoutes } from '../back-office/routes';
 import type { Routes } from '../http/routes';
+import { messageRoutes } from '../messages/routes';
 import type { Services } from '../services';
 
 export interface SupportTables {
@@ -10,6 +12,6 @@ export interface SupportTables {
   agentSessions: { tokenHash: string; agentId: string; expiresAt: Instant };
 }
 
-export const supportOpenRoutes = (_services: Services): Routes[] => [];
+export const supportOpenRoutes = (services: Services): Routes[] => [backOfficeRoutes(services)];
 
-export const supportHostRoutes = (_services: Services): Routes[] => [];
+export const supportHostRoutes = (_services: Services): Routes[] => [messageRoutes];

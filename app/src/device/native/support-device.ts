@@ -1,1 +1,3 @@
-export const supportDevice = {};
+import { crashReports } from './crash-reports';
+
+export const supportDevice = { crashReports };

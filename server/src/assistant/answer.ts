@@ -1,0 +1,47 @@
+import { sortBy } from '@fleet/core/collections';
+import type { Message } from '@fleet/core/messages/message';
+import { dayIn, type Instant } from '@fleet/core/time/zones';
+import type { Scope } from '../db/scope';
+import { accountOf } from '../records/store';
+import { figures } from './figures';
+import { type Question, understand } from './question';
+import { type Match, searchArticles } from './search';
+import { wordsOf } from './spelling';
+
+export type Answer = Pick<Message, 'body'> & Partial<Pick<Message, 'topic' | 'related' | 'link' | 'confidential'>>;
+
+export const NO_ANSWER: Answer = {
+  body: 'I don’t have a good answer to that. Try other words, or tap Talk to a person and the support team will help.',
+};
+
+/** An article that covers less of the question would be a guess. */
+const GOOD_SCORE = 0.42;
+/** A question that names a car or a period more likely asks for a figure than for directions. */
+const FIGURE_BOOST = 1.4;
+
+async function bestMatches({ tx }: Scope, { text, subject, cars, period }: Question): Promise<Match[]> {
+  const boost = cars.length > 0 || period ? FIGURE_BOOST : 1;
+  const scored = (await searchArticles(tx, subject)).map((match) => {
+    // Tapping a related article asks for it by its title.
+    if (wordsOf(match.title).join(' ') === text) return { ...match, score: Infinity };
+    return { ...match, score: match.score * (match.figure ? boost : 1) };
+  });
+  return sortBy(scored, ({ score }) => score, 'descending').filter(({ score }) => score >= GOOD_SCORE);
+}
+
+export async function answerTo(scope: Scope, typed: string, now: Instant): Promise<Answer> {
+  const account = await accountOf(scope);
+  const today = dayIn(now, account.timezone);
+  const question = await understand(scope, typed, today);
+  const [best, ...others] = await bestMatches(scope, question);
+  if (!best) return NO_ANSWER;
+
+  const figure = best.figure && (await figures[best.figure](question, { ...scope, account, today }));
+  return {
+    topic: best.title,
+    body: figure?.body ?? best.body,
+    link: figure?.link ?? (best.screen ? { screen: best.screen } : null),
+    related: others.slice(0, 2).map(({ title }) => title),
+    confidential: figure !== null,
+  };
+}

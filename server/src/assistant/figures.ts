@@ -1,0 +1,85 @@
+import type { Account } from '@fleet/core/account/account';
+import { sumOf } from '@fleet/core/collections';
+import { categoryNames } from '@fleet/core/expenses/expense';
+import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
+import type { Link } from '@fleet/core/messages/message';
+import { longUnpaidTrips } from '@fleet/core/payouts/unpaid';
+import { addDays, type Day, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
+import { tripSpread } from '@fleet/core/trips/trip-days';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import type { Scope } from '../db/scope';
+import { moneyRecords } from '../finances/money-records';
+import { findRecords } from '../records/store';
+import type { Article } from './articles';
+import type { Question } from './question';
+import { bullets, counted, during, listed, money } from './wording';
+
+export interface Asking extends Scope {
+  account: Account;
+  today: Day;
+}
+
+/** Each answer names the cars, the category and the period that it counts. */
+type Figure = (question: Question, asking: Asking) => Promise<{ body: string; link?: Link }>;
+
+const isOf =
+  (cars: Vehicle[]) =>
+  ({ vehicleId }: { vehicleId: string | null }): boolean =>
+    cars.length === 0 || cars.some(({ id }) => id === vehicleId);
+
+function nameOf(cars: Vehicle[]): string {
+  if (cars.length === 0) return 'your whole fleet';
+  return cars.length > 3 ? `the ${cars.length} cars of that name` : listed(cars.map(({ name }) => name));
+}
+
+function recordsLink([car, another]: Vehicle[], period: Period, only?: 'expenses'): Link | undefined {
+  return another ? undefined : { screen: 'Shares', params: { period, vehicleId: car?.id, only } };
+}
+
+const profit: Figure = async ({ cars, period: asked }, asking) => {
+  const { currency } = asking.account;
+  const period = asked ?? monthPeriod(monthOf(asking.today));
+  const rows = totalsByCarAndMonth(await moneyRecords(asking, period), period, currency);
+  const { income, expenses, net } = sumTotals(rows.filter(isOf(cars)));
+  const lines = [`Income: ${money(income, currency)}`, `Expenses: ${money(expenses, currency)}`];
+  const ahead = period.to > asking.today ? '\n\nThat includes the days still to come, as booked so far.' : '';
+  return {
+    body: `The net for ${nameOf(cars)} ${during(period)} is ${money(net, currency)}.${bullets(lines)}${ahead}`,
+    link: recordsLink(cars, period),
+  };
+};
+
+const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
+  const { currency } = asking.account;
+  const period = asked ?? monthPeriod(monthOf(asking.today));
+  const expenses = await findRecords(asking, 'expenses', {
+    startDate: { before: addDays(period.to, 1) },
+    endDate: { after: addDays(period.from, -1) },
+    ...(categories.length > 0 && { category: { oneOf: categories } }),
+  });
+  const rows = totalsByCarAndMonth({ trips: [], adjustments: [], expenses }, period, currency);
+  const spent = money(sumTotals(rows.filter(isOf(cars))).expenses, currency);
+  const kind = listed(categories.map((category) => categoryNames[category])) || 'All';
+  return {
+    body: `${kind} expenses for ${nameOf(cars)} ${during(period)} come to ${spent}.`,
+    link: recordsLink(cars, period, 'expenses'),
+  };
+};
+
+const unpaid: Figure = async ({ cars }, asking) => {
+  const pending = await findRecords(asking, 'trips', { payoutState: 'pending' });
+  const trips = longUnpaidTrips(pending.filter(isOf(cars)), asking.today);
+  const owed = money(
+    sumOf(trips, (trip) => tripSpread(trip).amount),
+    asking.account.currency,
+  );
+  const finding =
+    trips.length === 0
+      ? 'every trip that ended over a week ago is paid'
+      : `${owed} is unpaid on ${counted(trips.length, 'trip')} that ended over a week ago`;
+  return { body: `For ${nameOf(cars)}, ${finding}. This month’s unpaid nights are under Pending on the Dashboard.` };
+};
+
+const due: Figure = async () => ({ body: 'DUE' });
+
+export const figures: Record<NonNullable<Article['figure']>, Figure> = { profit, cost, unpaid, due };

@@ -1,0 +1,72 @@
+import { sortBy } from '@fleet/core/collections';
+import { type Category, categories } from '@fleet/core/expenses/expense';
+import { type Day, monthsOf, type Period } from '@fleet/core/time/days';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import type { Scope } from '../db/scope';
+import { findRecords } from '../records/store';
+import { findPeriod } from './period';
+import { respelled, wordsOf } from './spelling';
+import { monthName } from './wording';
+
+/** What was understood of a host's words. */
+export interface Question {
+  /** With typos corrected. */
+  text: string;
+  /** That text without the cars and the period. */
+  subject: string;
+  /** Empty for the whole fleet. A make or a model can name several. */
+  cars: Vehicle[];
+  categories: Category[];
+  period: Period | undefined;
+}
+
+/** A longer text is for a person to read. */
+const WORD_LIMIT = 80;
+
+const categoryWords: Record<Category, RegExp> = {
+  fuel: /\b(fuel|gas|gasoline|petrol|diesel|charging)\b/,
+  cleaning: /\b(clean|wash|carwash|detailing)/,
+  insurance: /\b(insur|premium)/,
+  loan: /\b(loan|lease|financing|car (note|payment))/,
+  repair: /\b(repair|fix)/,
+  maintenance: /\b(maintenance|servic|oil)/,
+  registration: /\b(registration|tags|tabs|dmv)\b/,
+  tolls: /\btoll/,
+  fees: /\bfees?\b/,
+  other: /\b(other|misc)/,
+};
+
+const monthWords = monthsOf('2000-01', '2000-12').flatMap((month) => wordsOf(monthName(month)));
+
+/** What a host may call a car: "White Corolla" is also "the Corolla". */
+function namesOf({ name, plate, make, model }: Vehicle): string[] {
+  const lastWord = /\p{L}{4,}$/u.exec(name)?.[0];
+  const names = [name, plate, `${make} ${model}`, model, make, lastWord].map((each) => wordsOf(each ?? '').join(' '));
+  return names.filter((each) => each.length > 1);
+}
+
+export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
+  const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
+  const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
+  const text = await respelled(scope.tx, wordsOf(typed).slice(0, WORD_LIMIT), [
+    ...names.flatMap(wordsOf),
+    ...monthWords,
+  ]);
+
+  // Cars come out first, as a name can hold a year or a month.
+  let rest = ` ${text} `;
+  const mentioned: string[] = [];
+  for (const name of names) {
+    if (!rest.includes(` ${name} `)) continue;
+    mentioned.push(name);
+    rest = rest.replace(` ${name} `, ' ');
+  }
+  const { period, phrases } = findPeriod(rest, today);
+  return {
+    text,
+    subject: phrases.reduce((left, phrase) => left.replace(phrase, ''), rest),
+    cars: fleet.filter((car) => namesOf(car).some((name) => mentioned.includes(name))),
+    categories: categories.filter((category) => categoryWords[category].test(rest)),
+    period,
+  };
+}

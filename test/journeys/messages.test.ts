@@ -1,0 +1,110 @@
+import axe from 'axe-core';
+import { expect, test } from 'vitest';
+import { newAgent } from '../agent';
+import { testProduct } from './phone';
+
+const { server, openPhone } = testProduct();
+
+async function openMessages(phone) {
+  await phone.tab('More');
+  await phone.tap('Messages');
+}
+
+async function openBackOffice() {
+  const office = await openPhone(undefined, { viewport: { width: 1100, height: 844 } });
+  await office.page.goto(`${server.url}/support`);
+  return office;
+}
+
+async function checkAccessibility({ page }, name) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id }) => id), name).toEqual([]);
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/light/${name}.png` });
+}
+
+test('a question goes from the assistant to an agent, whose reply notifies the host', async () => {
+  const [host, agent] = [await server.newHost(), await newAgent(server)];
+  const phone = await openPhone(host);
+  await openMessages(phone);
+  await checkAccessibility(phone, 'no-messages');
+  await phone.tap('How much did I make last month');
+  await phone.sees('The net for your whole fleet in December 2026 is $0.00');
+  await phone.sees('Assistant (automated)');
+
+  const question = 'A raccoon <b>lives</b> in the trunk';
+  await phone.type('Message', question);
+  await phone.tap('Send');
+  await phone.sees('I don’t have a good answer');
+  await checkAccessibility(phone, 'assistant-answers');
+  await phone.tap('Talk to a person');
+  await phone.sees('A team member will reply here');
+  await phone.seesNo('Sending…');
+  await phone.tap(/^Back$/);
+
+  const office = await openBackOffice();
+  await office.signIn({ ...agent, password: 'not this one' });
+  await office.sees('Wrong email or password');
+  await checkAccessibility(office, 'back-office-sign-in');
+  await office.signIn(agent);
+  await office.sees('1 waiting for a reply');
+  await checkAccessibility(office, 'back-office-queue');
+  await office.tap(host.email, 'link');
+  await office.sees(question);
+  await office.type('Your reply', 'Leave it open overnight.');
+  await office.tap('Send reply');
+  await office.sees('Answered');
+  await checkAccessibility(office, 'back-office-conversation');
+
+  await phone.sees('1 unread');
+  await phone.tap('Messages');
+  await phone.sees('Leave it open overnight.');
+  await checkAccessibility(phone, 'support-reply');
+
+  await office.tap('Close conversation');
+  await office.sees('Nobody is waiting');
+  await phone.page.reload();
+  await phone.tab('More');
+  await phone.tap('Messages');
+  await phone.sees('Robin closed the conversation');
+  await phone.sees('Talk to a person', 'button');
+  await phone.tap(/^Back$/);
+  await phone.seesNo('unread');
+});
+
+test('a message written offline is marked Not sent, and is answered once there is signal', async () => {
+  const phone = await openPhone(await server.newHost());
+  await openMessages(phone);
+  await phone.page.context().setOffline(true);
+  await phone.type('Message', 'how do I add a vehicel');
+  await phone.tap('Send');
+  await phone.sees('Not sent');
+  await checkAccessibility(phone, 'message-not-sent');
+
+  await phone.page.context().setOffline(false);
+  await phone.sees('Adding and editing a car');
+  await phone.seesNo('Not sent');
+  await phone.tap('Open Fleet');
+  await phone.sees('Fleet', 'heading');
+});
+
+test('a crashed screen is reported with the account’s id, and can be tried again', async () => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  const reported = phone.page.waitForEvent('console', (line) => line.text().startsWith('Crash report'));
+  await phone.page.evaluate(() => {
+    const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', format);
+    delete Intl.NumberFormat.prototype.format;
+  });
+  await phone.tab('Finances');
+  await phone.sees('This screen stopped working');
+  expect((await reported).text()).toContain(host.id);
+
+  await phone.page.evaluate(() => window.mend());
+  await checkAccessibility(phone, 'crashed');
+  await phone.tap('Try again');
+  await phone.tab('Finances');
+  await phone.sees('Finances', 'heading');
+});

@@ -4,7 +4,10 @@ import type { Write } from '@fleet/server/records/write';
 
 /** A conversation with support, whose reply is still unread. */
 export async function addDemoSupport(write: Write): Promise<void> {
-  const minutesAgo = (minutes: number): Write => ({ ...write, now: instantOf(Date.parse(write.now) - minutes * 60_000) });
+  const minutesAgo = (minutes: number): Write => ({
+    ...write,
+    now: instantOf(Date.parse(write.now) - minutes * 60_000),
+  });
   await appendMessage(minutesAgo(95), { handTo: 'person' });
   await appendMessage(minutesAgo(94), { body: 'A guest paid me for a cracked windshield. Is that a trip?' });
   await appendMessage(minutesAgo(70), {

@@ -20,7 +20,10 @@ async function checkAccessibility({ page }, name) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id }) => id), name).toEqual([]);
+  expect(
+    serious.map(({ id }) => id),
+    name,
+  ).toEqual([]);
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/light/${name}.png` });
 }
 

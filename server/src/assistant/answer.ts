@@ -18,6 +18,8 @@ export const NO_ANSWER: Answer = {
 const GOOD_SCORE = 0.42;
 /** A question that names a car or a period more likely asks for a figure than for directions. */
 const FIGURE_BOOST = 1.4;
+/** An article with this share of the best one's score is offered too. */
+const CLOSE_SECOND = 0.75;
 
 async function bestMatches({ tx }: Scope, { text, subject, cars, period }: Question): Promise<Match[]> {
   const boost = cars.length > 0 || period ? FIGURE_BOOST : 1;
@@ -36,12 +38,15 @@ export async function answerTo(scope: Scope, typed: string, now: Instant): Promi
   const [best, ...others] = await bestMatches(scope, question);
   if (!best) return NO_ANSWER;
 
-  const figure = best.figure && (await figures[best.figure](question, { ...scope, account, today }));
+  const figure = best.figure && (await figures[best.figure](question, { ...scope, account, now, today }));
   return {
     topic: best.title,
     body: figure?.body ?? best.body,
     link: figure?.link ?? (best.screen ? { screen: best.screen } : null),
-    related: others.slice(0, 2).map(({ title }) => title),
+    related: others
+      .slice(0, 2)
+      .filter(({ score }) => score >= best.score * CLOSE_SECOND)
+      .map(({ title }) => title),
     confidential: figure !== null,
   };
 }

@@ -4,18 +4,22 @@ import { categoryNames } from '@fleet/core/expenses/expense';
 import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
 import type { Link } from '@fleet/core/messages/message';
 import { longUnpaidTrips } from '@fleet/core/payouts/unpaid';
+import { needsAction } from '@fleet/core/reminders/reminders';
 import { addDays, type Day, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
+import type { Instant } from '@fleet/core/time/zones';
 import { tripSpread } from '@fleet/core/trips/trip-days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
 import { moneyRecords } from '../finances/money-records';
 import { findRecords } from '../records/store';
+import { findReminders } from '../reminders/reminders';
 import type { Article } from './articles';
 import type { Question } from './question';
-import { bullets, counted, during, listed, money } from './wording';
+import { bullets, counted, dayName, during, listed, money } from './wording';
 
 export interface Asking extends Scope {
   account: Account;
+  now: Instant;
   today: Day;
 }
 
@@ -80,6 +84,18 @@ const unpaid: Figure = async ({ cars }, asking) => {
   return { body: `For ${nameOf(cars)}, ${finding}. This month’s unpaid nights are under Pending on the Dashboard.` };
 };
 
-const due: Figure = async () => ({ body: 'DUE' });
+const due: Figure = async ({ cars }, asking) => {
+  const reminders = (await findReminders(asking, asking.now)).filter(({ car }) => isOf(cars)({ vehicleId: car.id }));
+  const pressing = reminders.filter(needsAction);
+  // Of one car, a host also wants to hear what comes next.
+  const shown = cars.length === 1 ? reminders.filter(({ state }) => state !== 'done') : pressing;
+  const lines = shown.map(({ car, routine, state, dueDate, dueMileage }) => {
+    const mileage = dueMileage !== null && `${dueMileage.toLocaleString('en')} ${asking.account.distanceUnit}`;
+    const when = [dueDate && dayName(dueDate), mileage].filter(Boolean).join(' or ');
+    return `${car.name}: ${routine.title} is ${state} (${when})`;
+  });
+  const finding = pressing.length > 1 ? `${pressing.length} things are` : pressing[0] ? 'one thing is' : 'nothing is';
+  return { body: `For ${nameOf(cars)}, ${finding} due now.${bullets(lines)}` };
+};
 
 export const figures: Record<NonNullable<Article['figure']>, Figure> = { profit, cost, unpaid, due };

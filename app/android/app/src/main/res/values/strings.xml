@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">RentalFleet</string>
+    <string name="app_name">Rental Fleet</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#0B6B4F</color>
+</resources>

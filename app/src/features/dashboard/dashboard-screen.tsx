@@ -6,6 +6,7 @@ import { Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { EmptyState } from '../../ui/notice';
 import { TabScreen } from '../../ui/screen';
+import { ReviewNotice } from '../mail/review-notice';
 import { UnassignedNotice } from '../trips/unassigned-notice';
 import { ComingUp } from './coming-up';
 import { IncomeCard } from './income-card';
@@ -21,6 +22,7 @@ export function DashboardScreen(): ReactNode {
     <TabScreen title="Dashboard" eyebrow={today} action={hasCars && <QuickAdd />} onRefresh={sync}>
       <IncomeCard />
       <UnassignedNotice />
+      <ReviewNotice />
       {hasCars ? (
         <>
           <OnTheRoad />

@@ -18,6 +18,19 @@ export const anyBooks = fc
   .record({
     currency: fc.constantFrom('USD', 'JPY'),
     timezone: fc.constantFrom('America/Phoenix', 'Europe/Paris', 'Pacific/Auckland'),
+    recurring: fc.array(
+      fc.record({
+        car: anyCar,
+        startDate: anyDay,
+        amount: anyAmount,
+        every: fc.constantFrom('week', 'month', 'year'),
+        spread: fc.boolean(),
+      }),
+      { maxLength: 2 },
+    ),
+    loans: fc.array(fc.record({ car: fc.nat(2), startDate: anyDay, months: fc.integer({ min: 1, max: 60 }) }), {
+      maxLength: 1,
+    }),
     trips: several({
       car: fc.nat(2),
       start: anyHour,
@@ -36,7 +49,7 @@ export const anyBooks = fc
       category: fc.constantFrom('fuel', 'insurance', 'loan', 'tolls'),
     }),
   })
-  .map(({ trips, adjustments, expenses, ...settings }) => {
+  .map(({ trips, adjustments, expenses, recurring, loans, ...settings }) => {
     const host = someBooks(settings);
     const cars = [host.car, host.create('vehicles', { name: 'Mégane' }), host.create('vehicles', { name: 'Van' })];
     for (const { car, start, hours, cancelled, paid, ...fields } of trips) {
@@ -55,6 +68,10 @@ export const anyBooks = fc
     for (const { car, ...fields } of adjustments) host.create('adjustments', { vehicleId: cars[car]?.id, ...fields });
     for (const { car, period, ...fields } of expenses)
       host.create('expenses', { vehicleId: cars[car]?.id, startDate: period.from, endDate: period.to, ...fields });
+    for (const { car, ...fields } of recurring)
+      host.create('recurringExpenses', { vehicleId: cars[car]?.id, category: 'insurance', ...fields });
+    for (const { car, ...fields } of loans)
+      host.create('loans', { vehicleId: cars[car].id, principal: '20000', rate: '6', ...fields });
     return host;
   });
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { Expense } from '@fleet/core/expenses/expense';
 import { put } from '@fleet/core/records/books';
 import type { Kind } from '@fleet/core/records/kinds';
 import { isRefusal } from '@fleet/core/refusal';
-import { addDays, addMonths, type Day, monthOf, monthsOf } from '@fleet/core/time/days';
+import { addDays, addMonths, type Day, monthOf } from '@fleet/core/time/days';
 import { dayIn, toInstant } from '@fleet/core/time/zones';
 import { saveChanges } from '@fleet/server/records/store';
 import { applyEdit, type Write } from '@fleet/server/records/write';
@@ -12,7 +13,7 @@ import { importTripExport } from '@fleet/server/uploads/trip-export/import';
 import { readTripExport } from '@fleet/server/uploads/trip-export/read';
 import { addDemoCare } from './care';
 import { addDemoCosts } from './costs';
-import { anExpense, inventExpenses } from './invent-expenses';
+import { inventExpenses } from './invent-expenses';
 import { inventTripExport } from './invent-trips';
 import { addDemoMail } from './mail';
 import { addDemoOffline } from './offline';
@@ -31,7 +32,6 @@ const cars = [
     nightly: 4700,
     idleDays: 4,
     mileage: 21_000,
-    loan: 0,
   },
   {
     name: 'Grey Corolla',
@@ -40,36 +40,11 @@ const cars = [
     nightly: 4100,
     idleDays: 16,
     mileage: 39_000,
-    loan: 41_200,
   },
-  {
-    name: 'Model 3',
-    model: 'Tesla Model 3 2023',
-    plate: 'EVX1093',
-    nightly: 8200,
-    idleDays: 2,
-    mileage: 4000,
-    loan: 46_500,
-  },
-  {
-    name: 'Wrangler',
-    model: 'Jeep Wrangler 2020',
-    plate: 'TRL5568',
-    nightly: 8800,
-    idleDays: 10,
-    mileage: 45_000,
-    loan: 0,
-  },
-  {
-    name: 'Sienna',
-    model: 'Toyota Sienna 2022',
-    plate: 'FAM2047',
-    nightly: 7900,
-    idleDays: 5,
-    mileage: 17_000,
-    loan: 38_900,
-  },
-  { name: 'CX-5', model: 'Mazda CX-5 2023', plate: 'MZD3310', nightly: 5800, idleDays: 3, mileage: 9000, loan: 0 },
+  { name: 'Model 3', model: 'Tesla Model 3 2023', plate: 'EVX1093', nightly: 8200, idleDays: 2, mileage: 4000 },
+  { name: 'Wrangler', model: 'Jeep Wrangler 2020', plate: 'TRL5568', nightly: 8800, idleDays: 10, mileage: 45_000 },
+  { name: 'Sienna', model: 'Toyota Sienna 2022', plate: 'FAM2047', nightly: 7900, idleDays: 5, mileage: 17_000 },
+  { name: 'CX-5', model: 'Mazda CX-5 2023', plate: 'MZD3310', nightly: 5800, idleDays: 3, mileage: 9000 },
 ].map((car, index) => ({ ...car, listingId: 71_001 + index }));
 
 export async function create(write: Write, kind: Kind, fields: Record<string, unknown>): Promise<string> {
@@ -82,12 +57,11 @@ export async function create(write: Write, kind: Kind, fields: Record<string, un
 export async function fillDemoFleet(write: Write): Promise<void> {
   const random = seededRandom(2027);
   const today = dayIn(write.now, write.account.timezone);
-  const months = monthsOf(addMonths(monthOf(today), -17), monthOf(today));
-  const from = `${months[0]}-01`;
-  const costs = months.map((month) => anExpense(null, 'fees', 12_000, `${month}-01`, undefined, 'Airport parking'));
+  const from = `${addMonths(monthOf(today), -17)}-01`;
+  const costs: Expense[] = [];
   const ids = new Map<string, string>();
 
-  for (const { name, model: title, plate, mileage, loan, nightly } of cars) {
+  for (const { name, model: title, plate, mileage, nightly } of cars) {
     const [, make, model, year] = /^(\S+) (.+) (\d+)$/.exec(title) ?? [];
     const purchase = { purchasePrice: String(9000 + nightly * 3), purchaseDate: from };
     const registrationDue = addDays(today, 20 + 55 * ids.size);
@@ -103,7 +77,6 @@ export async function fillDemoFleet(write: Write): Promise<void> {
     });
     ids.set(name, id);
     costs.push(...inventExpenses(id, { from, to: today }, random));
-    if (loan) costs.push(...months.map((month) => anExpense(id, 'loan', loan, `${month}-01`)));
   }
   await saveChanges(
     write,

@@ -3,10 +3,10 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { type AccountData, openAccountData } from '../data/account-data';
 import { AccountDataContext, useAccount, useAccountData, useClient, useToday } from '../data/hooks';
+import { troubleWords } from '../features/offline/trouble';
 import { Button } from '../ui/buttons';
 import { createFormat, FormatContext } from '../ui/format';
 import { Working } from '../ui/notice';
-import { failureText } from '../ui/toast';
 import { Blocked, Centered } from './blocked';
 import { Navigator } from './navigator';
 import { createUiState, UiStateContext } from './ui-state';
@@ -53,7 +53,7 @@ function FirstFetch(): ReactNode {
   const { failure, fetched } = useStore(status);
   if (failure) {
     return (
-      <Blocked title="Your fleet is not on this phone yet" text={failureText(failure)} onRetry={sync}>
+      <Blocked title="Your fleet is not on this phone yet" text={troubleWords(failure).text} onRetry={sync}>
         <Button kind="neutral" label="Sign out" onPress={sessions.signOut} />
       </Blocked>
     );

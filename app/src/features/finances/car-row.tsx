@@ -34,7 +34,9 @@ export function CarRow({ car, income, expenses, net, measured, largest, isLosing
   return (
     <Row
       title={car.name}
-      subtitle={measured?.sentence ?? `${money(income)} in · ${money(expenses)} out`}
+      subtitle={
+        measured && measured.score === undefined ? measured.sentence : `${money(income)} in · ${money(expenses)} out`
+      }
       trailing={measured ? <Text variant="amount">{measured.text}</Text> : netWithBars}
       onPress={onPress}
     >

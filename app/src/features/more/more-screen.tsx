@@ -26,8 +26,8 @@ export function MoreScreen(): ReactNode {
           chevron
           icon={FileSpreadsheet}
           tone="accent"
-          title="Import from Turo"
-          subtitle="Your trip earnings export"
+          title="Import a file"
+          subtitle="Turo exports, statements, spreadsheets"
           onPress={() => navigate('Import')}
         />
       </Rows>

@@ -1,4 +1,3 @@
-import { isRefusal } from '@fleet/core/refusal';
 import type { Storage } from '../device/device';
 import { bearer } from './authenticator';
 import type { Client } from './client';
@@ -26,15 +25,6 @@ export function openAccess({ device, sessions, send }: Client, accountId: string
   const writing = (write: () => Promise<void>): Promise<void> =>
     whileOpen(() => write().catch((cause) => Promise.reject(new StorageFailure('The write failed', { cause }))));
 
-  /** A phone that was signed out from afar may be in other hands. Only what exists nowhere else stays on it. */
-  async function dropCopyIfRevoked(error: unknown): Promise<never> {
-    if (isRefusal(error, 'unauthorized') && sessions.store.getState().status === 'expired') {
-      isOpen = false;
-      await empty(folderIn(folder, COPY_FOLDER));
-    }
-    throw error;
-  }
-
   return {
     storage: {
       ...folder,
@@ -43,13 +33,21 @@ export function openAccess({ device, sessions, send }: Client, accountId: string
     },
     send: (request) =>
       whileOpen(() =>
-        sessions
-          .withToken(accountId, (token) => send({ ...request, headers: { ...request.headers, ...bearer(token) } }))
-          .catch(dropCopyIfRevoked),
+        sessions.withToken(accountId, (token) =>
+          send({ ...request, headers: { ...request.headers, ...bearer(token) } }),
+        ),
       ),
     close() {
       isOpen = false;
     },
     erase: () => empty(folder),
   };
+}
+
+/** A phone whose session was ended early may be in other hands. Only what exists nowhere else stays on it. */
+export function dropCopyWhenRevoked({ device, sessions }: Client): void {
+  sessions.store.subscribe(({ status }, { session }) => {
+    if (status !== 'expired' || !session || session.expiresAt <= device.now()) return;
+    empty(folderIn(folderIn(device.storage, session.accountId), COPY_FOLDER)).catch(() => {});
+  });
 }

@@ -79,6 +79,18 @@ test('a reply that cannot be decoded and a full disk are told apart from a lost 
   expect(await troubleWith(fetch)).toBe('storage');
 });
 
+test('a long outbox gets through a connection that keeps breaking', async () => {
+  const { host, phone } = await phoneWithCar();
+  let requestsLeft = 0;
+  phone.device.network.fetch = (url, init) => (requestsLeft-- > 0 ? fetch(url, init) : Promise.reject(new TypeError()));
+  for (let count = 0; count < 30; count++) await phone.create('guests', { name: `Guest ${count}` });
+  for (const _spellOfSignal of [1, 2]) {
+    requestsLeft = 25;
+    await phone.sync();
+  }
+  expect([(await host.list('/guests')).length, phone.unsent()]).toEqual([30, []]);
+});
+
 /** Takes the account back to an earlier write, as long as only guests were added since. */
 function restoreBackup(host, version) {
   return inAccount(server.services.database, host.id, async ({ tx }) => {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/device';
+import { dropCopyWhenRevoked } from './account-access';
 import { serverAuthenticator } from './authenticator';
 import { createSend, type Send } from './http';
 import { createSessions, type Sessions } from './session';
@@ -17,5 +18,7 @@ export function createClient(device: Device, serverUrl: string): Client {
   const send = createSend(device.network, serverUrl);
   const connection = createStore(() => ({ online: true }));
   device.network.watch((online) => connection.setState({ online }));
-  return { device, send, connection, sessions: createSessions(device, serverAuthenticator(send, device.name)) };
+  const client = { device, send, connection, sessions: createSessions(device, serverAuthenticator(send, device.name)) };
+  dropCopyWhenRevoked(client);
+  return client;
 }

@@ -1,7 +1,7 @@
 import { catchUp } from './catch-up';
-import { NoAnswer, type Send } from './http';
-import type { Outbox, OutboxEntry } from './outbox';
-import { sendOutbox } from './send-outbox';
+import type { Send } from './http';
+import type { Outbox } from './outbox';
+import { sendBatch } from './send-batch';
 import type { StoredCopy } from './stored-copy';
 
 interface Parties {
@@ -19,18 +19,11 @@ interface Parties {
  */
 export async function exchange(parties: Parties): Promise<void> {
   const { send, outbox, copy, onProgress } = parties;
-  const accepted: { entry: OutboxEntry; version: number }[] = [];
-  const failure = await sendOutbox(send, outbox, (entry, version) => accepted.push({ entry, version })).catch(
-    (error: unknown) => {
-      // An edit that the server keeps failing on must not also keep its news away.
-      if (error instanceof NoAnswer && error.reason === 'server') return error;
-      throw error;
-    },
-  );
-
+  const { accepted, isFull, failure } = await sendBatch(send, outbox);
   const caughtUp = await catchUp(send, copy, onProgress);
   // A whole new copy may be of a history in which those versions are other writes.
   if (caughtUp.isReplaced && accepted.length > 0) return exchange(parties);
   await outbox.drop(accepted.filter(({ version }) => version <= caughtUp.version).map(({ entry }) => entry));
   if (failure) throw failure;
+  if (isFull) return exchange(parties);
 }

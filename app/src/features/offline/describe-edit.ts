@@ -13,7 +13,7 @@ export interface EditWords {
   details: { label: string; value: string }[];
 }
 
-const verbs = { create: 'New', update: 'Changed', delete: 'Deleted' };
+const verbs = { create: 'New', update: 'Edit', delete: 'Delete' };
 
 /** `grossAmount` and `in_maintenance` become `Gross amount` and `In maintenance`. */
 function spelledOut(name: string): string {

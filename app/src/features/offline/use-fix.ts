@@ -10,19 +10,22 @@ const forms: Partial<Record<Kind, keyof Routes>> = {
   blocks: 'BlockForm',
   expenses: 'ExpenseForm',
   guests: 'GuestForm',
+  maintenance: 'MaintenanceForm',
+  ownReminders: 'OwnReminderForm',
   partnerPayments: 'PartnerPaymentForm',
   partners: 'PartnerForm',
   partnerShares: 'PartnerShareForm',
   tasks: 'TaskForm',
   trips: 'TripForm',
+  vehicles: 'VehicleForm',
 };
 
-/** Opens the form whose save takes a refused edit's place, if there is one. */
+/** Opens the form in which a refused edit can be made anew, if there is one. */
 export function useFix(edit: Edit): (() => void) | undefined {
   const { dispatch } = useNavigation();
   const { action, kind, id } = edit;
   const record = useRecord(kind, id);
   const form = forms[kind];
-  if (!form || action === 'delete' || (action === 'update' && !record)) return undefined;
+  if (!form || (action !== 'create' && !record)) return undefined;
   return () => dispatch(StackActions.push(form, record ? { id } : { defaults: { ...decodedFields(edit), id } }));
 }

@@ -5,23 +5,35 @@ import { NoAnswer, type Request, type Send } from './http';
 import type { Outbox, OutboxEntry } from './outbox';
 import { dropSuperseded, sortOut } from './parking';
 
-/** Sends the ready entries in order, and parks those that are refused. It stops at the first with no answer. */
-export async function sendOutbox(
-  send: Send,
-  outbox: Outbox,
-  onAccepted: (entry: OutboxEntry, version: number) => void,
-): Promise<void> {
-  const accepted = new Set<number>();
-  for (;;) {
-    await dropSuperseded(outbox);
-    const entry = sortOut(outbox.store.getState().entries).ready.find(({ number }) => !accepted.has(number));
-    if (!entry) return;
-    const verdict = await sendEntry(send, entry);
-    if ('refusal' in verdict) await outbox.amend(entry, verdict);
-    else {
-      accepted.add(entry.number);
-      onAccepted(entry, verdict.version);
+export interface Batch {
+  accepted: { entry: OutboxEntry; version: number }[];
+  /** More entries may be ready. */
+  isFull: boolean;
+  /** The server failed on the entry after these. */
+  failure?: NoAnswer;
+}
+
+/** A connection that keeps breaking must still get through a long outbox. */
+const BATCH_SIZE = 20;
+
+/** Sends the first ready entries in order, and parks those that are refused. */
+export async function sendBatch(send: Send, outbox: Outbox): Promise<Batch> {
+  const accepted: Batch['accepted'] = [];
+  const isUnsent = ({ number }: OutboxEntry): boolean => accepted.every(({ entry }) => entry.number !== number);
+  try {
+    while (accepted.length < BATCH_SIZE) {
+      await dropSuperseded(outbox);
+      const entry = sortOut(outbox.store.getState().entries).ready.find(isUnsent);
+      if (!entry) break;
+      const verdict = await sendEntry(send, entry);
+      if ('refusal' in verdict) await outbox.amend(entry, verdict);
+      else accepted.push({ entry, ...verdict });
     }
+    return { accepted, isFull: accepted.length === BATCH_SIZE };
+  } catch (failure) {
+    // An edit that the server keeps failing on must not also keep its news away.
+    if (failure instanceof NoAnswer && failure.reason === 'server') return { accepted, isFull: false, failure };
+    throw failure;
   }
 }
 

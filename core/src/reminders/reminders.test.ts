@@ -69,6 +69,12 @@ test('the oil baseline is the latest change by date, through back-dating, editin
   expect(host.states()).toEqual(['due 48000']);
 });
 
+test('a limit that back-dated work replaces is not shown as done', () => {
+  const host = withCar({ ...oil, mileage: 41_000 });
+  host.log('2026-10-01', 39_000);
+  expect(host.states()).toEqual(['upcoming 47000']);
+});
+
 test('the order in which oil changes are entered does not matter', () => {
   const change = fc.tuple(fc.constantFrom('2026-03-01', '2026-08-01', '2027-01-02'), fc.nat(90_000));
   function statesAfter(changes) {

@@ -53,7 +53,9 @@ export function remindersOf(books: ReminderBooks, account: Account, today: Day):
 function latestRounds(routine: Routine, car: Vehicle, account: Account, today: Day): Reminder[] {
   const leadDays = routine.kind === 'registration' ? account.registrationLeadDays : account.ownReminderLeadDays;
   const [open, ...earlier] = [...routine.rounds].reverse();
-  const finished = earlier.find((round) => !isSame(round, open));
+  // Back-dated work can bring the limit nearer. The limit that it replaces was never met.
+  const isBeyond = ({ dueMileage }: Due): boolean => (dueMileage ?? 0) > (open?.dueMileage ?? Infinity);
+  const finished = earlier.find((round) => !isSame(round, open) && !isBeyond(round));
 
   return [open, finished].flatMap((round) => {
     if (!round || (round.dueMileage === null && !round.dueDate)) return [];

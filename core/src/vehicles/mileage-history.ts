@@ -14,7 +14,7 @@ export interface DatedReading extends OdometerReading {
   id: string;
 }
 
-const tripsByCar = memoized((trips: Books['trips']) => groupBy(trips.values(), ({ vehicleId }) => vehicleId));
+export const tripsByCar = memoized((trips: Books['trips']) => groupBy(trips.values(), ({ vehicleId }) => vehicleId));
 
 /** The trips on which a car was or will be driven, in order. */
 export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {

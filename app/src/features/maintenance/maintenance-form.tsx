@@ -13,6 +13,8 @@ import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { ReceiptRow } from '../receipts/receipt-row';
+import { useReceiptDraft } from '../receipts/use-receipt-draft';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
 
 const types = optionsOf(maintenanceTypeNames);
@@ -20,9 +22,11 @@ const types = optionsOf(maintenanceTypeNames);
 export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceForm'>): ReactNode {
   const record = useRecord('maintenance', params.id);
   const format = useFormat();
+  const receipts = useReceiptDraft('maintenanceId', params.id);
   const form = useRecordForm('maintenance', {
     record,
     defaults: { type: 'oil_change', date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
+    onSaved: receipts.save,
   });
   const { control, getFieldState, resetField } = form;
   const [vehicleId, mileage] = form.watch(['vehicleId', 'mileage']);
@@ -37,7 +41,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
   }, [params.id, carMileage, getFieldState, resetField]);
 
   return (
-    <FormScreen title={params.id ? 'Edit maintenance' : 'Log maintenance'} form={form}>
+    <FormScreen title={params.id ? 'Edit maintenance' : 'Log maintenance'} form={form} unsaved={receipts.hasChanges}>
       <ChipsField control={control} name="type" label="Type" options={types} />
       <Rows>
         <CarField control={control} name="vehicleId" label="Car" />
@@ -53,6 +57,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
           />
         )}
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+        <ReceiptRow draft={receipts} />
       </Rows>
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
       {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (

@@ -1,8 +1,6 @@
 import { isSame, memoized } from '@fleet/core/collections';
-import { bearer } from '../../data/authenticator';
+import { openAccess } from '../../data/account-access';
 import type { Client } from '../../data/client';
-import { folderIn } from '../../data/folder';
-import type { Send } from '../../data/http';
 import type { ScheduledPush } from '../../device/push-sender';
 import { type Delivery, replaceSchedule, showFeed } from './delivery';
 import { erasePushState, openPushState, type PushState } from './push-state';
@@ -19,7 +17,8 @@ export interface Notifier {
 }
 
 /** The screens and background fetch share one, which does one thing at a time, so nothing is shown twice. */
-export const notifierOf = memoized(({ device, sessions, send: sendPlain }: Client): Notifier => {
+export const notifierOf = memoized((client: Client): Notifier => {
+  const { device, sessions } = client;
   let queue: Promise<unknown> = Promise.resolve();
   /** Kept in memory only, so each start schedules anew: Android forgets the alarms of an app that was force-stopped. */
   let plan: { wanted?: ScheduledPush[]; applied?: ScheduledPush[] } = {};
@@ -34,9 +33,8 @@ export const notifierOf = memoized(({ device, sessions, send: sendPlain }: Clien
     await inTurn(async () => {
       const accountId = sessions.store.getState().session?.accountId;
       if (!accountId) return;
-      const send: Send = (request) =>
-        sessions.withToken(accountId, (token) => sendPlain({ ...request, headers: bearer(token) }));
-      await work({ device, send, state: await openPushState(folderIn(device.storage, accountId)) });
+      const { send, storage } = openAccess(client, accountId);
+      await work({ device, send, state: await openPushState(storage) });
     });
   }
 
@@ -60,7 +58,7 @@ export const notifierOf = memoized(({ device, sessions, send: sendPlain }: Clien
     plan = {};
     // A host whose 30 days ran out still wants to hear that a registration is due.
     if (before.expiresAt <= device.now()) return;
-    void inTurn(() => Promise.all([device.push.clear(), erasePushState(folderIn(device.storage, before.accountId))]));
+    void inTurn(() => Promise.all([device.push.clear(), erasePushState(openAccess(client, before.accountId).storage)]));
   });
 
   return {

@@ -16,11 +16,11 @@ export const reminderBadges: Record<ReminderState, BadgeProps> = {
   done: { label: 'Done', tone: 'accent' },
 };
 
-/** `300 mi left`, `20 mi over`, `30 June 2027`, or one of each. */
+/** `300 mi left`, `20 mi over`, `30 Jun`, or one of each. */
 export function whenDue({ distanceLeft, dueDate, state }: Reminder, format: Format): string {
   const distance =
     distanceLeft !== null &&
     state !== 'done' &&
     `${format.distance(Math.abs(distanceLeft))} ${distanceLeft < 0 ? 'over' : 'left'}`;
-  return [distance, dueDate && format.fullDay(dueDate)].filter(Boolean).join(', or ');
+  return [distance, dueDate && format.day(dueDate)].filter(Boolean).join(', or ');
 }

@@ -9,7 +9,7 @@ import { ForecastNote } from './forecast-note';
 import { WithReminderAction } from './reminder-action';
 import { reminderBadges, reminderIcons, whenDue } from './reminder-looks';
 
-/** A reminder on its car's screen. An open one leads to the form that sets it. */
+/** A reminder on its car's screen. It leads to the form that sets it. */
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -18,7 +18,15 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const icon = reminderIcons[routine.kind];
   const title = dueMileage === null ? routine.title : `${routine.title} at ${format.distance(dueMileage)}`;
   const when = whenDue(reminder, format);
-  if (state === 'done') return <Row icon={icon} title={title} subtitle={when} trailing={<Badge {...badge} />} />;
+  const edit = (): void =>
+    routine.ownReminderId
+      ? navigate('OwnReminderForm', { id: routine.ownReminderId })
+      : navigate('VehicleForm', { id: car.id });
+  const row = { icon, title, onPress: edit, children: <ForecastNote reminder={reminder} /> };
+
+  // Beside a date far ahead, "Renewed" would read as its state.
+  if (state === 'done' || (state === 'upcoming' && routine.action === 'renew'))
+    return <Row {...row} subtitle={when} trailing={<Badge {...badge} />} />;
 
   const subtitle = (
     <>
@@ -28,15 +36,9 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       {` · ${when}`}
     </>
   );
-  const edit = (): void =>
-    routine.ownReminderId
-      ? navigate('OwnReminderForm', { id: routine.ownReminderId })
-      : navigate('VehicleForm', { id: car.id });
   return (
     <WithReminderAction reminder={reminder}>
-      <Row icon={icon} tone={badge.tone} title={title} subtitle={subtitle} onPress={edit}>
-        <ForecastNote reminder={reminder} />
-      </Row>
+      <Row {...row} tone={badge.tone} subtitle={subtitle} />
     </WithReminderAction>
   );
 }

@@ -12,14 +12,20 @@ import { useRecordForm } from '../../ui/form/use-saving-form';
 import { Rows, SectionTitle, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useMileageCheck } from '../mileage/use-mileage-check';
+import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs';
 import { statusBadges, useCars } from './car-options';
 import { DeleteVehicle } from './delete-vehicle';
 
 export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): ReactNode {
   const record = useRecord('vehicles', params.id);
   const unit = useAccount().distanceUnit;
-  const defaults = { oilInterval: usualOilInterval[unit] };
-  const form = useMileageCheck(useRecordForm('vehicles', { record, defaults }), record);
+  const offerToEndCosts = useOfferToEndCosts(record);
+  const unchecked = useRecordForm('vehicles', {
+    record,
+    defaults: { oilInterval: usualOilInterval[unit], ...params.defaults },
+    onSaved: (_id, { status }) => status === 'inactive' && record?.status !== 'inactive' && offerToEndCosts(),
+  });
+  const form = useMileageCheck(unchecked, record);
   const { control } = form;
   // As they were on opening, or a new car would meet its own plate while the form closes.
   const [cars] = useState(useCars());

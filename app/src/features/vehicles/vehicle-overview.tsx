@@ -10,6 +10,7 @@ import { Chip } from '../../ui/buttons';
 import { dotted, useFormat } from '../../ui/format';
 import { Inline, Rows, Scrolling } from '../../ui/layout';
 import { ValueRow } from '../../ui/row';
+import { CarLoans } from '../loans/loan-card';
 import { MileageCard } from '../mileage/mileage-card';
 import { OpenReminders } from '../reminders/reminder-list';
 import { ProfitCard } from './profit-card';
@@ -33,6 +34,7 @@ export function VehicleOverview({ car }: { car: Vehicle }): ReactNode {
       <ProfitCard car={car} />
       <MileageCard car={car} onPress={() => navigate('Mileage', { id: car.id })} />
       <OpenReminders car={car} />
+      <CarLoans vehicleId={car.id} />
       <Inline wrap>
         <Chip icon={Receipt} label="Expense" onPress={() => navigate('ExpenseForm', forCar)} />
         <Chip icon={Wrench} label="Maintenance" onPress={() => navigate('MaintenanceForm', forCar)} />

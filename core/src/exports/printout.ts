@@ -7,7 +7,7 @@ const ROW_LIMIT = 10_000;
 const text = z.string().max(2000);
 
 /** Text, a count, an amount of money, or nothing. Each format writes them in its own way. */
-const cell = z.union([text, z.number(), z.object({ amount: field.sum }), z.null()]);
+const cell = z.union([z.string(), z.number(), z.object({ amount: field.sum }), z.null()]);
 const row = z.array(cell).max(12);
 
 const table = z.object({

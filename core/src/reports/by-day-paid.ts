@@ -1,5 +1,5 @@
 import type { Adjustment } from '../adjustments/adjustment';
-import { groupBy, sortBy, sumOf } from '../collections';
+import { groupBy, memoized, sortBy, sumOf } from '../collections';
 import type { Share } from '../finances/shares';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
@@ -24,20 +24,22 @@ const onDay = (firstDay: Day, amount: Cents): Omit<Share, 'kind' | 'record'> => 
 });
 
 /** By trip. A platform pays these out as it would the trip's rent; any other adjustment is cash on its own date. */
-function cancellationPay({ trips, adjustments }: Books): Map<string | null, Adjustment[]> {
+const cancellationPay = memoized(({ trips, adjustments }: Books): Map<string | null, Adjustment[]> => {
   const pay = [...adjustments.values()].filter(
     ({ id, tripId, imported }) =>
       imported && tripId && trips.get(tripId)?.cancelledAt && id === derivedId(tripId, 'cancellation'),
   );
   return groupBy(pay, ({ tripId }) => tripId);
-}
+});
+
+const paidDayOf = ({ paidOn, returnLocal }: Trip): Day => paidOn ?? dayOf(returnLocal);
 
 /** In date order, one a day: what the ledger shows and, once the trip is marked paid, the rest. */
 function paymentsOf(trip: Trip, earnings: Cents): Payment[] {
   const rest = earnings - sumOf(trip.payments, ({ amount }) => amount);
   const payments: Payment[] = [...trip.payments];
   if (trip.payoutState === 'paid' && (rest > 0 || payments.length === 0))
-    payments.push({ date: trip.paidOn ?? dayOf(trip.returnLocal), amount: rest, isDayAssumed: !trip.paidOn });
+    payments.push({ date: paidDayOf(trip), amount: rest, isDayAssumed: !trip.paidOn });
   if (payments.length < 2) return payments;
   const days = [...groupBy(payments, ({ date }) => date)].map(([date, ofDay]) => ({
     date,
@@ -58,11 +60,11 @@ function partsPaid(whole: Parts, unpaid: Cents): Parts {
   };
 }
 
-function tripEntries(record: Trip, earnings: Cents, payments: Payment[]): Entry[] {
+function tripEntries(record: Trip, earnings: Cents): Entry[] {
   const whole = tripParts(record, earnings);
   let unpaid = earnings;
   let paid = NO_PARTS;
-  return payments.map(({ date, amount, isDayAssumed }) => {
+  return paymentsOf(record, earnings).map(({ date, amount, isDayAssumed }) => {
     const before = paid;
     unpaid -= amount;
     paid = partsPaid(whole, unpaid);
@@ -84,10 +86,9 @@ export function entriesByDayPaid(books: Books, period: Period): Entry[] {
   const addWhole = (share: Share): number => entries.push(entryOf(share, wholeParts(share)));
 
   for (const trip of books.trips.values()) {
-    const earnings = tripEarnings(trip, pay.get(trip.id) ?? []);
-    const payments = paymentsOf(trip, earnings);
-    if (payments.some(({ date }) => includes(period, date)))
-      entries.push(...tripEntries(trip, earnings, payments).filter(({ spread }) => includes(period, spread.firstDay)));
+    if (!includes(period, paidDayOf(trip)) && !trip.payments.some(({ date }) => includes(period, date))) continue;
+    for (const entry of tripEntries(trip, tripEarnings(trip, pay.get(trip.id) ?? [])))
+      if (includes(period, entry.spread.firstDay)) entries.push(entry);
   }
   for (const record of books.adjustments.values()) {
     if (includes(period, record.date) && !pay.get(record.tripId)?.includes(record))

@@ -59,11 +59,6 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
   const soFar = { from: period.from, to: earlierOf(period.to, today) };
   const unpaid = basis === 'paid' ? unpaidTrips(books, soFar).filter(isCovered) : [];
 
-  function totalOf(key: LineKey): LineTotal {
-    const { name, amountOf } = lines[key];
-    return { key, name, amount: sumOf(entries, amountOf), before: sumOf(earlier, amountOf) };
-  }
-
   return {
     ...scope,
     account,
@@ -71,8 +66,7 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
     entries,
     total: totalsOfShares(entries),
     before: { ...totalsOfShares(earlier), period: periodBefore(period) },
-    income: incomeLines.map(totalOf),
-    expenses: categories.map(totalOf).filter(({ amount, before }) => amount !== 0 || before !== 0),
+    ...lineTotals(entries, earlier),
     cars: carRows(cars, entries, earlier, vehicleIds.length > 0),
     leftOut: {
       otherCars: {
@@ -84,6 +78,22 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
     },
     assumedTrips: entries.filter(({ isDayAssumed }) => isDayAssumed).length,
     unpaid: { trips: unpaid.length, amount: sumOf(unpaid, ({ amount }) => amount) },
+  };
+}
+
+function lineTotals(entries: Entry[], earlier: Entry[]): Pick<Report, 'income' | 'expenses'> {
+  const groupOf = ({ kind, record }: Entry): string => (kind === 'expenses' ? record.category : 'income');
+  const now = groupBy(entries, groupOf);
+  const before = groupBy(earlier, groupOf);
+
+  function totalOf(key: LineKey, group: string): LineTotal {
+    const sumIn = (groups: typeof now): Cents => sumOf(groups.get(group) ?? [], lines[key].amountOf);
+    return { key, name: lines[key].name, amount: sumIn(now), before: sumIn(before) };
+  }
+
+  return {
+    income: incomeLines.map((key) => totalOf(key, 'income')),
+    expenses: categories.filter((key) => now.has(key) || before.has(key)).map((key) => totalOf(key, key)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { memoized } from '../collections';
 import type { Books } from '../records/books';
 import type { Period } from '../time/days';
 import { entriesByDayEarned } from './by-day-earned';
@@ -23,8 +24,20 @@ export function coveredBy(vehicleIds: string[]): (item: { record: { vehicleId: s
   return ({ record }) => chosen.size === 0 || chosen.has(record.vehicleId);
 }
 
-/** The whole fleet's entries that hold any money. */
-export function entriesIn(books: Books, period: Period, basis: Basis, currency: string): Entry[] {
+function findEntries(books: Books, period: Period, basis: Basis, currency: string): Entry[] {
   const entries = basis === 'paid' ? entriesByDayPaid(books, period) : entriesByDayEarned(books, period, currency);
   return entries.filter(({ spread, parts }) => spread.amount !== 0 || Object.values(parts).some(Boolean));
+}
+
+const KEPT_PERIODS = 4;
+const keptEntries = memoized((_books: Books) => new Map<string, Entry[]>());
+
+/** The whole fleet's entries that hold any money. The last few are kept, as one report leads to many views of them. */
+export function entriesIn(books: Books, period: Period, basis: Basis, currency: string): Entry[] {
+  const kept = keptEntries(books);
+  const key = [period.from, period.to, basis, currency].join();
+  const entries = kept.get(key) ?? findEntries(books, period, basis, currency);
+  kept.set(key, entries);
+  for (const oldest of [...kept.keys()].slice(0, -KEPT_PERIODS)) kept.delete(oldest);
+  return entries;
 }

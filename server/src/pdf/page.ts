@@ -1,12 +1,15 @@
 import { createRequire } from 'node:module';
+import { setImmediate as giveWay } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import { wrap } from './wrap';
 
 export type Pdf = PDFKit.PDFDocument;
 
 export const MARGIN = 48;
 export const colors = { ink: '#101815', muted: '#5B6762', line: '#E3E8E5', accent: '#0B6B4F' };
+export const ONE_LINE = { lineBreak: false };
 
-// PDF's built-in fonts know only Western European letters. Inter has all of Latin, Greek and Cyrillic.
+// PDF's built-in fonts know only Western European letters. Inter has Latin, Greek and Cyrillic.
 const inter = (weight: string): string =>
   createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
 const regular = inter('400Regular');
@@ -29,39 +32,40 @@ export function createPdf(title: string, size: 'LETTER' | 'A4'): Pdf {
 
 export function styled(pdf: Pdf, style: TextStyle, scale = 1): Pdf {
   const { font, size, color } = textStyles[style];
-  return pdf
-    .font(font)
-    .fontSize(size * scale)
-    .fillColor(color);
+  return pdf.font(font, size * scale).fillColor(color);
 }
-
-/** The font has no emoji, and PDFKit needs seconds to break a very long word unless it is shown where. */
-export const printable = (text: string): string =>
-  text.replace(/\p{Emoji_Presentation}|\ufe0f/gu, '').replace(/[^ ]{40}/gu, '$&\u200b');
 
 export const textWidth = (pdf: Pdf): number => pdf.page.width - 2 * MARGIN;
 export const hasRoom = (pdf: Pdf, height: number): boolean => pdf.y + height <= pdf.page.maxY();
 
-export function drawParagraph(pdf: Pdf, style: TextStyle, text: string): void {
-  styled(pdf, style).text(printable(text), MARGIN, pdf.y + 5, { width: textWidth(pdf), lineGap: 1.5 });
+/** Setting type is slow, so other requests get a turn after each paragraph. */
+export async function drawParagraph(pdf: Pdf, style: TextStyle, text: string, indent = 0): Promise<void> {
+  const lineHeight = styled(pdf, style).currentLineHeight(true) + 1.5;
+  for (const line of wrap(pdf, text, textWidth(pdf) - indent)) {
+    if (!hasRoom(pdf, lineHeight)) styled(pdf.addPage(), style);
+    pdf.text(line, MARGIN + indent, pdf.y, ONE_LINE);
+    pdf.y += lineHeight;
+  }
+  pdf.y += 2;
+  await giveWay();
 }
 
 /** Starts a new page unless `following` points of what it heads fit under it. */
-export function drawHeading(pdf: Pdf, text: string, following: number): void {
-  pdf.y += 16;
-  if (!hasRoom(pdf, 24 + following)) pdf.addPage();
-  drawParagraph(pdf, 'heading', text);
+export async function drawHeading(pdf: Pdf, text: string, following: number): Promise<void> {
+  pdf.y += 14;
+  if (!hasRoom(pdf, 20 + following)) pdf.addPage();
+  await drawParagraph(pdf, 'heading', text);
 }
 
-export function drawFooters(pdf: Pdf, text: string): void {
+export function drawFooters(pdf: Pdf, title: string): void {
+  const [text = ''] = wrap(styled(pdf, 'caption'), title, textWidth(pdf) - 80);
   const { count } = pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {
     pdf.switchToPage(page);
     const y = pdf.page.height - MARGIN + 4;
-    // Text with a height of its own never starts a new page.
-    const line = { width: textWidth(pdf), height: 12 };
+    const number = `Page ${page + 1} of ${count}`;
     styled(pdf, 'caption')
-      .text(printable(text), MARGIN, y, { ...line, width: line.width - 80, ellipsis: true })
-      .text(`Page ${page + 1} of ${count}`, MARGIN, y, { ...line, align: 'right' });
+      .text(text, MARGIN, y, ONE_LINE)
+      .text(number, MARGIN + textWidth(pdf) - pdf.widthOfString(number), y, ONE_LINE);
   }
 }

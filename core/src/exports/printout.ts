@@ -3,7 +3,7 @@ import { sumOf } from '../collections';
 import type { Cents } from '../money/cents';
 import * as field from '../records/fields';
 
-const ROW_LIMIT = 10_000;
+const ROW_LIMIT = 5000;
 const text = z.string().max(2000);
 
 /** Text, a count, an amount of money, or nothing. Each format writes them in its own way. */
@@ -27,7 +27,7 @@ export const printout = z.object({
   tables: z
     .array(table)
     .max(500)
-    .refine((tables) => sumOf(tables, ({ rows }) => rows.length) <= ROW_LIMIT, 'A PDF holds at most 10,000 rows'),
+    .refine((tables) => sumOf(tables, ({ rows }) => rows.length) <= ROW_LIMIT, 'A PDF holds at most 5,000 rows'),
   notes: z.array(text).max(50),
 });
 

@@ -1,5 +1,5 @@
 import { money, type Printout, type Table } from '../exports/printout';
-import { type Cents, toDecimal } from '../money/cents';
+import { writtenMoney } from '../exports/written-money';
 import type { Period } from '../time/days';
 import { caveatsOf, counted } from './caveats';
 import { calendarName } from './periods';
@@ -25,7 +25,7 @@ function carsCovered({ vehicleIds, cars }: Report): string {
 /** Tables under a heading that says what the report covers, and above its notes. */
 export function reportPrintout(title: string, report: Report, tables: Table[]): Printout {
   const { period, basis, account, entries } = report;
-  const written = (amount: Cents): string => `${toDecimal(amount)} ${account.currency}`;
+  const caveats = caveatsOf(report, writtenMoney(account.currency));
   const hasTuroTrips = entries.some(({ kind, record }) => kind === 'trips' && record.platformName === 'Turo');
   const turoNotes = [
     'Turo reports earnings after its own fee. That fee is in neither income nor expenses, so a tax form from Turo may show a higher gross.',
@@ -39,7 +39,7 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
       ['Cars', carsCovered(report)],
       ['Currency', account.currency],
       ['Prepared', `${report.preparedOn} for ${account.email}`],
-      ...caveatsOf(report, written).map((caveat): [string, string] => ['Note', caveat]),
+      ...caveats.map((caveat): [string, string] => ['Note', caveat]),
     ],
     tables,
     notes: hasTuroTrips ? turoNotes : [],

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { Printout } from '@fleet/core/exports/printout';
-import { smallestCoin, toDecimal } from '@fleet/core/money/cents';
+import { writtenMoney } from '@fleet/core/exports/written-money';
 import type { CellText } from './columns';
 import { createPdf, drawFooters, drawHeading, drawParagraph, hasRoom, MARGIN, ONE_LINE, styled } from './page';
 import { drawTable } from './table';
@@ -11,19 +11,12 @@ const LABEL_WIDTH = 96;
 const CELL_LENGTH = 400;
 const letterPaperCurrencies = ['USD', 'CAD', 'MXN'];
 
-/** The words are English, so the figures are written the English way too. */
 function cellText(currency: string): CellText {
   const numbers = new Intl.NumberFormat('en');
-  const amounts = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    maximumFractionDigits: 2,
-    minimumFractionDigits: smallestCoin(currency) === 1 ? 2 : 0,
-  });
+  const money = writtenMoney(currency);
   return (cell) => {
     if (cell === null || typeof cell === 'string') return shortened(cell ?? '', CELL_LENGTH);
-    if (typeof cell === 'number') return numbers.format(cell);
-    return amounts.format(toDecimal(cell.amount) as Intl.StringNumericLiteral).replace('-', '−');
+    return typeof cell === 'number' ? numbers.format(cell) : money(cell.amount);
   };
 }
 

@@ -14,6 +14,7 @@ import { Rows } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { csvFile, pdfFile } from '../exports/export-files';
 import { ExportRow } from '../exports/export-row';
+import { ReceiptsExportRow } from '../receipts/receipts-export-row';
 
 interface Props<Shown extends Report> {
   report: Shown;
@@ -51,6 +52,10 @@ export function ExportButton<Shown extends Report>({ report, kind, summaryOf, sm
               title="Itemised CSV"
               subtitle="Every trip and expense behind them"
               makeFile={() => csvFile(exportName('itemised', report), printoutCsv(itemisedPrintout(report, books)))}
+            />
+            <ReceiptsExportRow
+              fileName={name}
+              expenses={report.entries.flatMap(({ kind, record }) => (kind === 'expenses' ? [record] : []))}
             />
           </Rows>
         </Sheet>

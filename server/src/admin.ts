@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { program } from 'commander';
 import { createAccount } from './account/create-account';
+import { setPasswordOfEmail } from './auth/set-password';
 import { rereadMail } from './mail/reread';
 import { exitWith, productionServices } from './production';
 import type { Services } from './services';
@@ -33,6 +34,17 @@ program
     command(async (services, options: { email: string; currency: string; timezone: string; unit?: string }) => {
       const account = await createAccount(services, { ...options, password: await readPassword() });
       return `Created ${account.email} with id ${account.id}`;
+    }),
+  );
+
+program
+  .command('set-password')
+  .description('Set a host’s password and end their sessions.')
+  .requiredOption('--email <address>')
+  .action(
+    command(async (services, { email }: { email: string }) => {
+      await setPasswordOfEmail(services, email, await readPassword());
+      return `Changed the password of ${email}`;
     }),
   );
 

@@ -28,19 +28,25 @@ export function proposeLinks(inFile: CarReference[], fleet: Vehicle[]): Map<stri
   return links;
 }
 
-/** A new car from what a platform says of it. One with a twin gets its plate in its name. */
-export function carFromReference(id: string, reference: CarReference, hasTwin: boolean, context: EditContext): Vehicle {
-  const title = reference.name ?? carKey(reference);
+/** Takes apart `Toyota Corolla 2022`. */
+export function partsOfName(title: string): Pick<Vehicle, 'make' | 'model' | 'year'> {
   const year = /\b(19|20)\d\d$/.exec(title)?.[0];
   const [make = '', ...model] = title
     .slice(0, year ? -4 : undefined)
     .trim()
     .split(' ');
+  return { make, model: model.join(' '), year: year ? Number(year) : null };
+}
+
+/** A new car from what a platform says of it. One with a twin gets its plate in its name. */
+export function carFromReference(id: string, reference: CarReference, hasTwin: boolean, context: EditContext): Vehicle {
+  const title = reference.name ?? carKey(reference);
+  const { make, model, year } = partsOfName(title);
   const mark = reference.plate ?? reference.platformId;
-  const marked = `${[make, ...model].join(' ')} ${mark}`;
+  const marked = [make, model, mark].filter(Boolean).join(' ');
   return {
     ...vehicles.managed.parse({}),
-    ...vehicles.create.parse({ make, model: model.join(' '), year: year ? Number(year) : null }),
+    ...vehicles.create.parse({ make, model, year }),
     id,
     name: hasTwin && mark && vehicles.create.shape.name.safeParse(marked).success ? marked : title,
     oilInterval: usualOilInterval[context.account.distanceUnit],

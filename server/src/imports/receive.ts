@@ -13,6 +13,8 @@ import { eventsOf } from './stored-events';
 export interface Report {
   platformName: string;
   via: Channel;
+  /** Names the mail, so that a better reading of it replaces the first. Other reports go by their content. */
+  origin?: string;
   kind: TripEvent['kind'];
   /** A payout may name no reservation. */
   externalRef?: string;
@@ -31,7 +33,7 @@ export interface Received {
 /** Applies a report to the books, and notifies the host of what is new in it. */
 export async function receive(write: Write, report: Report): Promise<Received> {
   const { platformName, via, kind, externalRef, occurredAt, facts, amount } = report;
-  const origin = digestOf(JSON.stringify([kind, externalRef, occurredAt, facts, amount]));
+  const origin = report.origin ?? digestOf(JSON.stringify([kind, externalRef, occurredAt, facts, amount]));
   const date = dayIn(occurredAt ?? write.now, write.account.timezone);
   // Copies of one mail can differ in their time, as a forward by hand keeps only the minute.
   const sighting = {

@@ -25,7 +25,7 @@ export async function loadReservations(
   // Until its trip arrives, a reservation's ledger rows are adjustments that only their ids tie to it.
   const loose = ledgerEntries(
     platformName,
-    events.filter(({ externalRef }) => !tripOf.has(externalRef)),
+    events.filter(({ externalRef }) => tripOf.get(externalRef)?.source !== 'platform'),
   );
   const reservationOf = new Map([...trips, ...loose].map(({ id, externalRef }) => [id, externalRef]));
   const imported = async (field: 'id' | 'tripId', owners: { id: string }[]): Promise<Adjustment[]> =>

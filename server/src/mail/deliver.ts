@@ -15,13 +15,13 @@ import { readLetter } from './readers';
 export interface ReadMail {
   id: string;
   raw: Buffer;
-  /** A letter's `id` is that of its item under Needs review, should it need one. */
+  /** A letter's `id` names its event, or its item under Needs review. */
   letters: { id: string; letter: Letter; reading: Reading }[];
 }
 
 /** The slow part of a delivery, which needs no lock. */
-export async function readMail(raw: Buffer, account: Pick<Account, 'id' | 'currency' | 'timezone'>): Promise<ReadMail> {
-  const id = derivedId(account.id, digestOf(raw));
+export async function readMail(raw: Buffer, account: Pick<Account, 'currency' | 'timezone'>): Promise<ReadMail> {
+  const id = derivedId('mail', digestOf(raw));
   const letters = (await lettersIn(raw, account.timezone)).map((letter, at) => ({
     id: derivedId(id, `letter ${at}`),
     letter,
@@ -62,7 +62,7 @@ export async function applyMail(write: Write, { letters }: ReadMail, receivedAt:
     }
     if (earlier) await saveChanges(write, [remove('reviewItems', id)]);
     if (reading.is === 'report')
-      await receive(write, { ...reading.report, via: 'mail', occurredAt: letter.sentAt ?? receivedAt });
+      await receive(write, { ...reading.report, via: 'mail', origin: id, occurredAt: letter.sentAt ?? receivedAt });
   }
 }
 

@@ -18,6 +18,7 @@ export interface Letter {
 }
 
 const NESTING_LIMIT = 3;
+const ATTACHED_LIMIT = 200;
 const TEXT_LIMIT = 50_000;
 const HTML_LIMIT = 500_000;
 const BLANK: Letter = { sender: '', subject: '', sentAt: undefined, text: '', html: '' };
@@ -26,25 +27,29 @@ const BLANK: Letter = { sender: '', subject: '', sentAt: undefined, text: '', ht
 const parsing = { ignoreEmbedded: true, skipHtmlToText: true, skipTextToHtml: true, skipImageLinks: true };
 
 /** The letters in a mail: itself, the one that it forwards, or those attached to it. It never rejects. */
-export async function lettersIn(raw: Buffer, zone: string, depth = 0): Promise<Letter[]> {
-  const mail = await simpleParser(raw, parsing).catch(() => undefined);
-  const start = (): string => tidyText(raw.toString('utf8', 0, TEXT_LIMIT));
-  if (!mail) return [{ ...BLANK, text: start(), flaw: 'The mail is damaged, or has too many parts.' }];
-
-  const letter = letterOf(mail);
-  const attached = mail.attachments.filter(
-    ({ contentType, filename }) => contentType === 'message/rfc822' || filename?.toLowerCase().endsWith('.eml'),
-  );
-  if (attached.length === 0) {
-    if (letter.flaw) return [letter];
-    return [
-      letter.text ? unwrapForward(letter, zone) : { ...letter, text: start(), flaw: 'The mail is empty or damaged.' },
-    ];
-  }
-  if (depth === NESTING_LIMIT) return [{ ...letter, flaw: 'It holds mails within mails, too many layers deep.' }];
+export async function lettersIn(raw: Buffer, zone: string): Promise<Letter[]> {
   const letters: Letter[] = [];
-  for (const { content } of attached) letters.push(...(await lettersIn(content, zone, depth + 1)));
+  const queue = [{ raw, depth: 0 }];
+  for (const { raw: bytes, depth } of queue) {
+    const { letter, attached } = await open(bytes);
+    if (queue.length + attached.length > ATTACHED_LIMIT + 1)
+      letters.push({ ...letter, flaw: `Over ${ATTACHED_LIMIT} mails are attached. Forward fewer at a time.` });
+    else if (attached.length === 0) letters.push(letter.flaw ? letter : unwrapForward(letter, zone));
+    else if (depth < NESTING_LIMIT) queue.push(...attached.map((each) => ({ raw: each, depth: depth + 1 })));
+    else letters.push({ ...letter, flaw: 'It holds mails within mails, too many layers deep.' });
+  }
   return letters;
+}
+
+async function open(raw: Buffer): Promise<{ letter: Letter; attached: Buffer[] }> {
+  const mail = await simpleParser(raw, parsing).catch(() => undefined);
+  const letter = mail ? letterOf(mail) : BLANK;
+  const attached = (mail?.attachments ?? [])
+    .filter(({ contentType, filename }) => contentType === 'message/rfc822' || filename?.toLowerCase().endsWith('.eml'))
+    .map(({ content }) => content);
+  if (letter.text) return { letter, attached };
+  const flaw = mail ? 'The mail is empty or damaged.' : 'The mail is damaged, or has too many parts.';
+  return { letter: { ...letter, text: tidyText(raw.toString('utf8', 0, TEXT_LIMIT)), flaw }, attached };
 }
 
 function letterOf(mail: ParsedMail): Letter {

@@ -5,7 +5,7 @@ import type { Letter } from './letters';
 
 /** What a letter turned out to be. */
 export type Reading =
-  | { is: 'report'; report: Omit<Report, 'via' | 'occurredAt'> }
+  | { is: 'report'; report: Omit<Report, 'via' | 'origin' | 'occurredAt'> }
   | { is: 'confirmation'; url: string }
   | { is: 'harmless' }
   | { is: 'unreadable'; reason: string; read?: PartlyRead };

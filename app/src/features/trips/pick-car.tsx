@@ -1,4 +1,5 @@
 import { candidatesFor } from '@fleet/core/imports/choose-car';
+import { partsOfName } from '@fleet/core/imports/link-cars';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -29,8 +30,13 @@ export function PickCar({ trip }: { trip: Trip }): ReactNode {
   return (
     <>
       <SectionTitle
-        title={`Which ${name ?? (plate || anyOf ? `car is ${plate ?? anyOf}` : 'car')}?`}
-        action={<TextButton label="Add a car" onPress={() => navigate('VehicleForm', {})} />}
+        title={anyOf ? `Which car is ${anyOf}?` : `Which ${name ?? 'car'}?`}
+        action={
+          <TextButton
+            label="Add a car"
+            onPress={() => navigate('VehicleForm', { defaults: { ...partsOfName(name ?? ''), plate } })}
+          />
+        }
       />
       <Rows>
         {offered.map(({ car, isFree }) => (

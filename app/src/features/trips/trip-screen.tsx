@@ -12,6 +12,7 @@ import { Notice } from '../../ui/notice';
 import { ValueRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { TripTolls } from '../tolls/trip-tolls';
 import { CancelTrip } from './cancel-trip';
 import { PickCar } from './pick-car';
 import { TripHistory } from './trip-history';
@@ -52,6 +53,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
         </Card>
       ) : null}
       <TripBreakdown trip={trip} />
+      <TripTolls trip={trip} />
       {trip.source === 'platform' && <TripHistory trip={trip} />}
       {trip.source === 'private' && (
         <>

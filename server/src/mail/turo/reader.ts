@@ -1,5 +1,6 @@
 import { type TripEvent, TURO } from '@fleet/core/imports/trip-event';
 import type { Letter } from '../letters';
+import { textOfHtml, tidyText } from '../plain-text';
 import type { Reader, Reading } from '../reader';
 import { readEarnings } from './earnings';
 import { findTripBlock } from './trip-block';
@@ -43,7 +44,8 @@ function readPayout({ text }: Letter, currency: string): Reading {
 }
 
 function readTrip(letter: Letter, kind: TripEvent['kind'] | undefined, currency: string): Reading {
-  const block = findTripBlock(letter);
+  // Some mail programs leave only a stub in the text part.
+  const block = findTripBlock(letter) ?? findTripBlock({ ...letter, text: tidyText(textOfHtml(letter.html)) });
   // A guest can write before booking anything.
   if (kind === 'guest_message' && !block?.externalRef) return HARMLESS;
   if (!block) return { is: 'unreadable', reason: kind ? 'The trip’s details are missing from it.' : UNKNOWN_KIND };

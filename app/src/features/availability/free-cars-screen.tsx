@@ -21,12 +21,12 @@ import { useHoldsByCar, useHoldText, useOpenHold, usualTimesFrom } from './use-h
 export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCars'>): ReactNode {
   const { timezone } = useAccount();
   const format = useFormat();
-  const textOf = useHoldText();
   const open = useOpenHold();
   const showTrips = useShowTrips();
   const form = useForm<TripFields>({ defaultValues: usualTimesFrom(nextFriday(useToday()), timezone) });
   const [pickupAt, returnAt] = form.watch(['pickupAt', 'returnAt']);
   const holds = useHoldsByCar({ pickupAt, returnAt });
+  const textOf = useHoldText({ pickupAt, returnAt });
   const { free, taken } = freeAndTaken(useCars(), holds, dayIn(returnAt, timezone));
   const unassigned = holds.get(null)?.length ?? 0;
   const isBackwards = returnAt <= pickupAt;

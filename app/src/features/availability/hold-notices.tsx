@@ -1,3 +1,4 @@
+import type { Wanted } from '@fleet/core/availability/free-cars';
 import type { Hold } from '@fleet/core/availability/spans';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/notice';
@@ -7,8 +8,8 @@ import { useHoldText, useOpenHold } from './use-holds';
 const NAMED = 3;
 
 /** Warns, while a form is being filled in, of what already has the car. */
-export function HoldNotices({ holds = [] }: { holds: Hold[] | undefined }): ReactNode {
-  const textOf = useHoldText();
+export function HoldNotices({ holds = [], wanted }: { holds: Hold[] | undefined; wanted?: Wanted }): ReactNode {
+  const textOf = useHoldText(wanted);
   const open = useOpenHold();
   return (
     <>

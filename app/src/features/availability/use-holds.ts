@@ -2,7 +2,8 @@ import { holdsByCar, type Wanted } from '@fleet/core/availability/free-cars';
 import { type Hold, openingOn, type Span } from '@fleet/core/availability/spans';
 import { reasonNames } from '@fleet/core/blocks/block';
 import type { Day } from '@fleet/core/time/days';
-import { dayOf, toInstant } from '@fleet/core/time/zones';
+import { dayIn, dayOf, toInstant } from '@fleet/core/time/zones';
+import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useAccount, useRecords } from '../../data/hooks';
@@ -19,16 +20,25 @@ export function useHoldsByCar({ pickupAt, returnAt, tripId }: Wanted): Map<strin
 }
 
 /** `Jonah D. has it Jan 5 – Jan 15`, `In the shop Jan 6` */
-export function useHoldText(): (hold: Hold) => string {
+export function useHoldText(wanted?: Wanted): (hold: Hold) => string {
+  const { timezone } = useAccount();
   const format = useFormat();
   const guests = useRecords('guests');
+
+  /** When the clash is a matter of hours, the days alone would not explain it. */
+  function hourOf({ pickupLocal, returnLocal }: Trip): string {
+    if (!wanted) return '';
+    if (dayOf(returnLocal) === dayIn(wanted.pickupAt, timezone)) return `, until ${format.time(returnLocal)}`;
+    return dayOf(pickupLocal) === dayIn(wanted.returnAt, timezone) ? `, from ${format.time(pickupLocal)}` : '';
+  }
+
   return ({ kind, record }) => {
     if (kind === 'block') {
       return `${reasonNames[record.reason]} ${format.period({ from: record.startDate, to: record.endDate })}`;
     }
     const guest = guests.get(record.guestId ?? '')?.name ?? record.guestName;
     const days = format.period({ from: dayOf(record.pickupLocal), to: dayOf(record.returnLocal) });
-    return `${guest ?? `A ${record.platformName ?? 'private'} guest`} has it ${days}`;
+    return `${guest ?? `A ${record.platformName ?? 'private'} guest`} has it ${days}${hourOf(record)}`;
   };
 }
 

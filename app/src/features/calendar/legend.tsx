@@ -15,9 +15,9 @@ const meanings: [Tone, string][] = [
 export const Legend = memo(function Legend(): ReactNode {
   const theme = useTheme();
   return (
-    <Inline aria-hidden wrap gap={2} style={styles.legend}>
+    <Inline aria-hidden wrap gap={0} style={styles.legend}>
       {meanings.map(([tone, meaning]) => (
-        <Inline key={tone} gap={4}>
+        <Inline key={tone} gap={4} style={styles.entry}>
           <View style={[styles.dot, { backgroundColor: theme[tone] }]} />
           <Text variant="caption" maxFontSizeMultiplier={TEXT_GROWTH}>
             {meaning}
@@ -29,6 +29,7 @@ export const Legend = memo(function Legend(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'center', columnGap: 12, paddingBottom: size.gap },
+  legend: { justifyContent: 'center', paddingBottom: size.gap },
+  entry: { paddingHorizontal: 6 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });

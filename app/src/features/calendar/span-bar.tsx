@@ -7,7 +7,7 @@ import { useNow, useRecord } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
 import { dotted, useFormat } from '../../ui/format';
 import { Text } from '../../ui/text';
-import { type Tone, useTheme } from '../../ui/theme';
+import { size, type Tone, useTheme } from '../../ui/theme';
 import { useOpenHold } from '../availability/use-holds';
 import { stateBadges, useTripNames } from '../trips/trip-names';
 import { ROW_HEIGHT, TEXT_GROWTH } from './geometry';
@@ -37,7 +37,7 @@ function TripBar({ trip, ...place }: Place & { trip: Trip }): ReactNode {
   return (
     <Bar
       text={dotted(guest, trip.source === 'private' && trip.guestId && source)}
-      spoken={`${guest}, ${car}, ${times}, ${label}`}
+      details={`${car}, ${times}, ${label}`}
       tone={trip.vehicleId ? tone : 'warning'}
       isPast={state === 'completed' && trip.vehicleId !== null}
       {...place}
@@ -49,27 +49,30 @@ function BlockBar({ block, ...place }: Place & { block: Block }): ReactNode {
   const reason = reasonNames[block.reason];
   const days = useFormat().period({ from: block.startDate, to: block.endDate });
   const car = useRecord('vehicles', block.vehicleId)?.name;
-  return <Bar text={reason} spoken={`${reason}, ${car}, ${days}, Blocked`} tone="muted" {...place} />;
+  return <Bar text={reason} details={`${car}, ${days}, Blocked`} tone="muted" {...place} />;
 }
 
 interface Look {
   text: string;
-  spoken: string;
+  /** What a screen reader says after the text. */
+  details: string;
   tone: Tone;
   /** Faded from the booked colour, so that it cannot be taken for a block. */
   isPast?: boolean;
 }
 
-function Bar({ span, left, width, hidden, text, spoken, tone, isPast }: Place & Look): ReactNode {
+function Bar({ span, left, width, hidden, text, details, tone, isPast }: Place & Look): ReactNode {
   const theme = useTheme();
   const open = useOpenHold();
   const height = ROW_HEIGHT / span.lanes;
+  const reach = Math.max(0, size.touch - width) / 2;
   const colors = isPast
     ? { backgroundColor: theme.tint.info, borderColor: theme.card }
     : { backgroundColor: theme.tint[tone], borderColor: theme[tone] };
   return (
     <Tappable
-      aria-label={spoken}
+      aria-label={`${text}, ${details}`}
+      hitSlop={{ left: reach, right: reach }}
       onPress={() => open(span)}
       style={[styles.target, { left, top: span.lane * height, width: Math.max(width, NARROWEST), height }]}
     >

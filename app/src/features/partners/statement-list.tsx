@@ -4,16 +4,15 @@ import {
   type StatementContent,
   type StatementLine,
   type StatementSection,
-  sumLines,
 } from '@fleet/core/partners/statement';
-import { CARRIED_FORWARD, summaryOf, termsIn } from '@fleet/core/partners/statement-summary';
+import { CARRIED_FORWARD, summaryOf } from '@fleet/core/partners/statement-summary';
 import { type ReactNode, useMemo } from 'react';
 import { Figure, Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Card, Divider, Inline } from '../../ui/layout';
 import { List, type Section } from '../../ui/list';
-import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { LineRow, ShareRow } from './statement-rows';
 
 type Entry = { key: string } & ({ line: StatementLine } | { totalOf: StatementSection });
 
@@ -82,29 +81,6 @@ export function StatementList({ statement, caption, actions, footer }: Props): R
           No trips, costs or payments in this month.
         </Text>
       }
-    />
-  );
-}
-
-function LineRow({ line: { label, from, to, amount, before } }: { line: StatementLine }): ReactNode {
-  const format = useFormat();
-  return (
-    <Row title={label} subtitle={format.period({ from, to })} trailing={<Money amount={amount} color="ink" />}>
-      {before !== 0 && (
-        <Text variant="caption">{`Was ${format.money(before)}, now ${format.money(before + amount)}`}</Text>
-      )}
-    </Row>
-  );
-}
-
-function ShareRow({ section }: { section: StatementSection }): ReactNode {
-  const { share, lines, termsBefore } = section;
-  const base = useFormat().money(sumLines(lines));
-  return (
-    <Row
-      title="Their share"
-      subtitle={termsBefore ? termsIn(section) : `${termsIn(section)} (${base})`}
-      trailing={<Money amount={share} color={share < 0 ? 'danger' : 'accent'} />}
     />
   );
 }

@@ -34,8 +34,9 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   const form = useRecordForm('trips', { record, defaults, together: ['pickupAt', 'returnAt'] });
   const { control } = form;
   const [vehicleId, pickupAt, returnAt] = form.watch(['vehicleId', 'pickupAt', 'returnAt']);
-  const holds = useHoldsByCar({ pickupAt, returnAt, tripId: params.id });
-  const textOf = useHoldText();
+  const wanted = { pickupAt, returnAt, tripId: params.id };
+  const holds = useHoldsByCar(wanted);
+  const textOf = useHoldText(wanted);
   const isTaken = useTakenDays(vehicleId, params.id);
 
   function whyBusy(carId: string): string | undefined {
@@ -56,7 +57,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
       ) : (
         <TripTimes form={form} isBooked={isTaken} />
       )}
-      {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} />}
+      {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} wanted={wanted} />}
       {record?.source !== 'platform' && <MoneyFields form={form} />}
       <Rows>
         <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />

@@ -2,7 +2,7 @@ import { addDays, type Month } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useToday } from '../../data/hooks';
 import { Button, Chip, Tappable } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { Grid } from './grid';
 import { Legend } from './legend';
 import { type CalendarRow, useCalendarRows } from './use-calendar-rows';
-import { useViewport, type Viewport } from './use-viewport';
+import { useSight, useViewport, type Viewport } from './use-viewport';
 
 export function Calendar(): ReactNode {
   const { navigate } = useNavigation();
@@ -31,14 +31,16 @@ function FilledCalendar({ rows }: { rows: CalendarRow[] }): ReactNode {
   const viewport = useViewport(addDays(useToday(), -1));
   return (
     <>
-      <Toolbar month={viewport.month} startAt={viewport.startAt} />
+      <Toolbar viewport={viewport} />
       <Grid rows={rows} viewport={viewport} />
       <Legend />
     </>
   );
 }
 
-const Toolbar = memo(function Toolbar({ month, startAt }: Pick<Viewport, 'month' | 'startAt'>): ReactNode {
+function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
+  const { startAt } = viewport;
+  const month = useSight(viewport, (sight) => sight.month);
   const { navigate } = useNavigation();
   const today = useToday();
   const title = useFormat().month(month);
@@ -65,4 +67,4 @@ const Toolbar = memo(function Toolbar({ month, startAt }: Pick<Viewport, 'month'
       )}
     </Inline>
   );
-});
+}

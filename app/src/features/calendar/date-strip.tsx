@@ -5,24 +5,27 @@ import { useToday } from '../../data/hooks';
 import { useFormat } from '../../ui/format';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { DAY_WIDTH, GRID_WIDTH, NAME_WIDTH, numbersIn, xOf } from './geometry';
-import type { Viewport } from './use-viewport';
+import { DAY_WIDTH, GRID_WIDTH, NAME_WIDTH, xOf } from './geometry';
+import { useDrawnDayNumbers, type Viewport } from './use-viewport';
 
-export const DateStrip = memo(function DateStrip({ days, scrollX }: Pick<Viewport, 'days' | 'scrollX'>): ReactNode {
-  const today = dayNumber(useToday());
+export function DateStrip({ viewport }: { viewport: Viewport }): ReactNode {
+  const { scrollX } = viewport;
   const following = useMemo(() => ({ transform: [{ translateX: Animated.multiply(scrollX, -1) }] }), [scrollX]);
   return (
     <View aria-hidden style={[styles.strip, { borderColor: useTheme().line }]}>
       <View style={styles.opening}>
         <Animated.View style={[styles.dates, following]}>
-          {numbersIn(days).map((day) => (
-            <DateLabel key={day} number={day} isToday={day === today} />
-          ))}
+          <DateLabels viewport={viewport} />
         </Animated.View>
       </View>
     </View>
   );
-});
+}
+
+function DateLabels({ viewport }: { viewport: Viewport }): ReactNode {
+  const today = dayNumber(useToday());
+  return useDrawnDayNumbers(viewport).map((day) => <DateLabel key={day} number={day} isToday={day === today} />);
+}
 
 const DateLabel = memo(function DateLabel({ number, isToday }: { number: number; isToday: boolean }): ReactNode {
   const format = useFormat();

@@ -14,12 +14,3 @@ export const positionAt = (x: number): number => FIRST_DAY + x / DAY_WIDTH;
 
 /** Every day that a record can have, so nothing ever shifts to make room. */
 export const GRID_WIDTH = xOf(dayNumber(ALL_TIME.to) + 1);
-
-/** Day numbers or row numbers, up to but not including `end`. */
-export interface Range {
-  start: number;
-  end: number;
-}
-
-export const numbersIn = ({ start, end }: Range): number[] =>
-  Array.from({ length: end - start }, (_, at) => start + at);

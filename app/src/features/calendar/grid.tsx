@@ -1,30 +1,32 @@
 import { positionOf } from '@fleet/core/availability/spans';
 import { toLocal } from '@fleet/core/time/zones';
-import { memo, type ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount, useNow } from '../../data/hooks';
 import { size, useTheme } from '../../ui/theme';
 import { DateStrip } from './date-strip';
-import { GRID_WIDTH, NAME_WIDTH, numbersIn, type Range, ROW_HEIGHT, xOf } from './geometry';
-import { RowDays } from './row-days';
+import { GRID_WIDTH, NAME_WIDTH, ROW_HEIGHT, xOf } from './geometry';
+import { RowDays, type RowProps } from './row-days';
 import { RowName } from './row-name';
 import type { CalendarRow } from './use-calendar-rows';
-import type { Viewport } from './use-viewport';
+import { useDrawnDayNumbers, useSight, type Viewport } from './use-viewport';
+
+interface Props {
+  rows: CalendarRow[];
+  viewport: Viewport;
+}
 
 /** Cars down, days across. The names lie outside the sideways scroll and the dates outside both, which pins them. */
-export function Grid({ rows, viewport }: { rows: CalendarRow[]; viewport: Viewport }): ReactNode {
-  const { days, restingX } = viewport;
-  const { start, end } = viewport.rows;
-  const drawn = rows.slice(start, end).map((row, at) => ({ row, top: (start + at) * ROW_HEIGHT }));
+export function Grid({ rows, viewport }: Props): ReactNode {
+  const theme = useTheme();
+  const now = positionOf(toLocal(useNow(), useAccount().timezone));
   const height = rows.length * ROW_HEIGHT;
   return (
-    <View style={[styles.card, { backgroundColor: useTheme().card }]}>
-      <DateStrip days={days} scrollX={viewport.scrollX} />
-      <ScrollView role="group" aria-label="Cars" scrollEventThrottle={16} {...viewport.down}>
+    <View style={[styles.card, { backgroundColor: theme.card }]}>
+      <DateStrip viewport={viewport} />
+      <ScrollView role="group" aria-label="Cars" scrollEventThrottle={1} {...viewport.down}>
         <View style={{ height }}>
-          {drawn.map(({ row, top }) => (
-            <RowName key={row.key} car={row.car} top={top} />
-          ))}
+          <DrawnRows part={RowName} rows={rows} viewport={viewport} />
           <Animated.ScrollView
             horizontal
             role="group"
@@ -36,10 +38,9 @@ export function Grid({ rows, viewport }: { rows: CalendarRow[]; viewport: Viewpo
             {...viewport.across}
           >
             <View style={{ width: GRID_WIDTH, height }}>
-              <DayLines days={days} />
-              {drawn.map(({ row, top }) => (
-                <RowDays key={row.key} row={row} top={top} days={days} restingX={restingX} />
-              ))}
+              <DayLines viewport={viewport} />
+              <View style={[styles.line, styles.now, { left: xOf(now), backgroundColor: theme.accent }]} />
+              <DrawnRows part={RowDays} rows={rows} viewport={viewport} />
             </View>
           </Animated.ScrollView>
         </View>
@@ -48,17 +49,16 @@ export function Grid({ rows, viewport }: { rows: CalendarRow[]; viewport: Viewpo
   );
 }
 
-const DayLines = memo(function DayLines({ days }: { days: Range }): ReactNode {
-  const now = positionOf(toLocal(useNow(), useAccount().timezone));
-  return (
-    <>
-      {numbersIn(days).map((day) => (
-        <DayLine key={day} day={day} />
-      ))}
-      <View style={[styles.line, styles.now, { left: xOf(now), backgroundColor: useTheme().accent }]} />
-    </>
-  );
-});
+function DrawnRows({ part: Part, rows, viewport }: Props & { part: ComponentType<RowProps> }): ReactNode {
+  const { first, end } = useSight(viewport, ({ firstRow, endRow }) => ({ first: firstRow, end: endRow }));
+  return rows
+    .slice(first, end)
+    .map((row, at) => <Part key={row.key} row={row} top={(first + at) * ROW_HEIGHT} viewport={viewport} />);
+}
+
+function DayLines({ viewport }: { viewport: Viewport }): ReactNode {
+  return useDrawnDayNumbers(viewport).map((day) => <DayLine key={day} day={day} />);
+}
 
 const DayLine = memo(function DayLine({ day }: { day: number }): ReactNode {
   return <View style={[styles.line, { left: xOf(day), backgroundColor: useTheme().line }]} />;
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, borderRadius: size.radius, overflow: 'hidden' },
   days: { marginLeft: NAME_WIDTH },
   line: { position: 'absolute', top: 0, bottom: 0, width: 1 },
-  now: { width: 2, marginLeft: -1, opacity: 0.55 },
+  now: { width: 1.5 },
 });

@@ -1,43 +1,36 @@
-import { positionOf } from '@fleet/core/availability/spans';
 import { type Day, dayFromNumber } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useRef } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, StyleSheet, type View } from 'react-native';
 import { useAccount } from '../../data/hooks';
 import { usualTimesFrom } from '../availability/use-holds';
-import { GRID_WIDTH, positionAt, type Range, ROW_HEIGHT, xOf } from './geometry';
+import { GRID_WIDTH, positionAt, ROW_HEIGHT } from './geometry';
 import { SpanBar } from './span-bar';
 import type { CalendarRow } from './use-calendar-rows';
+import { useSight, type Viewport } from './use-viewport';
 
-interface Props {
+export interface RowProps {
   row: CalendarRow;
   top: number;
-  days: Range;
-  restingX: number;
+  viewport: Viewport;
 }
 
-/** A phone draws a bordered view as a bitmap, so a span longer than this is cut to the days drawn. */
-const WIDEST_BAR = 1000;
-
-export const RowDays = memo(function RowDays({ row, top, days, restingX }: Props): ReactNode {
-  const [from, until] = [dayFromNumber(days.start), dayFromNumber(days.end)];
-  const spans = row.spans().filter(({ start, end }) => end > from && start < until);
+export const RowDays = memo(function RowDays({ row, top, viewport }: RowProps): ReactNode {
+  const spans = useSight(viewport, ({ firstDay, endDay }) =>
+    row.spans().filter(({ start, end }) => end > firstDay && start < endDay),
+  );
   return (
-    <View style={[styles.row, { top }]}>
-      {row.car && <FreeDays row={row} />}
-      {spans.map((span) => {
-        let [left, right] = [xOf(positionOf(span.start)), xOf(positionOf(span.end))];
-        if (right - left > WIDEST_BAR)
-          [left, right] = [Math.max(left, xOf(days.start)), Math.min(right, xOf(days.end))];
-        const hidden = left < restingX && restingX < right ? restingX - left : 0;
-        return <SpanBar key={span.record.id} span={span} left={left} width={right - left} hidden={hidden} />;
-      })}
-    </View>
+    <>
+      {row.car && <FreeDays row={row} top={top} />}
+      {spans.map((span) => (
+        <SpanBar key={span.record.id} span={span} top={top} viewport={viewport} />
+      ))}
+    </>
   );
 });
 
 /** One target under the whole row, rather than one a day. A screen reader reaches free days through Free cars. */
-const FreeDays = memo(function FreeDays({ row }: { row: CalendarRow }): ReactNode {
+const FreeDays = memo(function FreeDays({ row, top }: Omit<RowProps, 'viewport'>): ReactNode {
   const { navigate } = useNavigation();
   const { timezone } = useAccount();
   const ref = useRef<View>(null);
@@ -58,7 +51,7 @@ const FreeDays = memo(function FreeDays({ row }: { row: CalendarRow }): ReactNod
       tabIndex={-1}
       onPress={withDay(book)}
       onLongPress={withDay(block)}
-      style={StyleSheet.absoluteFill}
+      style={[styles.row, { top }]}
     />
   );
 });

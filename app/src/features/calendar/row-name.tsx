@@ -1,4 +1,3 @@
-import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +6,10 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { useShowTrips } from '../trips/trip-filters';
 import { NAME_WIDTH, ROW_HEIGHT, TEXT_GROWTH } from './geometry';
+import type { RowProps } from './row-days';
 
 /** It also draws the line above its row, which then need not be as long as the grid. */
-export const RowName = memo(function RowName({ car, top }: { car: Vehicle | undefined; top: number }): ReactNode {
+export const RowName = memo(function RowName({ row: { car }, top }: RowProps): ReactNode {
   const { navigate } = useNavigation();
   const showTrips = useShowTrips();
   const open = (): void => (car ? navigate('Vehicle', { id: car.id }) : showTrips({ vehicleId: null }));

@@ -1,88 +1,113 @@
 import { type Day, dayFromNumber, dayNumber, type Month, monthOf } from '@fleet/core/time/days';
-import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { createRef, type RefObject, useLayoutEffect, useState } from 'react';
 import {
   Animated,
+  Dimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   Platform,
   type ScrollView,
-  useWindowDimensions,
+  type ScrollViewProps,
 } from 'react-native';
-import { DAY_WIDTH, NAME_WIDTH, positionAt, type Range, ROW_HEIGHT, xOf } from './geometry';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
 
-type Scrolled = NativeSyntheticEvent<NativeScrollEvent>;
-
-export interface Viewport {
-  /** The days and rows to draw: those in sight, and some to spare on each side. */
-  days: Range;
-  rows: Range;
+/** What to draw: the days and rows in sight, and some to spare on each side. The ends are not included. */
+interface Sight {
+  firstDay: Day;
+  endDay: Day;
+  firstRow: number;
+  endRow: number;
   month: Month;
   /** The left edge, as of when scrolling last came to rest. */
   restingX: number;
+}
+
+/** It never changes. Each part of the calendar watches only its own piece of `sight`, so a scroll renders little. */
+export interface Viewport {
+  sight: StoreApi<Sight>;
   scrollX: Animated.Value;
-  across: {
-    ref: RefObject<ScrollView | null>;
-    contentOffset: { x: number; y: number };
-    onScroll(event: Scrolled): void;
-  };
-  down: { onScroll(event: Scrolled): void };
+  across: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  down: ScrollViewProps;
   startAt(day: Day): void;
 }
 
-// What is drawn moves in steps, so that most frames of a scroll render nothing.
-const DAY_STEP = 4;
-const SPARE_DAYS = 6;
+const SPARE_DAYS = 4;
 const SPARE_ROWS = 2;
 const REST_MS = 120;
 
-const stepAt = (x: number): number => Math.floor(positionAt(x) / DAY_STEP) * DAY_STEP;
-const monthAt = (x: number): Month => monthOf(dayFromNumber(Math.round(positionAt(x)) + 1));
+function daysAt(x: number, width: number): Pick<Sight, 'firstDay' | 'endDay' | 'month'> {
+  const first = Math.floor(positionAt(x));
+  return {
+    firstDay: dayFromNumber(first - SPARE_DAYS),
+    endDay: dayFromNumber(Math.ceil(positionAt(xOf(first) + width)) + SPARE_DAYS),
+    month: monthOf(dayFromNumber(Math.round(positionAt(x)) + 1)),
+  };
+}
+
+function rowsAt(y: number, height: number): Pick<Sight, 'firstRow' | 'endRow'> {
+  const first = Math.max(0, Math.floor(y / ROW_HEIGHT));
+  return { firstRow: Math.max(0, first - SPARE_ROWS), endRow: first + Math.ceil(height / ROW_HEIGHT) + SPARE_ROWS };
+}
+
+function createViewport(firstDay: Day): Viewport {
+  const screen = Dimensions.get('window');
+  // The size is a guess until the grid has been laid out.
+  const view = { x: xOf(dayNumber(firstDay)), y: 0, width: screen.width - NAME_WIDTH, height: screen.height * 0.6 };
+  const inView = (): Omit<Sight, 'restingX'> => ({ ...daysAt(view.x, view.width), ...rowsAt(view.y, view.height) });
+  const sight = createStore<Sight>(() => ({ ...inView(), restingX: view.x }));
+  const scrollX = new Animated.Value(view.x);
+  const ref = createRef<ScrollView>();
+  let resting: ReturnType<typeof setTimeout> | undefined;
+
+  function change(to: Partial<typeof view>): void {
+    Object.assign(view, to);
+    sight.setState(inView());
+  }
+
+  function listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    change({ x: nativeEvent.contentOffset.x });
+    clearTimeout(resting);
+    resting = setTimeout(() => sight.setState({ restingX: view.x }), REST_MS);
+  }
+
+  // On a phone the dates follow the grid without waiting for JavaScript.
+  const useNativeDriver = Platform.OS !== 'web';
+  return {
+    sight,
+    scrollX,
+    across: {
+      ref,
+      contentOffset: { x: view.x, y: 0 },
+      onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { listener, useNativeDriver }),
+      // A covered screen measures nothing, and must be ready when it shows again.
+      onLayout: ({ nativeEvent }) => change({ width: nativeEvent.layout.width || view.width }),
+    },
+    down: {
+      onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
+      onLayout: ({ nativeEvent }) => change({ height: nativeEvent.layout.height || view.height }),
+    },
+    startAt: (day) => ref.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
+  };
+}
 
 export function useViewport(firstDay: Day): Viewport {
-  const { width, height } = useWindowDimensions();
-  const ref = useRef<ScrollView>(null);
-  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [contentOffset] = useState({ x: xOf(dayNumber(firstDay)), y: 0 });
-  const [scrollX] = useState(() => new Animated.Value(contentOffset.x));
-  const [step, setStep] = useState(stepAt(contentOffset.x));
-  const [month, setMonth] = useState(monthAt(contentOffset.x));
-  const [restingX, setRestingX] = useState(contentOffset.x);
-  const [topRow, setTopRow] = useState(0);
-
+  const [viewport] = useState(() => createViewport(firstDay));
+  // A browser ignores `contentOffset`.
   useLayoutEffect(() => {
-    // A browser ignores `contentOffset`.
+    const { ref, contentOffset } = viewport.across;
     ref.current?.scrollTo({ ...contentOffset, animated: false });
-    return () => clearTimeout(restTimer.current);
-  }, [contentOffset]);
+  }, [viewport]);
+  return viewport;
+}
 
-  const onScroll = useMemo(() => {
-    function listener({ nativeEvent }: Scrolled): void {
-      const { x } = nativeEvent.contentOffset;
-      setStep(stepAt(x));
-      setMonth(monthAt(x));
-      clearTimeout(restTimer.current);
-      restTimer.current = setTimeout(() => setRestingX(x), REST_MS);
-    }
-    // On a phone the dates follow the grid without waiting for JavaScript.
-    const useNativeDriver = Platform.OS !== 'web';
-    return Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { listener, useNativeDriver });
-  }, [scrollX]);
+export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Piece): Piece {
+  return useStore(sight, useShallow(pick));
+}
 
-  const daysInSight = Math.ceil((width - NAME_WIDTH) / DAY_WIDTH);
-  return {
-    days: useMemo(
-      () => ({ start: step - SPARE_DAYS, end: step + DAY_STEP + daysInSight + SPARE_DAYS }),
-      [step, daysInSight],
-    ),
-    // The window is taller than the grid, which leaves rows to spare below.
-    rows: { start: Math.max(0, topRow - SPARE_ROWS), end: topRow + Math.ceil(height / ROW_HEIGHT) - SPARE_ROWS },
-    month,
-    restingX,
-    scrollX,
-    across: { ref, contentOffset, onScroll },
-    down: {
-      onScroll: ({ nativeEvent }) => setTopRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT))),
-    },
-    startAt: useCallback((day) => ref.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }), []),
-  };
+export function useDrawnDayNumbers(viewport: Viewport): number[] {
+  const first = useSight(viewport, ({ firstDay }) => dayNumber(firstDay));
+  const end = useSight(viewport, ({ endDay }) => dayNumber(endDay));
+  return Array.from({ length: end - first }, (_, at) => first + at);
 }

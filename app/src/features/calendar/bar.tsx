@@ -1,0 +1,87 @@
+import { positionOf, type Span } from '@fleet/core/availability/spans';
+import { dayNumber } from '@fleet/core/time/days';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Tappable } from '../../ui/buttons';
+import { Text } from '../../ui/text';
+import { size, type Tone, useTheme } from '../../ui/theme';
+import { useOpenHold } from '../availability/use-holds';
+import { ROW_HEIGHT, TEXT_GROWTH, xOf } from './geometry';
+import { useSight, type Viewport } from './use-viewport';
+
+export interface Place {
+  span: Span;
+  /** Of its row. */
+  top: number;
+  viewport: Viewport;
+}
+
+interface Look {
+  text: string;
+  /** What a screen reader says after the text. */
+  details: string;
+  tone: Tone;
+  /** Faded from the booked colour, so that it cannot be taken for a block. */
+  isPast?: boolean;
+}
+
+const HEIGHT = 34;
+const NARROWEST = 8;
+/** A phone may draw a bordered view as a bitmap, so a longer bar is cut to the days drawn. */
+const WIDEST = 1000;
+const ROOM_FOR_TEXT = 28;
+
+/** `hidden` is how much of the bar lies under the names. Its text starts after that. */
+function useExtent({ span, viewport }: Place): { left: number; width: number; hidden: number } {
+  const [start, end] = [xOf(positionOf(span.start)), xOf(positionOf(span.end))];
+  const isCut = end - start > WIDEST;
+  return useSight(viewport, ({ firstDay, endDay, restingX }) => {
+    const left = isCut ? Math.max(start, xOf(dayNumber(firstDay))) : start;
+    const right = isCut ? Math.min(end, xOf(dayNumber(endDay))) : end;
+    const hidden = left < restingX && restingX < right ? restingX - left : 0;
+    return { left, width: Math.max(right - left, NARROWEST), hidden };
+  });
+}
+
+export function Bar({ text, details, tone, isPast, ...place }: Place & Look): ReactNode {
+  const theme = useTheme();
+  const open = useOpenHold();
+  const { left, width, hidden } = useExtent(place);
+  const { span } = place;
+  const laneHeight = ROW_HEIGHT / span.lanes;
+  const height = Math.min(HEIGHT, laneHeight * 0.86);
+  const margin = (laneHeight - height) / 2;
+  const reach = Math.max(0, size.touch - width) / 2;
+  const look = {
+    left,
+    top: place.top + span.lane * laneHeight + margin,
+    width,
+    height,
+    backgroundColor: theme.tint[isPast ? 'info' : tone],
+    borderColor: isPast ? theme.card : theme[tone],
+  };
+  return (
+    <Tappable
+      aria-label={`${text}, ${details}`}
+      hitSlop={{ left: reach, right: reach, top: margin, bottom: margin }}
+      onPress={() => open(span)}
+      style={[styles.bar, look]}
+    >
+      {width - hidden >= ROOM_FOR_TEXT && (
+        <Text
+          variant="label"
+          color={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={TEXT_GROWTH}
+          style={{ marginLeft: hidden + 6 }}
+        >
+          {text}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', minWidth: 0, minHeight: 0, borderRadius: 9, borderWidth: 1 },
+});

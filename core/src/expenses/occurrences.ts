@@ -5,7 +5,7 @@ import { type Expense, expenses } from './expense';
 /** What a recurring expense or a loan would add as its nth expense, or nothing once it has ended. */
 export type Plan = (occurrence: number) => Expense | undefined;
 
-/** How far a plan has got. The count never goes back over a deleted expense, so that one stays deleted. */
+/** How far a plan has got. Deleting an expense leaves the count alone, so that one stays deleted. */
 export interface Progress {
   nextOccurrence: number;
   nextDate: Day | null;

@@ -20,6 +20,10 @@ export const isRunning = ({ record }: RecurringCost): boolean => record.nextDate
 
 export const intervalOf = ({ kind, record }: RecurringCost): Interval => (kind === 'loans' ? 'month' : record.every);
 
+export function subjectOf({ kind, record }: RecurringCost): Pick<RecurringExpense, 'category' | 'note'> {
+  return kind === 'loans' ? { category: 'loan', note: record.lender ?? '' } : record;
+}
+
 export function amountEachTime({ kind, record }: RecurringCost, coin: Cents): Cents {
   return kind === 'loans' ? monthlyPayment(record, coin) : record.amount;
 }

@@ -54,6 +54,7 @@ function* started(series: Series): Lookup<Revised> {
 }
 
 function* revised(draft: Series, previous: Series, stated: Stated, today: Day): Lookup<Revised> {
+  if (Object.keys(stated).length === 0) return { series: draft, changes: [] };
   const from = stated.fromOccurrence ?? previous.nextOccurrence;
   if (from > previous.nextOccurrence) throw fieldRefusal('fromOccurrence', 'That occurrence is not there yet');
   const series = rescheduled(draft, previous, stated, today);
@@ -86,7 +87,8 @@ function rescheduled(draft: Series, previous: Series, stated: Stated, today: Day
   const moved = { ...draft, startDate, startOccurrence: from, skipped: 0 };
   if (!stated.fromOccurrence)
     return { ...moved, skipped: from > 1 ? countUntil(lastChargedDay(previous, draft.every)) : 0 };
-  // Later ones that now lie ahead are taken back, and come again on their day.
+  if (draft.every === previous.every) return moved;
+  // Twelve months must not become twelve years, so those that would now lie ahead are taken back.
   return { ...moved, nextOccurrence: Math.min(previous.nextOccurrence, from + Math.max(countUntil(today), 1)) };
 }
 

@@ -80,6 +80,19 @@ test('a deleted occurrence stays deleted, whatever happens to the rest', () => {
   expect(days()).toEqual(['2026-10-03', '2026-12-03', '2027-01-03', '2027-02-03']);
 });
 
+test('moving the day past today neither revives a deleted occurrence nor loses a receipt', () => {
+  const [first, second] = [aSeries(), aSeries()];
+  first.host.delete('expenses', first.expenses()[3]);
+  second.host.create('receipts', { expenseId: second.expenses()[3].id });
+  for (const { edit, catchUpOn } of [first, second]) {
+    edit({ startDate: '2026-12-20', fromOccurrence: 3 });
+    catchUpOn('2027-02-20');
+  }
+  expect(first.days().slice(2)).toEqual(['2026-12-20', '2027-02-20']);
+  expect(second.days().slice(2)).toEqual(['2026-12-20', '2027-01-20', '2027-02-20']);
+  expect(second.host.all('receipts')).toHaveLength(1);
+});
+
 test('a change from one occurrence on leaves earlier ones, and what else the host wrote', () => {
   const { host, expenses, edit, amounts, catchUpOn } = aSeries();
   host.update('expenses', expenses()[3], { note: 'Paid late', startDate: '2027-01-06' });

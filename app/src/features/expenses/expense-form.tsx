@@ -8,6 +8,7 @@ import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
 import { Rows } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { SplitNotice } from '../finances/split-notice';
 import { LoanNotice } from '../loans/loan-notice';
 import { ReceiptRow } from '../receipts/receipt-row';
@@ -55,6 +56,11 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
       <SplitNotice spread={expenseSpread({ amount, startDate, endDate: endDate ?? startDate })} by="day" />
       {interval && !series && <StartNotice schedule={{ startDate, every: interval, until }} />}
       {interval && series && <EndNotice series={series} until={until} />}
+      {interval && series && interval !== series.every && (
+        <Notice tone="warning">
+          Later ones get new dates. Any that are left over are deleted, with their receipts.
+        </Notice>
+      )}
       {category === 'loan' && <LoanNotice expense={record} vehicleId={vehicleId} />}
       {record &&
         (series ? (

@@ -28,7 +28,7 @@ export function useReceiptDraft(ownerField: 'expenseId' | 'maintenanceId', recor
 
   const saved = receiptsOf(receipts, recordId);
   const isKept = ({ id }: ShownReceipt): boolean => !removedIds.includes(id);
-  const removed = [...receipts.values()].filter((receipt) => !isKept(receipt));
+  const removed = removedIds.filter((id) => receipts.has(id));
   const added = picked.filter(isKept).filter(({ id }) => !receipts.has(id));
   const earlier = saved.filter((receipt) => !picked.some(({ id }) => id === receipt.id));
 
@@ -42,7 +42,7 @@ export function useReceiptDraft(ownerField: 'expenseId' | 'maintenanceId', recor
       for (const { id, image } of added) {
         await images.add(id, image, () => save({ action: 'create', kind: 'receipts', id, fields }));
       }
-      for (const { id } of removed) await editor.delete('receipts', id);
+      for (const id of removed) await editor.delete('receipts', id);
     },
   };
 }

@@ -1,11 +1,15 @@
 import { categoryNames } from '@fleet/core/expenses/expense';
 import { smallestCoin } from '@fleet/core/money/cents';
-import { amountEachTime, intervalOf, type RecurringCost } from '@fleet/core/recurring-expenses/recurring-costs';
+import {
+  amountEachTime,
+  intervalOf,
+  type RecurringCost,
+  subjectOf,
+} from '@fleet/core/recurring-expenses/recurring-costs';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactNode } from 'react';
-import { useAccount, useRecord } from '../../data/hooks';
+import { type ReactNode, useState } from 'react';
+import { useAccount, useRecord, useRecords } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
 import { Figure, Money } from '../../ui/figures';
@@ -15,37 +19,53 @@ import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { matcherFor, SearchBox } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { categoryIcons } from '../expenses/expense-row';
 import { WaitingMark } from '../offline/waiting-mark';
 import { useRecurringCosts } from './use-recurring-costs';
 
+const SEARCH_FROM = 9;
+
 export function RecurringCostsScreen({ route: { params }, navigation }: ScreenProps<'RecurringCosts'>): ReactNode {
-  const car = useRecord('vehicles', params?.vehicleId);
+  const cars = useRecords('vehicles');
+  const car = cars.get(params?.vehicleId ?? '');
+  const [query, setQuery] = useState('');
   const { running, ended, perMonth } = useRecurringCosts(params?.vehicleId);
   const forCar = car ? { defaults: { vehicleId: car.id } } : {};
   const addExpense = (): void => navigation.navigate('RecurringExpenseForm', forCar);
   const addLoan = (): void => navigation.navigate('LoanForm', forCar);
-  const header = (running.length > 0 || ended.length > 0) && (
+  const count = running.length + ended.length;
+  const matches = matcherFor(query);
+
+  function isFound(cost: RecurringCost): boolean {
+    const { category, note } = subjectOf(cost);
+    return matches(categoryNames[category], note, cars.get(cost.record.vehicleId ?? '')?.name);
+  }
+
+  const header = count > 0 && !query && (
     <Card>
       <Figure variant="hero" label={dotted(car?.name, 'In an average month')} value={perMonth} />
       <Inline wrap>
-        <Button small kind="secondary" icon={Plus} label="Add expense" onPress={addExpense} />
-        <Button small kind="secondary" icon={Plus} label="Add loan" onPress={addLoan} />
+        <Button small kind="secondary" label="Add expense" onPress={addExpense} />
+        <Button small kind="secondary" label="Add loan" onPress={addLoan} />
       </Inline>
     </Card>
   );
   return (
     <Screen fixed title="Recurring costs">
+      {(count >= SEARCH_FROM || query !== '') && (
+        <SearchBox label="Search recurring costs" value={query} onChange={setQuery} />
+      )}
       <List
         header={header}
-        sections={[{ items: running }, { title: 'Ended', items: ended }]}
+        sections={[{ items: running.filter(isFound) }, { title: 'Ended', items: ended.filter(isFound) }]}
         keyOf={({ record }) => record.id}
         renderItem={(cost) => <CostRow cost={cost} />}
         empty={
           <EmptyState
             icon={Repeat}
-            title="Nothing repeats yet"
+            title={query ? 'Nothing matches' : 'Nothing repeats yet'}
             text="Enter insurance, parking or a loan once, and each payment adds itself on its day."
           >
             <Button label="Add a recurring expense" onPress={addExpense} />
@@ -62,8 +82,7 @@ function CostRow({ cost }: { cost: RecurringCost }): ReactNode {
   const format = useFormat();
   const { id, vehicleId, nextDate } = cost.record;
   const car = useRecord('vehicles', vehicleId);
-  const { category, note } =
-    cost.kind === 'loans' ? { category: 'loan' as const, note: cost.record.lender } : cost.record;
+  const { category, note } = subjectOf(cost);
   const trailing = (
     <>
       <Money amount={amountEachTime(cost, smallestCoin(useAccount().currency))} />

@@ -25,9 +25,10 @@ export function useOfferToEndCosts(car: Vehicle | undefined): () => Promise<void
     const counts = [...groupBy(running, ({ kind }) => kind)].map(([kind, { length }]) =>
       format.count(length, kinds[kind].noun),
     );
+    const aboutLoans = running.some(({ kind }) => kind === 'loans') ? ' A loan is marked paid off.' : '';
     const agrees = await confirm({
       title: 'End its recurring costs too?',
-      text: `${car.name} has ${listed(counts)}, at ${format.money(perMonth)} a month. Those up to today stay in your totals.`,
+      text: `${car.name} has ${listed(counts)}, at ${format.money(perMonth)} a month. Those up to today stay in your totals.${aboutLoans}`,
       yes: 'End them today',
       no: 'Keep them running',
       harmless: true,

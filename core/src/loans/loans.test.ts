@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { someBooks } from '../../../test/books';
 import { sumOf } from '../collections';
+import { buildReport } from '../reports/report';
+import { taxSummaryOf } from '../reports/tax-summary';
 import { monthlyPayment, paymentsOf, standingOn } from './amortization';
 
 function aLoan(fields) {
@@ -18,6 +20,14 @@ test('20,000 at 6% over 60 months is 386.66 a month, of which 100.00 is interest
     { startDate: '2027-01-01', amount: 386_66, interest: 97_13 },
   ]);
   expect(standingOn('2027-01-07', loan, 1).owed).toBe(19_135_72);
+});
+
+test('the tax summary counts only a loan’s interest', () => {
+  const { books, account } = aLoan().host;
+  const scope = { period: { from: '2026-01-01', to: '2026-12-31' }, basis: 'paid', vehicleIds: null };
+  const { total, scheduleC } = taxSummaryOf(books, buildReport(books, scope, account, '2027-01-07'));
+  expect(total.expenses).toBe(773_32);
+  expect(sumOf(scheduleC.items, ({ amount }) => amount)).toBe(198_57);
 });
 
 test('after the last payment nothing is owed, and nothing more is added', () => {

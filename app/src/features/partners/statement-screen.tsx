@@ -46,7 +46,7 @@ function Exports({ statement }: { statement: PartnerStatement }): ReactNode {
   if (useIsWaiting(statement.id)) {
     return (
       <Notice tone="muted" icon={CloudOff}>
-        Waiting to send. Its figures are final, and it can be shared, once it reaches the server.
+        Waiting to send. Once it reaches the server, its figures are final and you can share it.
       </Notice>
     );
   }

@@ -22,6 +22,7 @@ import { reportsScreens } from '../wiring/reports';
 import { scheduleScreens } from '../wiring/schedule';
 import { statementsScreens } from '../wiring/statements';
 import { supportScreens } from '../wiring/support';
+import { withCrashBoundary } from './crash-boundary';
 import type { Routes } from './routes';
 import { Tabs } from './tabs';
 
@@ -41,7 +42,7 @@ export const Navigator = memo(function Navigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OfflineBanner />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withCrashBoundary} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AdjustmentForm" component={AdjustmentForm} />
         <Stack.Screen name="ExpenseForm" component={ExpenseForm} />

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DashboardScreen } from '../features/dashboard/dashboard-screen';
 import { FinancesScreen } from '../features/finances/finances-screen';
+import { UnreadDot } from '../features/messages/unread-dot';
 import { MoreScreen } from '../features/more/more-screen';
 import { TripsScreen } from '../features/trips/trips-screen';
 import { FleetScreen } from '../features/vehicles/fleet-screen';
@@ -16,6 +17,7 @@ import { type Glyph, Icon } from '../ui/icon';
 import { Inline } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
+import { withCrashBoundary } from './crash-boundary';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +32,11 @@ const icons: Record<keyof TabRoutes, Glyph> = {
 
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={withCrashBoundary}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Fleet" component={FleetScreen} />
@@ -67,6 +73,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             >
               {name}
             </Text>
+            {name === 'More' && <UnreadDot />}
           </Tappable>
         );
       })}

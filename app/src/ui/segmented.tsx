@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Tappable } from './buttons';
-import { Inline } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -15,7 +14,15 @@ interface Props<Option extends string> {
 export function Segmented<Option extends string>({ options, value, onChange }: Props<Option>): ReactNode {
   const theme = useTheme();
   return (
-    <Inline role="tablist" gap={0} wrap style={[styles.track, { backgroundColor: theme.line }]}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.track, { backgroundColor: theme.line }]}
+      contentContainerStyle={styles.segments}
+    >
       {options.map((option) => (
         <Tappable
           key={option}
@@ -33,12 +40,13 @@ export function Segmented<Option extends string>({ options, value, onChange }: P
           </Text>
         </Tappable>
       ))}
-    </Inline>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: 12 },
+  track: { flexGrow: 0, flexShrink: 0, borderRadius: 12 },
+  segments: { flexGrow: 1 },
   segment: { flexGrow: 1, alignItems: 'center', borderWidth: 3, borderRadius: 12, paddingHorizontal: 4 },
   roomyText: { fontSize: 13 },
 });

@@ -79,7 +79,7 @@ export function NumberField<Values extends FieldValues>({
   const { input, error } = useTypedNumber(props, wholeNumbers);
   return (
     <WithError error={error}>
-      <InputRow label={props.label} unit={unit} inputMode="numeric" {...input} />
+      <InputRow label={props.label} unit={unit} inputMode="numeric" selectTextOnFocus {...input} />
     </WithError>
   );
 }

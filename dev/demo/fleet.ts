@@ -89,7 +89,6 @@ export async function fillDemoFleet(write: Write): Promise<void> {
   ) as Table;
   await importTripExport(write, await readTripExport(table, 'USD'), { paidBefore: addDays(today, -2) }, write);
   await addPrivateTrips(write, ids.get('Wrangler'), today);
-  await addDemoSchedule(write);
   await addDemoCare(write);
   await addDemoMail(write);
   await addDemoOffline(write);
@@ -97,6 +96,7 @@ export async function fillDemoFleet(write: Write): Promise<void> {
   await addDemoSupport(write);
   await addDemoCosts(write);
   await addDemoStatements(write);
+  await addDemoSchedule(write);
 }
 
 /** A regular borrows a car for two nights whenever it is free. */

@@ -16,6 +16,7 @@ async function openFile(host, contents) {
 test('the host ticks a card statement’s business rows, and the next one follows those choices', async () => {
   const host = await server.newHost();
   const car = await host.post('/vehicles', { name: 'Corolla' });
+  await host.post('/vehicles', { name: 'Van' });
   await host.post('/expenses', { category: 'registration', amount: '312.44', startDate: '2026-12-21' });
   const phone = await openFile(host, sample('bank/card_purchases_positive.csv'));
   await phone.sees(/Description: “Merchant Name”.*Spending: positive amounts/);
@@ -30,6 +31,8 @@ test('the host ticks a card statement’s business rows, and the next one follow
   await phone.tap('PALO VERDE GROCER');
   await phone.choose('Category:', 'Cleaning');
   await phone.tap('Business expense');
+  await phone.tap('Back');
+  await phone.tap('Keep choosing');
   await phone.tap('Import 9 expenses');
   await phone.sees('9 new expenses, $1,495.60 in all');
   expect((await host.list('/expenses')).filter(({ vehicleId }) => vehicleId === car.id)).toHaveLength(3);
@@ -57,7 +60,10 @@ test('a toll statement leads to the tolls that are yet to be claimed', async () 
   await phone.tap('Import 15 tolls');
   await phone.tap('See tolls to claim');
   await phone.seesFigure('Not reimbursed yet', '$13.00');
-  await phone.sees('$6.50 · Jan 1 · 6 days old');
+  await phone.sees('This leaves out 7 tolls with no car');
+  await phone.tap(/\$6.50 · Jan 1 · 6 days old/);
+  await phone.seesFigure('Tolls paid', '$13.00');
+  await phone.seesFigure('Reimbursed', '$0.00');
 });
 
 test('a spreadsheet with unclear dates asks, and its columns can be put right', async () => {

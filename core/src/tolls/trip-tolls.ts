@@ -8,7 +8,7 @@ import type { Trip } from '../trips/trip';
 /** An expense that a toll statement gave a time. */
 export interface Toll {
   id: string;
-  vehicleId: string;
+  vehicleId: string | null;
   at: LocalTime;
   amount: Cents;
   place: string;
@@ -31,7 +31,7 @@ const tollsByCar = memoized((expenses: Books['expenses']) => {
   const tolls: Toll[] = [];
   for (const { id, vehicleId, category, startDate, tollAt, amount, note } of expenses.values()) {
     // The day is the expense's own, which the host may have corrected.
-    if (tollAt && vehicleId && category === 'tolls')
+    if (tollAt && category === 'tolls')
       tolls.push({ id, vehicleId, at: startDate + tollAt.slice(10), amount, place: note });
   }
   return groupBy(
@@ -39,6 +39,9 @@ const tollsByCar = memoized((expenses: Books['expenses']) => {
     ({ vehicleId }) => vehicleId,
   );
 });
+
+/** They belong to no trip until they are given a car. */
+export const tollsWithoutCar = (expenses: Books['expenses']): Toll[] => tollsByCar(expenses).get(null) ?? [];
 
 const adjustmentsByTrip = memoized((adjustments: Books['adjustments']) =>
   groupBy(adjustments.values(), ({ tripId }) => tripId),

@@ -154,6 +154,14 @@ test.each([
     '2026-12-30,SHELL,1040.50,Debit',
     '2027-01-02,ACME,9.00,Credit',
   ],
+  ['semicolons', 'Date;Description;Amount, USD', '2026-12-30;SHELL;-1040,50', '2027-01-02;ACME;9'],
+  [
+    'an opening balance',
+    'Date,Description,Amount',
+    '12/01/2026,Beginning balance,',
+    '12/30/2026,SHELL,-1040.50',
+    '01/02/2027,ACME,9',
+  ],
   ['no header', '"12/30/2026","-1040.50","*","","SHELL"', '"01/02/2027","9.00","*","","ACME"'],
   ['German titles', 'Buchungstag;Verwendungszweck;Umsatz', '30.12.2026;SHELL;-1.040,50', '02.01.2027;ACME;9,00'],
   [
@@ -186,6 +194,7 @@ test('dates that could be day-first or month-first are asked about', async () =>
 test.each([
   ['2026-12-21,SHELL,lots\n', 'Amount “lots” is not an amount'],
   ['2026-12-21,SHELL,-€5.00\n', 'is not in USD'],
+  ['2026-12-21,SHELL,\n', 'Amount is empty'],
   ['2026-13-45,SHELL,-5.00\n', 'is not a date'],
   ['2026-12-21,SHELL,-1,205.00\n', 'more than the header’s 3 columns'],
   ['2026-12-21,SHELL,-12', 'may be cut off'],

@@ -55,6 +55,9 @@ export async function linkCars(
   }
 
   const links = new Map<string, string>();
+  const [first, second] = fleet.filter(({ status }) => status !== 'inactive');
+  // A host with one car should never have to pick it.
+  if (first && !second && named.size === 0) links.set('', first.id);
   const carOf = ({ car }: Line): string | null => links.get(comparable(car)) ?? null;
   const cars: LinkedCars = { inFile: [], added: [], learned: new Map(), carOf, exists };
   for (const [key, own] of named) {

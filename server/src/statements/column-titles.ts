@@ -70,7 +70,8 @@ export function guessKind(keys: string[]): StatementKind {
 }
 
 export function isStatementHeader(keys: string[]): boolean {
-  const kind = guessKind(keys);
   // A summary above the table, such as “Statement date, 01/07/2027, Amount due, 40.00”, holds values too.
-  return names(keys, kind, 'date') && names(keys, kind, 'amount') && !keys.some((key) => /^\d{5,}$/.test(key));
+  if (keys.length < 2 || keys.some((key) => /^\d{5,}$/.test(key))) return false;
+  const kind = guessKind(keys);
+  return names(keys, kind, 'date') && names(keys, kind, 'amount');
 }

@@ -1,5 +1,6 @@
 import { groupBy } from '@fleet/core/collections';
 import { comparable } from '@fleet/core/imports/car-reference';
+import { toDecimal } from '@fleet/core/money/cents';
 import { put } from '@fleet/core/records/books';
 import { derivedId } from '@fleet/core/records/derived-id';
 import { dayOf } from '@fleet/core/time/zones';
@@ -7,11 +8,12 @@ import type { Scope } from '../db/scope';
 import { findRecords, saveChanges } from '../records/store';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
-import type { Line } from './read-line';
-import { differs, isCancelled, tripOf } from './trip-of-row';
+import { isCancelled, type Line } from './read-line';
+import { differs, tripOf } from './trip-of-row';
 
-const slotOf = (vehicleId: string | null, from: string, to: string): string =>
-  `${vehicleId} ${dayOf(from)} ${dayOf(to)}`;
+/** A trip's days, with its car or, where a file names none, its amount. */
+const slotOf = (carOrAmount: string | null, from: string, to: string): string =>
+  `${carOrAmount} ${dayOf(from)} ${dayOf(to)}`;
 
 /** For a host's own list of trips, or another platform's export. */
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
@@ -19,6 +21,7 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
   const { platformName } = layout;
   const fresh = newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
   const references = bookingNumbers(platformName ? lines : []);
+  const numberOf = ({ line }: PlannedRow): string | null => (references.has(line.reference) ? line.reference : null);
   const idOf = ({ key }: PlannedRow): string => derivedId(scope.accountId, key);
 
   const own = await findRecords(scope, 'trips', { id: { oneOf: fresh.map(idOf) } });
@@ -34,7 +37,7 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
   );
 
   const rows = fresh.map((row): PlannedRow => {
-    const externalRef = references.has(row.line.reference) ? row.line.reference : null;
+    const externalRef = numberOf(row);
     const booking = externalRef ? byNumber.get(externalRef) : undefined;
     // A trip that came from the platform's own mail or export knows more than a spreadsheet does.
     if (booking?.source === 'private' && differs(booking, row.line))
@@ -46,7 +49,8 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
     if (isRebooked) return { ...row, recordId: derivedId(idOf(row), row.line.reference) };
 
     const added = { ...row, recordId: idOf(row) };
-    if (row.vehicleId && !isCancelled(row.line) && taken.has(slotOf(row.vehicleId, row.date, row.endDate)))
+    const slot = slotOf(row.vehicleId ?? toDecimal(row.line.amount), row.date, row.endDate);
+    if (!isCancelled(row.line) && taken.has(slot))
       return { ...added, standing: 'match', ticked: false, match: { date: row.date, label: 'trip' } };
     return offered.has(row.key) ? { ...added, standing: 'left_out', ticked: false } : added;
   });
@@ -58,8 +62,7 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
         write,
         ticked.map((row) => {
           const id = row.recordId ?? idOf(row);
-          const externalRef = references.has(row.line.reference) ? row.line.reference : null;
-          return put('trips', tripOf(row, { id, externalRef, stored: byId.get(id) }, planning));
+          return put('trips', tripOf(row, { id, externalRef: numberOf(row), stored: byId.get(id) }, planning));
         }),
       ),
   };
@@ -74,12 +77,11 @@ function bookingNumbers(lines: Line[]): Set<string> {
 async function bookedSlots({ tx, accountId }: Scope): Promise<{ id: string; slot: string }[]> {
   const trips = await tx
     .selectFrom('trips')
-    .select(['id', 'vehicleId', 'pickupLocal', 'returnLocal'])
+    .select(['id', 'vehicleId', 'grossAmount', 'pickupLocal', 'returnLocal'])
     .where('accountId', '=', accountId)
     .where('cancelledAt', 'is', null)
     .execute();
-  return trips.map(({ id, vehicleId, pickupLocal, returnLocal }) => ({
-    id,
-    slot: slotOf(vehicleId, pickupLocal, returnLocal),
-  }));
+  return trips.flatMap(({ id, vehicleId, grossAmount, pickupLocal, returnLocal }) =>
+    [vehicleId, grossAmount].map((mark) => ({ id, slot: slotOf(mark, pickupLocal, returnLocal) })),
+  );
 }

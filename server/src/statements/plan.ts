@@ -33,12 +33,15 @@ export interface Planning {
 /** Each line as a new, ticked row. Identical lines are numbered, so two in one file stay two. */
 export function newRows(
   lines: Line[],
-  { layout, cars }: Planning,
+  { layout, cars, options }: Planning,
   identify: (line: Line) => (string | number)[],
 ): PlannedRow[] {
+  // Hosts keep a sheet for each car, and then only the file's name tells two cars' rows apart.
+  const mayBeOneCars = layout.kind.endsWith('_sheet') && layout.columns.car === undefined;
+  const sheet = mayBeOneCars ? [options.name ?? ''] : [];
   const counts = new Map<string, number>();
   return lines.map((line) => {
-    const identity = digestOf(identify(line));
+    const identity = digestOf([...sheet, ...identify(line)]);
     const count = (counts.get(identity) ?? 0) + 1;
     counts.set(identity, count);
     return {

@@ -21,6 +21,9 @@ export interface Line {
   status: string;
 }
 
+export const isCancelled = ({ status }: Pick<Line, 'status'>): boolean =>
+  /cancel|annul|declined|rejected|expired/i.test(status);
+
 type Figures = Pick<Line, 'start' | 'end' | 'amount' | 'fee'>;
 
 /** Throws `UnreadableRow` with the cause. */
@@ -45,6 +48,7 @@ function costFigures({ text, amount, time }: RowCells, { spending }: Layout): Fi
   const start = time('date', 'time', '12:00');
   const end = text('endDate') ? time('endDate', 'endTime', '12:00') : start;
   if (dayOf(end) < dayOf(start)) throw new UnreadableRow('Its last day comes before its first.');
+  if (!text('amount') && !text('moneyIn')) throw new UnreadableRow('Amount is empty.');
 
   const written = amount('amount');
   const direction = directionOf(text('direction'));
@@ -58,7 +62,7 @@ function tripFigures({ text, amount, time }: RowCells): Figures {
   const atSameHour = time('endDate', 'endTime', start.slice(11));
   const end = atSameHour > start ? atSameHour : time('endDate', 'endTime', '23:59');
   if (end <= start) throw new UnreadableRow('The trip does not end after it starts.');
-  if (!text('amount') && !text('status')) throw new UnreadableRow('Amount is empty.');
+  if (!text('amount') && !isCancelled({ status: text('status') })) throw new UnreadableRow('Amount is empty.');
 
   const earned = amount('amount');
   return { start, end, amount: Math.max(earned, 0), fee: Math.abs(amount('fee')) + Math.max(0 - earned, 0) };

@@ -10,7 +10,8 @@ import { type RowFormat, splitOffset } from './row-cells';
 
 /** A preview lists every row on a phone. */
 const ROW_LIMIT = 50_000;
-const TOTALS = /^((grand |sub)?(total|sum)s?:?$|(beginning|opening|ending|closing) balance)/i;
+const TOTAL = /^(grand |sub)?(total|sum)s?:?$/i;
+const BALANCE = /^(beginning|opening|ending|closing) balance/i;
 const HAS_TIME = /\d:\d\d|^\d{5}[.,]\d/;
 const MIDNIGHT = /[ T](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
 
@@ -48,10 +49,12 @@ export function readLines(
       lines.push(readLine(row, format));
     } catch (error) {
       if (!(error instanceof UnreadableRow)) throw error;
-      const isDated = /\d/.test(row.cells[layout.columns.date ?? -1] ?? '');
-      const isTotals = !isDated && row.cells.some((cell) => TOTALS.test(cell.trim()));
-      const message = isTotals ? 'It holds a total, and is not counted.' : error.message;
-      problems.push({ row: row.number, message, unreadable: !isTotals });
+      const cutOff = row === cutRow || (row.brokenQuotes && row === rows.at(-1));
+      problems.push(
+        holdsTotal(row, layout) && !cutOff
+          ? { row: row.number, message: 'It holds a total, and is not counted.', unreadable: false }
+          : { row: row.number, message: error.message, unreadable: true, cutOff },
+      );
     }
   }
   if (lines[0] && layout.kind === 'toll_statement' && layout.columns.time === undefined && !format.datesHaveTimes) {
@@ -59,6 +62,12 @@ export function readLines(
     problems.push({ row: lines[0].row, message, unreadable: false });
   }
   return { lines, problems };
+}
+
+function holdsTotal({ cells }: Row, { columns }: Layout): boolean {
+  // With a date, “Total” is more likely the filling station.
+  const isDated = /\d/.test(cells[columns.date ?? -1] ?? '');
+  return cells.some((cell) => BALANCE.test(cell.trim()) || (!isDated && TOTAL.test(cell.trim())));
 }
 
 function formatOf(rows: Row[], layout: Layout, { account, options }: Upload): RowFormat {

@@ -95,3 +95,17 @@ test('a file with a column still to set gets a preview, but no import', async ()
   });
   expect((await host.refusal(file, choices)).message).toContain('No column is set for “Return”');
 });
+
+test.each([
+  ['expenses', csv('Date,Item,Cost', '2026-12-01,Insurance,120')],
+  ['trips', csv('Pickup,Return,Price', '2026-12-01,2026-12-03,120')],
+])('with a sheet of %s for each car, an equal row in the next sheet is flagged, not dropped', async (path, file) => {
+  const host = await newHost();
+  const jeep = await host.post('/vehicles', { name: 'Jeep' });
+  await host.import(file, {}, 'name=jeep.csv');
+  const van = await host.post('/vehicles', { name: 'Van' });
+  expect(await host.import(file, {}, 'name=jeep.csv')).toMatchObject({ created: 0, unchanged: 1 });
+  expect(await host.import(file, {}, 'name=van.csv')).toMatchObject({ created: 0, leftOut: 1 });
+  await host.import(file, { rows: { 2: { ticked: true, vehicleId: van.id } } }, 'name=van.csv');
+  expect((await host.list(`/${path}`)).map(({ vehicleId }) => vehicleId).sort()).toEqual([jeep.id, van.id].sort());
+});

@@ -1,4 +1,5 @@
-import { toDecimal } from '@fleet/core/money/cents';
+import { sumOf } from '@fleet/core/collections';
+import { fromDecimal, toDecimal } from '@fleet/core/money/cents';
 import { emptyBooks, withChanges } from '@fleet/core/records/books';
 import { changesOf } from '@fleet/core/records/changes-page';
 import { tollsOfTrip, tollsToClaim } from '@fleet/core/tolls/trip-tolls';
@@ -45,6 +46,15 @@ test('each toll of the sample goes to its car, by tag, plate or former plate, an
     ),
   ).toEqual(expected.perTrip);
   expect(tollsToClaim(books)).toMatchObject({ total: 1300, claims: [{ trip: { externalRef: '90020417' } }] });
+  const { rows, total } = await host.finances();
+  const costOf = (listingId) =>
+    sumOf(rows, (row) =>
+      books.vehicles.get(row.vehicleId)?.platformVehicleRef === listingId ? fromDecimal(row.expenses) : 0,
+    );
+  expect(expected.perCar).toMatchObject(
+    expected.perCar.map(({ listingId }) => ({ total: toDecimal(costOf(listingId)) })),
+  );
+  expect(total.expenses).toBe(expected.totalTolls);
   expect(await host.upload('tolls.csv', TOLLS)).toMatchObject({ created: 0, updated: 0, unchanged: 15 });
 });
 

@@ -1,11 +1,9 @@
 import { dayIn, dayOf, toInstant } from '@fleet/core/time/zones';
 import { type Trip, trips } from '@fleet/core/trips/trip';
 import type { PlannedRow, Planning } from './plan';
-import type { Line } from './read-line';
+import { isCancelled, type Line } from './read-line';
 
 const unmanaged = trips.managed.parse({});
-
-export const isCancelled = ({ status }: Line): boolean => /cancel|annul|declined|rejected|expired/i.test(status);
 
 /** A cancelled row usually keeps the price that was never paid. */
 function moneyOf(line: Line): Pick<Trip, 'grossAmount' | 'platformFee'> {

@@ -33,7 +33,7 @@ uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async
     ? await reading(c, (scope) => file.apply({ ...scope, account, now: c.var.services.now() }))
     : await writing(c, (write) => file.apply(write, write));
   const problems = report.problems.map((each) =>
-    each.unreadable && each.row === cutRow ? { ...each, cutOff: true } : each,
+    each.unreadable && each.row === cutRow ? { cutOff: true, ...each } : each,
   );
   return c.json(uploadReport.encode({ ...report, problems }));
 });

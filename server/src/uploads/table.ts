@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sortBy } from '@fleet/core/collections';
 import { Refusal } from '@fleet/core/refusal';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
@@ -42,33 +43,40 @@ export function textOf(bytes: Uint8Array): string {
 
 /** Finds the header that `isHeader` accepts, whatever the separator and below any titles. */
 export function findTable(text: string, isHeader: (columnKeys: string[]) => boolean): Table | undefined {
-  for (const { delimiter, rows } of openingsOf(text)) {
+  const candidates = openingsOf(text).map(({ delimiter, rows }) => {
     const header = rows.find((cells) => isHeader(cells.map(columnKey)));
-    if (header) return tableOf(text, delimiter, header, rows.indexOf(header) + 1);
-  }
-  return undefined;
+    return header && tableOf(text, delimiter, header, rows.indexOf(header) + 1);
+  });
+  return widest(candidates);
 }
 
 /** Finds a table whose titles are unfamiliar, or that has none, by its first record. */
 export function findTableByRows(text: string, isRecord: (cells: string[]) => boolean): Table | undefined {
-  for (const { delimiter, rows } of openingsOf(text)) {
+  const candidates = openingsOf(text).map(({ delimiter, rows }) => {
     const first = rows.find(isRecord);
-    if (!first) continue;
+    if (!first) return undefined;
     const above = rows.slice(0, rows.indexOf(first));
     const header = above.findLast((cells) => cells.filter((cell) => /^\D+$/.test(cell)).length > first.length * 0.7);
     // With no header, whatever is above may be a damaged record, which must not go unmentioned.
     return tableOf(text, delimiter, header ?? first.map(() => ''), header ? rows.indexOf(header) + 1 : 0);
-  }
-  return undefined;
+  });
+  return widest(candidates);
+}
+
+/** The wrong separator can give a plausible table too, but one with fewer columns. */
+function widest(tables: (Table | undefined)[]): Table | undefined {
+  return sortBy(tables, (table) => table?.header.length ?? 0, 'descending')[0];
 }
 
 const openingOf = (text: string): string => withoutPadding(text.slice(0, ROW_LENGTH_LIMIT));
 
 /** A file's first rows, as each separator would part them. */
-function* openingsOf(text: string): Generator<{ delimiter: string; rows: string[][] }> {
+function openingsOf(text: string): { delimiter: string; rows: string[][] }[] {
   const opening = openingOf(text);
-  for (const delimiter of SEPARATORS)
-    yield { delimiter, rows: Papa.parse<string[]>(opening, { delimiter, preview: TITLE_ROWS_LIMIT }).data };
+  return SEPARATORS.map((delimiter) => ({
+    delimiter,
+    rows: Papa.parse<string[]>(opening, { delimiter, preview: TITLE_ROWS_LIMIT }).data,
+  }));
 }
 
 function tableOf(text: string, delimiter: string, header: string[], headerNumber: number): Table {

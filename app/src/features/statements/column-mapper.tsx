@@ -1,5 +1,5 @@
 import { NAME_LIMIT } from '@fleet/core/records/fields';
-import { roleNames, rolesOf, statementNames, withColumn } from '@fleet/core/statements/layout';
+import { roleNames, rolesOf, type StatementKind, statementNames, withColumn } from '@fleet/core/statements/layout';
 import type { StatementReport } from '@fleet/core/statements/report';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
@@ -20,21 +20,23 @@ interface Props {
 }
 
 /** Lets the host say what the file is, and which column holds what. */
-export function ColumnMapper({ report, upload: { choices, choose, preview }, onClose }: Props): ReactNode {
+export function ColumnMapper({ report, upload: { choices, choose, chooseRows, preview }, onClose }: Props): ReactNode {
   // The report lags behind a choice until the server has read the file again.
   const layout = { ...report.layout, ...choices.layout };
   const { kind, platformName } = layout;
   const columns = report.header.map(({ title, example }, value) => ({ value, label: title, detail: example }));
   const platforms = [...new Set([...usualPlatforms, platformName, null])];
+
+  function changeKind(chosen: StatementKind): void {
+    if (chosen === kind) return;
+    choose({ layout: { kind: chosen } });
+    chooseRows({});
+  }
+
   return (
     <Sheet title="Columns" onClose={onClose}>
       <Rows>
-        <PickerRow
-          label="This file is"
-          options={optionsOf(statementNames)}
-          value={kind}
-          onChange={(chosen) => choose({ layout: chosen === kind ? layout : { kind: chosen } })}
-        />
+        <PickerRow label="This file is" options={optionsOf(statementNames)} value={kind} onChange={changeKind} />
         {kind === 'trip_sheet' ? (
           <PickerRow<string | null>
             label="Booked through"

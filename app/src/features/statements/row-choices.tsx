@@ -21,7 +21,7 @@ const categoryOptions = optionsOf(categoryNames);
 const useCarsOrFleet = (): Option<string | null>[] => [{ value: null, label: 'Fleet-wide' }, ...useCarOptions()];
 
 /** Sets the category or the car of many rows at once. */
-export function BulkChoices({ rows, onChoose }: Props): ReactNode {
+export function BulkChoices({ rows, onChoose, hasCategories }: Props & { hasCategories: boolean }): ReactNode {
   const cars = useCarsOrFleet();
   const count = useFormat().count(rows.length, 'ticked row');
   const [picking, setPicking] = useState<'Category' | 'Car'>();
@@ -31,7 +31,7 @@ export function BulkChoices({ rows, onChoose }: Props): ReactNode {
     <Inline spread wrap>
       <Text variant="caption">For {count}</Text>
       <Inline>
-        <Chip icon={Tag} label="Category" onPress={() => setPicking('Category')} />
+        {hasCategories && <Chip icon={Tag} label="Category" onPress={() => setPicking('Category')} />}
         <Chip icon={Car} label="Car" onPress={() => setPicking('Car')} />
       </Inline>
       {picking === 'Category' && (

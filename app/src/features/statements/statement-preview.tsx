@@ -1,5 +1,5 @@
 import { groupBy } from '@fleet/core/collections';
-import { canBeAdded, choosingFor, withChoices } from '@fleet/core/statements/choices';
+import { canBeAdded, canBeTicked, choosingFor, withChoices } from '@fleet/core/statements/choices';
 import type { RowChoice, StatementReport, StatementRow } from '@fleet/core/statements/report';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useToday } from '../../data/hooks';
@@ -35,7 +35,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   const sections = sectionTitles.map((title) => {
     const items = bySection.get(title) ?? [];
     const ticked = items.some((row) => !row.ticked);
-    const action = (title === sectionOf.new || title === sectionOf.left_out) && (
+    const action = items.some(canBeTicked) && (
       <TextButton
         label={ticked ? 'Tick all' : 'Untick all'}
         hint={`under ${title}`}
@@ -53,7 +53,13 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
       {kind === 'trip_sheet' && <PaidBefore proposed={today} upload={upload} />}
       <Problems problems={report.problems.filter(({ unreadable }) => !unreadable)} />
       {rows.length > 0 && <SearchBox label="Search the rows" value={query} onChange={setQuery} />}
-      {hasCategories && <BulkChoices rows={found.filter((row) => row.ticked && canBeAdded(row))} onChoose={choose} />}
+      {(hasCategories || report.cars.length === 0) && (
+        <BulkChoices
+          hasCategories={hasCategories}
+          rows={found.filter((row) => row.ticked && canBeAdded(row))}
+          onChoose={choose}
+        />
+      )}
     </>
   );
   return (

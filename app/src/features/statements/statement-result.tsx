@@ -2,7 +2,7 @@ import type { StatementReport } from '@fleet/core/statements/report';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
-import { useFormat } from '../../ui/format';
+import { listed, useFormat } from '../../ui/format';
 import { carsAdded, Imported, SeeProfitButton } from '../imports/imported';
 import { rowNouns } from './statement-words';
 
@@ -10,9 +10,12 @@ export function StatementResult({ report }: { report: StatementReport }): ReactN
   const { navigate } = useNavigation();
   const format = useFormat();
   const { kind, created, updated, unchanged, leftOut, removed, total, lastDay } = report;
+  const rest = Object.entries({ changed: updated, 'already here': unchanged, 'left out': leftOut })
+    .filter(([, count]) => count > 0)
+    .map(([fate, count]) => `${format.number(count)} ${fate}`);
   const lines = [
     `${format.count(created, `new ${rowNouns[kind]}`)}, ${format.money(total)} in all.`,
-    `${format.number(updated)} changed, ${format.number(unchanged)} already here, ${format.number(leftOut)} left out.`,
+    rest.length > 0 && `${listed(rest)}.`,
     removed > 0 && `${format.count(removed, 'top-up')} taken out of your expenses.`,
     carsAdded(report.cars, format),
   ];

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { matcherFor, SearchBox } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { useTripNames } from '../trips/trip-names';
+import { CarlessTolls } from './carless-tolls';
 import { useTollAge } from './toll-age';
 
 const SEARCH_FROM = 8;
@@ -39,6 +40,7 @@ export function TollsToClaimScreen(): ReactNode {
   if (claims.length === 0)
     return (
       <Screen title="Tolls to claim">
+        <CarlessTolls />
         <EmptyState
           icon={Ticket}
           title="No tolls to claim"
@@ -56,6 +58,7 @@ export function TollsToClaimScreen(): ReactNode {
           Oldest first. A reimbursement can take two months, and shows once you import a newer trip export.
         </Text>
       </Card>
+      <CarlessTolls />
       {(claims.length >= SEARCH_FROM || query !== '') && (
         <SearchBox label="Search guest, car or reservation" value={query} onChange={setQuery} />
       )}

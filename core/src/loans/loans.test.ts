@@ -24,7 +24,7 @@ test('20,000 at 6% over 60 months is 386.66 a month, of which 100.00 is interest
 
 test('the tax summary counts only a loan’s interest', () => {
   const { books, account } = aLoan().host;
-  const scope = { period: { from: '2026-01-01', to: '2026-12-31' }, basis: 'paid', vehicleIds: null };
+  const scope = { period: { from: '2026-01-01', to: '2026-12-31' }, basis: 'paid', vehicleIds: [] };
   const { total, scheduleC } = taxSummaryOf(books, buildReport(books, scope, account, '2027-01-07'));
   expect(total.expenses).toBe(773_32);
   expect(sumOf(scheduleC.items, ({ amount }) => amount)).toBe(198_57);

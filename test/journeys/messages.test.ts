@@ -10,6 +10,8 @@ async function openMessages(phone) {
   await phone.tap('Messages');
 }
 
+const bringToFront = ({ page }) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 async function openBackOffice() {
   const office = await openPhone(undefined, { viewport: { width: 1100, height: 844 } });
   await office.page.goto(`${server.url}/support`);
@@ -30,6 +32,7 @@ async function checkAccessibility({ page }, name) {
 test('a question goes from the assistant to an agent, whose reply notifies the host', async () => {
   const [host, agent] = [await server.newHost(), await newAgent(server)];
   const phone = await openPhone(host);
+  await phone.page.evaluate(() => localStorage.setItem('push-permission', 'granted'));
   await openMessages(phone);
   await checkAccessibility(phone, 'no-messages');
   await phone.tap('How much did I make last month');
@@ -60,16 +63,17 @@ test('a question goes from the assistant to an agent, whose reply notifies the h
   await office.sees('Answered');
   await checkAccessibility(office, 'back-office-conversation');
 
+  await bringToFront(phone);
+  const pushes = () => phone.page.evaluate(() => JSON.parse(localStorage.getItem('push-shown')));
+  await expect.poll(pushes).toMatchObject([{ title: 'Support replied' }]);
   await phone.sees('1 unread');
-  await phone.tap('Messages');
+  await phone.page.evaluate(([detail]) => dispatchEvent(new CustomEvent('push-tap', { detail })), await pushes());
   await phone.sees('Leave it open overnight.');
   await checkAccessibility(phone, 'support-reply');
 
   await office.tap('Close conversation');
   await office.sees('Nobody is waiting');
-  await phone.page.reload();
-  await phone.tab('More');
-  await phone.tap('Messages');
+  await bringToFront(phone);
   await phone.sees('Robin closed the conversation');
   await phone.sees('Talk to a person', 'button');
   await phone.tap(/^Back$/);
@@ -90,6 +94,28 @@ test('a message written offline is marked Not sent, and is answered once there i
   await phone.seesNo('Not sent');
   await phone.tap('Open Fleet');
   await phone.sees('Fleet', 'heading');
+});
+
+test('each screen that an article names opens from an answer', async () => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  const articles = server.services.database.kysely.selectFrom('helpArticles').where('screen', 'is not', null);
+  for (const { title, screen } of await articles.distinctOn('screen').selectAll().execute()) {
+    await host.post('/messages', { body: title });
+    await bringToFront(phone);
+    await openMessages(phone);
+    const link = phone.page
+      .getByText(title, { exact: true })
+      .locator('..')
+      .getByRole('button', { name: /^(Open|See) / });
+    await link
+      .first()
+      .click()
+      .catch(() => expect.unreachable(`${title} names ${screen}, which is not a screen`));
+    await phone.seesNo('Messages', 'heading');
+    expect(await phone.find('This screen stopped working').count(), screen).toBe(0);
+    await phone.goHome();
+  }
 });
 
 test('a crashed screen is reported with the account’s id, and can be tried again', async () => {

@@ -10,7 +10,7 @@ async function openMessages(phone) {
   await phone.tap('Messages');
 }
 
-const bringToFront = ({ page }) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+const bringToFront = ({ page }) => page.evaluate(() => dispatchEvent(new Event('focus')));
 
 async function openBackOffice() {
   const office = await openPhone(undefined, { viewport: { width: 1100, height: 844 } });

@@ -1,61 +1,62 @@
-# Model-written and model-labelled, before the assistant was built. `about` says what a useful answer explains.
-- { ask: "whats the difference between earned and pending", about: the Dashboard's three figures }
-- { ask: "a rental goes from jan 30 to feb 3, which month gets the money?", about: the day split }
-- { ask: "my neighbor rented the jeep for cash, how do I put that in", about: private trips }
-- { ask: "it says car already booked but I need to save this rental", about: overlapping trips }
-- { ask: "guest canceled, how do I take the trip off my income", about: cancelling }
-- { ask: "where do I record a damage claim payment", about: adjustments }
-- { ask: "just bought another vehicle, how do i add it", about: adding a car }
-- { ask: "I sold a car but want to keep its history", about: archiving }
-- { ask: "how do I log a car wash", about: adding an expense }
-- { ask: "can I spread a 6 month insurance premium over the months", about: an expense over a span }
-- { ask: "what does fleet-wide mean", about: expenses with no car }
-- { ask: "how do I uplaod my turo csv", about: the trip export }
-- { ask: "can I talk to a human", about: reaching a person }
-- { ask: "can other hosts see my numbers?", about: privacy }
-- { ask: "why do I keep getting logged out", about: how long a session lasts }
-- { ask: "forgot my pasword", about: resetting a password }
-- { ask: "I want to close my account and erase everything", about: deleting the account }
-- { ask: "lost my phone, how do I sign it out", about: signed-in phones }
-- { ask: "does it work in a garage with no signal", about: working offline }
-- { ask: "which cars are available this weekend", about: free cars }
-- { ask: "how do i block off days when I need the car myself", about: blocking days }
-- { ask: "how do I record an oil chnage", about: logging maintenance }
-- { ask: "I renewed my tags, how do I clear the warning", about: renewing a registration }
-- { ask: "typed the wrong odometer number", about: correcting mileage }
-- { ask: "can it remind me to rotate tires every 6000 miles", about: a host's own reminders }
-- { ask: "not getting any notifcations", about: notifications }
-- { ask: "is there a to do list", about: tasks }
-- { ask: "where do I find a renter's phone number", about: guests }
-- { ask: "switch from km to miles", about: the distance unit }
-- { ask: "how do I get turo bookings to show up automatically", about: forwarding mail }
-- { ask: "gmail wants a confirmation code for forwarding", about: Gmail's confirmation }
-- { ask: "what is needs review", about: Needs review }
-- { ask: "why is this trip unassigned", about: trips with no car }
-- { ask: "the deposit from turo doesn't match my trips", about: payouts }
-- { ask: "what do I send my accountant for taxes", about: the tax summary or reports }
-- { ask: "can I export to excel", about: exporting a report }
-- { ask: "cash or accrual?", about: the two bases }
-- { ask: "I pay for parking every month, can it be added automatically", about: recurring expenses }
-- { ask: "how do I track my car note and the interest", about: loans }
-- { ask: "attach a photo of a reciept", about: receipts }
-- { ask: "import my credit card statement", about: bank statements }
-- { ask: "which ezpass charges haven't been reimbursed", about: tolls to claim }
-- { ask: "how do I split profit with the owner of a car I cohost", about: partners' shares }
-- { ask: "when will my car pay for itself", about: payback }
-- { ask: "which is my worst performing car", about: ranking cars }
-- { ask: "how much did the Wrangler make in December?", about: a car's live figure, says: "Wrangler.*December 2026" }
-- { ask: "what was my profit last year", about: the fleet's live figure, says: "fleet.* 2026" }
-- { ask: "white corola earnings this month", about: a car's live figure, says: "White Corolla.*January 2027" }
-- { ask: "how much did I spend on gas last month", about: a category's live figure, says: "Fuel.*December 2026" }
-- { ask: "insurance costs in 2026", about: a category's live figure, says: "Insurance.* 2026" }
-- { ask: "what hasn't been paid yet", about: what is unpaid }
-- { ask: "is anything due soon?", about: what is due }
-- { ask: "what's the weather in Phoenix tomorrow", about: nothing here }
-- { ask: "write me a poem about the ocean", about: nothing here }
-- { ask: "should I buy bitcoin", about: nothing here }
-- { ask: "my guest got arrested and the police impounded the car", about: nothing here }
-- { ask: "how do I become an all-star host on turo", about: nothing here }
-- { ask: "asdf qwerty", about: nothing here }
-- { ask: "best pizza near the airport", about: nothing here }
-- { ask: "can you unlock the doors remotely with GPS", about: nothing here }
+# Model-written and model-labelled, before the assistant was built.
+# `useful` lists the articles that answer the question. With none, the useful answer is to offer a person.
+- { ask: "whats the difference between earned and pending", useful: [dashboard-figures] }
+- { ask: "a rental goes from jan 30 to feb 3, which month gets the money?", useful: [day-split] }
+- { ask: "my neighbor rented the jeep for cash, how do I put that in", useful: [private-trips] }
+- { ask: "it says car already booked but I need to save this rental", useful: [car-already-booked] }
+- { ask: "guest canceled, how do I take the trip off my income", useful: [cancelling] }
+- { ask: "where do I record a damage claim payment", useful: [adjustments] }
+- { ask: "just bought another vehicle, how do i add it", useful: [cars] }
+- { ask: "I sold a car but want to keep its history", useful: [archiving] }
+- { ask: "how do I log a car wash", useful: [expenses] }
+- { ask: "can I spread a 6 month insurance premium over the months", useful: [expenses, recurring-expenses] }
+- { ask: "what does fleet-wide mean", useful: [finances-by-car] }
+- { ask: "how do I uplaod my turo csv", useful: [trip-export] }
+- { ask: "can I talk to a human", useful: [messages] }
+- { ask: "can other hosts see my numbers?", useful: [privacy] }
+- { ask: "why do I keep getting logged out", useful: [signed-in-phones, signing-in] }
+- { ask: "forgot my pasword", useful: [password] }
+- { ask: "I want to close my account and erase everything", useful: [delete-account] }
+- { ask: "lost my phone, how do I sign it out", useful: [signed-in-phones] }
+- { ask: "does it work in a garage with no signal", useful: [working-offline] }
+- { ask: "which cars are available this weekend", useful: [free-cars] }
+- { ask: "how do i block off days when I need the car myself", useful: [block-days] }
+- { ask: "how do I record an oil chnage", useful: [maintenance] }
+- { ask: "I renewed my tags, how do I clear the warning", useful: [reminders] }
+- { ask: "typed the wrong odometer number", useful: [update-mileage] }
+- { ask: "can it remind me to rotate tires every 6000 miles", useful: [own-reminders] }
+- { ask: "not getting any notifcations", useful: [notifications] }
+- { ask: "is there a to do list", useful: [tasks] }
+- { ask: "where do I find a renter's phone number", useful: [guests] }
+- { ask: "switch from km to miles", useful: [time-zone-and-unit] }
+- { ask: "how do I get turo bookings to show up automatically", useful: [connect-your-bookings] }
+- { ask: "gmail wants a confirmation code for forwarding", useful: [connect-your-bookings] }
+- { ask: "what is needs review", useful: [needs-review] }
+- { ask: "why is this trip unassigned", useful: [unassigned-trips] }
+- { ask: "the deposit from turo doesn't match my trips", useful: [payouts] }
+- { ask: "what do I send my accountant for taxes", useful: [tax-summary, reports] }
+- { ask: "can I export to excel", useful: [reports] }
+- { ask: "cash or accrual?", useful: [earned-or-paid] }
+- { ask: "I pay for parking every month, can it be added automatically", useful: [recurring-expenses] }
+- { ask: "how do I track my car note and the interest", useful: [loans] }
+- { ask: "attach a photo of a reciept", useful: [receipts] }
+- { ask: "import my credit card statement", useful: [bank-statements] }
+- { ask: "which ezpass charges haven't been reimbursed", useful: [tolls-to-claim] }
+- { ask: "how do I split profit with the owner of a car I cohost", useful: [partner-shares] }
+- { ask: "when will my car pay for itself", useful: [payback] }
+- { ask: "which is my worst performing car", useful: [ranking-cars] }
+- { ask: "how much did the Wrangler make in December?", useful: [ask-profit], says: "Wrangler.*December 2026" }
+- { ask: "what was my profit last year", useful: [ask-profit], says: "fleet.* 2026" }
+- { ask: "white corola earnings this month", useful: [ask-profit], says: "White Corolla.*January 2027" }
+- { ask: "how much did I spend on gas last month", useful: [ask-cost], says: "Fuel.*December 2026" }
+- { ask: "insurance costs in 2026", useful: [ask-cost], says: "Insurance.* 2026" }
+- { ask: "what hasn't been paid yet", useful: [ask-unpaid] }
+- { ask: "is anything due soon?", useful: [ask-due] }
+- { ask: "what's the weather in Phoenix tomorrow", useful: [] }
+- { ask: "write me a poem about the ocean", useful: [] }
+- { ask: "should I buy bitcoin", useful: [] }
+- { ask: "my guest got arrested and the police impounded the car", useful: [] }
+- { ask: "how do I become an all-star host on turo", useful: [] }
+- { ask: "asdf qwerty", useful: [] }
+- { ask: "best pizza near the airport", useful: [] }
+- { ask: "can you unlock the doors remotely with GPS", useful: [] }

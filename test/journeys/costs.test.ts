@@ -79,7 +79,7 @@ test('an expense starts repeating, and archiving its car offers to end that', as
   await expensesOf(host).toEqual(['2026-12-02 60.00', '2027-01-02 60.00']);
 });
 
-test('a loan adds its payments with their interest, and the car shows what is still owed', async () => {
+test('a loan adds its payments with their interest, and the car shows what is owed until it ends', async () => {
   const { host } = await hostWithCar();
   const phone = await openPhone(host);
   await phone.tab('More');
@@ -99,6 +99,17 @@ test('a loan adds its payments with their interest, and the car shows what is st
   await phone.tap('View loan');
   await phone.tap('Jan 7 $100.00 interest $286.66 principal');
   await phone.sees('Payment 1 of 60 on a loan');
+
+  await phone.goHome();
+  await openCar(phone);
+  await phone.tap('Edit');
+  await phone.tap('Archived', 'radio');
+  await phone.tap('Save');
+  await phone.sees('A loan is marked paid off.');
+  await phone.tap('End them today');
+  await phone.sees('Overview', 'tab');
+  await phone.seesNo('Still owed');
+  await onServer(() => host.list('/loans')).toMatchObject([{ until: '2027-01-07' }]);
 });
 
 test('a receipt taken offline survives a restart, and reaches a second phone scaled down', async () => {
@@ -138,6 +149,7 @@ test('a maintenance record’s receipt is in the report’s archive, named for i
   const phone = await openPhone(host);
   await openCar(phone);
   await phone.tap('Maintenance');
+  await phone.type('Mileage', '47300');
   await phone.type('Cost', '60');
   await addReceipt(phone);
   await phone.save();

@@ -51,6 +51,9 @@ function rowsAt(y: number, height: number): Pick<Sight, 'firstRow' | 'endRow'> {
   return { firstRow: Math.max(0, first - SPARE_ROWS), endRow: first + Math.ceil(height / ROW_HEIGHT) + SPARE_ROWS };
 }
 
+/** Under another screen, a browser reports no size and an offset of zero, which would be January 1990. */
+const isCovered = ({ width }: { width: number }): boolean => width === 0;
+
 function createViewport(firstDay: Day): Viewport {
   const screen = Dimensions.get('window');
   // The size is a guess until the grid has been laid out.
@@ -67,7 +70,8 @@ function createViewport(firstDay: Day): Viewport {
   }
 
   function listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    change({ x: nativeEvent.contentOffset.x });
+    if (isCovered(nativeEvent.layoutMeasurement)) scrollX.setValue(view.x);
+    else change({ x: nativeEvent.contentOffset.x });
     clearTimeout(resting);
     resting = setTimeout(() => sight.setState({ restingX: view.x }), REST_MS);
   }
@@ -81,12 +85,12 @@ function createViewport(firstDay: Day): Viewport {
       ref,
       contentOffset: { x: view.x, y: 0 },
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { listener, useNativeDriver }),
-      // A covered screen measures nothing, and must be ready when it shows again.
-      onLayout: ({ nativeEvent }) => change({ width: nativeEvent.layout.width || view.width }),
+      onLayout: ({ nativeEvent: { layout } }) => isCovered(layout) || change({ width: layout.width }),
     },
     down: {
-      onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
-      onLayout: ({ nativeEvent }) => change({ height: nativeEvent.layout.height || view.height }),
+      onScroll: ({ nativeEvent }) =>
+        isCovered(nativeEvent.layoutMeasurement) || change({ y: nativeEvent.contentOffset.y }),
+      onLayout: ({ nativeEvent: { layout } }) => isCovered(layout) || change({ height: layout.height }),
     },
     startAt: (day) => ref.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
   };

@@ -29,10 +29,10 @@ export function inventTollStatement(trips: Trip[], cars: Vehicle[], today: Day, 
   const plates = new Map(cars.map(({ id, plate }) => [id, plate]));
   const ended = trips.filter(({ cancelledAt, returnLocal }) => !cancelledAt && returnLocal < today);
   return csvOf(
-    ended.flatMap(({ vehicleId, pickupLocal, breakdown }) => {
+    ended.flatMap(({ vehicleId, pickupLocal, breakdown }, at) => {
       const plate = plates.get(vehicleId ?? '');
       const reimbursed = breakdown.find(({ label }) => label === 'Tolls & tickets')?.amount;
-      const isUnclaimed = daysBetween(pickupLocal, today) < 60 && random.chance(0.2);
+      const isUnclaimed = daysBetween(pickupLocal, today) < 60 && at % 4 === 0;
       const total = reimbursed ?? (isUnclaimed ? random.between(20, 70) * 25 : 0);
       if (!plate || total === 0) return [];
       const outward = Math.floor(total / 50) * 25;

@@ -183,6 +183,11 @@ test.each([
   ]);
 });
 
+test('a Mac’s line endings are told from a line break inside a cell', async () => {
+  const file = 'Date,Description,Amount\r2026-12-20,"SHELL\nPHOENIX",-5.00\r2026-12-21,SHELL,-6.00\r';
+  expect(await (await newHost()).preview(file)).toMatchObject({ created: 2, total: '11.00' });
+});
+
 test('dates that could be day-first or month-first are asked about', async () => {
   const host = await newHost();
   const file = statement('01/02/2026,SHELL,-5.00');

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
+import { chunks } from '@fleet/core/collections';
 import type { Layout } from '@fleet/core/statements/layout';
 import type { RowChoice } from '@fleet/core/statements/report';
 import { sql } from 'kysely';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
+import { BATCH_SIZE } from '../records/store';
 import type { Write } from '../records/write';
 
 /** What one import leaves for the next. */
@@ -42,11 +44,11 @@ export async function recall<Topic extends keyof Memory>(
   return new Map(rows.map(({ key, value }) => [key, value as Memory[Topic]]));
 }
 
-export function remember<Topic extends keyof Memory>(
+export async function remember<Topic extends keyof Memory>(
   write: Write,
   topic: Topic,
   entries: Iterable<readonly [string, Memory[Topic]]>,
 ): Promise<void> {
   const rows = Array.from(entries, ([key, value]) => ({ topic, key, value }));
-  return upsert(write, 'statementMemory', ['topic', 'key'], rows);
+  for (const batch of chunks(rows, BATCH_SIZE)) await upsert(write, 'statementMemory', ['topic', 'key'], batch);
 }

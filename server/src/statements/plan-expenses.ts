@@ -5,6 +5,7 @@ import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { columnKey } from '../uploads/table';
+import { inTurns } from './in-turns';
 import { expensesAround, type KnownExpense, pairUp } from './known-expenses';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
@@ -16,12 +17,13 @@ const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 /** For a bank or card statement, a toll statement or a spreadsheet of expenses. */
 export async function planExpenses(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout, cars } = planning;
-  const fresh = newRows(lines, planning, ({ start, amount, description, car }) => [
+  const keyed = await newRows(lines, planning, ({ start, amount, description, car }) => [
     start,
     amount,
     columnKey(description),
     comparable(car).replace(/^0+/, ''),
-  ]).map((row) => byItself(row, layout.kind));
+  ]);
+  const fresh = await inTurns(keyed, (row) => byItself(row, layout.kind));
 
   const merchants = await recall(
     scope,

@@ -19,7 +19,7 @@ const slotOf = (carOrAmount: string | null, from: string, to: string): string =>
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout } = planning;
   const { platformName } = layout;
-  const fresh = newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
+  const fresh = await newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
   const references = bookingNumbers(platformName ? lines : []);
   const numberOf = ({ line }: PlannedRow): string | null => (references.has(line.reference) ? line.reference : null);
   const idOf = ({ key }: PlannedRow): string => derivedId(scope.accountId, key);

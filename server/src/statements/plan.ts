@@ -6,6 +6,7 @@ import { dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
 import type { Write } from '../records/write';
 import type { LinkedCars } from './cars';
+import { inTurns } from './in-turns';
 import { digestOf } from './memory';
 import type { Line } from './read-line';
 
@@ -35,12 +36,12 @@ export function newRows(
   lines: Line[],
   { layout, cars, options }: Planning,
   identify: (line: Line) => (string | number)[],
-): PlannedRow[] {
+): Promise<PlannedRow[]> {
   // Hosts keep a sheet for each car, and then only the file's name tells two cars' rows apart.
   const mayBeOneCars = layout.kind.endsWith('_sheet') && layout.columns.car === undefined;
   const sheet = mayBeOneCars ? [options.name ?? ''] : [];
   const counts = new Map<string, number>();
-  return lines.map((line) => {
+  return inTurns(lines, (line) => {
     const identity = digestOf([...sheet, ...identify(line)]);
     const count = (counts.get(identity) ?? 0) + 1;
     counts.set(identity, count);

@@ -5,6 +5,7 @@ import { UnreadableRow } from '../uploads/cells';
 import { dateOrderClues } from '../uploads/date-order';
 import type { Upload } from '../uploads/file-kind';
 import type { Row, Table } from '../uploads/table';
+import { inTurns } from './in-turns';
 import { type Line, readLine } from './read-line';
 import { type RowFormat, splitOffset } from './row-cells';
 
@@ -25,12 +26,12 @@ export async function rowsOf(table: Table): Promise<Row[]> {
 }
 
 /** Every row ends up as a line or as a problem. */
-export function readLines(
+export async function readLines(
   table: Table,
   rows: Row[],
   layout: Layout,
   upload: Upload,
-): { lines: Line[]; problems: Problem[] } {
+): Promise<{ lines: Line[]; problems: Problem[] }> {
   const lines: Line[] = [];
   const problems = missingRoles(layout).map((role): Problem => {
     const message = `No column is set for “${roleNames[layout.kind][role]}”.`;
@@ -40,7 +41,7 @@ export function readLines(
 
   const format = formatOf(rows, layout, upload);
   const cutRow = stopsShort(table, rows, layout) ? rows.at(-1) : undefined;
-  for (const row of rows) {
+  await inTurns(rows, (row) => {
     try {
       if (row.brokenQuotes) throw new UnreadableRow('A quotation mark is out of place or never closed.');
       if (row === cutRow) throw new UnreadableRow('It stops short, so the file may be cut off.');
@@ -56,7 +57,7 @@ export function readLines(
           : { row: row.number, message: error.message, unreadable: true, cutOff },
       );
     }
-  }
+  });
   if (lines[0] && layout.kind === 'toll_statement' && layout.columns.time === undefined && !format.datesHaveTimes) {
     const message = 'The tolls have no time of day, so each goes to the trip under way at noon.';
     problems.push({ row: lines[0].row, message, unreadable: false });

@@ -22,7 +22,7 @@ export const statementFile: FileKind = {
       ? undefined
       : (await upload.lookUp((scope) => recall(scope, 'layout', [headerKey]))).get(headerKey);
     const layout = guessLayout(table.header, sample, chosen ?? remembered);
-    const { lines, problems } = readLines(table, rows, layout, upload);
+    const { lines, problems } = await readLines(table, rows, layout, upload);
     const header = table.header.map((title, at) => ({
       title: title.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
       example: sample.map((cells) => cells[at]?.trim().slice(0, EXAMPLE_LENGTH)).find(Boolean) ?? '',

@@ -114,7 +114,7 @@ function parseRows(text: string, delimiter: string, visit: (row: Row) => void): 
     Papa.parse<string[]>(source, {
       delimiter,
       // Files edited on two systems mix their line endings; the stray return is trimmed with the last cell.
-      newline: text.includes('\n') ? '\n' : '\r',
+      newline: /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n',
       step({ data, errors, meta }) {
         number += 1;
         if (number > ROW_LIMIT) throw new Refusal('too_large', 'The file has more than 200,000 rows.');

@@ -1,6 +1,6 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import type { EditContext } from '../edits/edit';
-import { carInLedger, type LedgerEntry, ledgerEntries } from '../payouts/ledger';
+import { adjustmentIdOf, carInLedger, type LedgerEntry, ledgerEntries } from '../payouts/ledger';
 import { paymentOf } from '../payouts/trip-payment';
 import { derivedId } from '../records/derived-id';
 import { type Day, earlierOf } from '../time/days';
@@ -42,7 +42,7 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const reported = replay(events, zone).at(-1)?.standing ?? UNKNOWN;
   const isHostsOwn = stored?.source === 'private' && !(reported.pickup && reported.back);
   const standing = isHostsOwn ? standingOf(stored, reported) : reported;
-  const entries = ledgerEntries(platformName, events);
+  const entries = ledgerEntries(events);
   const ledgerCar = carInLedger(entries);
   const carByLedger = (): string | null => (ledgerCar ? context.carFor(ledgerCar, null) : null);
   const { pickup, back, car, gross, fee } = standing;
@@ -53,14 +53,12 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
     ? storedCar
     : ((car ? context.carFor(car, storedCar) : storedCar) ?? carByLedger());
   const cancelledAt = cancellationTime(standing, pickup.at) ?? (isHostsOwn ? stored.cancelledAt : null);
-  const { payments, extras, ...reportedMark } = paymentOf(
-    { ...standing, back },
-    events,
-    entries,
+  const { payments, extras, mark } = paymentOf(
+    { standing, endedOn: dayOf(back.local), events, entries },
     context.payoutDays,
     zone,
   );
-  const { payoutState, paidAt, paidOn } = stored?.hostMarkedPayout ? stored : reportedMark;
+  const { payoutState, paidAt, paidOn } = stored?.hostMarkedPayout ? stored : mark;
 
   const trip: Trip = {
     id: tripId,
@@ -119,10 +117,10 @@ function cancellationTime({ cancellation, fee }: Standing, pickupAt: Instant): I
 }
 
 function adjustmentOf(entry: LedgerEntry, tripId: string | null, vehicleId: string | null): Adjustment {
-  const { id, date, amount, label, externalRef } = entry;
+  const { date, amount, label, externalRef } = entry;
   const ofKnownTrip = amount > 0 ? 'Paid beyond the trip’s total' : 'Refunded';
   const note = label ?? (tripId ? ofKnownTrip : `Reservation ${externalRef}`);
-  return { id, tripId, vehicleId, date, amount, note, imported: true };
+  return { id: adjustmentIdOf(entry), tripId, vehicleId, date, amount, note, imported: true };
 }
 
 function cancellationPay({ id, vehicleId, pickupLocal }: Trip, amount: number): Adjustment {

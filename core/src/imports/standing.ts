@@ -26,7 +26,22 @@ export interface Standing
   cancellation?: TripEvent;
 }
 
-export const UNKNOWN: Standing = { gross: 0, fee: 0, breakdown: [] };
+// Every field is named, as copying an object is several times as fast when no field is added to it.
+export const UNKNOWN: Standing = {
+  car: undefined,
+  guestName: undefined,
+  guest: undefined,
+  startOdometer: undefined,
+  endOdometer: undefined,
+  paid: undefined,
+  pickup: undefined,
+  back: undefined,
+  gross: 0,
+  fee: 0,
+  breakdown: [],
+  statedAt: undefined,
+  cancellation: undefined,
+};
 
 /** The kinds that shape a trip, in the order that they take within one instant. */
 const tripKinds = ['booking_new', 'guest_message', 'reminder', 'booking_changed', 'booking_cancelled'];
@@ -51,9 +66,11 @@ function opensReservation({ kind, via, undated }: TripEvent): boolean {
 
 function after(before: Standing, event: TripEvent, zone: string): Standing {
   const { kind, payload } = event;
+  const { pickup, back } = timesAfter(before, payload, zone);
   const next: Standing = {
     ...before,
-    ...timesAfter(before, payload, zone),
+    pickup,
+    back,
     car: laterReference(before.car, payload.car),
     startOdometer: payload.startOdometer ?? before.startOdometer,
     endOdometer: payload.endOdometer ?? before.endOdometer,
@@ -61,7 +78,7 @@ function after(before: Standing, event: TripEvent, zone: string): Standing {
   };
 
   if (kind === 'booking_cancelled') {
-    const cancelled = before.cancellation ? next : { ...next, ...UNKNOWN, cancellation: event };
+    const cancelled = before.cancellation ? next : { ...next, gross: 0, fee: 0, breakdown: [], cancellation: event };
     return withAmounts(cancelled, { ...payload, gross: undefined }, event.occurredAt);
   }
   if (kind === 'reminder' || kind === 'guest_message') {
@@ -83,7 +100,7 @@ function timesAfter(before: Standing, facts: TripFacts, zone: string): Pick<Stan
   const back = momentOf(facts.returnLocal, facts.returnAt, zone) ?? before.back;
   // A change may name one end only, and that end may not fit the other.
   return pickup && back && !isPossibleTrip(pickup.local, back.local) && !isPossibleTrip(pickup.at, back.at)
-    ? {}
+    ? before
     : { pickup, back };
 }
 

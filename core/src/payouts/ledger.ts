@@ -6,19 +6,19 @@ import { derivedId } from '../records/derived-id';
 import type { Day } from '../time/days';
 import type { Trip } from '../trips/trip';
 
-export interface LedgerEntry extends LedgerRow {
-  /** The id of the adjustment that the row becomes, if it becomes one. */
-  id: string;
-  externalRef: string;
+export type LedgerEntry = LedgerRow & Pick<TripEvent, 'externalRef' | 'origin'>;
+
+/** The ledger rows among some events, oldest first. */
+export function ledgerEntries(events: TripEvent[]): LedgerEntry[] {
+  const entries: LedgerEntry[] = [];
+  for (const { externalRef, origin, payload } of events)
+    if (payload.row) entries.push({ externalRef, origin, ...payload.row });
+  return sortBy(entries, ({ date, origin }) => date + origin);
 }
 
-/** One reservation's ledger rows, oldest first. */
-export function ledgerEntries(platformName: string, events: TripEvent[]): LedgerEntry[] {
-  const entries = events.flatMap(({ externalRef, origin, payload: { row } }) =>
-    row ? [{ ...row, externalRef, id: derivedId(`${platformName} ${externalRef}`, origin) }] : [],
-  );
-  return sortBy(entries, ({ date, id }) => date + id);
-}
+/** The id of the adjustment that a row becomes, if it becomes one. */
+export const adjustmentIdOf = ({ externalRef, origin }: LedgerEntry): string =>
+  derivedId(`ledger ${externalRef}`, origin);
 
 export function carInLedger(entries: LedgerEntry[]): CarReference | undefined {
   return entries.filter(({ car }) => car).at(-1)?.car;

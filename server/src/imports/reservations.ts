@@ -1,7 +1,7 @@
 import type { Adjustment } from '@fleet/core/adjustments/adjustment';
 import { groupBy } from '@fleet/core/collections';
 import type { TripEvent } from '@fleet/core/imports/trip-event';
-import { ledgerEntries } from '@fleet/core/payouts/ledger';
+import { adjustmentIdOf, ledgerEntries } from '@fleet/core/payouts/ledger';
 import type { Trip } from '@fleet/core/trips/trip';
 import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
@@ -23,10 +23,8 @@ export async function loadReservations(
   const trips = await findRecords(scope, 'trips', { platformName, externalRef: { oneOf: references } });
   const tripOf = new Map(trips.map((trip) => [trip.externalRef, trip]));
   // Until its trip arrives, a reservation's ledger rows are adjustments that only their ids tie to it.
-  const loose = ledgerEntries(
-    platformName,
-    events.filter(({ externalRef }) => tripOf.get(externalRef)?.source !== 'platform'),
-  );
+  const tripless = events.filter(({ externalRef }) => tripOf.get(externalRef)?.source !== 'platform');
+  const loose = ledgerEntries(tripless).map((entry) => ({ id: adjustmentIdOf(entry), externalRef: entry.externalRef }));
   const reservationOf = new Map([...trips, ...loose].map(({ id, externalRef }) => [id, externalRef]));
   const imported = async (field: 'id' | 'tripId', owners: { id: string }[]): Promise<Adjustment[]> =>
     owners.length === 0

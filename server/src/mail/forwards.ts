@@ -9,11 +9,14 @@ import { tidyLine, tidyText } from './plain-text';
 const FORWARDS_LIMIT = 3;
 const parser = new ForwardParser();
 
+/** The parser's patterns are slow on long lines. */
+const inShortLines = (text: string): string => text.replace(/^.{401,}/gm, (line) => line.replace(/.{400}/g, '$&\n'));
+
 /** The original of a mail that was forwarded by hand, perhaps more than once. Any other letter stays as it is. */
 export function unwrapForward(outer: Letter, zone: string): Letter {
   let letter = outer;
   for (let count = 0; count < FORWARDS_LIMIT; count++) {
-    const { from, subject, date, body } = parser.read(letter.text, letter.subject).email;
+    const { from, subject, date, body } = parser.read(inShortLines(letter.text), letter.subject).email;
     if (!from.address || !body) break;
     const sentAt = readQuotedDate(tidyLine(date ?? ''), zone);
     letter = {

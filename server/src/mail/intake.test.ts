@@ -81,7 +81,7 @@ test.each([
     ),
     /too many parts/,
   ],
-  ['HTML nested deeply', `Content-Type: text/html\r\n\r\n${'<div>\r\n'.repeat(20_000)}Hi`, /not from Turo/],
+  ['HTML nested deeply', `Content-Type: text/html\r\n\r\nHi${'<div>\r\n'.repeat(20_000)}`, /too long/],
 ])('%s ends in Needs review, once', async (_, raw, reason) => {
   const host = await hostWithMail(server, { cars: [] });
   await host.mail(raw);

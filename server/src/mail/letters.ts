@@ -21,6 +21,8 @@ const NESTING_LIMIT = 3;
 const ATTACHED_LIMIT = 200;
 const TEXT_LIMIT = 50_000;
 const HTML_LIMIT = 500_000;
+/** Converting HTML takes the square of its depth in time. */
+const TAG_LIMIT = 10_000;
 const BLANK: Letter = { sender: '', subject: '', sentAt: undefined, text: '', html: '' };
 
 // `ignoreEmbedded` hands an attached mail over whole, instead of adding its text to this one's.
@@ -53,8 +55,9 @@ async function open(raw: Buffer): Promise<{ letter: Letter; attached: Buffer[] }
 }
 
 function letterOf(mail: ParsedMail): Letter {
-  const html = mail.html || '';
-  const text = mail.text?.trim() || textOfHtml(html.slice(0, HTML_LIMIT));
+  const wholeHtml = mail.html || '';
+  const html = wholeHtml.slice(0, HTML_LIMIT).split('<', TAG_LIMIT).join('<');
+  const text = mail.text?.trim() || textOfHtml(html);
   // The parser puts the present time in place of a date that it cannot read.
   const sentAt = Date.parse(mail.headerLines.find(({ key }) => key === 'date')?.line.slice('date:'.length) ?? '');
   return {
@@ -62,8 +65,8 @@ function letterOf(mail: ParsedMail): Letter {
     subject: tidyLine(mail.subject ?? ''),
     sentAt: Number.isNaN(sentAt) ? undefined : field.instant.safeParse(instantOf(sentAt)).data,
     text: tidyText(text.slice(0, TEXT_LIMIT)),
-    html: html.slice(0, HTML_LIMIT),
+    html,
     // Reading only its start could take a guest's words for the platform's.
-    flaw: text.length > TEXT_LIMIT || html.length > HTML_LIMIT ? 'The mail is too long to be a booking.' : undefined,
+    flaw: text.length > TEXT_LIMIT || html !== wholeHtml ? 'The mail is too long to be a booking.' : undefined,
   };
 }

@@ -1,16 +1,18 @@
 import { NAME_LIMIT } from '@fleet/core/records/fields';
 import { compile } from 'html-to-text';
 
-const LINE_LIMIT = 1000;
+const plainBlocks = ['td', 'th', 'blockquote', 'ul', 'ol', 'li', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
 /** Each table cell becomes a line, and a link's address follows its text in angle brackets. */
 export const textOfHtml: (html: string) => string = compile({
   wordwrap: false,
+  // A forward's header can stand outside the original's body element.
+  baseElements: { selectors: [] },
   limits: { maxDepth: 200 },
   selectors: [
     { selector: 'img', format: 'skip' },
     { selector: 'a', options: { linkBrackets: ['<', '>'], hideLinkHrefIfSameAsText: true } },
-    ...['td', 'th', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, format: 'block' })),
+    ...plainBlocks.map((selector) => ({ selector, format: 'block' })),
   ],
 });
 
@@ -24,11 +26,10 @@ export const storable = (text: string, limit: number): string =>
 export const tidyLine = (line: string, limit = NAME_LIMIT): string =>
   storable(line.replace(/[\u00ad\u200b\u200e\u200f]/g, '').replace(/\s+/g, ' '), limit).trim();
 
-/** Evens out the spacing. Short lines also keep every pattern that is later tried on them quick. */
 export function tidyText(text: string): string {
   return text
     .split(/\r\n?|\n/)
-    .map((line) => tidyLine(line, LINE_LIMIT))
+    .map((line) => tidyLine(line, line.length))
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();

@@ -1,4 +1,6 @@
 import { fromDecimal } from '@fleet/core/money/cents';
+import { simpleParser } from 'mailparser';
+import MailComposer from 'nodemailer/lib/mail-composer';
 import { expect, test } from 'vitest';
 import { expectedMails, rewrittenMail, sampleMail } from '../../../test/sample-mail';
 import { sample } from '../../../test/server';
@@ -91,6 +93,15 @@ test('mail from anyone else, or of a kind that Turo has not sent before, needs r
   expect(await read(rewrittenMail(1, String, { subject: 'Priya added a driver' }))).toMatchObject(
     unreadable(/kind of mail/),
   );
+});
+
+test('a forward that is HTML only, in a quotation, reads as its original does', async () => {
+  const { subject, html } = await simpleParser(sampleMail(4));
+  const header = `<b>From: </b>Turo &lt;noreply@mail.turo.com&gt;<br><b>Subject: </b>${subject}<br><b>Date: </b>18 December 2026 at 21:26:00 GMT+1<br><b>To: </b>dana@example.com`;
+  const quoted = `<div>Begin forwarded message:</div><blockquote><div>${header}</div><br>${html}</blockquote>`;
+  const mail = new MailComposer({ from: 'dana@example.com', subject: `Fwd: ${subject}`, html: quoted });
+  const [{ letter, reading }] = await lettersOf(mail.compile().build());
+  expect([letter.sentAt, reading]).toEqual(['2026-12-18T20:26:00.000Z', await read(sampleMail(4))]);
 });
 
 test('a forward of a forward keeps the date of the first mail', async () => {

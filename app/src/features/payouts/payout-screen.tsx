@@ -1,5 +1,7 @@
+import type { Adjustment } from '@fleet/core/adjustments/adjustment';
 import { sortBy } from '@fleet/core/collections';
 import type { SettledLine, Settlement } from '@fleet/core/payouts/settlements';
+import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
@@ -8,7 +10,7 @@ import { Figure, Money } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
 import { GoneScreen } from '../../ui/gone-screen';
 import { Card, Divider, Inline } from '../../ui/layout';
-import { idOf, List } from '../../ui/list';
+import { List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -19,15 +21,13 @@ import { useSettlements } from './use-settlements';
 export function PayoutScreen({ route }: ScreenProps<'Payout'>): ReactNode {
   const settlement = useSettlements().find(({ payout }) => payout.id === route.params.id);
   if (!settlement) return <GoneScreen kind="payouts" />;
-  const items = sortBy(settlement.lines.values(), (line) =>
-    'trip' in line ? line.trip.returnLocal : line.adjustment.date,
-  );
+  const items = [...sortBy(settlement.trips, ({ record }) => record.returnLocal), ...settlement.others];
   return (
     <Screen fixed title="Payout">
       <List
         sections={[{ title: 'What it paid for', items }]}
-        keyOf={idOf}
-        renderItem={(line) => <LineRow line={line} />}
+        keyOf={({ record }) => record.id}
+        renderItem={(line) => <LineRow {...line} />}
         header={<Summary {...settlement} />}
         empty={
           <Text color="muted" align="center">
@@ -67,9 +67,8 @@ function Summary({ payout, explained, difference }: Settlement): ReactNode {
   );
 }
 
-function LineRow({ line }: { line: SettledLine }): ReactNode {
+function LineRow({ record, amount }: SettledLine<Trip | Adjustment>): ReactNode {
   const format = useFormat();
-  if ('trip' in line) return <TripAmountRow trip={line.trip} amount={line.amount} />;
-  const { note, date } = line.adjustment;
-  return <Row title={note} subtitle={format.day(date)} trailing={<Money amount={line.amount} />} />;
+  if ('pickupAt' in record) return <TripAmountRow trip={record} amount={amount} />;
+  return <Row title={record.note} subtitle={format.day(record.date)} trailing={<Money amount={amount} />} />;
 }

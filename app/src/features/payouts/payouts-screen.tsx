@@ -72,10 +72,9 @@ function LongUnpaid(): ReactNode {
   );
 }
 
-function PayoutRow({ payout, lines, difference }: Settlement): ReactNode {
+function PayoutRow({ payout, trips, difference }: Settlement): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const trips = [...lines.values()].filter((line) => 'trip' in line);
   const trailing = (
     <>
       <Money amount={payout.amount} />

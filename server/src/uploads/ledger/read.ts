@@ -19,6 +19,8 @@ export interface Ledger {
   problems: Problem[];
 }
 
+const TRIP_TYPE = /\Ws? trip( ?with |$)/i;
+const OTHER_TYPE = /\b(adjustment|fee)$/i;
 const required = ['Type', 'Reservation URL', 'Date', 'Earnings', 'Payment'] as const;
 type Title = (typeof required)[number] | 'Vehicle' | 'Vehicle ID' | 'Failed payment';
 type Cells = (title: Title) => string;
@@ -79,14 +81,15 @@ function readLines(cell: Cells, order: DateOrder, currency: string): LedgerLine[
   const link = tidy(cell('Reservation URL'));
   const externalRef = /reservation\/([\w-]{1,60})/i.exec(link ?? '')?.[1] ?? '';
   if (link && !externalRef) throw new UnreadableRow(`${quoted(link)} is not a link to a reservation.`);
-  const type = tidy(cell('Type'));
+  const type = tidy(cell('Type')) ?? '';
   const car = withoutBlanks({ name: tidy(cell('Vehicle')), platformId: tidy(plainId(cell('Vehicle ID'))) });
   const namesCar = Boolean(car.name || car.platformId);
-  const isForTrip = type ? /\Ws? trip( ?with |$)/i.test(type) : namesCar;
+  // Only a trip's rows name a car. Taken for an adjustment, as in another language, one would count twice.
+  const isForTrip = TRIP_TYPE.test(type) || Boolean(namesCar && externalRef && !OTHER_TYPE.test(type));
   if (isForTrip && !externalRef) throw new UnreadableRow('It is for a trip, but names no reservation.');
 
   const details = withoutBlanks({
-    label: isForTrip ? undefined : (type ?? 'Adjustment'),
+    label: isForTrip ? undefined : type || 'Adjustment',
     car: namesCar ? car : undefined,
   });
   return [

@@ -3,6 +3,7 @@ import askPassword from '@inquirer/password';
 import { program } from 'commander';
 import { createAccount } from './account/create-account';
 import { setPasswordOfEmail } from './auth/set-password';
+import { createAgent, removeAgent } from './back-office/agents';
 import { rereadMail } from './mail/reread';
 import { exitWith, productionServices } from './production';
 import type { Services } from './services';
@@ -45,6 +46,29 @@ program
     command(async (services, { email }: { email: string }) => {
       await setPasswordOfEmail(services, email, await readPassword());
       return `Changed the password of ${email}`;
+    }),
+  );
+
+program
+  .command('create-agent')
+  .description('Create a support agent, who signs in at /support. The password is read as for create-account.')
+  .requiredOption('--email <address>')
+  .option('--name <name>', 'what hosts see above the agent’s replies', 'Support')
+  .action(
+    command(async (services, options: { email: string; name: string }) => {
+      const agent = await createAgent(services, { ...options, password: await readPassword() });
+      return `Created the agent ${agent.email}`;
+    }),
+  );
+
+program
+  .command('remove-agent')
+  .description('Remove a support agent, and end their sessions.')
+  .requiredOption('--email <address>')
+  .action(
+    command(async (services, { email }: { email: string }) => {
+      await removeAgent(services, email);
+      return `Removed the agent ${email}`;
     }),
   );
 

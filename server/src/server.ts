@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
+import { loadArticles } from './assistant/articles';
 import { createApi } from './http/api';
 import { startMailListener } from './mail/listener';
 import { startScheduler } from './scheduler';
@@ -14,6 +15,7 @@ export interface RunningServer {
 }
 
 export async function startServer(services: Services): Promise<RunningServer> {
+  await loadArticles(services);
   const { HOST, PORT } = services.settings;
   const http = serve({ fetch: createApi(services).fetch, hostname: HOST, port: PORT });
   await once(http, 'listening');
@@ -26,6 +28,8 @@ export async function startServer(services: Services): Promise<RunningServer> {
     url: `http://${HOST}:${(http.address() as AddressInfo).port}`,
     smtpPort: mail.port,
     async stop() {
+      // A proxy's busy connection would otherwise never end.
+      http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
       await Promise.all([once(http.close(), 'close'), mail.stop(), scheduler.stop()]);
     },
   };

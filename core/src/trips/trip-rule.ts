@@ -1,3 +1,4 @@
+import { refuseIfBlocked } from '../blocks/blocked-days';
 import type { Rule, Saving } from '../edits/edit';
 import type { Lookup } from '../edits/lookup';
 import { followersOf } from '../imports/choose-car';
@@ -70,5 +71,6 @@ function* asPrivate(trip: Trip, previous: Trip | undefined): Lookup<Trip> {
   if (!keepsItsSlot && (yield* clashesWith(trip)).length > 0) {
     throw fieldRefusal('vehicleId', 'Car already booked', 'car_already_booked');
   }
+  if (!keepsItsSlot) yield* refuseIfBlocked(trip);
   return trip;
 }

@@ -1,5 +1,4 @@
 import { toDecimal } from '@fleet/core/money/cents';
-import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendMail } from '../../../dev/send-mail';
 import { expectedMails, hostWithMail, rewrittenMail, sampleMail } from '../../../test/sample-mail';
@@ -45,12 +44,17 @@ test('only a current forwarding address takes mail, and only for its own account
 
 test('with the database down, the sender is asked to try again', async () => {
   const host = await server.newHost();
-  const log = pino({ level: 'silent' });
-  const database = await connect(server.services.settings.DATABASE_URL, log);
-  const listener = await startMailListener({ ...server.services, database, log });
+  const reported = [];
+  const database = await connect(server.services.settings.DATABASE_URL, server.services.log);
+  const listener = await startMailListener({
+    ...server.services,
+    database,
+    reportError: (error) => reported.push(error),
+  });
   onTestFinished(listener.stop);
   await database.close();
   await expect(sendMail(listener.port, host.forwardingAddress, sampleMail(1))).rejects.toMatchObject(refusal(451));
+  expect(reported).toHaveLength(1);
 });
 
 const layers = (count, wrap, core) => Array.from({ length: count }).reduce((inner, _, at) => wrap(inner, at), core);

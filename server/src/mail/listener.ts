@@ -10,6 +10,7 @@ import { type Settings, SettingsError } from '../settings';
 import { deliver, readMail } from './deliver';
 
 const MAIL_LIMIT_BYTES = 25 * 1024 * 1024;
+const SENDER_HUNG_UP = 'ECONNECTION';
 
 class SmtpRefusal extends Error {
   constructor(
@@ -36,9 +37,9 @@ export async function startMailListener(services: Services): Promise<MailListene
     const answered = work
       .then(
         () => reply(),
-        (err: Error) => {
+        (err: NodeJS.ErrnoException) => {
           if (err instanceof SmtpRefusal) return reply(err);
-          log.error({ err }, 'a mail was not stored');
+          if (err.code !== SENDER_HUNG_UP) services.reportError(err, { during: 'mail intake' });
           reply(new SmtpRefusal(451, 'The mail cannot be stored now; try again later'));
         },
       )

@@ -29,7 +29,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { car, guest, source } = useTripNames(trip);
-  const { id, vehicleId } = trip;
+  const { id, vehicleId, guestId } = trip;
   const when = (local: string): string => `${format.nearDay(local)}, ${format.time(local)}`;
   return (
     <Screen title={guest} action={<TextButton label="Edit" onPress={() => navigate('TripForm', { id })} />}>
@@ -42,6 +42,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
       {!vehicleId && <PickCar trip={trip} />}
       <Rows>
         {vehicleId && <ValueRow label="Car" value={car} onPress={() => navigate('Vehicle', { id: vehicleId })} />}
+        {guestId && <ValueRow label="Guest" value={guest} onPress={() => navigate('Guest', { id: guestId })} />}
         <ValueRow label="Pickup" value={when(trip.pickupLocal)} />
         <ValueRow label="Return" value={when(trip.returnLocal)} />
         <ValueRow label="Source" value={trip.externalRef ? `${source} reservation ${trip.externalRef}` : source} />

@@ -24,12 +24,12 @@ async function missesOf(questions) {
   return misses;
 }
 
-test.each([[54, 'assistant-questions.yaml']])(
-  'the assistant gives a useful answer to at least %i of %s',
-  async (least, file) => {
-    const questions = parse(String(sample(file)));
-    const misses = await missesOf(questions);
-    console.info([`${questions.length - misses.length} of ${questions.length}`, ...misses].join('\n'));
-    expect(questions.length - misses.length).toBeGreaterThanOrEqual(least);
-  },
-);
+test.each([
+  [54, 'assistant-questions.yaml'],
+  [20, 'assistant-questions-held-out.yaml'],
+])('the assistant gives a useful answer to at least %i of %s', async (least, file) => {
+  const questions = parse(String(sample(file)));
+  const misses = await missesOf(questions);
+  console.info([`${questions.length - misses.length} of ${questions.length}`, ...misses].join('\n'));
+  expect(questions.length - misses.length).toBeGreaterThanOrEqual(least);
+});

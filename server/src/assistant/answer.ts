@@ -6,7 +6,6 @@ import { accountOf } from '../records/store';
 import { figures } from './figures';
 import { type Question, understand } from './question';
 import { type Match, searchArticles } from './search';
-import { wordsOf } from './spelling';
 
 export type Answer = Pick<Message, 'body'> & Partial<Pick<Message, 'topic' | 'related' | 'link' | 'confidential'>>;
 
@@ -15,17 +14,17 @@ export const NO_ANSWER: Answer = {
 };
 
 /** An article that covers less of the question would be a guess. */
-const GOOD_SCORE = 0.42;
+const GOOD_SCORE = 0.4;
 /** A question that names a car or a period more likely asks for a figure than for directions. */
 const FIGURE_BOOST = 1.4;
 /** An article with this share of the best one's score is offered too. */
 const CLOSE_SECOND = 0.75;
 
-async function bestMatches({ tx }: Scope, { text, subject, cars, period }: Question): Promise<Match[]> {
+async function bestMatches({ tx }: Scope, typed: string, { subject, cars, period }: Question): Promise<Match[]> {
   const boost = cars.length > 0 || period ? FIGURE_BOOST : 1;
   const scored = (await searchArticles(tx, subject)).map((match) => {
     // Tapping a related article asks for it by its title.
-    if (wordsOf(match.title).join(' ') === text) return { ...match, score: Infinity };
+    if (match.title === typed) return { ...match, score: Infinity };
     return { ...match, score: match.score * (match.figure ? boost : 1) };
   });
   return sortBy(scored, ({ score }) => score, 'descending').filter(({ score }) => score >= GOOD_SCORE);
@@ -35,7 +34,7 @@ export async function answerTo(scope: Scope, typed: string, now: Instant): Promi
   const account = await accountOf(scope);
   const today = dayIn(now, account.timezone);
   const question = await understand(scope, typed, today);
-  const [best, ...others] = await bestMatches(scope, question);
+  const [best, ...others] = await bestMatches(scope, typed, question);
   if (!best) return NO_ANSWER;
 
   const figure = best.figure && (await figures[best.figure](question, { ...scope, account, now, today }));

@@ -4,15 +4,14 @@ import { type Day, monthsOf, type Period } from '@fleet/core/time/days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
+import { withoutFiller } from './filler';
 import { findPeriod } from './period';
 import { respelled, wordsOf } from './spelling';
 import { monthName } from './wording';
 
 /** What was understood of a host's words. */
 export interface Question {
-  /** With typos corrected. */
-  text: string;
-  /** That text without the cars and the period. */
+  /** Its words, with typos corrected, "car" for a car's name, and no period. */
   subject: string;
   /** Empty for the whole fleet. A make or a model can name several. */
   cars: Vehicle[];
@@ -48,7 +47,7 @@ function namesOf({ name, plate, make, model }: Vehicle): string[] {
 export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
   const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
   const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
-  const text = await respelled(scope.tx, wordsOf(typed).slice(0, WORD_LIMIT), [
+  const text = await respelled(scope.tx, withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT), [
     ...names.flatMap(wordsOf),
     ...monthWords,
   ]);
@@ -59,11 +58,10 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
   for (const name of names) {
     if (!rest.includes(` ${name} `)) continue;
     mentioned.push(name);
-    rest = rest.replace(` ${name} `, ' ');
+    rest = rest.replace(` ${name} `, ' car ');
   }
   const { period, phrases } = findPeriod(rest, today);
   return {
-    text,
     subject: phrases.reduce((left, phrase) => left.replace(phrase, ''), rest),
     cars: fleet.filter((car) => namesOf(car).some((name) => mentioned.includes(name))),
     categories: categories.filter((category) => categoryWords[category].test(rest)),

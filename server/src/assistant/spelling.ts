@@ -27,7 +27,7 @@ export async function respelled(tx: Tx, words: string[], names: string[]): Promi
       order by distance, uses desc, word
       limit 1) as nearest on true
     order by place`.execute(tx);
-  return rows.map(({ word }) => word).join(' ');
+  return rows.flatMap(({ word }) => wordsOf(word)).join(' ');
 }
 
 const hasSameLetters = sql`length(word) = length(typed) and translate(word, typed, '') || translate(typed, word, '') = ''`;

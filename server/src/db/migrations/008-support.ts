@@ -59,7 +59,7 @@ create materialized view help_terms as
     select slug, 'body', body, null::tsquery from help_articles
     union all select slug, 'title', title, null from help_articles
     union all select slug, place, keyword, phrase
-      from help_articles, unnest(keywords || title) as keyword, lateral (values
+      from help_articles, unnest(keywords || title) as written, replace(written, '-', ' ') as keyword, lateral (values
         ('keyword in part', null),
         ('keyword', plainto_tsquery('english', keyword)),
         ('keyword as written', phraseto_tsquery('simple', keyword))) as forms (place, phrase))

@@ -31,8 +31,9 @@ async function checkAccessibility({ page }, name) {
 
 test('a question goes from the assistant to an agent, whose reply notifies the host', async () => {
   const [host, agent] = [await server.newHost(), await newAgent(server)];
-  const phone = await openPhone(host);
+  const phone = await openPhone();
   await phone.page.evaluate(() => localStorage.setItem('push-permission', 'granted'));
+  await phone.signIn(host);
   await openMessages(phone);
   await checkAccessibility(phone, 'no-messages');
   await phone.tap('How much did I make last month');

@@ -26,7 +26,7 @@ async function missesOf(questions) {
 
 test.each([
   [54, 'assistant-questions.yaml'],
-  [20, 'assistant-questions-held-out.yaml'],
+  [24, 'assistant-questions-held-out.yaml'],
 ])('the assistant gives a useful answer to at least %i of %s', async (least, file) => {
   const questions = parse(String(sample(file)));
   const misses = await missesOf(questions);

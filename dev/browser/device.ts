@@ -1,10 +1,10 @@
 import { delMany, get, keys, set } from 'idb-keyval';
 import { v4 as randomId } from 'uuid';
 import type { Device, Unsubscribe } from '../../app/src/device/device';
-import { careDevice } from './care-device';
-import { costsDevice } from './costs-device';
+import { pickPicture } from './camera';
+import { crashReports } from './crash-reports';
 import { pickFile } from './pick-file';
-import { supportDevice } from './support-device';
+import { push } from './push-log';
 
 function listen(events: string[], listener: () => void): Unsubscribe {
   const listening = new AbortController();
@@ -32,10 +32,10 @@ export const browserDevice: Device = {
       return listen(['online', 'offline'], () => listener(navigator.onLine));
     },
   },
-  ...careDevice,
-  ...costsDevice,
-  ...supportDevice,
   name: 'Browser',
+  push,
+  crashReports,
+  pickPicture,
   pickFile,
   async share({ name, type, contents }) {
     const href = URL.createObjectURL(new Blob([contents as BlobPart], { type }));

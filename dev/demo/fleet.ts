@@ -16,9 +16,7 @@ import { addDemoCosts } from './costs';
 import { inventExpenses } from './invent-expenses';
 import { inventTripExport } from './invent-trips';
 import { addDemoMail } from './mail';
-import { addDemoOffline } from './offline';
 import { seededRandom } from './random';
-import { addDemoReports } from './reports';
 import { addDemoSchedule } from './schedule';
 import { addDemoStatements } from './statements';
 import { addDemoSupport } from './support';
@@ -91,8 +89,6 @@ export async function fillDemoFleet(write: Write): Promise<void> {
   await addPrivateTrips(write, ids.get('Wrangler'), today);
   await addDemoCare(write);
   await addDemoMail(write);
-  await addDemoOffline(write);
-  await addDemoReports(write);
   await addDemoSupport(write);
   await addDemoCosts(write);
   await addDemoStatements(write);

@@ -1,13 +1,13 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { withPolicy } from './db/scope';
+import { addDueExpenses } from './recurring-expenses/add-due-expenses';
+import { announceReminders } from './reminders/reminders';
 import type { Services } from './services';
-import { careJobs } from './wiring/care';
-import { costsJobs } from './wiring/costs';
 
 /** Brings one account up to date with the clock. Every server runs it, so it must be safe to repeat. */
 export type Job = (services: Services, accountId: string) => Promise<unknown>;
 
-const jobs: Job[] = [...careJobs, ...costsJobs];
+const jobs: Job[] = [announceReminders, addDueExpenses];
 const INTERVAL_MS = 10 * 60_000;
 
 export async function runScheduledWork(services: Services, stopping?: AbortSignal): Promise<void> {

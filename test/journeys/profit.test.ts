@@ -102,8 +102,9 @@ test('an adjustment taken from the host lowers what the trip earned', async () =
 test('filters and search narrow the trips', async () => {
   const { phone } = await hostWithTrip();
   await phone.tab('Trips');
-  await phone.choose('Source', 'Platform');
+  await phone.choose('State', 'Cancelled');
   await phone.tap('Clear filters');
+  await phone.choose('Source', 'Private');
   await phone.choose('State', 'In progress');
   await phone.tap('Search');
   await phone.type('Guest, car, reservation or note', 'WRANG');

@@ -1,7 +1,7 @@
 import type { Instant } from '@fleet/core/time/zones';
-import type { CareDevice } from './care-device';
-import type { CostsDevice } from './costs-device';
-import type { SupportDevice } from './support-device';
+import type { PickPicture } from './camera';
+import type { CrashReports } from './crash-reports';
+import type { PushSender } from './push-sender';
 
 export type Unsubscribe = () => void;
 
@@ -39,7 +39,7 @@ export interface OutgoingFile {
 }
 
 /** All that the app needs from what it runs on. An entry point builds it. */
-export interface Device extends CareDevice, CostsDevice, SupportDevice {
+export interface Device {
   /** What a list of signed-in phones calls this one. */
   name: string;
   /** Opens the share sheet. */
@@ -50,6 +50,9 @@ export interface Device extends CareDevice, CostsDevice, SupportDevice {
   storage: Storage;
   keychain: Keychain;
   network: Network;
+  push: PushSender;
+  crashReports: CrashReports;
+  pickPicture: PickPicture;
   /** Resolves to nothing when the host backs out. */
   pickFile(): Promise<PickedFile | undefined>;
   onForeground(listener: () => void): Unsubscribe;

@@ -1,17 +1,19 @@
 import { accountRule } from '../account/account-rule';
 import { adjustmentRule } from '../adjustments/adjustment-rule';
+import { blockRule } from '../blocks/block-rule';
 import { expenseRule } from '../expenses/expense-rule';
+import { loanRule } from '../loans/loan-rule';
+import { reviewRule } from '../mail/review-rule';
+import { maintenanceRule } from '../maintenance/maintenance-rule';
+import { messageRule, threadRule } from '../messages/message-rules';
+import { shareRule } from '../partners/share-rule';
+import { statementRule } from '../partners/statement-rule';
+import { receiptRule } from '../receipts/receipt-rule';
 import type { Kind } from '../records/kinds';
+import { recurringExpenseRule } from '../recurring-expenses/recurring-expense-rule';
+import { ownReminderRule } from '../reminders/own-reminder-rule';
 import { tripRule } from '../trips/trip-rule';
 import { vehicleRule } from '../vehicles/vehicle-rule';
-import { careRules } from '../wiring/care-rules';
-import { costsRules } from '../wiring/costs-rules';
-import { mailRules } from '../wiring/mail-rules';
-import { offlineRules } from '../wiring/offline-rules';
-import { reportsRules } from '../wiring/reports-rules';
-import { scheduleRules } from '../wiring/schedule-rules';
-import { statementsRules } from '../wiring/statements-rules';
-import { supportRules } from '../wiring/support-rules';
 import type { Rule } from './edit';
 
 /** A kind with no rule is stored as the host wrote it. */
@@ -21,12 +23,15 @@ export const rules: { [K in Kind]?: Rule<K> } = {
   trips: tripRule,
   adjustments: adjustmentRule,
   expenses: expenseRule,
-  ...scheduleRules,
-  ...careRules,
-  ...mailRules,
-  ...offlineRules,
-  ...reportsRules,
-  ...supportRules,
-  ...costsRules,
-  ...statementsRules,
+  blocks: blockRule,
+  partnerShares: shareRule,
+  partnerStatements: statementRule,
+  maintenance: maintenanceRule,
+  ownReminders: ownReminderRule,
+  reviewItems: reviewRule,
+  messages: messageRule,
+  threads: threadRule,
+  recurringExpenses: recurringExpenseRule,
+  loans: loanRule,
+  receipts: receiptRule,
 };

@@ -4,17 +4,24 @@ import { adjustments } from '../adjustments/adjustment';
 import { blocks } from '../blocks/block';
 import { expenses } from '../expenses/expense';
 import { guests } from '../guests/guest';
+import { loans } from '../loans/loan';
+import { mailboxes } from '../mail/mailbox';
+import { reviewItems } from '../mail/review-item';
+import { maintenance } from '../maintenance/maintenance';
+import { messages } from '../messages/message';
+import { threads } from '../messages/thread';
+import { partners } from '../partners/partner';
+import { partnerPayments } from '../partners/payment';
+import { partnerShares } from '../partners/share';
+import { partnerStatements } from '../partners/statement';
+import { payouts } from '../payouts/payout';
+import { receipts } from '../receipts/receipt';
+import { recurringExpenses } from '../recurring-expenses/recurring-expense';
+import { ownReminders } from '../reminders/own-reminder';
 import { tasks } from '../tasks/task';
 import { trips } from '../trips/trip';
+import { readings } from '../vehicles/reading';
 import { vehicles } from '../vehicles/vehicle';
-import { careKinds } from '../wiring/care-kinds';
-import { costsKinds } from '../wiring/costs-kinds';
-import { mailKinds } from '../wiring/mail-kinds';
-import { offlineKinds } from '../wiring/offline-kinds';
-import { reportsKinds } from '../wiring/reports-kinds';
-import { scheduleKinds } from '../wiring/schedule-kinds';
-import { statementsKinds } from '../wiring/statements-kinds';
-import { supportKinds } from '../wiring/support-kinds';
 
 /** Every kind of record that a phone keeps a copy of, by the name of its table. */
 export const kinds = {
@@ -26,14 +33,21 @@ export const kinds = {
   expenses,
   blocks,
   tasks,
-  ...scheduleKinds,
-  ...careKinds,
-  ...mailKinds,
-  ...offlineKinds,
-  ...reportsKinds,
-  ...supportKinds,
-  ...costsKinds,
-  ...statementsKinds,
+  partners,
+  partnerShares,
+  partnerPayments,
+  partnerStatements,
+  readings,
+  ownReminders,
+  maintenance,
+  payouts,
+  mailboxes,
+  reviewItems,
+  messages,
+  threads,
+  recurringExpenses,
+  loans,
+  receipts,
 };
 
 export type Kind = keyof typeof kinds;

@@ -1,11 +1,3 @@
-import { careReferences } from '../wiring/care-kinds';
-import { costsReferences } from '../wiring/costs-kinds';
-import { mailReferences } from '../wiring/mail-kinds';
-import { offlineReferences } from '../wiring/offline-kinds';
-import { reportsReferences } from '../wiring/reports-kinds';
-import { scheduleReferences } from '../wiring/schedule-kinds';
-import { statementsReferences } from '../wiring/statements-kinds';
-import { supportReferences } from '../wiring/support-kinds';
 import type { Kind, RecordOf } from './kinds';
 
 export type Reference = {
@@ -21,12 +13,21 @@ export const references: Reference[] = [
   { from: 'expenses', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
   { from: 'blocks', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
   { from: 'tasks', field: 'vehicleId', to: 'vehicles', onDelete: 'clear' },
-  ...scheduleReferences,
-  ...careReferences,
-  ...mailReferences,
-  ...offlineReferences,
-  ...reportsReferences,
-  ...supportReferences,
-  ...costsReferences,
-  ...statementsReferences,
+  { from: 'partnerShares', field: 'partnerId', to: 'partners', onDelete: 'delete' },
+  { from: 'partnerShares', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'partnerPayments', field: 'partnerId', to: 'partners', onDelete: 'delete' },
+  { from: 'partnerStatements', field: 'partnerId', to: 'partners', onDelete: 'delete' },
+  { from: 'readings', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'ownReminders', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'maintenance', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'maintenance', field: 'ownReminderId', to: 'ownReminders', onDelete: 'clear' },
+  { from: 'expenses', field: 'maintenanceId', to: 'maintenance', onDelete: 'delete' },
+  { from: 'reviewItems', field: 'tripId', to: 'trips', onDelete: 'clear' },
+  { from: 'recurringExpenses', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'recurringExpenses', field: 'firstExpenseId', to: 'expenses', onDelete: 'clear' },
+  { from: 'expenses', field: 'recurringId', to: 'recurringExpenses', onDelete: 'clear' },
+  { from: 'loans', field: 'vehicleId', to: 'vehicles', onDelete: 'delete' },
+  { from: 'expenses', field: 'loanId', to: 'loans', onDelete: 'delete' },
+  { from: 'receipts', field: 'expenseId', to: 'expenses', onDelete: 'delete' },
+  { from: 'receipts', field: 'maintenanceId', to: 'maintenance', onDelete: 'delete' },
 ];

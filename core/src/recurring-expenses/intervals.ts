@@ -1,4 +1,4 @@
-import { addDays, addMonths, type Day, earlierOf, monthOf, monthPeriod } from '../time/days';
+import { addDays, type Day, monthsLater } from '../time/days';
 
 export const intervals = ['week', 'month', 'year'] as const;
 export type Interval = (typeof intervals)[number];
@@ -8,8 +8,7 @@ export const timesAYear: Record<Interval, number> = { week: 52, month: 12, year:
 /** Always counted from `start`, so the 31st falls on a short month's last day and then returns to the 31st. */
 export function addIntervals(start: Day, every: Interval, count: number): Day {
   if (every === 'week') return addDays(start, 7 * count);
-  const month = addMonths(monthOf(start), every === 'year' ? 12 * count : count);
-  return earlierOf(month + start.slice(7), monthPeriod(month).to);
+  return monthsLater(start, every === 'year' ? 12 * count : count);
 }
 
 /** The last day of the first `count` intervals. */

@@ -1,8 +1,8 @@
 import type { Maintenance } from '../maintenance/maintenance';
 import type { Day } from '../time/days';
+import { monthsLater } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
 import type { OwnReminder } from './own-reminder';
-import { monthsLater } from './renewal';
 
 export const reminderKinds = ['oil_change', 'registration', 'own'] as const;
 

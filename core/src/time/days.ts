@@ -53,3 +53,9 @@ export function monthPeriod(month: Month): Period {
 export function monthsOf(first: Month, last: Month): Month[] {
   return Array.from({ length: monthNumber(last) - monthNumber(first) + 1 }, (_, count) => addMonths(first, count));
 }
+
+/** The same day of a later month, or that month's last. */
+export function monthsLater(day: Day, count: number): Day {
+  const month = addMonths(monthOf(day), count);
+  return earlierOf(month + day.slice(7), monthPeriod(month).to);
+}

@@ -1,14 +1,12 @@
 import type { TripEvent } from '@fleet/core/imports/trip-event';
+import type { Notification } from '@fleet/core/notifications/notification';
+import type { Sighting } from '@fleet/core/payouts/payout';
 import type { EncodedOf, Kind } from '@fleet/core/records/kinds';
 import type { Instant } from '@fleet/core/time/zones';
-import type { CareTables } from '../wiring/care';
-import type { CostsTables } from '../wiring/costs';
-import type { MailTables } from '../wiring/mail';
-import type { OfflineTables } from '../wiring/offline';
-import type { ReportsTables } from '../wiring/reports';
-import type { ScheduleTables } from '../wiring/schedule';
-import type { StatementsTables } from '../wiring/statements';
-import type { SupportTables } from '../wiring/support';
+import type { Article } from '../assistant/articles';
+import type { Agent } from '../back-office/agents';
+import type { ReceiptImagesTable } from '../receipts/images';
+import type { StatementMemoryRow } from '../statements/memory';
 
 export type Owned<Columns> = Columns & { accountId: string };
 
@@ -16,16 +14,7 @@ export type Owned<Columns> = Columns & { accountId: string };
 type RecordTables = { [K in Kind]: Owned<EncodedOf<K> & { version: number }> };
 
 /** The rest stay on the server. */
-export interface Tables
-  extends RecordTables,
-    ScheduleTables,
-    CareTables,
-    MailTables,
-    OfflineTables,
-    ReportsTables,
-    SupportTables,
-    CostsTables,
-    StatementsTables {
+export interface Tables extends RecordTables {
   writes: Owned<{
     version: number;
     id: string;
@@ -46,4 +35,14 @@ export interface Tables
   }>;
   uploads: Owned<{ digest: string; occurredAt: Instant; paidBefore: string | null }>;
   importEvents: Owned<TripEvent & { platformName: string; receivedAt: Instant }>;
+  notifications: Owned<Notification & { version: number }>;
+  devices: Owned<{ id: string; token: string; name: string; registeredAt: Instant }>;
+  mails: Owned<{ id: string; raw: Buffer; receivedAt: Instant }>;
+  payoutSightings: Owned<Omit<Sighting, 'amount'> & { platformName: string; amount: string }>;
+  resetCodes: Owned<{ hash: string; triesLeft: number; expiresAt: Instant }>;
+  helpArticles: Article;
+  agents: Agent & { passwordHash: string };
+  agentSessions: { tokenHash: string; agentId: string; expiresAt: Instant };
+  statementMemory: Owned<StatementMemoryRow>;
+  receiptImages: ReceiptImagesTable;
 }

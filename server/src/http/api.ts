@@ -6,22 +6,23 @@ import { compress } from 'hono/compress';
 import { routePath } from 'hono/route';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { accountRoutes } from '../account/routes';
+import { accountRoutes, archiveRoutes } from '../account/routes';
+import { passwordChangeRoutes, passwordResetRoutes } from '../auth/password-routes';
 import { requireSession, signInRoutes, signOutRoutes } from '../auth/routes';
+import { backOfficeRoutes } from '../back-office/routes';
 import { changesRoutes } from '../changes/routes';
 import { financesRoutes } from '../finances/routes';
-import { recordRoutes } from '../records/routes';
+import { historyRoutes, importRoutes } from '../imports/routes';
+import { mailRoutes } from '../mail/routes';
+import { messageRoutes } from '../messages/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { pdfRoutes } from '../pdf/routes';
+import { receiptRoutes } from '../receipts/routes';
+import { readOnlyRoutes, recordRoutes } from '../records/routes';
+import { reminderRoutes } from '../reminders/routes';
 import type { Services } from '../services';
 import { tripRoutes } from '../trips/routes';
 import { uploadRoutes } from '../uploads/routes';
-import { careHostRoutes, careOpenRoutes } from '../wiring/care';
-import { costsHostRoutes, costsOpenRoutes } from '../wiring/costs';
-import { mailHostRoutes, mailOpenRoutes } from '../wiring/mail';
-import { offlineHostRoutes, offlineOpenRoutes } from '../wiring/offline';
-import { reportsHostRoutes, reportsOpenRoutes } from '../wiring/reports';
-import { scheduleHostRoutes, scheduleOpenRoutes } from '../wiring/schedule';
-import { statementsHostRoutes, statementsOpenRoutes } from '../wiring/statements';
-import { supportHostRoutes, supportOpenRoutes } from '../wiring/support';
 import { replyToError } from './errors';
 import { sizeLimit } from './limits';
 import { createRoutes, describe, type Env, type Routes } from './routes';
@@ -50,17 +51,9 @@ export function createApi(services: Services): Routes {
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Rental Fleet Manager', version: '1' } });
   api.route('/', signInRoutes(services));
-  for (const of of [
-    scheduleOpenRoutes,
-    careOpenRoutes,
-    mailOpenRoutes,
-    offlineOpenRoutes,
-    reportsOpenRoutes,
-    supportOpenRoutes,
-    costsOpenRoutes,
-    statementsOpenRoutes,
-  ])
-    for (const routes of of(services)) api.route('/', routes);
+  api.route('/', importRoutes);
+  api.route('/', passwordResetRoutes(services));
+  api.route('/', backOfficeRoutes(services));
 
   // Every route below needs a host's token.
   api.use(requireSession);
@@ -74,17 +67,27 @@ export function createApi(services: Services): Routes {
   api.route('/', recordRoutes('guests'));
   api.route('/', recordRoutes('adjustments'));
   api.route('/', recordRoutes('expenses'));
-  for (const of of [
-    scheduleHostRoutes,
-    careHostRoutes,
-    mailHostRoutes,
-    offlineHostRoutes,
-    reportsHostRoutes,
-    supportHostRoutes,
-    costsHostRoutes,
-    statementsHostRoutes,
-  ])
-    for (const routes of of(services)) api.route('/', routes);
+  api.route('/', recordRoutes('blocks'));
+  api.route('/', recordRoutes('tasks'));
+  api.route('/', recordRoutes('partners'));
+  api.route('/', recordRoutes('partnerShares'));
+  api.route('/', recordRoutes('partnerPayments'));
+  api.route('/', recordRoutes('partnerStatements'));
+  api.route('/', recordRoutes('maintenance'));
+  api.route('/', recordRoutes('ownReminders'));
+  api.route('/', readOnlyRoutes('readings'));
+  api.route('/', reminderRoutes);
+  api.route('/', notificationRoutes);
+  api.route('/', historyRoutes);
+  api.route('/', mailRoutes);
+  api.route('/', readOnlyRoutes('payouts'));
+  api.route('/', passwordChangeRoutes(services));
+  api.route('/', archiveRoutes(services));
+  api.route('/', pdfRoutes(services));
+  api.route('/', messageRoutes);
+  api.route('/', recordRoutes('recurringExpenses'));
+  api.route('/', recordRoutes('loans'));
+  api.route('/', receiptRoutes);
   return api;
 }
 

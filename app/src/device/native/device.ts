@@ -5,12 +5,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking, Platform } from 'react-native';
 import { v4 as randomId } from 'uuid';
 import type { Device } from '../device';
-import { careDevice } from './care-device';
-import { costsDevice } from './costs-device';
+import { pickPicture } from './camera';
+import { crashReports } from './crash-reports';
 import { keychain } from './keychain';
 import { pickFile } from './pick-file';
+import { push } from './push-sender';
 import { share } from './share';
-import { supportDevice } from './support-device';
 
 export const nativeDevice: Device = {
   storage: createAsyncStorage('rental-fleet'),
@@ -20,10 +20,10 @@ export const nativeDevice: Device = {
     // The state is null until known, and a request is the quickest way to find out.
     watch: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   },
-  ...careDevice,
-  ...costsDevice,
-  ...supportDevice,
   name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+  push,
+  crashReports,
+  pickPicture,
   pickFile,
   share,
   copyText: async (text) => Clipboard.setString(text),

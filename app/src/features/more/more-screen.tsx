@@ -1,26 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Handshake from 'lucide-react-native/icons/handshake';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Settings from 'lucide-react-native/icons/settings';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/hooks';
 import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { TabScreen } from '../../ui/screen';
-import { CareMoreRows } from '../../wiring/care';
-import { CostsMoreRows } from '../../wiring/costs';
-import { MailMoreRows } from '../../wiring/mail';
-import { OfflineMoreRows } from '../../wiring/offline';
-import { ReportsMoreRows } from '../../wiring/reports';
-import { ScheduleMoreRows } from '../../wiring/schedule';
-import { StatementsMoreRows } from '../../wiring/statements';
-import { SupportMoreRows } from '../../wiring/support';
 import { NotAffiliated } from '../account/not-affiliated';
+import { MailMoreRows } from '../mail/more-rows';
+import { MessagesRow } from '../messages/messages-row';
+import { RecurringCostsRow } from '../recurring-expenses/recurring-costs-row';
 
 export function MoreScreen(): ReactNode {
   const { navigate } = useNavigation();
   const { email } = useAccount();
   return (
     <TabScreen title="More">
+      <Rows>
+        <Row chevron icon={ListChecks} title="Tasks" onPress={() => navigate('Tasks')} />
+        <Row chevron icon={Users} title="Guests" onPress={() => navigate('Guests')} />
+        <Row chevron icon={Handshake} title="Partners" onPress={() => navigate('Partners')} />
+        <MessagesRow />
+      </Rows>
       <Rows>
         <Row
           chevron
@@ -30,18 +36,26 @@ export function MoreScreen(): ReactNode {
           subtitle="Turo exports, statements, spreadsheets"
           onPress={() => navigate('Import')}
         />
+        <RecurringCostsRow />
+        <Row
+          chevron
+          icon={Ticket}
+          title="Tolls to claim"
+          subtitle="What guests have yet to pay back"
+          onPress={() => navigate('TollsToClaim')}
+        />
       </Rows>
+      <MailMoreRows />
       <Rows>
         <Row chevron icon={CircleUser} title="Profile" subtitle={email} onPress={() => navigate('Profile')} />
+        <Row
+          chevron
+          icon={Settings}
+          title="Settings"
+          subtitle="Notifications, reminders, time zone"
+          onPress={() => navigate('Settings')}
+        />
       </Rows>
-      <ScheduleMoreRows />
-      <CareMoreRows />
-      <MailMoreRows />
-      <OfflineMoreRows />
-      <ReportsMoreRows />
-      <SupportMoreRows />
-      <CostsMoreRows />
-      <StatementsMoreRows />
       <NotAffiliated />
     </TabScreen>
   );

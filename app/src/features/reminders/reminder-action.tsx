@@ -1,6 +1,6 @@
 import type { Reminder } from '@fleet/core/reminders/reminders';
-import { monthsLater } from '@fleet/core/reminders/renewal';
 import type { Day } from '@fleet/core/time/days';
+import { monthsLater } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useEditor } from '../../data/hooks';

@@ -1,5 +1,0 @@
-import type { PushSender } from './push-sender';
-
-export interface CareDevice {
-  push: PushSender;
-}

@@ -1,3 +1,0 @@
-import type { PickPicture } from './camera';
-
-export type CostsDevice = { pickPicture: PickPicture };

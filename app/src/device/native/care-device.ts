@@ -1,3 +1,0 @@
-import { push } from './push-sender';
-
-export const careDevice = { push };

@@ -1,3 +1,0 @@
-import { crashReports } from './crash-reports';
-
-export const supportDevice = { crashReports };

@@ -1,5 +1,0 @@
-import type { CrashReports } from './crash-reports';
-
-export interface SupportDevice {
-  crashReports: CrashReports;
-}

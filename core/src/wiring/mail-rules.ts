@@ -1,3 +1,0 @@
-import { reviewRule } from '../mail/review-rule';
-
-export const mailRules = { reviewItems: reviewRule };

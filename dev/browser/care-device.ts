@@ -1,3 +1,0 @@
-import { push } from './push-log';
-
-export const careDevice = { push };

@@ -1,3 +1,0 @@
-import { pickPicture } from './camera';
-
-export const costsDevice = { pickPicture };

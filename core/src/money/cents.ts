@@ -10,7 +10,13 @@ export const DECIMAL = /^-?\d{1,12}(\.\d{1,2})?$/;
 export function fromDecimal(decimal: string): Cents {
   const point = decimal.indexOf('.');
   const places = point < 0 ? 0 : decimal.length - point - 1;
-  return Number(decimal.replace('.', '')) * 10 ** (2 - places) || 0;
+  let digits = 0;
+  for (let at = 0; at < decimal.length; at++) {
+    const digit = decimal.charCodeAt(at) - 48;
+    if (digit >= 0) digits = digits * 10 + digit;
+  }
+  const cents = places === 2 ? digits : digits * 10 ** (2 - places);
+  return decimal.startsWith('-') ? 0 - cents : cents;
 }
 
 export function toDecimal(amount: Cents): string {

@@ -33,7 +33,8 @@ export function isTimeZone(name: string): boolean {
 }
 
 // A zone lookup is slow, so an exact one is made only on the days when the clocks change.
-const midnightOffsets = new Map<string, number>();
+const midnightOffsets = new Map<string, Map<number, number>>();
+let offsetsKept = 0;
 
 function offsetAt(time: number, zone: string): number {
   const day = Math.floor(time / DAY_MS);
@@ -42,12 +43,11 @@ function offsetAt(time: number, zone: string): number {
 }
 
 function offsetAtMidnight(day: number, zone: string): number {
-  const key = `${day} ${zone}`;
-  let offset = midnightOffsets.get(key);
+  let offset = midnightOffsets.get(zone)?.get(day);
   if (offset === undefined) {
-    if (midnightOffsets.size > 100_000) midnightOffsets.clear();
+    if (++offsetsKept % 100_000 === 0) midnightOffsets.clear();
     offset = lookUpOffset(day * DAY_MS, zone);
-    midnightOffsets.set(key, offset);
+    midnightOffsets.set(zone, (midnightOffsets.get(zone) ?? new Map()).set(day, offset));
   }
   return offset;
 }

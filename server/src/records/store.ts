@@ -3,11 +3,12 @@ import type { Account } from '@fleet/core/account/account';
 import { chunks, groupBy } from '@fleet/core/collections';
 import type { Condition, Filter, Lookup } from '@fleet/core/edits/lookup';
 import type { Change } from '@fleet/core/records/books';
-import { decodeRecord, type EncodedOf, encodeRecord, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
+import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
 import { Refusal } from '@fleet/core/refusal';
 import { type RawBuilder, sql } from 'kysely';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
+import { fromRow, toRow } from './codecs';
 
 /** Small enough that other requests get a turn between batches. */
 export const BATCH_SIZE = 500;
@@ -45,13 +46,13 @@ export async function findRecords<K extends Kind>(
   kind: K,
   filter: Filter<K> = {},
 ): Promise<RecordOf<K>[]> {
-  return (await findEncoded(scope, kind, filter)).map((row) => decodeRecord(kind, row));
+  return (await findEncoded(scope, kind, filter)).map((row) => fromRow(kind, row));
 }
 
 export async function accountOf(scope: Scope, locking?: RawBuilder<unknown>): Promise<Account> {
   const [row] = await findEncoded(scope, 'accounts', {}, locking);
   if (!row) throw new Refusal('not_found', 'This account no longer exists');
-  return decodeRecord('accounts', row);
+  return fromRow('accounts', row);
 }
 
 /** Runs one of core's lookups against the database. */
@@ -66,9 +67,7 @@ export async function saveChanges(write: Scope & { version: number }, changes: C
   for (const [kind, ofKind] of groupBy(changes, (change) => change.kind)) {
     const lastOfEach = new Map(ofKind.map((change) => [change.id, change]));
     for (const batch of chunks([...lastOfEach.values()], BATCH_SIZE)) {
-      const rows = batch.flatMap(({ record }) =>
-        record ? [Object.assign(encodeRecord(kind, record), { version })] : [],
-      );
+      const rows = batch.flatMap(({ record }) => (record ? [Object.assign(toRow(kind, record), { version })] : []));
       await upsert(write, kind, ['id'], rows);
 
       const deletedIds = batch.filter(({ record }) => !record).map(({ id }) => id);

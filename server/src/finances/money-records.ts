@@ -3,10 +3,14 @@ import { fromDecimal } from '@fleet/core/money/cents';
 import type { Kind } from '@fleet/core/records/kinds';
 import { addDays, type Period } from '@fleet/core/time/days';
 import { type RawBuilder, sql } from 'kysely';
+import { avoidSorting } from '../db/plans';
 import type { Scope } from '../db/scope';
 
 /** Just the columns that totals need, of the records that can touch a period. */
-export async function moneyRecords({ tx, accountId }: Scope, { from, to }: Period): Promise<MoneyRecords> {
+export async function moneyRecords(scope: Scope, { from, to }: Period): Promise<MoneyRecords> {
+  const { tx, accountId } = scope;
+  await avoidSorting(scope);
+
   /** A car's records come as one line of text, as the driver's cost is by the row. */
   async function read<Item>(
     kind: Kind,

@@ -6,11 +6,13 @@ import type { Change } from '@fleet/core/records/books';
 import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
 import { Refusal } from '@fleet/core/refusal';
 import { type RawBuilder, sql } from 'kysely';
+import { rowsWithAny } from '../db/plans';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
+import { inTurns } from '../in-turns';
 import { fromRow, toRow } from './codecs';
 
-/** Small enough that other requests get a turn between batches. */
+/** How many rows go to PostgreSQL at once. */
 export const BATCH_SIZE = 500;
 
 /** A kind's columns. PostgreSQL returns them just as the API writes them. */
@@ -27,18 +29,26 @@ function conditionOn(field: string, condition: Condition): RawBuilder<boolean> {
   return sql`${column} = any(${condition.oneOf})`;
 }
 
+function rowsMeeting(kind: Kind, conditions: [field: string, Condition][]): RawBuilder<unknown> {
+  const allBut = (omitted?: string): RawBuilder<unknown> =>
+    sql.join(
+      conditions.filter(([field]) => field !== omitted).map((each) => conditionOn(...each)),
+      sql` and `,
+    );
+  for (const [field, condition] of conditions)
+    if (condition && typeof condition === 'object' && 'oneOf' in condition)
+      return rowsWithAny(kind, field, condition.oneOf, allBut(field));
+  return sql`${sql.table(kind)} where ${allBut()}`;
+}
+
 export async function findEncoded<K extends Kind>(
   { tx, accountId }: Scope,
   kind: K,
   filter: Filter<K>,
   ending: RawBuilder<unknown> = sql``,
 ): Promise<EncodedOf<K>[]> {
-  const conditions = Object.entries({ ...filter, accountId }).map(([field, condition]) =>
-    conditionOn(field, condition),
-  );
-  const query = sql<EncodedOf<K>>`
-    select ${columnsOf(kind)} from ${sql.table(kind)} where ${sql.join(conditions, sql` and `)} ${ending}`;
-  return (await query.execute(tx)).rows;
+  const rows = rowsMeeting(kind, Object.entries({ ...filter, accountId }));
+  return (await sql<EncodedOf<K>>`select ${columnsOf(kind)} from ${rows} ${ending}`.execute(tx)).rows;
 }
 
 export async function findRecords<K extends Kind>(
@@ -46,7 +56,7 @@ export async function findRecords<K extends Kind>(
   kind: K,
   filter: Filter<K> = {},
 ): Promise<RecordOf<K>[]> {
-  return (await findEncoded(scope, kind, filter)).map((row) => fromRow(kind, row));
+  return inTurns(await findEncoded(scope, kind, filter), (row) => fromRow(kind, row));
 }
 
 export async function accountOf(scope: Scope, locking?: RawBuilder<unknown>): Promise<Account> {
@@ -67,8 +77,8 @@ export async function saveChanges(write: Scope & { version: number }, changes: C
   for (const [kind, ofKind] of groupBy(changes, (change) => change.kind)) {
     const lastOfEach = new Map(ofKind.map((change) => [change.id, change]));
     for (const batch of chunks([...lastOfEach.values()], BATCH_SIZE)) {
-      const rows = batch.flatMap(({ record }) => (record ? [Object.assign(toRow(kind, record), { version })] : []));
-      await upsert(write, kind, ['id'], rows);
+      const records = batch.flatMap(({ record }) => record ?? []);
+      await upsert(write, kind, ['id'], await inTurns(records, (record) => toRow(kind, record)), { version });
 
       const deletedIds = batch.filter(({ record }) => !record).map(({ id }) => id);
       if (deletedIds.length === 0) continue;

@@ -1,0 +1,21 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/** A request waits out one turn for each of its queries, and may make a dozen. */
+const TURN_MS = 1;
+
+/** Works through a long list, letting other requests run in between. */
+export async function inTurns<Item, Result>(
+  items: Iterable<Item>,
+  work: (item: Item) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let turnBegan = performance.now();
+  for (const item of items) {
+    const result = work(item);
+    results.push(result instanceof Promise ? await result : result);
+    if (performance.now() - turnBegan < TURN_MS) continue;
+    await nextTurn();
+    turnBegan = performance.now();
+  }
+  return results;
+}

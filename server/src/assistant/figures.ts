@@ -3,11 +3,10 @@ import { sumOf } from '@fleet/core/collections';
 import { categoryNames } from '@fleet/core/expenses/expense';
 import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
 import type { Link } from '@fleet/core/messages/message';
-import { longUnpaidTrips } from '@fleet/core/payouts/unpaid';
+import { longUnpaidTrips, stillOwed } from '@fleet/core/payouts/unpaid';
 import { needsAction } from '@fleet/core/reminders/reminders';
 import { addDays, type Day, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
 import type { Instant } from '@fleet/core/time/zones';
-import { tripSpread } from '@fleet/core/trips/trip-days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
 import { moneyRecords } from '../finances/money-records';
@@ -73,10 +72,7 @@ const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
 const unpaid: Figure = async ({ cars }, asking) => {
   const pending = await findRecords(asking, 'trips', { payoutState: 'pending' });
   const trips = longUnpaidTrips(pending.filter(isOf(cars)), asking.today);
-  const owed = money(
-    sumOf(trips, (trip) => tripSpread(trip).amount),
-    asking.account.currency,
-  );
+  const owed = money(sumOf(trips, stillOwed), asking.account.currency);
   const finding =
     trips.length === 0
       ? 'every trip that ended over a week ago is paid'

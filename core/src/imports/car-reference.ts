@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memoized } from '../collections';
 import { shortText } from '../records/fields';
 import { modelName, type Vehicle } from '../vehicles/vehicle';
 
@@ -13,9 +14,9 @@ export const comparable = (text: string | null | undefined): string =>
   (text ?? '').toUpperCase().replace(/[\s.·-]/g, '');
 
 /** The strongest part of a reference, which tells one of a file's cars from another. */
-export function carKey({ platformId, vin, plate, name }: CarReference): string {
-  return comparable(platformId ?? vin ?? plate ?? name);
-}
+export const carKey = memoized(({ platformId, vin, plate, name }: CarReference): string =>
+  comparable(platformId ?? vin ?? plate ?? name),
+);
 
 /**
  * The cars that a reference could mean, trying platform id, VIN, plate and name in turn.

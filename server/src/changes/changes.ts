@@ -1,6 +1,7 @@
 import type { ChangesPage } from '@fleet/core/records/changes-page';
 import { type Kind, kindNames } from '@fleet/core/records/kinds';
 import { sql } from 'kysely';
+import { avoidSorting } from '../db/plans';
 import type { Scope } from '../db/scope';
 import { columnsOf } from '../records/store';
 import { latestWrite } from '../records/write';
@@ -36,7 +37,8 @@ export async function changesSince(scope: Scope, cursorText: string | undefined,
   const firstTable = position ? tables.indexOf(position.table as Table) : 0;
   if (firstTable < 0) throw unknownCursor();
   let room = limit;
-  for (const table of tables.slice(firstTable)) {
+  await avoidSorting(scope);
+  for (const table of await changedSince(scope, tables.slice(firstTable), since)) {
     if (table === 'deletions' && since === 0) continue;
     const after = table === position?.table ? position : { version: since, id: LAST_ID };
     const rows = await rowsAfter(scope, table, after, write.version, room);
@@ -52,6 +54,16 @@ export async function changesSince(scope: Scope, cursorText: string | undefined,
     }
   }
   return page;
+}
+
+/** Most writes touch a table or two, so one query saves twenty. */
+async function changedSince({ tx, accountId }: Scope, candidates: Table[], since: number): Promise<Table[]> {
+  const latest = candidates.map(
+    (table) =>
+      sql`(select version from ${sql.table(table)} where account_id = ${accountId} order by version desc limit 1) as ${sql.id(table)}`,
+  );
+  const [versions] = (await sql<Record<Table, number | null>>`select ${sql.join(latest)}`.execute(tx)).rows;
+  return candidates.filter((table) => (versions?.[table] ?? 0) > since);
 }
 
 async function rowsAfter(

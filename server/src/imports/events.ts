@@ -7,12 +7,14 @@ import { type FoldContext, type Folded, foldReservation } from '@fleet/core/impo
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type Change, put, remove } from '@fleet/core/records/books';
 import type { Trip } from '@fleet/core/trips/trip';
+import { type Job, overlapping } from '../db/overlapping';
 import type { Scope } from '../db/scope';
+import { inTurns } from '../in-turns';
 import { payoutDaysOf } from '../payouts/payouts';
 import { BATCH_SIZE, findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
 import { withGuest } from './guests';
-import { loadReservations } from './reservations';
+import { loadReservations, type Stored } from './reservations';
 import { storeEvents } from './stored-events';
 
 export interface Arrival {
@@ -34,6 +36,11 @@ export interface Outcome {
   news: TripEvent[];
 }
 
+interface Unsaved {
+  news: TripEvent[];
+  changes: Change[];
+}
+
 /** The one path from events to trips, for mail, files and the API. It saves only when given a `write`. */
 export async function importEvents(scope: Scope & EditContext, arrival: Arrival, write?: Write): Promise<void> {
   const { platformName, events, affected = [], onOutcome } = arrival;
@@ -46,34 +53,39 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
   // News that names no car, such as a payout, must not undo how the host linked the cars of a file.
   const keepingCar: FoldContext = { ...context, carFor: (car, current) => current ?? context.carFor(car, null) };
 
-  for (const references of chunks([...new Set([...arriving.keys(), ...affected])], BATCH_SIZE)) {
-    const storedOf = await loadReservations(scope, platformName, references);
-    const changes: Change[] = [];
-    const unstored: TripEvent[] = [];
-    for (const externalRef of references) {
-      const { stored, earlier, owned } = storedOf(externalRef);
-      const arrived = arriving.get(externalRef) ?? [];
-      const byOrigin = new Map(earlier.map((event) => [event.origin, event]));
-      const news = arrived.filter((event) => !isSame(event, byOrigin.get(event.origin)));
-      for (const event of news) byOrigin.set(event.origin, event);
-      const folded = foldReservation(
-        { tripId: stored?.id ?? randomUUID(), platformName, externalRef, stored, events: [...byOrigin.values()] },
-        arrived.some(({ payload }) => payload.car) ? context : keepingCar,
-      );
-      const { trip, guest } = folded;
-      const meetsGuest = trip && guest && (!stored || news.some(({ payload }) => payload.guest));
-      if (write && meetsGuest) folded.trip = await withGuest(write, trip, guest);
+  async function fold(externalRef: string, { stored, earlier, owned }: Stored): Promise<Unsaved> {
+    const arrived = arriving.get(externalRef) ?? [];
+    const byOrigin = new Map(earlier.map((event) => [event.origin, event]));
+    const news = arrived.filter((event) => !isSame(event, byOrigin.get(event.origin)));
+    for (const event of news) byOrigin.set(event.origin, event);
+    const folded = foldReservation(
+      { tripId: stored?.id ?? randomUUID(), platformName, externalRef, stored, events: [...byOrigin.values()] },
+      arrived.some(({ payload }) => payload.car) ? context : keepingCar,
+    );
+    const { trip, guest } = folded;
+    const meetsGuest = trip && guest && (!stored || news.some(({ payload }) => payload.guest));
+    if (write && meetsGuest) folded.trip = await withGuest(write, trip, guest);
 
-      const own = differences(folded, stored, owned, scope.now);
-      const result = own.length === 0 ? 'unchanged' : stored ? 'updated' : 'created';
-      onOutcome?.({ result, trip: folded.trip, before: stored, arrived, news });
-      for (const change of own) changes.push(change);
-      for (const event of news) unstored.push(event);
-    }
-    if (!write) continue;
-    await storeEvents(write, platformName, unstored);
-    await saveChanges(write, changes);
+    const own = differences(folded, stored, owned, scope.now);
+    const result = own.length === 0 ? 'unchanged' : stored ? 'updated' : 'created';
+    onOutcome?.({ result, trip: folded.trip, before: stored, arrived, news });
+    return { news, changes: own };
   }
+
+  async function* saves(): AsyncGenerator<Job> {
+    const others = new Set(affected.filter((externalRef) => !arriving.has(externalRef)));
+    for (const references of chunks([...arriving.keys(), ...others], BATCH_SIZE)) {
+      const storedOf = await loadReservations(scope, platformName, references);
+      const unsaved = await inTurns(references, (externalRef) => fold(externalRef, storedOf(externalRef)));
+      if (!write) continue;
+      const news = unsaved.flatMap((each) => each.news);
+      const changes = unsaved.flatMap((each) => each.changes);
+      yield () => storeEvents(write, platformName, news);
+      yield () => saveChanges(write, changes);
+    }
+  }
+
+  await overlapping(saves());
 }
 
 function differences(

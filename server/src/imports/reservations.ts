@@ -7,7 +7,7 @@ import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
 import { eventsOf } from './stored-events';
 
-interface Stored {
+export interface Stored {
   stored: Trip | undefined;
   earlier: TripEvent[];
   owned: Adjustment[];

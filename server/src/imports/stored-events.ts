@@ -1,22 +1,25 @@
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { sql } from 'kysely';
+import { rowsWithAny } from '../db/plans';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import type { Write } from '../records/write';
 
 export async function storeEvents(write: Write, platformName: string, events: TripEvent[]): Promise<void> {
-  const rows = events.map((event) => ({ ...event, platformName, receivedAt: write.now }));
-  await upsert(write, 'importEvents', ['externalRef', 'platformName', 'origin'], rows);
+  const shared = { platformName, receivedAt: write.now };
+  await upsert(write, 'importEvents', ['externalRef', 'platformName', 'origin'], events, shared);
 }
 
-export function eventsOf({ tx, accountId }: Scope, platformName: string, references: string[]): Promise<TripEvent[]> {
-  return tx
-    .selectFrom('importEvents')
-    .select(['kind', 'externalRef', 'via', 'origin', 'occurredAt', 'undated', 'payload'])
-    .where('accountId', '=', accountId)
-    .where('platformName', '=', platformName)
-    .where('externalRef', '=', sql<string>`any(${references})`)
-    .execute();
+export async function eventsOf(
+  { tx, accountId }: Scope,
+  platformName: string,
+  references: string[],
+): Promise<TripEvent[]> {
+  const ofPlatform = sql`account_id = ${accountId} and platform_name = ${platformName}`;
+  const { rows } = await sql<TripEvent>`
+    select kind, external_ref, via, origin, occurred_at, undated, payload
+    from ${rowsWithAny('importEvents', 'externalRef', references, ofPlatform)}`.execute(tx);
+  return rows;
 }
 
 /** The reservations that may lack a car: Unassigned trips, and those that only a ledger has named. */

@@ -4,8 +4,8 @@ import { guessCategory, isOwnTransfer, merchantOf } from '@fleet/core/statements
 import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
+import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
-import { inTurns } from './in-turns';
 import { expensesAround, type KnownExpense, pairUp } from './known-expenses';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';

@@ -4,9 +4,9 @@ import type { Layout } from '@fleet/core/statements/layout';
 import type { StatementRow } from '@fleet/core/statements/report';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
+import { inTurns } from '../in-turns';
 import type { Write } from '../records/write';
 import type { LinkedCars } from './cars';
-import { inTurns } from './in-turns';
 import { digestOf } from './memory';
 import type { Line } from './read-line';
 

@@ -1,11 +1,11 @@
 import type { Problem } from '@fleet/core/imports/upload';
 import { Refusal } from '@fleet/core/refusal';
 import { type Layout, missingRoles, roleNames } from '@fleet/core/statements/layout';
+import { inTurns } from '../in-turns';
 import { UnreadableRow } from '../uploads/cells';
 import { dateOrderClues } from '../uploads/date-order';
 import type { Upload } from '../uploads/file-kind';
 import type { Row, Table } from '../uploads/table';
-import { inTurns } from './in-turns';
 import { type Line, readLine } from './read-line';
 import { type RowFormat, splitOffset } from './row-cells';
 

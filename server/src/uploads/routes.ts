@@ -7,7 +7,7 @@ import { accountOf } from '../records/store';
 import { cutOffRow } from './cut-off';
 import { recognise } from './file-kinds';
 import { uploadedIn } from './request';
-import { textOf, unreadable } from './table';
+import { unreadable } from './table';
 
 export const uploadRoutes = createRoutes();
 
@@ -20,8 +20,8 @@ describe(uploadRoutes, 'post', '/uploads', {
 });
 uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async (c) => {
   const options = queryOf(c, uploadOptions);
-  const { bytes, choices } = await uploadedIn(c);
-  const { kind, table } = recognise(textOf(bytes));
+  const { text, choices } = await uploadedIn(c);
+  const { kind, table } = recognise(text);
   const account = await reading(c, accountOf);
   const file = await kind.read(table, { account, options, choices, lookUp: (work) => reading(c, work) });
   const isEmpty = file.rowCount === 0 && !(options.dryRun && file.canBeRemapped);

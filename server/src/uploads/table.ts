@@ -25,7 +25,8 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const TITLE_ROWS_LIMIT = 50;
 const ROW_LIMIT = 200_000;
 const ROW_LENGTH_LIMIT = 64 * 1024;
-const SLICE_LENGTH = 128 * 1024;
+/** Other requests get a turn after each slice. */
+const SLICE_LENGTH = 16 * 1024;
 
 export const unreadable = (message: string): Refusal => new Refusal('unreadable_file', message);
 
@@ -103,7 +104,7 @@ function parseRows(text: string, delimiter: string, visit: (row: Row) => void): 
 
   async function* slices(): AsyncGenerator<string> {
     for (let at = 0; at < text.length; at += SLICE_LENGTH) {
-      if (at - parsedUpTo > 4 * SLICE_LENGTH) throw tooLong(number + 1);
+      if (at - parsedUpTo > ROW_LENGTH_LIMIT + 4 * SLICE_LENGTH) throw tooLong(number + 1);
       yield text.slice(at, at + SLICE_LENGTH);
       await nextTurn();
     }

@@ -18,6 +18,7 @@ import type { Instant } from '@fleet/core/time/zones';
 import { sortOutReadings, withReading } from '@fleet/core/vehicles/odometer';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { sql } from 'kysely';
+import { rowsWithAny } from '../../db/plans';
 import type { Scope } from '../../db/scope';
 import { findRecords } from '../../records/store';
 import type { ExportRow } from './read-row';
@@ -75,7 +76,7 @@ export async function planCars(
 
   for (const fileCar of inFile) {
     const { key, reference } = fileCar;
-    const isCertain = carsMatching({ ...reference, name: undefined }, stored).length === 1;
+    const isCertain = stored.length === 0 || carsMatching({ ...reference, name: undefined }, stored).length === 1;
     const earlierCar = isCertain || !key ? undefined : fleet.get((await carOfStoredTrips(scope, fileCar)) ?? '');
     // Turo can move a trip to another car, which is then not the one that the trip was on.
     const earlierChoice = earlierCar && !contradicts(reference, earlierCar) ? earlierCar.id : undefined;
@@ -125,12 +126,9 @@ function readingsOf({ number, facts }: ExportRow): { row: number; at: string; mi
 
 /** Where these trips went last time, if they all went to one car. */
 async function carOfStoredTrips({ tx, accountId }: Scope, { rows }: FileCar): Promise<string | undefined> {
-  const [first, second] = await tx
-    .selectFrom('trips')
-    .select('vehicleId')
-    .distinct()
-    .where('accountId', '=', accountId)
-    .where('externalRef', '=', sql<string>`any(${rows.map(({ externalRef }) => externalRef)})`)
-    .execute();
+  const references = rows.map(({ externalRef }) => externalRef);
+  const trips = rowsWithAny('trips', 'externalRef', references, sql`account_id = ${accountId}`);
+  const cars = await sql<{ vehicleId: string | null }>`select distinct vehicle_id from ${trips}`.execute(tx);
+  const [first, second] = cars.rows;
   return second ? undefined : (first?.vehicleId ?? undefined);
 }

@@ -6,9 +6,10 @@ import { addDays, earlierOf, laterOf, type Period } from '@fleet/core/time/days'
 import { dayIn, dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../../db/scope';
 import { upsert } from '../../db/upsert';
-import { digestOf } from '../../imports/digest';
+import { digestOfEach } from '../../imports/digest';
 import { importEvents, type Outcome } from '../../imports/events';
 import { reservationsWithoutCar } from '../../imports/stored-events';
+import { inTurns } from '../../in-turns';
 import { saveChanges } from '../../records/store';
 import type { Write } from '../../records/write';
 import { whenWritten } from '../written-at';
@@ -23,7 +24,7 @@ export async function importTripExport(
   options: UploadOptions,
   write?: Write,
 ): Promise<TripExportReport> {
-  const origin = originOf(file.rows);
+  const origin = await originOf(file.rows);
   const occurredAt = await whenWritten(scope, origin, options.name);
   const earlier = await scope.tx
     .selectFrom('uploads')
@@ -46,14 +47,15 @@ export async function importTripExport(
     origin,
     occurredAt,
     undated: false,
-    payload: dayOf(facts.returnLocal) < paidBefore ? { ...facts, paid: true } : facts,
+    payload: dayOf(facts.returnLocal) < paidBefore ? { paid: true, ...facts } : facts,
   });
   const counts = { created: 0, updated: 0, unchanged: 0 };
   function onOutcome({ result, arrived }: Outcome): void {
     if (arrived.length > 0) counts[result] += 1;
   }
   const affected = changes.length > 0 ? await reservationsWithoutCar(scope, TURO) : [];
-  await importEvents(scope, { platformName: TURO, events: file.rows.map(toEvent), affected, carFor, onOutcome }, write);
+  const events = await inTurns(file.rows, toEvent);
+  await importEvents(scope, { platformName: TURO, events, affected, carFor, onOutcome }, write);
 
   return {
     kind: 'trip_export',
@@ -67,12 +69,12 @@ export async function importTripExport(
 }
 
 /** Of what the rows say rather than of the bytes, so that a copy saved by a spreadsheet is the same file. */
-function originOf(rows: ExportRow[]): string {
-  const lines = rows.map(
+function originOf(rows: ExportRow[]): Promise<string> {
+  return digestOfEach(
+    sortBy(rows, ({ externalRef }) => externalRef),
     ({ externalRef, cancelled, completed, facts }) =>
       `${externalRef} ${cancelled} ${completed} ${facts.pickupLocal} ${facts.returnLocal} ${facts.earnings} ${facts.endOdometer} ${facts.car.plate}`,
   );
-  return digestOf(lines.sort().join('\n'));
 }
 
 function periodOf(rows: ExportRow[]): Period {

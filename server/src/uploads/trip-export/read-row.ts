@@ -25,14 +25,18 @@ export interface RowFormat {
   layout: Layout;
   dateOrder: DateOrder;
   currency: string;
+  /** The cars read so far, by the cells that name them. A file names each in hundreds of rows. */
+  cars: Map<string, CarReference>;
 }
+
+const carColumns: Column[] = ['label', 'carName', 'carId', 'vin'];
 
 export function cellOf({ cells }: Row, layout: Layout, column: Column): string {
   return cells[layout.positions[column]]?.trim() ?? '';
 }
 
 /** Reads one reservation, or throws `UnreadableRow` with the cause. */
-export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): ExportRow {
+export function readRow(row: Row, { layout, dateOrder, currency, cars }: RowFormat): ExportRow {
   const cell = (column: Column): string => cellOf(row, layout, column);
   const text = (column: Column): string | undefined => tidy(cell(column));
 
@@ -48,6 +52,19 @@ export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): E
     return local;
   }
 
+  function car(): CarReference {
+    const cells = carColumns.map(cell).join('\0');
+    const reference =
+      cars.get(cells) ??
+      carOf(text('label'), {
+        name: text('carName'),
+        platformId: tidy(plainId(cell('carId'))),
+        vin: text('vin')?.toUpperCase(),
+      });
+    cars.set(cells, reference);
+    return reference;
+  }
+
   checkShape(row, layout.width);
   const externalRef = plainId(filled('reservation'));
   if (!/^[\w-]{1,60}$/.test(externalRef))
@@ -57,20 +74,19 @@ export function readRow(row: Row, { layout, dateOrder, currency }: RowFormat): E
   if (!cancelled && !/^(booked|in.?progress|completed)$/i.test(status)) {
     throw new UnreadableRow(`Trip status ${quoted(status)} is not one that Turo uses.`);
   }
-  const times = { pickupLocal: time('start'), returnLocal: time('end') };
-  if (times.returnLocal <= times.pickupLocal) throw new UnreadableRow('The trip does not end after it starts.');
-  if (nightsOf(times) > SPAN_LIMIT_DAYS) throw new UnreadableRow('The trip lasts more than 10 years.');
+  const pickupLocal = time('start');
+  const returnLocal = time('end');
+  if (returnLocal <= pickupLocal) throw new UnreadableRow('The trip does not end after it starts.');
+  if (nightsOf({ pickupLocal, returnLocal }) > SPAN_LIMIT_DAYS)
+    throw new UnreadableRow('The trip lasts more than 10 years.');
 
   const earnings = readCellAmount(filled('total'), titleOf('total'), currency);
   const facts = {
-    ...times,
+    pickupLocal,
+    returnLocal,
     earnings,
     breakdown: readBreakdown(row, layout, earnings, currency),
-    car: carOf(text('label'), {
-      name: text('carName'),
-      platformId: tidy(plainId(cell('carId'))),
-      vin: text('vin')?.toUpperCase(),
-    }),
+    car: car(),
     guestName: text('guest'),
     startOdometer: readOdometer(cell('startOdometer')),
     endOdometer: readOdometer(cell('endOdometer')),

@@ -29,7 +29,9 @@ export function plainId(cell: string): string {
 
 /** A blank must not erase what an earlier event said. */
 export function withoutBlanks<Facts extends object>(facts: Facts): Facts {
-  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined)) as Facts;
+  const stated = {} as Facts;
+  for (const name in facts) if (facts[name] !== undefined) stated[name] = facts[name];
+  return stated;
 }
 
 export const isTotalsLabel = (cell: string): boolean => /^(grand )?(total|sum)s?:?$/i.test(cell.trim());

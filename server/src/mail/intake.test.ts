@@ -131,3 +131,19 @@ test('reading stored mail again applies what can now be read, to the trip that t
     { id: tripId, vehicleId: car.id, source: 'platform', grossAmount: '261.72' },
   ]);
 });
+
+test('a trip that the host makes of a mail takes over what the ledger paid for it', async () => {
+  const host = await hostWithMail(server, { currency: 'EUR', cars: [{ name: 'Red' }] });
+  await host.mail(1);
+  const [[car], [item]] = await Promise.all(['/vehicles', '/review'].map(host.list));
+  const ledger = `Type,Reservation URL,Vehicle,Vehicle ID,Date,Earnings,Payment,Failed payment
+Priya’s trip,https://turo.com//reservation/${item.read.externalRef},Red,,2027-01-06,€240.00,,
+`;
+  await host.upload('ledger.csv', ledger);
+  expect((await host.finances()).total.income).toBe('240.00');
+
+  const typed = { vehicleId: car.id, pickupAt: '2027-01-02T17:00Z', returnAt: '2027-01-05T17:00Z', grossAmount: '240' };
+  await host.patch(`/review/${item.id}`, { tripId: (await host.post('/trips', typed)).id });
+  expect((await host.finances()).total.income).toBe('240.00');
+  expect(await host.list('/adjustments')).toEqual([]);
+});

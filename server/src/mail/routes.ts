@@ -1,12 +1,14 @@
 import { accounts } from '@fleet/core/account/account';
 import { reviewItems } from '@fleet/core/mail/review-item';
-import { put, remove } from '@fleet/core/records/books';
+import { type Change, put, remove } from '@fleet/core/records/books';
 import { encodeRecord, kinds } from '@fleet/core/records/kinds';
 import { sql } from 'kysely';
 import { newForwardingAddress } from '../account/create-account';
 import { createRoutes, describe, queryOf, reading, writing } from '../http/routes';
+import { importEvents } from '../imports/events';
 import { idParam, listOf, listQuery, pageOf, saveRecord } from '../records/routes';
-import { findEncoded, saveChanges } from '../records/store';
+import { findEncoded, findRecords, saveChanges } from '../records/store';
+import type { Write } from '../records/write';
 
 export const mailRoutes = createRoutes();
 
@@ -28,7 +30,18 @@ mailRoutes.get('/review', async (c) => {
 for (const kind of ['reviewItems', 'mailboxes'] as const) {
   const { path, noun, update, record } = kinds[kind];
   describe(mailRoutes, 'patch', `${path}/{id}`, { summary: `Change one ${noun}`, body: update, reply: record });
-  mailRoutes.patch(`${path}/:id`, async (c) => c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) })));
+  mailRoutes.patch(`${path}/:id`, async (c) =>
+    c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) }, { afterwards: foldTiedTrips })),
+  );
+}
+
+/** A trip that has just got its reservation number takes in what is known of it, or ledger rows would count twice. */
+async function foldTiedTrips(write: Write, changes: Change[]): Promise<void> {
+  for (const { id } of changes.filter(({ kind }) => kind === 'trips')) {
+    const [trip] = await findRecords(write, 'trips', { id });
+    if (trip?.platformName && trip.externalRef)
+      await importEvents(write, { platformName: trip.platformName, events: [], affected: [trip.externalRef] }, write);
+  }
 }
 
 describe(mailRoutes, 'post', '/account/forwarding-address', {

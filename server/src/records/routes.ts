@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Edit, MADE_AT_HEADER } from '@fleet/core/edits/edit';
 import type { Filter } from '@fleet/core/edits/lookup';
+import type { Change } from '@fleet/core/records/books';
 import * as field from '@fleet/core/records/fields';
 import { type EncodedOf, type Kind, kinds } from '@fleet/core/records/kinds';
 import { Refusal, validOrRefused } from '@fleet/core/refusal';
@@ -92,7 +93,7 @@ export function recordRoutes<K extends Kind>(kind: K, view: View<K> = plainView)
   describe(routes, 'post', path, { summary: `Create one ${noun}`, body, reply, status: 201 });
   routes.post(path, async (c) => {
     const { id = randomUUID() } = await bodyOf(c, clientId);
-    return c.json(await saveRecord(c, { action: 'create', kind, id }, view), 201);
+    return c.json(await saveRecord(c, { action: 'create', kind, id }, { view }), 201);
   });
 
   describe(routes, 'patch', `${path}/{id}`, {
@@ -101,7 +102,7 @@ export function recordRoutes<K extends Kind>(kind: K, view: View<K> = plainView)
     reply,
   });
   routes.patch(`${path}/:id`, async (c) =>
-    c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) }, view)),
+    c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) }, { view })),
   );
 
   describe(routes, 'delete', `${path}/{id}`, {
@@ -116,17 +117,24 @@ export function recordRoutes<K extends Kind>(kind: K, view: View<K> = plainView)
   return routes;
 }
 
+interface Saving<K extends Kind> {
+  view?: View<K>;
+  /** What only the server can add to the edit's changes, in the same write. */
+  afterwards?(write: Write, changes: Change[]): Promise<void>;
+}
+
 /** Applies the request's body as an edit, and returns the record as it then is. */
 export async function saveRecord<K extends Kind>(
   c: RequestContext,
   edit: Edit & { kind: K },
-  view: View<K> = plainView,
+  { view = plainView, afterwards }: Saving<K> = {},
 ): Promise<{ id: string }> {
   const body = await bodyOf(c, anyFields);
   validOrRefused(z.object(view.shape).partial().safeParse(body));
   return writing(c, async (write) => {
     const asMade = backdated(c, write);
-    await applyEdit(asMade, { ...edit, fields: view.accept(body, asMade.now) });
+    const changes = await applyEdit(asMade, { ...edit, fields: view.accept(body, asMade.now) });
+    await afterwards?.(write, changes);
     return showRecord<K>(write, edit.kind, edit.id, write.now, view);
   });
 }

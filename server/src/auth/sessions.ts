@@ -3,6 +3,7 @@ import { SESSION_MS, type SignedInPhone, type Tokens } from '@fleet/core/account
 import * as field from '@fleet/core/records/fields';
 import { instantOf } from '@fleet/core/time/zones';
 import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { inAccount } from '../db/scope';
 import type { Services } from '../services';
 import type { StoredPassword } from './passwords';
@@ -87,16 +88,9 @@ export async function endSession({ database }: Services, { accountId, id }: Sess
   return numDeletedRows > 0;
 }
 
-function liveSession({ database, now }: Services, accountId: string, id: string): Promise<Session | undefined> {
-  return inAccount(database, accountId, ({ tx }) =>
-    tx
-      .selectFrom('sessions')
-      .select(['accountId', 'id'])
-      .where('accountId', '=', accountId)
-      .where('id', '=', id)
-      .where('expiresAt', '>', now())
-      .executeTakeFirst(),
-  );
+async function liveSession({ database, now }: Services, accountId: string, id: string): Promise<Session | undefined> {
+  const query = sql<{ isLive: boolean }>`select is_live_session(${accountId}, ${id}, ${now()}) as is_live`;
+  return (await query.execute(database.kysely)).rows[0]?.isLive ? { accountId, id } : undefined;
 }
 
 async function tokensFor(services: Services, session: Session, refreshToken: string): Promise<Tokens> {

@@ -17,18 +17,20 @@ export async function moneyRecords(scope: Scope, { from, to }: Period): Promise<
     columns: string[],
     within: RawBuilder<unknown>,
     itemOf: (vehicleId: string | null, next: () => string) => Item,
-  ): Promise<Item[]> {
+  ): Promise<{ values(): Iterable<Item> }> {
     const { rows } = await sql<{ vehicleId: string | null; line: string }>`
       select vehicle_id, string_agg(concat(${sql.join(columns.map(sql.ref), sql`, ',', `)}), ',') as line
       from ${sql.table(kind)} where account_id = ${accountId} and ${within} group by vehicle_id`.execute(tx);
-    const items: Item[] = [];
-    for (const { vehicleId, line } of rows) {
-      const cells = line.split(',');
-      let at = 0;
-      const next = (): string => cells[at++] ?? '';
-      while (at < cells.length) items.push(itemOf(vehicleId, next));
+    // Made as they are summed, so that they are never all in memory.
+    function* values(): Generator<Item> {
+      for (const { vehicleId, line } of rows) {
+        const cells = line.split(',');
+        let at = 0;
+        const next = (): string => cells[at++] ?? '';
+        while (at < cells.length) yield itemOf(vehicleId, next);
+      }
     }
-    return items;
+    return { values };
   }
 
   const [trips, adjustments, expenses] = await Promise.all([

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@fleet/core/refusal';
 import type { MiddlewareHandler } from 'hono';
 import { except } from 'hono/combine';
-import { compress } from 'hono/compress';
 import { routePath } from 'hono/route';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -23,6 +22,7 @@ import { reminderRoutes } from '../reminders/routes';
 import type { Services } from '../services';
 import { tripRoutes } from '../trips/routes';
 import { uploadRoutes } from '../uploads/routes';
+import { compression } from './compression';
 import { replyToError } from './errors';
 import { sizeLimit } from './limits';
 import { createRoutes, describe, type Env, type Routes } from './routes';
@@ -34,7 +34,7 @@ export function createApi(services: Services): Routes {
   const api = createRoutes();
   api.onError(replyToError);
   api.notFound((c) => replyToError(new Refusal('not_found', 'There is no such route'), c));
-  api.use(beginRequest(services), compress());
+  api.use(beginRequest(services), compression);
   api.use(except(filePaths, sizeLimit(1024 * 1024, 'The body is larger than 1 MB')));
 
   describe(api, 'get', '/health', {

@@ -52,6 +52,12 @@ create table sessions (
 );
 call isolate_by_account('sessions');
 
+-- Every request asks this. As one statement it takes one trip to the database, where a transaction takes four.
+create function is_live_session(account uuid, session uuid, moment timestamptz) returns boolean language plpgsql as $$ begin
+  perform set_config('fleet.account_id', account::text, true);
+  return exists (select from sessions where account_id = account and id = session and expires_at > moment);
+end $$;
+
 create table writes (
   account_id uuid not null references accounts (account_id) on delete cascade,
   version bigint not null,

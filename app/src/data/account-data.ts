@@ -54,12 +54,8 @@ export async function openAccountData(client: Client, accountId: string): Promis
   });
   const status = createStore<SyncStatus>(() => ({ failure: null, isDelayed: false, fetched: 0 }));
 
-  let booksInView = copy.books();
-  function currentView(): View {
-    booksInView = copy.books();
-    return viewOf(booksInView, sortOut(outbox.store.getState().entries).ready);
-  }
-  const view = createStore(currentView);
+  const currentView = (last?: View): View => viewOf(copy.books(), sortOut(outbox.store.getState().entries).ready, last);
+  const view = createStore(() => currentView());
 
   const exchanges = new QueryObserver<Books>(queries, {
     queryKey: COPY_KEY,
@@ -75,7 +71,7 @@ export async function openAccountData(client: Client, accountId: string): Promis
         return copy.books();
       } finally {
         clearTimeout(timer);
-        if (copy.books() !== booksInView) view.setState(currentView());
+        if (copy.books() !== view.getState().madeFrom.copy) view.setState(currentView);
       }
     },
   });
@@ -88,7 +84,7 @@ export async function openAccountData(client: Client, accountId: string): Promis
   }
 
   const subscriptions = [
-    outbox.store.subscribe(() => view.setState(currentView())),
+    outbox.store.subscribe(() => view.setState(currentView)),
     exchanges.subscribe(({ error, isFetching }) => {
       if (!isFetching) status.setState({ failure: error, isDelayed: error !== null, fetched: 0 });
     }),

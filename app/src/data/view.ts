@@ -11,6 +11,7 @@ export interface View {
   books: Books;
   /** The records that those edits touch. */
   waitingIds: ReadonlySet<string>;
+  madeFrom: { copy: Books; entries: OutboxEntry[] };
 }
 
 /** What an edit would change in these books. Throws the `Refusal` that the server would give. */
@@ -20,10 +21,16 @@ export function tryEdit(books: Books, edit: Edit, now: Instant): Change[] {
   return answerFrom(books, effectsOf(edit, { account, now }));
 }
 
-export function viewOf(copy: Books, entries: OutboxEntry[]): View {
-  const revision = revise(copy);
-  const waitingIds = new Set<string>();
-  for (const { edit, madeAt } of entries) {
+function leadsTo({ madeFrom }: View, copy: Books, entries: OutboxEntry[]): boolean {
+  return madeFrom.copy === copy && madeFrom.entries.every((entry, at) => entry === entries[at]);
+}
+
+/** It builds on the last view where it can, so the kinds that a new edit leaves alone are not worked through again. */
+export function viewOf(copy: Books, entries: OutboxEntry[], last?: View): View {
+  const base = last && leadsTo(last, copy, entries) ? last : undefined;
+  const revision = revise(base?.books ?? copy);
+  const waitingIds = new Set(base?.waitingIds);
+  for (const { edit, madeAt } of entries.slice(base?.madeFrom.entries.length)) {
     try {
       const changes = tryEdit(revision.books, edit, madeAt);
       revision.apply(changes);
@@ -33,5 +40,5 @@ export function viewOf(copy: Books, entries: OutboxEntry[]): View {
       if (!(error instanceof Refusal)) throw error;
     }
   }
-  return { books: waitingIds.size > 0 ? revision.books : copy, waitingIds };
+  return { books: waitingIds.size > 0 ? revision.books : copy, waitingIds, madeFrom: { copy, entries } };
 }

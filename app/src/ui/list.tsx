@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, SectionTitle, Stack } from './layout';
 import { size, useTheme } from './theme';
@@ -25,15 +25,29 @@ type Line<Item> = { title: string; action: ReactNode } | { item: Item; isFirst: 
 
 export const idOf = ({ id }: { id: string }): string => id;
 
-function linesOf<Item>({ title, action, items }: Section<Item>): Line<Item>[] {
-  const rows = items.map((item, at) => ({ item, isFirst: at === 0, isLast: at === items.length - 1 }));
-  return title && rows.length > 0 ? [{ title, action }, ...rows] : rows;
+/** FlashList lays out every line that it is given, so it gets more of them only as the end comes near. */
+const LINES_AT_FIRST = 100;
+/** About a screenful, in one pass rather than two lines at a time. */
+const firstDraw = { initialDrawBatchSize: 12 };
+
+function firstLines<Item>(sections: Section<Item>[], count: number): Line<Item>[] {
+  const lines: Line<Item>[] = [];
+  for (const { title, action, items } of sections) {
+    if (title && items.length > 0) lines.push({ title, action });
+    for (const [at, item] of items.entries()) {
+      lines.push({ item, isFirst: at === 0, isLast: at === items.length - 1 });
+      if (lines.length >= count) return lines;
+    }
+  }
+  return lines;
 }
 
 /** A list of any length, which draws only the rows in sight. It goes in a `fixed` screen. */
 export function List<Item>({ sections, keyOf, renderItem, header, footer, empty }: Props<Item>): ReactNode {
   const backgroundColor = useTheme().card;
-  const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  const [count, setCount] = useState(LINES_AT_FIRST);
+  const lines = useMemo(() => firstLines(sections, count), [sections, count]);
+  const isCut = lines.length >= count;
   return (
     <FlashList
       data={lines}
@@ -56,6 +70,10 @@ export function List<Item>({ sections, keyOf, renderItem, header, footer, empty 
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListFooterComponent={footer ? <Stack style={styles.spaced}>{footer}</Stack> : null}
       ListEmptyComponent={<View style={styles.spaced}>{empty}</View>}
+      onEndReached={() => isCut && setCount(count * 2)}
+      onEndReachedThreshold={3}
+      drawDistance={250}
+      overrideProps={firstDraw}
       // A row added at the top must come into sight, not push the view down.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

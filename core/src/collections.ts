@@ -26,11 +26,10 @@ export function sortBy<Item>(
   order: 'ascending' | 'descending' = 'ascending',
 ): Item[] {
   const sign = order === 'ascending' ? 1 : -1;
-  return [...items].sort((first, second) => {
-    const a = keyOf(first);
-    const b = keyOf(second);
-    return a < b ? -sign : a > b ? sign : 0;
-  });
+  return [...items]
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((a, b) => (a.key < b.key ? -sign : a.key > b.key ? sign : 0))
+    .map(({ item }) => item);
 }
 
 /** Equality of JSON-like values, whatever the order of their keys. */
@@ -41,11 +40,19 @@ export function isSame(a: unknown, b: unknown): boolean {
   return keys.length === Object.keys(b).length && keys.every((key) => isSame(Reflect.get(a, key), Reflect.get(b, key)));
 }
 
-/** Computes once for each value that is never altered, such as one kind's records. */
-export function memoized<Input extends object, Result>(compute: (input: Input) => Result): (input: Input) => Result {
-  const results = new WeakMap<Input, Result>();
-  return (input) => {
-    if (!results.has(input)) results.set(input, compute(input));
-    return results.get(input) as Result;
+/**
+ * Computes once for each value that is never altered, such as one kind's records. If there are further
+ * arguments, it computes again whenever they differ from the last ones given with that value.
+ */
+export function memoized<Input extends object, Rest extends unknown[], Result>(
+  compute: (input: Input, ...rest: Rest) => Result,
+): (input: Input, ...rest: Rest) => Result {
+  const known = new WeakMap<Input, { rest: Rest; result: Result }>();
+  return (input, ...rest) => {
+    const last = known.get(input);
+    if (last?.rest.length === rest.length && last.rest.every((value, at) => value === rest[at])) return last.result;
+    const result = compute(input, ...rest);
+    known.set(input, { rest, result });
+    return result;
   };
 }

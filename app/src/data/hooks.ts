@@ -1,4 +1,5 @@
 import type { Account } from '@fleet/core/account/account';
+import { memoized } from '@fleet/core/collections';
 import type { Books } from '@fleet/core/records/books';
 import type { Kind, RecordOf } from '@fleet/core/records/kinds';
 import type { Day } from '@fleet/core/time/days';
@@ -25,7 +26,8 @@ export const useOnline = (): boolean => useStore(useClient().connection, ({ onli
 
 /** The time, which moves on each minute. */
 export const useNow = (): Instant => useProvided(NowContext);
-export const useToday = (): Day => dayIn(useNow(), useAccount().timezone);
+const todayOf = memoized(({ timezone }: Account, now: Instant) => dayIn(now, timezone));
+export const useToday = (): Day => todayOf(useAccount(), useNow());
 
 /** Renders again on any change. A component that needs one kind or one record has a cheaper hook below. */
 export const useBooks = (): Books => useStore(useAccountData().view, ({ books }) => books);

@@ -1,5 +1,6 @@
 import { sortBy } from '../collections';
 import type { Books } from '../records/books';
+import { tripsEndingAfter } from '../records/indexes';
 import { needsAction, type Reminder } from '../reminders/reminders';
 import type { Task } from '../tasks/task';
 import { urgencyOf } from '../tasks/urgency';
@@ -25,7 +26,7 @@ export function agendaOf(
   today: Day,
 ): AgendaItem[] {
   const items: AgendaItem[] = [
-    ...handoversAhead(books.trips.values(), now).map((handover) => ({
+    ...handoversAhead(tripsEndingAfter(books.trips, now), now).map((handover) => ({
       key: handover.kind + handover.trip.id,
       isOverdue: false,
       at: handover.at,

@@ -1,6 +1,7 @@
 import { isInTheWay } from '../blocks/blocked-days';
 import { groupBy, sortBy } from '../collections';
 import type { Books } from '../records/books';
+import { tripsEndingAfter } from '../records/indexes';
 import { addDays, type Day, weekdayOf } from '../time/days';
 import { type Instant, toLocal } from '../time/zones';
 import type { Vehicle } from '../vehicles/vehicle';
@@ -21,8 +22,8 @@ export function holdsByCar(
 ): Map<string | null, Hold[]> {
   if (returnAt <= pickupAt) return new Map();
   const stay = { pickupLocal: toLocal(pickupAt, zone), returnLocal: toLocal(returnAt, zone) };
-  const trips = [...books.trips.values()].filter(
-    (trip) => pickupAt < trip.returnAt && trip.pickupAt < returnAt && !trip.cancelledAt && trip.id !== tripId,
+  const trips = tripsEndingAfter(books.trips, pickupAt).filter(
+    (trip) => trip.pickupAt < returnAt && !trip.cancelledAt && trip.id !== tripId,
   );
   const blocks = [...books.blocks.values()].filter((block) => isInTheWay(block, stay));
   const holds = [

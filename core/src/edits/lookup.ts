@@ -31,11 +31,11 @@ export function answerFrom<Result>(books: Books, lookup: Lookup<Result>): Result
 }
 
 function matching(books: Books, { kind, filter }: Question): object[] {
-  const tests = Object.entries(filter).map(([field, condition]) => ({ field, passes: testFor(condition) }));
   const candidates = typeof filter.id === 'string' ? [books[kind].get(filter.id)] : books[kind].values();
-  const found: object[] = [];
-  for (const record of candidates) {
-    if (record && tests.every(({ field, passes }) => passes(Reflect.get(record, field)))) found.push(record);
+  let found: object[] = [...candidates].filter((record) => record !== undefined);
+  for (const [field, condition] of Object.entries(filter)) {
+    const passes = testFor(condition);
+    found = found.filter((record) => passes((record as Record<string, unknown>)[field]));
   }
   return found;
 }

@@ -4,6 +4,7 @@ import { type Expense, expenseSpread } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountWithin, daysWithin, type Spread } from '../money/spread';
 import type { Books } from '../records/books';
+import { expensesTouching, tripsTouching } from '../records/indexes';
 import type { Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripSpread } from '../trips/trip-days';
@@ -36,7 +37,9 @@ function sharesOf<const Kind, Record>(
   for (const record of records) {
     const spread = spreadOf(record);
     const days = daysWithin(spread, period);
-    if (days > 0) shares.push({ kind, record, spread, days, amount: amountWithin(spread, period, coin) });
+    if (days === 0) continue;
+    const amount = days === spread.days ? spread.amount : amountWithin(spread, period, coin);
+    shares.push({ kind, record, spread, days, amount });
   }
   return shares;
 }
@@ -44,14 +47,14 @@ function sharesOf<const Kind, Record>(
 /** The records behind a period's income. */
 export function incomeShares(books: IncomeBooks, period: Period, currency: string): IncomeShare[] {
   return [
-    ...sharesOf('trips', books.trips.values(), tripSpread, period, currency),
+    ...sharesOf('trips', tripsTouching(books.trips, period), tripSpread, period, currency),
     ...sharesOf('adjustments', books.adjustments.values(), adjustmentSpread, period, currency),
   ];
 }
 
 /** The records behind a period's expenses. */
 export function expenseShares(books: Books, period: Period, currency: string): ExpenseShare[] {
-  return sharesOf('expenses', books.expenses.values(), expenseSpread, period, currency);
+  return sharesOf('expenses', expensesTouching(books.expenses, period), expenseSpread, period, currency);
 }
 
 export function sumShares(shares: readonly Share[]): Cents {
@@ -59,7 +62,10 @@ export function sumShares(shares: readonly Share[]): Cents {
 }
 
 export function totalsOfShares(shares: readonly Share[]): Totals {
-  const income = sumShares(shares.filter(({ kind }) => kind !== 'expenses'));
-  const expenses = sumShares(shares.filter(({ kind }) => kind === 'expenses'));
+  let [income, expenses] = [0, 0];
+  for (const { kind, amount } of shares) {
+    if (kind === 'expenses') expenses += amount;
+    else income += amount;
+  }
   return { income, expenses, net: income - expenses };
 }

@@ -3,6 +3,8 @@ import { sumOf } from '../collections';
 import { type ExpenseMoney, expenseSpread } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountOfFirstDays, type Spread } from '../money/spread';
+import type { Books } from '../records/books';
+import { expensesTouching, tripsTouching } from '../records/indexes';
 import { dayNumber, type Month, monthNumber, monthOf, monthStart, monthsOf, type Period } from '../time/days';
 import { type TripMoney, tripSpread } from '../trips/trip-days';
 
@@ -23,6 +25,11 @@ export interface MoneyRecords {
   trips: { values(): Iterable<TripMoney> };
   adjustments: { values(): Iterable<AdjustmentMoney> };
   expenses: { values(): Iterable<ExpenseMoney> };
+}
+
+/** Leaves out the trips and expenses that can add nothing to a period. */
+export function moneyIn({ trips, adjustments, expenses }: Books, period: Period): MoneyRecords {
+  return { trips: tripsTouching(trips, period), adjustments, expenses: expensesTouching(expenses, period) };
 }
 
 /** One row for each car and month that has any money in the period. */

@@ -1,6 +1,7 @@
-import { groupBy, sortBy, sumOf } from '../collections';
+import { sortBy, sumOf } from '../collections';
 import type { IncomeBooks } from '../finances/shares';
 import type { Cents } from '../money/cents';
+import { ofTrip } from '../records/indexes';
 import type { Instant } from '../time/zones';
 import { type Trip, tripState } from '../trips/trip';
 import { tripEarnings } from '../trips/trip-days';
@@ -15,8 +16,7 @@ export interface GuestHistory {
 
 export function historyOfGuest(books: IncomeBooks, guestId: string, now: Instant): GuestHistory {
   const trips = [...books.trips.values()].filter((trip) => trip.guestId === guestId);
-  const adjustments = groupBy(books.adjustments.values(), ({ tripId }) => tripId);
-  const earnings = (trip: Trip): Cents => tripEarnings(trip, adjustments.get(trip.id) ?? []);
+  const earnings = (trip: Trip): Cents => tripEarnings(trip, ofTrip(books.adjustments, trip.id));
   const booked = sumOf(trips, (trip) => (tripState(trip, now) === 'booked' ? earnings(trip) : 0));
   return {
     trips: sortBy(trips, ({ pickupAt }) => pickupAt, 'descending'),

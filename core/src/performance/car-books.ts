@@ -1,8 +1,8 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import type { Block } from '../blocks/block';
-import { groupBy, memoized } from '../collections';
 import type { Expense } from '../expenses/expense';
 import type { Books } from '../records/books';
+import { ofCar } from '../records/indexes';
 import { type Day, earlierOf } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -15,17 +15,6 @@ export interface CarBooks {
   adjustments: Adjustment[];
   expenses: Expense[];
   blocks: Block[];
-}
-
-type OfCar = { vehicleId: string | null };
-const byCar = memoized((records: ReadonlyMap<string, OfCar>) =>
-  groupBy(records.values(), ({ vehicleId }) => vehicleId),
-);
-const none: never[] = [];
-
-/** The grouping is done once for each version of the records, however many cars ask. */
-export function ofCar<Item extends OfCar>(records: ReadonlyMap<string, Item>, vehicleId: string | null): Item[] {
-  return (byCar(records).get(vehicleId) ?? none) as Item[];
 }
 
 export function carBooks(books: Books, car: Vehicle): CarBooks {

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { totalsByCarAndMonth } from '../finances/totals';
+import { moneyIn, totalsByCarAndMonth } from '../finances/totals';
 import type { Books } from '../records/books';
 import { addMonths, type Day, earlierOf, type Month, monthOf, monthPeriod } from '../time/days';
 
@@ -10,7 +10,7 @@ export function carsOnLosingStreak(books: Books, month: Month, today: Day, curre
   const last = earlierOf(month, addMonths(monthOf(today), -1));
   const period = { from: monthPeriod(addMonths(last, 1 - MONTHS)).from, to: monthPeriod(last).to };
   const losses = groupBy(
-    totalsByCarAndMonth(books, period, currency).filter(({ net }) => net < 0),
+    totalsByCarAndMonth(moneyIn(books, period), period, currency).filter(({ net }) => net < 0),
     ({ vehicleId }) => vehicleId,
   );
   return new Set(

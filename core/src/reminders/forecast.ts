@@ -1,5 +1,6 @@
+import { positionOf } from '../availability/spans';
 import { sortBy, sumOf } from '../collections';
-import { DAY_MS, type Day, dayFromNumber } from '../time/days';
+import { type Day, dayFromNumber } from '../time/days';
 import { dayOf, type LocalTime } from '../time/zones';
 import { holdsCarOn } from '../trips/schedule';
 import type { Trip } from '../trips/trip';
@@ -19,9 +20,6 @@ export interface Forecast {
 const RECENT_DAYS = 180;
 const FEWEST_RENTED_DAYS = 3;
 const FURTHEST_DAYS = 730;
-
-/** Days since 1970, with the time of day as the fraction. */
-const momentOf = (local: LocalTime): number => Date.parse(`${local}:00Z`) / DAY_MS;
 
 /** When a reminder's limit will be reached, if there is more to say than its own date. */
 export function forecastOf(reminder: Reminder, books: MileageBooks, now: LocalTime): Forecast | undefined {
@@ -47,11 +45,13 @@ function byDistance(
   if (!pace) return undefined;
 
   const highest = sortBy(history, ({ mileage }) => mileage).at(-1);
-  let time = momentOf(highest?.mileage === car.mileage ? highest.at : `${car.mileageOn ?? dayOf(car.createdAt)}T12:00`);
+  let time = positionOf(
+    highest?.mileage === car.mileage ? highest.at : `${car.mileageOn ?? dayOf(car.createdAt)}T12:00`,
+  );
   let left = distanceLeft;
   for (const trip of trips) {
-    const start = Math.max(time, momentOf(trip.pickupLocal));
-    const end = momentOf(trip.returnLocal);
+    const start = Math.max(time, positionOf(trip.pickupLocal));
+    const end = positionOf(trip.returnLocal);
     if (end <= start) continue;
     const reached = start + left / pace.perRentedDay;
     if (reached < end) return estimated(reached, trip.returnLocal > now ? trip : undefined);
@@ -60,7 +60,7 @@ function byDistance(
   }
   // Beyond its bookings, the car is taken to be as busy as it has been.
   const days = left / pace.perDay;
-  return days > FURTHEST_DAYS ? undefined : estimated(Math.max(time, momentOf(now)) + days);
+  return days > FURTHEST_DAYS ? undefined : estimated(Math.max(time, positionOf(now)) + days);
 }
 
 function estimated(moment: number, trip?: Trip): Forecast {
@@ -70,14 +70,14 @@ function estimated(moment: number, trip?: Trip): Forecast {
 function recentPace(readings: OdometerReading[], trips: Trip[]): { perRentedDay: number; perDay: number } | undefined {
   const last = readings.at(-1);
   if (!last) return undefined;
-  const to = momentOf(last.at);
+  const to = positionOf(last.at);
   const lower = readings.filter(({ mileage }) => mileage < last.mileage);
-  const first = lower.find(({ at }) => to - momentOf(at) <= RECENT_DAYS) ?? lower.at(-1);
+  const first = lower.find(({ at }) => to - positionOf(at) <= RECENT_DAYS) ?? lower.at(-1);
   if (!first) return undefined;
 
-  const from = momentOf(first.at);
+  const from = positionOf(first.at);
   const rentedDays = sumOf(trips, ({ pickupLocal, returnLocal }) =>
-    Math.max(0, Math.min(to, momentOf(returnLocal)) - Math.max(from, momentOf(pickupLocal))),
+    Math.max(0, Math.min(to, positionOf(returnLocal)) - Math.max(from, positionOf(pickupLocal))),
   );
   const driven = last.mileage - first.mileage;
   if (rentedDays < FEWEST_RENTED_DAYS) return undefined;

@@ -1,7 +1,8 @@
 import type { Account } from '../account/account';
-import { groupBy, isSame, sortBy } from '../collections';
+import { isSame, sortBy } from '../collections';
 import { servicesByCar } from '../maintenance/service-history';
 import type { Books } from '../records/books';
+import { ofCar } from '../records/indexes';
 import { addDays, type Day } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
 import { type Due, oilRoutine, ownRoutine, type Routine, registrationRoutine } from './routines';
@@ -34,15 +35,13 @@ export const isInUse = (car: Vehicle, today: Day): boolean =>
 
 /** For each routine of each car in use, the open reminder and the one last finished. The most pressing come first. */
 export function remindersOf(books: ReminderBooks, account: Account, today: Day): Reminder[] {
-  const ownByCar = groupBy(
-    sortBy(books.ownReminders.values(), ({ title }) => title),
-    ({ vehicleId }) => vehicleId,
-  );
   const reminders = [...books.vehicles.values()]
     .filter((car) => isInUse(car, today))
     .flatMap((car) => {
       const services = servicesByCar(books.maintenance).get(car.id) ?? [];
-      const own = ownByCar.get(car.id)?.map((each) => ownRoutine(each, services)) ?? [];
+      const own = sortBy(ofCar(books.ownReminders, car.id), ({ title }) => title).map((each) =>
+        ownRoutine(each, services),
+      );
       return [oilRoutine(car, services), registrationRoutine(car), ...own].flatMap((routine) =>
         latestRounds(routine, car, account, today),
       );

@@ -4,6 +4,7 @@ import type { Share } from '../finances/shares';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import { derivedId } from '../records/derived-id';
+import { expensesTouching, tripsTouching } from '../records/indexes';
 import type { Day, Period } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -94,7 +95,7 @@ export function entriesByDayPaid(books: Books, period: Period): Entry[] {
     if (includes(period, record.date) && !pay.get(record.tripId)?.includes(record))
       addWhole({ kind: 'adjustments', record, ...onDay(record.date, record.amount) });
   }
-  for (const record of books.expenses.values()) {
+  for (const record of expensesTouching(books.expenses, period)) {
     if (includes(period, record.startDate))
       addWhole({ kind: 'expenses', record, ...onDay(record.startDate, record.amount) });
   }
@@ -104,7 +105,7 @@ export function entriesByDayPaid(books: Books, period: Period): Entry[] {
 /** What is still owed on each trip that ended in a period. */
 export function unpaidTrips(books: Books, period: Period): { record: Trip; amount: Cents }[] {
   const pay = cancellationPay(books);
-  return [...books.trips.values()]
+  return tripsTouching(books.trips, period)
     .filter(({ payoutState, returnLocal }) => payoutState === 'pending' && includes(period, dayOf(returnLocal)))
     .map((record) => ({
       record,

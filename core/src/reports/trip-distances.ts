@@ -1,5 +1,6 @@
 import { groupBy, sumOf } from '../collections';
 import type { Books } from '../records/books';
+import { tripsTouching } from '../records/indexes';
 import { earlierOf } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -45,7 +46,7 @@ function drivingOn(trips: Trip[]): Driving {
 /** Over the trips that have ended in the report's period. Nothing is estimated. */
 export function tripDistances(books: Books, report: Report): TripDistances {
   const soFar = { from: report.period.from, to: earlierOf(report.period.to, report.preparedOn) };
-  const ended = [...books.trips.values()].filter(
+  const ended = tripsTouching(books.trips, soFar).filter(
     ({ cancelledAt, returnLocal }) => !cancelledAt && includes(soFar, dayOf(returnLocal)),
   );
   const byCar = groupBy(ended, ({ vehicleId }) => vehicleId);

@@ -2,6 +2,7 @@ import type { Adjustment } from '../adjustments/adjustment';
 import { groupBy, memoized, sortBy, sumOf } from '../collections';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
+import { ofTrip } from '../records/indexes';
 import type { LocalTime } from '../time/zones';
 import type { Trip } from '../trips/trip';
 
@@ -34,18 +35,12 @@ const tollsByCar = memoized((expenses: Books['expenses']) => {
     if (tollAt && category === 'tolls')
       tolls.push({ id, vehicleId, at: startDate + tollAt.slice(10), amount, place: note });
   }
-  return groupBy(
-    sortBy(tolls, ({ at }) => at),
-    ({ vehicleId }) => vehicleId,
-  );
+  const groups = [...groupBy(tolls, ({ vehicleId }) => vehicleId)];
+  return new Map(groups.map(([vehicleId, ofCar]) => [vehicleId, sortBy(ofCar, ({ at }) => at)]));
 });
 
 /** They belong to no trip until they are given a car. */
 export const tollsWithoutCar = (expenses: Books['expenses']): Toll[] => tollsByCar(expenses).get(null) ?? [];
-
-const adjustmentsByTrip = memoized((adjustments: Books['adjustments']) =>
-  groupBy(adjustments.values(), ({ tripId }) => tripId),
-);
 
 function countBefore(tolls: Toll[], time: LocalTime): number {
   let [low, high] = [0, tolls.length];
@@ -74,7 +69,7 @@ function reimbursedFor(trip: Trip, adjustments: Adjustment[], paid: Cents): Cent
 
 function balanceOf(trip: Trip, tolls: Toll[], adjustments: Books['adjustments']): TripTolls {
   const paid = sumOf(tolls, ({ amount }) => amount);
-  const reimbursed = reimbursedFor(trip, adjustmentsByTrip(adjustments).get(trip.id) ?? [], paid);
+  const reimbursed = reimbursedFor(trip, ofTrip(adjustments, trip.id), paid);
   return { trip, tolls, paid, reimbursed, toClaim: Math.max(paid - reimbursed, 0) };
 }
 

@@ -1,6 +1,7 @@
-import { groupBy, memoized, sortBy } from '../collections';
+import { sortBy } from '../collections';
 import { servicesByCar } from '../maintenance/service-history';
 import type { Books } from '../records/books';
+import { ofCar } from '../records/indexes';
 import type { Day } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { type OdometerReading, sortOutReadings } from './odometer';
@@ -14,19 +15,15 @@ export interface DatedReading extends OdometerReading {
   id: string;
 }
 
-export const tripsByCar = memoized((trips: Books['trips']) => groupBy(trips.values(), ({ vehicleId }) => vehicleId));
-
 /** The trips on which a car was or will be driven, in order. */
 export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {
-  const driven = tripsByCar(trips)
-    .get(car.id)
-    ?.filter(({ cancelledAt }) => !cancelledAt);
-  return sortBy(driven ?? [], ({ pickupAt }) => pickupAt);
+  const driven = ofCar(trips, car.id).filter(({ cancelledAt }) => !cancelledAt);
+  return sortBy(driven, ({ pickupAt }) => pickupAt);
 }
 
 /** Every dated figure of a car's odometer, oldest first, without a platform's typos. */
 export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[] {
-  const typed = [...books.readings.values()].filter(({ vehicleId }) => vehicleId === car.id);
+  const typed = ofCar(books.readings, car.id);
   const serviced = servicesByCar(books.maintenance).get(car.id) ?? [];
   const imported = drivenTrips(car, books.trips)
     .flatMap(({ id, pickupLocal, returnLocal, startOdometer, endOdometer }): DatedReading[] => [

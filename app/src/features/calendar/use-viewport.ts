@@ -1,3 +1,4 @@
+import { isSame } from '@fleet/core/collections';
 import { type Day, dayFromNumber, dayNumber, type Month, monthOf } from '@fleet/core/time/days';
 import { createRef, type RefObject, useLayoutEffect, useState } from 'react';
 import {
@@ -66,7 +67,9 @@ function createViewport(firstDay: Day): Viewport {
 
   function change(to: Partial<typeof view>): void {
     Object.assign(view, to);
-    sight.setState(inView());
+    const next = { ...sight.getState(), ...inView() };
+    // Most frames of a scroll bring no new day or row into sight.
+    if (!isSame(next, sight.getState())) sight.setState(next);
   }
 
   function listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

@@ -1,6 +1,9 @@
 import { type AgendaItem, agendaOf } from '@fleet/core/agenda/agenda';
-import { groupBy } from '@fleet/core/collections';
-import { dayOf } from '@fleet/core/time/zones';
+import { groupBy, memoized } from '@fleet/core/collections';
+import type { Books } from '@fleet/core/records/books';
+import type { Reminder } from '@fleet/core/reminders/reminders';
+import type { Day } from '@fleet/core/time/days';
+import { dayOf, type Instant } from '@fleet/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useMemo } from 'react';
@@ -16,13 +19,13 @@ import { AgendaRow } from './agenda-row';
 
 const SHOWN = 5;
 
+const sharedAgenda = memoized(
+  (trips: Books['trips'], tasks: Books['tasks'], reminders: Reminder[], now: Instant, today: Day) =>
+    agendaOf({ trips, tasks }, reminders, now, today),
+);
+
 function useAgenda(): AgendaItem[] {
-  const trips = useRecords('trips');
-  const tasks = useRecords('tasks');
-  const reminders = useReminders();
-  const now = useNow();
-  const today = useToday();
-  return useMemo(() => agendaOf({ trips, tasks }, reminders, now, today), [trips, tasks, reminders, now, today]);
+  return sharedAgenda(useRecords('trips'), useRecords('tasks'), useReminders(), useNow(), useToday());
 }
 
 export function ComingUp(): ReactNode {

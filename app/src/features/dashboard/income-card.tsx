@@ -1,9 +1,11 @@
-import { sumOf } from '@fleet/core/collections';
+import { memoized, sumOf } from '@fleet/core/collections';
 import { type Bucket, buckets, incomeBuckets } from '@fleet/core/finances/buckets';
 import { sumShares } from '@fleet/core/finances/shares';
+import type { Books } from '@fleet/core/records/books';
+import type { Day } from '@fleet/core/time/days';
 import { monthOf, monthPeriod } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount, useRecords, useToday } from '../../data/hooks';
 import { Figure, Meter } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
@@ -20,12 +22,13 @@ export const bucketLooks: Record<Bucket, { label: string; color: Color; meaning:
   booked: { label: 'Booked', color: 'info', meaning: 'This month’s nights after today.' },
 };
 
+const sharedBuckets = memoized(
+  (trips: Books['trips'], adjustments: Books['adjustments'], today: Day, currency: string) =>
+    incomeBuckets({ trips, adjustments }, today, currency),
+);
+
 export function useIncomeBuckets(): ReturnType<typeof incomeBuckets> {
-  const trips = useRecords('trips');
-  const adjustments = useRecords('adjustments');
-  const today = useToday();
-  const { currency } = useAccount();
-  return useMemo(() => incomeBuckets({ trips, adjustments }, today, currency), [trips, adjustments, today, currency]);
+  return sharedBuckets(useRecords('trips'), useRecords('adjustments'), useToday(), useAccount().currency);
 }
 
 export function IncomeCard(): ReactNode {

@@ -1,3 +1,4 @@
+import { tripsEndingAfter } from '@fleet/core/records/indexes';
 import { liveTrips, progressOf } from '@fleet/core/trips/schedule';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
@@ -18,7 +19,7 @@ export function OnTheRoad(): ReactNode {
   const trips = useRecords('trips');
   const now = useNow();
   const showTrips = useShowTrips();
-  const live = useMemo(() => liveTrips(trips.values(), now), [trips, now]);
+  const live = useMemo(() => liveTrips(tripsEndingAfter(trips, now), now), [trips, now]);
   if (live.length === 0) return null;
   const seeAll = live.length > SHOWN && (
     <TextButton label={`See all ${live.length}`} onPress={() => showTrips({ state: 'in_progress' })} />

@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from '@fleet/core/collections';
 import { categoryNames } from '@fleet/core/expenses/expense';
 import { toDecimal } from '@fleet/core/money/cents';
+import { ofCar } from '@fleet/core/records/indexes';
 import { monthOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -21,21 +22,18 @@ export function ExpenseList({ vehicleId }: { vehicleId: string }): ReactNode {
   const expenses = useRecords('expenses');
   const format = useFormat();
   const [query, setQuery] = useState('');
-  const ofCar = useMemo(
-    () =>
-      sortBy(
-        [...expenses.values()].filter((expense) => expense.vehicleId === vehicleId),
-        ({ startDate }) => startDate,
-        'descending',
-      ),
+  const latestFirst = useMemo(
+    () => sortBy(ofCar(expenses, vehicleId), ({ startDate }) => startDate, 'descending'),
     [expenses, vehicleId],
   );
   const matches = matcherFor(query);
-  const found = ofCar.filter(({ category, note, amount }) => matches(categoryNames[category], note, toDecimal(amount)));
+  const found = latestFirst.filter(({ category, note, amount }) =>
+    matches(categoryNames[category], note, toDecimal(amount)),
+  );
   const add = (): void => navigate('ExpenseForm', { defaults: { vehicleId } });
   return (
     <>
-      {ofCar.length > 0 && (
+      {latestFirst.length > 0 && (
         <Inline>
           <Stack grow>
             <SearchBox label="Search expenses" value={query} onChange={setQuery} />

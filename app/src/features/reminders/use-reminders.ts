@@ -1,23 +1,30 @@
+import type { Account } from '@fleet/core/account/account';
+import { memoized } from '@fleet/core/collections';
+import type { Books } from '@fleet/core/records/books';
 import { type Forecast, forecastOf } from '@fleet/core/reminders/forecast';
 import { type Reminder, remindersOf } from '@fleet/core/reminders/reminders';
+import type { Day } from '@fleet/core/time/days';
 import { toLocal } from '@fleet/core/time/zones';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useCallback, useMemo } from 'react';
 import { useAccount, useNow, useRecords, useToday } from '../../data/hooks';
 import { useMileageBooks } from '../mileage/use-mileage-books';
 
+const sharedReminders = memoized(
+  (
+    vehicles: Books['vehicles'],
+    maintenance: Books['maintenance'],
+    ownReminders: Books['ownReminders'],
+    account: Account,
+    today: Day,
+  ) => remindersOf({ vehicles, maintenance, ownReminders }, account, today),
+);
+
 /** One car's reminders, or the whole fleet's. */
 export function useReminders(car?: Vehicle): Reminder[] {
   const fleet = useRecords('vehicles');
-  const maintenance = useRecords('maintenance');
-  const ownReminders = useRecords('ownReminders');
-  const account = useAccount();
-  const today = useToday();
   const vehicles = useMemo(() => car && new Map([[car.id, car]]), [car]) ?? fleet;
-  return useMemo(
-    () => remindersOf({ vehicles, maintenance, ownReminders }, account, today),
-    [vehicles, maintenance, ownReminders, account, today],
-  );
+  return sharedReminders(vehicles, useRecords('maintenance'), useRecords('ownReminders'), useAccount(), useToday());
 }
 
 export function useForecaster(): (reminder: Reminder) => Forecast | undefined {

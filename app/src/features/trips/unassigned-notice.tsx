@@ -1,6 +1,7 @@
+import { ofCar } from '@fleet/core/records/indexes';
 import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useRecords } from '../../data/hooks';
 import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
@@ -11,7 +12,7 @@ export function UnassignedNotice(): ReactNode {
   const trips = useRecords('trips');
   const format = useFormat();
   const showTrips = useShowTrips();
-  const waiting = useMemo(() => [...trips.values()].filter((trip) => !trip.vehicleId && !trip.cancelledAt), [trips]);
+  const waiting = ofCar(trips, null).filter(({ cancelledAt }) => !cancelledAt);
   const [first, second] = waiting;
   if (!first) return null;
   const show = (): void => (second ? showTrips({ vehicleId: null }) : navigate('Trip', { id: first.id }));

@@ -147,8 +147,10 @@ test('once allowed, dates are scheduled, news is pushed, and a tap opens its rec
   await expect.poll(() => pushes(phone, 'scheduled')).toEqual([]);
 
   const [push] = await pushes(phone, 'shown');
+  await phone.tap('Distance unit');
   await phone.page.evaluate((detail) => window.dispatchEvent(new CustomEvent('push-tap', { detail })), push);
   await phone.sees('Add your own reminder');
+  await phone.seesNo('Distance unit', 'dialog');
   await phone.sees(/Oil change at 45,000 mi Due/, 'button');
 });
 

@@ -98,10 +98,10 @@ test('refused edits are listed with their reasons, to fix or discard', async () 
   await phone.tap(/2 changes need you/);
   await phone.sees('Car already booked');
   await phone.sees('This car has new records');
-  await phone.tap('Fix it');
+  await phone.page.getByRole('button', { name: 'Fix it' }).first().click();
   await phone.choose(/^Car/, 'Sienna');
   await phone.save();
-  await phone.seesNo('Fix it', 'button');
+  await phone.seesNo('Car already booked');
   await phone.tap('Discard');
   await phone.tap('Discard change');
   await phone.sees('Everything is sent');

@@ -1,5 +1,14 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProvided } from '../data/hooks';
@@ -21,6 +30,9 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps & { tall?: boolean }>): ReactNode {
   const theme = useTheme();
+  const screen = useContext(NavigationContext);
+  // A tapped notification can open another screen, to which this sheet would then seem to belong.
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   const panel = {
     backgroundColor: theme.background,
     borderColor: theme.line,

@@ -23,6 +23,9 @@ export function Notifications(): null {
     void notifierOf(client).check();
   }, [client, now]);
 
+  // What is worth announcing also changes a record.
+  useEffect(() => view.subscribe(() => void notifierOf(client).check()), [client, view]);
+
   useEffect(
     () =>
       client.device.push.onTap(async ({ screen, recordId }) => {

@@ -40,7 +40,7 @@ export function RecurringCostsScreen({ route: { params }, navigation }: ScreenPr
 
   function isFound(cost: RecurringCost): boolean {
     const { category, note } = subjectOf(cost);
-    return matches(categoryNames[category], note, cars.get(cost.record.vehicleId ?? '')?.name);
+    return matches(categoryNames[category], note, cars.get(cost.record.vehicleId ?? '')?.name ?? 'Fleet-wide');
   }
 
   const header = count > 0 && !query && (

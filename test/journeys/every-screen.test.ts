@@ -9,15 +9,31 @@ const { server, openPhone } = testProduct();
 
 /** With `SCREENSHOTS=<folder>`, each screen is also photographed in these looks. */
 const looks = [
+  { name: 'large-text', colorScheme: 'light', width: 390, height: 844 },
   { name: 'narrow', colorScheme: 'light', width: 320, height: 640 },
   { name: 'dark', colorScheme: 'dark', width: 390, height: 844 },
   { name: 'light', colorScheme: 'light', width: 390, height: 844 },
 ];
 
+/** A browser has no text size setting. Titles and tab labels, which grow little on a phone, are left alone. */
+function doubleBodyText(isOn) {
+  const rules = [...document.styleSheets]
+    .flatMap((sheet) => [...sheet.cssRules])
+    .filter(
+      ({ selectorText, style }) => selectorText?.startsWith('.r-') && /^(1[2-9]|2[0-2])px$/.test(style?.fontSize),
+    );
+  const doubled = new CSSStyleSheet();
+  doubled.replaceSync(
+    rules.map(({ selectorText, style }) => `${selectorText} { font-size: calc(2 * ${style.fontSize}) }`).join('\n'),
+  );
+  document.adoptedStyleSheets = isOn ? [doubled] : [];
+}
+
 async function photograph(page, screen) {
   for (const { name, colorScheme, ...viewport } of looks) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await page.evaluate(doubleBodyText, name === 'large-text');
     await page.screenshot();
     await page.screenshot({
       path: `${process.env.SCREENSHOTS}/${name}/${screen.toLowerCase().replace(/\W+/g, '-')}.png`,

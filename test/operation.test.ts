@@ -1,0 +1,194 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { request as httpRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { createAccount } from '@fleet/server/account/create-account';
+import { withPolicy } from '@fleet/server/db/scope';
+import { sql } from 'kysely';
+import { createTransport } from 'nodemailer';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { administer, databaseUrl, dropDatabase } from '../dev/postgres';
+import { startProductionServer } from '../dev/production-server';
+import { developmentServices } from '../dev/services';
+import { PASSWORD, request, sample } from './server';
+
+// Two built servers behind a proxy, on a database whose owner is no superuser, as on managed hosting.
+const owner = `rental_fleet_test_${randomUUID().slice(0, 8)}`;
+const databases = [owner, `${owner}_restored`];
+const [liveUrl, restoredUrl] = databases.map((name) => {
+  const url = new URL(databaseUrl(name));
+  url.searchParams.set('user', owner);
+  url.searchParams.set('password', owner);
+  return url.href;
+});
+const fuel = { category: 'fuel', amount: '40.00', startDate: '2027-01-05', note: 'Maya’s refill' };
+const started = [];
+let services;
+let pair;
+
+async function start() {
+  const server = await startProductionServer({
+    DATABASE_URL: liveUrl,
+    PROXY_HOPS: '1',
+    NODE_OPTIONS: '--max-old-space-size=512',
+  });
+  started.push(server);
+  return server;
+}
+
+async function newHost() {
+  const account = await createAccount(services, {
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+    currency: 'USD',
+    timezone: 'America/Phoenix',
+  });
+  const { body } = await request(`${pair[0].url}/auth/login`, 'POST', { email: account.email, password: PASSWORD });
+  const headers = { Authorization: `Bearer ${body.access_token}` };
+  const send = (server, method, path, content) => request(server.url + path, method, content, headers);
+  return {
+    ...account,
+    headers,
+    send,
+    list: async (server, path) => (await send(server, 'GET', `${path}?limit=1000`)).body.items,
+  };
+}
+
+/** Writes from several connections at once, with a mishap part-way. Resolves to the ids that were acknowledged. */
+async function writeThrough(host, server, mishap) {
+  const acknowledged = [];
+  async function keepWriting() {
+    for (let count = 0; count < 10; count++) {
+      const reply = await host.send(server, 'POST', '/expenses', fuel).catch(() => undefined);
+      if (reply?.status === 201 && acknowledged.push(reply.body.id) === 10) await mishap();
+    }
+  }
+  await Promise.all([keepWriting(), keepWriting(), keepWriting()]);
+  expect(acknowledged.length).toBeGreaterThanOrEqual(10);
+  return acknowledged;
+}
+
+beforeAll(async () => {
+  await administer(`create role ${owner} login password '${owner}'`);
+  for (const name of databases)
+    await administer(`create database ${name} owner ${owner} encoding 'UTF8' template template0`);
+  pair = await Promise.all([start(), start()]);
+  services = await developmentServices({ DATABASE_URL: liveUrl, LOG_LEVEL: 'silent' });
+});
+
+afterAll(async () => {
+  await Promise.all([...started.map((server) => server.stop()), services.database.close()]);
+  for (const name of databases) await dropDatabase(name);
+  await administer(`drop role ${owner}`);
+});
+
+test('two servers share the sign-in limit, which counts by the address that the proxy reports', async () => {
+  const { email } = await newHost();
+  const signIn = async (server, password, from) =>
+    (await request(`${server.url}/auth/login`, 'POST', { email, password }, { 'X-Forwarded-For': from })).status;
+  for (let tries = 0; tries < 10; tries++) await signIn(pair[tries % 2], 'wrong', `198.51.100.${tries}, 203.0.113.1`);
+  expect(await signIn(pair[0], PASSWORD, '203.0.113.1')).toBe(429);
+  expect(await signIn(pair[1], PASSWORD, '203.0.113.2')).toBe(200);
+});
+
+test('a mail delivered to both servers makes one trip and one notification', async () => {
+  const host = await newHost();
+  const mail = {
+    envelope: { from: 'dana@example.com', to: host.forwardingAddress },
+    raw: sample('mail/01-booked.eml'),
+  };
+  await Promise.all(
+    pair.map(({ smtpPort }) => createTransport(new URL(`smtp://127.0.0.1:${smtpPort}`).href).sendMail(mail)),
+  );
+  await expect.poll(() => host.list(pair[1], '/trips')).toHaveLength(1);
+  expect(await host.list(pair[0], '/notifications')).toHaveLength(1);
+});
+
+test('on SIGTERM the server finishes the request that it holds', async () => {
+  const [host, server] = await Promise.all([newHost(), start()]);
+  const sending = httpRequest(`${server.url}/expenses`, {
+    method: 'POST',
+    agent: false,
+    headers: { ...host.headers, Expect: '100-continue' },
+  });
+  await once(sending, 'continue');
+  const stopping = server.stop('SIGTERM');
+  await expect
+    .poll(() =>
+      fetch(`${server.url}/health`).then(
+        () => 'open',
+        () => 'closed',
+      ),
+    )
+    .toBe('closed');
+  const [reply] = await once(sending.end(JSON.stringify(fuel)), 'response');
+  reply.resume();
+  await stopping;
+  expect([reply.statusCode, server.process.exitCode]).toEqual([201, 0]);
+});
+
+test('killed outright, the server has lost nothing that it acknowledged', async () => {
+  const [host, server] = await Promise.all([newHost(), start()]);
+  const acknowledged = await writeThrough(host, server, () => server.stop('SIGKILL'));
+  expect((await host.list(pair[0], '/expenses')).map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+});
+
+test('with its database connections cut, the server loses nothing and recovers by itself', async () => {
+  const host = await newHost();
+  const cut = () => administer(`select pg_terminate_backend(pid) from pg_stat_activity where usename = '${owner}'`);
+  const acknowledged = await writeThrough(host, pair[0], cut);
+  expect((await host.list(pair[0], '/expenses')).map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+});
+
+test('a file past the limit, or at it and all one row, is refused under a 512 MB heap', async () => {
+  const host = await newHost();
+  const declaring = httpRequest(`${pair[0].url}/uploads`, {
+    method: 'POST',
+    agent: false,
+    headers: { ...host.headers, 'Content-Length': 51 * 2 ** 20 },
+  });
+  declaring.flushHeaders();
+  expect((await once(declaring, 'response'))[0].statusCode).toBe(413);
+  declaring.destroy();
+
+  const oneRow = `Reservation ID,Trip start,Trip end,Trip status,Total earnings\n${','.repeat(49 * 2 ** 20)}`;
+  expect((await host.send(pair[0], 'POST', '/uploads', oneRow)).body.error.message).toMatch(/Row 2 is longer/);
+});
+
+test('the log is JSON with a request id, and holds no personal data', async () => {
+  const host = await newHost();
+  const { headers } = await host.send(pair[0], 'POST', '/expenses?guest=Maya', fuel);
+  const line = { requestId: headers.get('X-Request-Id'), method: 'POST', route: '/expenses', status: 201 };
+  await expect.poll(() => pair[0].log.map((text) => JSON.parse(text))).toContainEqual(expect.objectContaining(line));
+  expect(pair[0].log.join('\n')).not.toMatch(/Maya|Priya|example\.com|fleet\.example|eyJ|203\.0\.113/);
+});
+
+test('the documented backup and restore keep every row', async () => {
+  const host = await newHost();
+  await host.send(pair[0], 'POST', '/uploads', sample('turo/trip_earnings_export_20270107.csv'));
+  const cwd = mkdtempSync(join(tmpdir(), 'rental-fleet-backup-'));
+  const env = { ...process.env, DATABASE_URL: liveUrl, EMPTY_DATABASE_URL: restoredUrl };
+  for (const [, commands] of readFileSync('docs/backup.md', 'utf8').matchAll(/```sh\n([^`]+)```/g)) {
+    await promisify(execFile)('sh', ['-ec', commands], { cwd, env });
+  }
+  rmSync(cwd, { recursive: true });
+
+  const rowCounts = ({ database }) =>
+    withPolicy(database, 'all_accounts', 'on', async (tx) => {
+      const counts = {};
+      for (const { name } of await tx.introspection.getTables())
+        counts[name] = (await sql`select count(*) from ${sql.table(name)}`.execute(tx)).rows[0].count;
+      return counts;
+    });
+  const restored = await developmentServices({ DATABASE_URL: restoredUrl });
+  const [before, after] = [await rowCounts(services), await rowCounts(restored)];
+  const withNoAccountSet = await restored.database.kysely.selectFrom('trips').select('id').execute();
+  await restored.database.close();
+  expect(after).toEqual(before);
+  expect(after.trips).toBeGreaterThanOrEqual(28);
+  expect(withNoAccountSet).toEqual([]);
+});

@@ -19,3 +19,9 @@ export async function inTurns<Item, Result>(
   }
   return results;
 }
+
+export async function groupInTurns<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Promise<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  await inTurns(items, (item) => groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]));
+  return groups;
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Adjustment } from '@fleet/core/adjustments/adjustment';
-import { chunks, groupBy, isSame } from '@fleet/core/collections';
+import { chunks, isSame } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import { type CarFinder, carFinder } from '@fleet/core/imports/car-reference';
 import { type FoldContext, type Folded, foldReservation } from '@fleet/core/imports/fold';
@@ -9,7 +9,7 @@ import { type Change, put, remove } from '@fleet/core/records/books';
 import type { Trip } from '@fleet/core/trips/trip';
 import { type Job, overlapping } from '../db/overlapping';
 import type { Scope } from '../db/scope';
-import { inTurns } from '../in-turns';
+import { groupInTurns, inTurns } from '../in-turns';
 import { payoutDaysOf } from '../payouts/payouts';
 import { BATCH_SIZE, findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
@@ -44,7 +44,7 @@ interface Unsaved {
 /** The one path from events to trips, for mail, files and the API. It saves only when given a `write`. */
 export async function importEvents(scope: Scope & EditContext, arrival: Arrival, write?: Write): Promise<void> {
   const { platformName, events, affected = [], onOutcome } = arrival;
-  const arriving = groupBy(events, ({ externalRef }) => externalRef);
+  const arriving = await groupInTurns(events, ({ externalRef }) => externalRef);
   const context: FoldContext = {
     ...scope,
     carFor: arrival.carFor ?? carFinder(await findRecords(scope, 'vehicles')),

@@ -26,7 +26,7 @@ const TITLE_ROWS_LIMIT = 50;
 const ROW_LIMIT = 200_000;
 const ROW_LENGTH_LIMIT = 64 * 1024;
 /** Other requests get a turn after each slice. */
-const SLICE_LENGTH = 16 * 1024;
+const SLICE_LENGTH = 8 * 1024;
 
 export const unreadable = (message: string): Refusal => new Refusal('unreadable_file', message);
 

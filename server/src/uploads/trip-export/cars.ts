@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { groupBy, isSame, sumOf } from '@fleet/core/collections';
+import { isSame, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import {
   type CarFinder,
@@ -20,6 +20,7 @@ import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { sql } from 'kysely';
 import { rowsWithAny } from '../../db/plans';
 import type { Scope } from '../../db/scope';
+import { groupInTurns } from '../../in-turns';
 import { findRecords } from '../../records/store';
 import type { ExportRow } from './read-row';
 
@@ -45,7 +46,7 @@ export async function planCars(
   writtenAt: Instant,
   chosen: Record<string, CarChoice> = {},
 ): Promise<CarPlan> {
-  const inFile = [...groupBy(rows, ({ facts }) => carKey(facts.car))].map(
+  const inFile = [...(await groupInTurns(rows, ({ facts }) => carKey(facts.car)))].map(
     ([key, ofCar]): FileCar => ({ key, rows: ofCar, reference: ofCar.at(-1)?.facts.car ?? {} }),
   );
   if (inFile.length > CAR_LIMIT) throw new Refusal('too_large', 'The file names more than 1,000 cars.');

@@ -1,8 +1,9 @@
 import type { Adjustment } from '../adjustments/adjustment';
-import { groupBy, memoized, sortBy, sumOf } from '../collections';
+import { memoized, sortBy, sumOf } from '../collections';
+import type { Expense } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
-import { ofTrip } from '../records/indexes';
+import { ofCar, ofTrip } from '../records/indexes';
 import type { LocalTime } from '../time/zones';
 import type { Trip } from '../trips/trip';
 
@@ -28,19 +29,18 @@ export type TollBooks = Pick<Books, 'expenses' | 'adjustments'>;
 
 const NAMES_TOLLS = /\btolls?\b/i;
 
-const tollsByCar = memoized((expenses: Books['expenses']) => {
+const tollsAmong = memoized((expenses: Expense[]) => {
   const tolls: Toll[] = [];
-  for (const { id, vehicleId, category, startDate, tollAt, amount, note } of expenses.values()) {
+  for (const { id, vehicleId, category, startDate, tollAt, amount, note } of expenses) {
     // The day is the expense's own, which the host may have corrected.
     if (tollAt && category === 'tolls')
       tolls.push({ id, vehicleId, at: startDate + tollAt.slice(10), amount, place: note });
   }
-  const groups = [...groupBy(tolls, ({ vehicleId }) => vehicleId)];
-  return new Map(groups.map(([vehicleId, ofCar]) => [vehicleId, sortBy(ofCar, ({ at }) => at)]));
+  return sortBy(tolls, ({ at }) => at);
 });
 
 /** They belong to no trip until they are given a car. */
-export const tollsWithoutCar = (expenses: Books['expenses']): Toll[] => tollsByCar(expenses).get(null) ?? [];
+export const tollsWithoutCar = (expenses: Books['expenses']): Toll[] => tollsAmong(ofCar(expenses, null));
 
 function countBefore(tolls: Toll[], time: LocalTime): number {
   let [low, high] = [0, tolls.length];
@@ -53,8 +53,9 @@ function countBefore(tolls: Toll[], time: LocalTime): number {
 }
 
 function tollsDuring(trip: Trip, expenses: Books['expenses']): Toll[] {
-  const ofCar = trip.cancelledAt ? undefined : tollsByCar(expenses).get(trip.vehicleId ?? '');
-  return ofCar?.slice(countBefore(ofCar, trip.pickupLocal), countBefore(ofCar, trip.returnLocal)) ?? [];
+  if (trip.cancelledAt || !trip.vehicleId) return [];
+  const tolls = tollsAmong(ofCar(expenses, trip.vehicleId));
+  return tolls.slice(countBefore(tolls, trip.pickupLocal), countBefore(tolls, trip.returnLocal));
 }
 
 function reimbursedFor(trip: Trip, adjustments: Adjustment[], paid: Cents): Cents {

@@ -22,7 +22,7 @@ export function Icon({
 }
 
 export function IconTile({
-  glyph,
+  glyph: Drawing,
   tone = 'muted',
   side = 40,
 }: {
@@ -30,10 +30,11 @@ export function IconTile({
   tone?: Tone;
   side?: number;
 }): ReactNode {
-  const look = { width: side, height: side, borderRadius: side * 0.3, backgroundColor: useTheme().tint[tone] };
+  const theme = useTheme();
+  const look = { width: side, height: side, borderRadius: side * 0.3, backgroundColor: theme.tint[tone] };
   return (
-    <View style={[styles.tile, look]}>
-      <Icon glyph={glyph} color={tone} size={side / 2} />
+    <View aria-hidden style={[styles.tile, look]}>
+      <Drawing color={theme[tone]} size={side / 2} />
     </View>
   );
 }

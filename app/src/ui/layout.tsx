@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { styleFor } from './style-for';
 import { Text } from './text';
 import { size, useTheme } from './theme';
 
@@ -10,8 +11,13 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
+const gapOf = styleFor((gap: number) => ({ gap }));
+const alignmentOf = styleFor((alignItems: BoxProps['align']) => ({ alignItems }));
+
 export function Stack({ gap = size.gap, align, grow, style, ...props }: BoxProps): ReactNode {
-  return <View style={[{ gap, alignItems: align }, styles.within, grow && styles.grow, style]} {...props} />;
+  return (
+    <View style={[gapOf(gap), align && alignmentOf(align), styles.within, grow && styles.grow, style]} {...props} />
+  );
 }
 
 interface InlineProps extends BoxProps {

@@ -55,11 +55,9 @@ export function List<Item>({ sections, keyOf, renderItem, header, footer, empty 
       getItemType={(line) => ('item' in line ? 'row' : 'title')}
       renderItem={({ item: line }) =>
         'item' in line ? (
-          <View style={line.isLast && styles.spaced}>
-            <View style={[styles.row, { backgroundColor }, line.isFirst && styles.first, line.isLast && styles.last]}>
-              {!line.isFirst && <Divider />}
-              {renderItem(line.item)}
-            </View>
+          <View style={[styles.row, { backgroundColor }, line.isFirst && styles.first, line.isLast && styles.last]}>
+            {!line.isFirst && <Divider />}
+            {renderItem(line.item)}
           </View>
         ) : (
           <View style={styles.title}>
@@ -85,7 +83,12 @@ export function List<Item>({ sections, keyOf, renderItem, header, footer, empty 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: size.margin },
   first: { borderTopLeftRadius: size.radius, borderTopRightRadius: size.radius, paddingTop: 2 },
-  last: { borderBottomLeftRadius: size.radius, borderBottomRightRadius: size.radius, paddingBottom: 2 },
+  last: {
+    borderBottomLeftRadius: size.radius,
+    borderBottomRightRadius: size.radius,
+    paddingBottom: 2,
+    marginBottom: size.gap,
+  },
   spaced: { paddingBottom: size.gap },
   title: { paddingBottom: 8 },
 });

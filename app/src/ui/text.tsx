@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { styleFor } from './style-for';
 import { type Color, useTheme } from './theme';
 
 export const textStyles = StyleSheet.create({
@@ -14,6 +15,9 @@ export const textStyles = StyleSheet.create({
   label: { fontSize: 12, fontWeight: '600' },
 });
 
+const alignments = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });
+const inkOf = styleFor((color: string) => ({ color, flexShrink: 1 }));
+
 export type TextVariant = keyof typeof textStyles;
 
 interface Props extends TextProps {
@@ -23,9 +27,14 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: Props): ReactNode {
-  const theme = useTheme();
-  const look = { color: theme[color ?? (variant === 'caption' ? 'muted' : 'ink')], textAlign: align, flexShrink: 1 };
+  const ink = inkOf(useTheme()[color ?? (variant === 'caption' ? 'muted' : 'ink')]);
   // What is large already grows less, as in the system's own styles.
   const growth = variant === 'hero' || variant === 'title' ? 1.3 : undefined;
-  return <NativeText maxFontSizeMultiplier={growth} style={[textStyles[variant], look, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={growth}
+      style={[textStyles[variant], ink, align && alignments[align], style]}
+      {...props}
+    />
+  );
 }

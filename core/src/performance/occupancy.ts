@@ -17,7 +17,8 @@ const [UNAVAILABLE, FREE, BOOKED] = [0, 1, 2];
 
 export function occupancyOf(books: CarBooks, period: Period, currency: string): Occupancy {
   const nights = new Uint8Array(daysBetween(period.from, period.to) + 1);
-  const indexOf = (day: string): number => dayNumber(day) - dayNumber(period.from);
+  const firstNight = dayNumber(period.from);
+  const indexOf = (day: string): number => dayNumber(day) - firstNight;
   const mark = (state: number, from: number, until: number): unknown =>
     nights.fill(state, Math.max(0, from), Math.max(0, until));
 

@@ -1,4 +1,4 @@
-import { sortBy } from '../collections';
+import { memoized, sortBy } from '../collections';
 import { servicesByCar } from '../maintenance/service-history';
 import type { Books } from '../records/books';
 import { ofCar } from '../records/indexes';
@@ -15,10 +15,16 @@ export interface DatedReading extends OdometerReading {
   id: string;
 }
 
+const drivenInOrder = memoized((trips: Trip[]) =>
+  sortBy(
+    trips.filter(({ cancelledAt }) => !cancelledAt),
+    ({ pickupAt }) => pickupAt,
+  ),
+);
+
 /** The trips on which a car was or will be driven, in order. */
 export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {
-  const driven = ofCar(trips, car.id).filter(({ cancelledAt }) => !cancelledAt);
-  return sortBy(driven, ({ pickupAt }) => pickupAt);
+  return drivenInOrder(ofCar(trips, car.id));
 }
 
 /** Every dated figure of a car's odometer, oldest first, without a platform's typos. */

@@ -182,3 +182,17 @@ test('with permission denied, Settings still decide what the Dashboard and Fleet
     .poll(() => host.get('/account'))
     .toMatchObject({ registrationLeadDays: 60, distanceUnit: 'km', timezone: 'America/New_York' });
 });
+
+test('a mileage that is not sent yet already brings the badge', async () => {
+  const { host } = await hostWithCar({ lastOilChangeMileage: 40_000 });
+  const phone = await openPhone(host);
+  await phone.page.context().setOffline(true);
+  await phone.tab('Fleet');
+  await phone.tap('Corolla');
+  await phone.tap('Update mileage');
+  await phone.type('Mileage', '44500');
+  await phone.save();
+  await phone.tap('Back');
+  await phone.sees(/44,500 mi.*Oil due/, 'button');
+  await phone.sees('Waiting to send');
+});

@@ -56,8 +56,9 @@ test.each(['ios', 'android'])(
 test('autolinking finds every native module, for both platforms', async () => {
   const { dependencies, project } = JSON.parse((await reactNative('config')).stdout);
   const declared = Object.keys(JSON.parse(readFileSync(join(app, 'package.json'), 'utf8')).dependencies);
+  const folderOf = (name) => [join(app, 'node_modules', name), join(modules, name)].find(existsSync);
   const native = declared.filter(
-    (name) => name !== 'react-native' && readdirSync(join(modules, name)).some((file) => file.endsWith('.podspec')),
+    (name) => name !== 'react-native' && readdirSync(folderOf(name)).some((file) => file.endsWith('.podspec')),
   );
   expect(native).toContain('react-native-keychain');
   expect(native.filter((name) => !dependencies[name]?.platforms.ios || !dependencies[name]?.platforms.android)).toEqual(

@@ -1,4 +1,4 @@
-export const offline = `
+export const passwords = `
 alter table sessions add device_name text not null default '', add last_seen_at timestamptz;
 update sessions set last_seen_at = created_at;
 alter table sessions alter last_seen_at set not null;

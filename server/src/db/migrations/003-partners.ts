@@ -1,4 +1,4 @@
-export const schedule = `
+export const partners = `
 call create_record_table('partners');
 alter table partners
   add name text not null,

@@ -1,5 +1,6 @@
 import { Refusal, validOrRefused } from '@fleet/core/refusal';
 import { type StatementChoices, statementChoices } from '@fleet/core/statements/report';
+import { HonoRequest } from 'hono/request';
 import type { RequestContext } from '../http/routes';
 import { textOf } from './table';
 
@@ -17,9 +18,9 @@ export async function uploadedIn({ req }: RequestContext): Promise<{ text: strin
   if (!req.header('Content-Type')?.startsWith('multipart/form-data'))
     return { text: await textIn(req.raw), choices: {} };
 
-  const { file, json } = await req.raw
-    .formData()
-    .then((form) => ({ file: form.get('file'), json: JSON.parse(String(form.get('choices') ?? '{}')) as unknown }))
+  const { file, json } = await new HonoRequest(req.raw)
+    .parseBody()
+    .then((form) => ({ file: form.file, json: JSON.parse(String(form.choices ?? '{}')) as unknown }))
     .catch(() => ({ file: undefined, json: undefined }));
   if (!file || typeof file === 'string') throw new Refusal('bad_request', MALFORMED);
   return { text: await textIn(file), choices: validOrRefused(statementChoices.safeParse(json)) };

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 import { loadArticles } from './assistant/articles';
@@ -17,7 +18,9 @@ export interface RunningServer {
 export async function startServer(services: Services): Promise<RunningServer> {
   await loadArticles(services);
   const { HOST, PORT } = services.settings;
-  const http = serve({ fetch: createApi(services).fetch, hostname: HOST, port: PORT });
+  // Longer than a proxy's usual minute, or it may send a request down a connection that is just closing.
+  const serverOptions = { keepAliveTimeout: 65_000 };
+  const http = serve({ fetch: createApi(services).fetch, hostname: HOST, port: PORT, serverOptions }) as Server;
   await once(http, 'listening');
   const mail = await startMailListener(services).catch((error) => {
     http.close();
@@ -29,6 +32,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
     smtpPort: mail.port,
     async stop() {
       // A proxy's busy connection would otherwise never end.
+      http.keepAliveTimeout = 1;
       http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
       await Promise.all([once(http.close(), 'close'), mail.stop(), scheduler.stop()]);
     },

@@ -1,6 +1,7 @@
-import { groupBy, sortBy } from '../collections';
+import { sortBy } from '../collections';
 import { find, type Lookup } from '../edits/lookup';
 import { type Books, type Change, put } from '../records/books';
+import { ofCar } from '../records/indexes';
 import { clashes } from '../trips/overlap';
 import type { Trip } from '../trips/trip';
 import type { Vehicle } from '../vehicles/vehicle';
@@ -18,13 +19,12 @@ export interface Candidate {
 export function candidatesFor(trip: Trip, { vehicles, trips }: Pick<Books, 'vehicles' | 'trips'>): Candidate[] {
   const fleet = [...vehicles.values()];
   const fitting = carsMatching(trip.unmatchedCar ?? {}, fleet);
-  const tripsByCar = groupBy(trips.values(), ({ vehicleId }) => vehicleId);
   const candidates = fleet.map((car) => {
     const onCar = { ...trip, vehicleId: car.id };
     return {
       car,
       fits: fitting.includes(car),
-      isFree: !tripsByCar.get(car.id)?.some((other) => clashes(onCar, other)),
+      isFree: !ofCar(trips, car.id).some((other) => clashes(onCar, other)),
     };
   });
   return sortBy(candidates, ({ car, fits, isFree }) => `${!fits} ${car.status === 'inactive'} ${!isFree} ${car.name}`);

@@ -123,12 +123,13 @@ test('a crashed screen is reported with the account’s id, and can be tried aga
   const host = await server.newHost();
   const phone = await openPhone(host);
   const reported = phone.page.waitForEvent('console', (line) => line.text().startsWith('Crash report'));
-  await phone.page.evaluate(() => {
+  // One step, or a sync could redraw the Dashboard in between and take the tabs down with it.
+  await phone.find('Finances', 'tab').evaluate((tab) => {
     const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
     window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', format);
     delete Intl.NumberFormat.prototype.format;
+    tab.click();
   });
-  await phone.tab('Finances');
   await phone.sees('This screen stopped working');
   expect((await reported).text()).toContain(host.id);
 

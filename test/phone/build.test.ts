@@ -15,8 +15,8 @@ const hermesc = join(
   'hermesc',
 );
 
-const run = (file, ...args) =>
-  promisify(execFile)(file, args, { cwd: app, env: { ...process.env, NODE_ENV: 'production' }, maxBuffer: 2 ** 26 });
+const env = { ...process.env, NODE_ENV: 'production', SHARED_TRANSFORMS: join(output, 'transforms') };
+const run = (file, ...args) => promisify(execFile)(file, args, { cwd: app, env, maxBuffer: 2 ** 26 });
 const reactNative = (...args) => run(process.execPath, join(modules, 'react-native/cli.js'), ...args);
 
 afterAll(() => rmSync(output, { recursive: true }));
@@ -27,28 +27,30 @@ test.each(['ios', 'android'])(
     const bundle = join(output, `${platform}.js`);
     await reactNative(
       'bundle',
-      '--platform',
-      platform,
-      '--dev',
-      'false',
-      '--minify',
-      'false',
-      '--entry-file',
-      'index.tsx',
-      '--bundle-output',
-      bundle,
-      '--sourcemap-output',
-      `${bundle}.map`,
+      `--config=${join(import.meta.dirname, 'metro.config.cjs')}`,
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.tsx',
+      `--bundle-output=${bundle}`,
+      `--sourcemap-output=${bundle}.map`,
     );
-    const ours = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources.filter(
-      (path) => !path.includes('node_modules'),
-    );
+    const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+    const ours = sources.filter((path) => !path.includes('node_modules'));
     expect(ours).toContain(join(app, 'src/device/native/device.ts'));
     expect(
       ours.filter((path) => ['dev', 'test', 'server'].some((folder) => path.startsWith(resolve(app, '..', folder)))),
     ).toEqual([]);
 
-    await run(hermesc, '-emit-binary', '-w', '-out', `${bundle}.hbc`, bundle);
+    const packageFolders = new Set(sources.flatMap((path) => path.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? []));
+    const packages = [...packageFolders].map((folder) => folder.split('node_modules/').at(-1));
+    expect(
+      packages.filter((name, at) => packages.indexOf(name) !== at),
+      'packages bundled twice',
+    ).toEqual([]);
+
+    // Optimising takes five times as long as all the rest of compiling.
+    await run(hermesc, '-O0', '-emit-binary', '-w', '-out', `${bundle}.hbc`, bundle);
     expect(statSync(`${bundle}.hbc`).size).toBeGreaterThan(0);
   },
 );

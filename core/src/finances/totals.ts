@@ -1,12 +1,13 @@
 import { type AdjustmentMoney, adjustmentSpread } from '../adjustments/adjustment';
 import { sumOf } from '../collections';
 import { type ExpenseMoney, expenseSpread } from '../expenses/expense';
-import { type Cents, smallestCoin } from '../money/cents';
-import { amountOfFirstDays, type Spread } from '../money/spread';
+import type { Cents } from '../money/cents';
+import type { Spread } from '../money/spread';
 import type { Books } from '../records/books';
 import { expensesTouching, tripsTouching } from '../records/indexes';
-import { dayNumber, type Month, monthNumber, monthOf, monthStart, monthsOf, type Period } from '../time/days';
+import { dayNumber, type Month, type Period } from '../time/days';
 import { type TripMoney, tripSpread } from '../trips/trip-days';
+import { addSpread, emptyTally, type Tally, talliedRows, tallyOfCar } from './tally';
 
 export interface Totals {
   income: Cents;
@@ -20,7 +21,7 @@ export interface CarMonth extends Totals {
   month: Month;
 }
 
-/** The least that totals need. The phone's books fit, and so do narrow rows from the database. */
+/** The least that totals need. */
 export interface MoneyRecords {
   trips: { values(): Iterable<TripMoney> };
   adjustments: { values(): Iterable<AdjustmentMoney> };
@@ -34,44 +35,15 @@ export function moneyIn({ trips, adjustments, expenses }: Books, period: Period)
 
 /** One row for each car and month that has any money in the period. */
 export function totalsByCarAndMonth(records: MoneyRecords, period: Period, currency: string): CarMonth[] {
-  const coin = smallestCoin(currency);
-  const periodStart = dayNumber(period.from);
-  const periodEnd = dayNumber(period.to) + 1;
-  const firstMonth = monthNumber(period.from);
-  const months = monthsOf(monthOf(period.from), monthOf(period.to));
-  const rowsByCar = new Map<string | null, CarMonth[]>();
+  const tally = emptyTally(period, currency);
+  for (const trip of records.trips.values()) add(tally, trip.vehicleId, true, tripSpread(trip));
+  for (const each of records.adjustments.values()) add(tally, each.vehicleId, true, adjustmentSpread(each));
+  for (const expense of records.expenses.values()) add(tally, expense.vehicleId, false, expenseSpread(expense));
+  return talliedRows(tally);
+}
 
-  function rowOf(vehicleId: string | null, month: number): CarMonth {
-    let rows = rowsByCar.get(vehicleId);
-    if (!rows) {
-      rows = new Array(months.length);
-      rowsByCar.set(vehicleId, rows);
-    }
-    const index = month - firstMonth;
-    rows[index] ??= { vehicleId, month: months[index] as Month, income: 0, expenses: 0, net: 0 };
-    return rows[index];
-  }
-
-  function add(vehicleId: string | null, spread: Spread, isIncome: boolean): void {
-    const first = dayNumber(spread.firstDay);
-    const end = Math.min(first + spread.days, periodEnd);
-    let from = Math.max(first, periodStart);
-    if (from >= end || spread.amount === 0) return;
-    for (let month = Math.max(monthNumber(spread.firstDay), firstMonth); from < end; month++) {
-      const until = Math.min(monthStart(month + 1), end);
-      const share = amountOfFirstDays(spread, until - first, coin) - amountOfFirstDays(spread, from - first, coin);
-      const row = rowOf(vehicleId, month);
-      if (isIncome) row.income += share;
-      else row.expenses += share;
-      row.net = row.income - row.expenses;
-      from = until;
-    }
-  }
-
-  for (const trip of records.trips.values()) add(trip.vehicleId, tripSpread(trip), true);
-  for (const each of records.adjustments.values()) add(each.vehicleId, adjustmentSpread(each), true);
-  for (const expense of records.expenses.values()) add(expense.vehicleId, expenseSpread(expense), false);
-  return [...rowsByCar.values()].flat();
+function add(tally: Tally, vehicleId: string | null, isIncome: boolean, { firstDay, days, amount }: Spread): void {
+  addSpread(tallyOfCar(tally, vehicleId), isIncome, dayNumber(firstDay), days, amount);
 }
 
 export function sumTotals(rows: readonly Totals[]): Totals {

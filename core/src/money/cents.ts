@@ -20,8 +20,8 @@ export function fromDecimal(decimal: string): Cents {
 }
 
 export function toDecimal(amount: Cents): string {
-  const digits = String(Math.abs(amount)).padStart(3, '0');
-  return `${amount < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  const cents = Math.abs(amount) % 100;
+  return `${amount < 0 ? '-' : ''}${(Math.abs(amount) - cents) / 100}${cents < 10 ? '.0' : '.'}${cents}`;
 }
 
 const coins = new Map<string, Cents>();

@@ -9,7 +9,7 @@ export interface Spread {
 }
 
 /** What the first `count` days receive. The last day takes the rest, so adjoining periods always add up. */
-export function amountOfFirstDays({ amount, days }: Spread, count: number, coin: Cents): Cents {
+export function amountOfFirstDays({ amount, days }: Omit<Spread, 'firstDay'>, count: number, coin: Cents): Cents {
   if (count <= 0) return 0;
   if (count >= days) return amount;
   const perDay = (amount - (amount % (days * coin))) / days;

@@ -6,6 +6,8 @@ export type AmountReading = { amount: Cents; symbol: string } | { problem: strin
 const SYMBOL = '[A-Z]{0,3}[$€£¥￥₹]|[A-Z]{3}';
 const WRITTEN = new RegExp(`^([-+]?)(${SYMBOL})?([-+]?)([\\d.,]*\\d[.,]?)(${SYMBOL})?(-?)$`);
 const GROUPED = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3}|[1-9]\d{0,2}(\.\d{3})+)$/;
+/** Most of a large export's amounts, which are worth a short cut. */
+const PLAIN_DOLLARS = /^\$\d{1,3}\.\d\d$/;
 const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 12.50' };
 
 /**
@@ -13,6 +15,7 @@ const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 12.50' };
  * `usualMark` decides only the case that could go either way, such as `1,234`.
  */
 export function readAmount(text: string, usualMark: DecimalMark): AmountReading {
+  if (PLAIN_DOLLARS.test(text)) return { amount: fromDecimal(text.slice(1)), symbol: '$' };
   if (text.length > 40) return NOT_AN_AMOUNT;
   const compact = text
     .toUpperCase()

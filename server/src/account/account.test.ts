@@ -22,6 +22,8 @@ async function accountTables() {
       exists (select from pg_attribute where attrelid = tables.oid and attname = 'account_id' and attnotnull) as is_owned,
       relname = 'accounts' or exists (
         select from pg_constraint where conrelid = tables.oid and confrelid = 'accounts'::regclass and confdeltype = 'c'
+      ) or exists (
+        select from pg_trigger where tgrelid = 'accounts'::regclass and tgname = 'delete_' || relname
       ) as goes_with_account
     from pg_class tables where relkind in ('r', 'p', 'm') and relnamespace = current_schema()::regnamespace
   `.execute(server.services.database.kysely);
@@ -79,7 +81,8 @@ async function archiveOf({ tokens }) {
 test('the archive holds every row of the account but its secrets, and nothing of another’s', async () => {
   const [host, other] = [await busyHost(), await server.newHost()];
   await other.post('/vehicles', { name: 'Not theirs' });
-  const { passwords, reset_codes, sessions, devices, writes, deletions, ...expected } = await rowCounts(host);
+  const { passwords, reset_codes, sessions, devices, writes, deletions, car_spreads, ...expected } =
+    await rowCounts(host);
   const files = await archiveOf(host);
   const rowsOf = (name) => JSON.parse(strFromU8(files[name]));
 

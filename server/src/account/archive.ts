@@ -8,7 +8,7 @@ type Row = Record<string, unknown>;
 type AddFile = (name: string, parts: Uint8Array[]) => Promise<void>;
 
 /** Secrets, and the server's own bookkeeping. Any other table with an account's rows is the host's to have. */
-const WITHHELD = ['passwords', 'reset_codes', 'sessions', 'devices', 'writes', 'deletions'];
+const WITHHELD = ['passwords', 'reset_codes', 'sessions', 'devices', 'writes', 'deletions', 'car_spreads'];
 const STALL_MS = 120_000;
 
 const extensions: [start: RegExp, extension: string][] = [

@@ -9,7 +9,7 @@ import { addDays, type Day, monthOf, monthPeriod, type Period } from '@fleet/cor
 import type { Instant } from '@fleet/core/time/zones';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
-import { moneyRecords } from '../finances/money-records';
+import { findTotals } from '../finances/car-spreads';
 import { findRecords } from '../records/store';
 import { findReminders } from '../reminders/reminders';
 import type { Article } from './articles';
@@ -42,7 +42,7 @@ function recordsLink([car, another]: Vehicle[], period: Period, only?: 'expenses
 const profit: Figure = async ({ cars, period: asked }, asking) => {
   const { currency } = asking.account;
   const period = asked ?? monthPeriod(monthOf(asking.today));
-  const rows = totalsByCarAndMonth(await moneyRecords(asking, period), period, currency);
+  const rows = await findTotals(asking, period, currency);
   const { income, expenses, net } = sumTotals(rows.filter(isOf(cars)));
   const lines = [`Income: ${money(income, currency)}`, `Expenses: ${money(expenses, currency)}`];
   const ahead = period.to > asking.today ? '\n\nThat includes the days still to come, as booked so far.' : '';

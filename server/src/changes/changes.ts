@@ -3,7 +3,7 @@ import { type Kind, kindNames } from '@fleet/core/records/kinds';
 import { sql } from 'kysely';
 import { avoidSorting } from '../db/plans';
 import type { Scope } from '../db/scope';
-import { columnsOf } from '../records/store';
+import { fieldsOf, selectFields } from '../records/store';
 import { latestWrite } from '../records/write';
 import { readCursor, unknownCursor, writeCursor } from './cursor';
 
@@ -66,17 +66,10 @@ async function changedSince({ tx, accountId }: Scope, candidates: Table[], since
   return candidates.filter((table) => (versions?.[table] ?? 0) > since);
 }
 
-async function rowsAfter(
-  { tx, accountId }: Scope,
-  table: Table,
-  after: Row,
-  upTo: number,
-  limit: number,
-): Promise<Row[]> {
-  const columns = table === 'deletions' ? sql`id, kind, record_id` : columnsOf(table);
-  const query = sql<Row>`
-    select ${columns}, version from ${sql.table(table)}
+function rowsAfter({ tx, accountId }: Scope, table: Table, after: Row, upTo: number, limit: number): Promise<Row[]> {
+  const fields = table === 'deletions' ? ['id', 'kind', 'recordId'] : fieldsOf(table);
+  const page = sql`${sql.table(table)}
     where account_id = ${accountId} and (version, id) > (${after.version}, ${after.id}) and version <= ${upTo}
     order by version, id limit ${limit}`;
-  return (await query.execute(tx)).rows;
+  return selectFields(tx, [...fields, 'version'], page);
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@fleet/core/time/zones';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -15,7 +16,13 @@ const ORDINARY_ROLE = 'rental_fleet_server';
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instantIn);
+
+/** A sync reads several for each trip, so one that is in UTC already is rewritten without making a `Date`. */
+function instantIn(text: string): Instant {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
 
 export async function connect(url: string, log: Logger): Promise<Database> {
   const role = await roleToTake(url);
@@ -27,6 +34,7 @@ export async function connect(url: string, log: Logger): Promise<Database> {
     onConnect: async (client) => {
       // A cut connection also fails its query. Unheard, this event would end the process.
       client.on('error', () => {});
+      await client.query(`set timezone = 'UTC'`);
       if (role) await client.query(`set role ${pg.escapeIdentifier(role)}`);
     },
   });

@@ -1,37 +1,40 @@
 import { sql } from 'kysely';
-import { inTurns } from '../in-turns';
+import { listFor } from './plans';
 import type { Scope } from './scope';
 import type { Tables } from './tables';
 
-const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export interface Upserting {
+  /** Fields that every row gets. */
+  shared?: Record<string, string | number>;
+  /** None of the rows is stored yet, so PostgreSQL need not look for them. */
+  areNew?: boolean;
+}
+
+/** A list within a list would be taken for a second dimension. */
+const asCell = (value: unknown): unknown => (value && typeof value === 'object' ? JSON.stringify(value) : value);
 
 /**
- * Inserts rows, replacing those with the same key. They travel as one JSON value, which is several times
- * as fast as a parameter for each cell. All must have the same fields, and each also gets those of `shared`.
+ * Inserts rows that all have the same fields, replacing those with the same key. They travel as one list for each
+ * column, which is several times as fast as a parameter for each cell.
  */
 export async function upsert(
   { tx, accountId }: Scope,
   table: keyof Tables,
   key: string[],
   rows: object[],
-  shared: Record<string, string | number> = {},
+  { shared = {}, areNew }: Upserting = {},
 ): Promise<void> {
   if (!rows[0]) return;
-  const fields = Object.keys(rows[0]).map((field) => ({ field, column: snakeCase(field) }));
-  // Filling in a copy is several times as fast as adding fields one by one.
-  const blank = Object.fromEntries<unknown>(fields.map(({ column }) => [column, undefined]));
-  const json = await inTurns(rows, (row) => {
-    const renamed = { ...blank };
-    for (const { field, column } of fields) renamed[column] = Reflect.get(row, field) ?? undefined;
-    return JSON.stringify(renamed);
-  });
-  const own = fields.map(({ column }) => sql.id(column));
-  const columns = [...Object.keys(shared).map((field) => sql.id(field)), ...own];
+  const fields = Object.keys(rows[0]);
+  const cellsOf = (field: string): unknown[] => rows.map((row) => asCell(Reflect.get(row, field)));
+  const columns = [...Object.keys(shared), ...fields].map((field) => sql.id(field));
+  const replacing = sql`
+    on conflict (${sql.join(['accountId', ...key].map((field) => sql.id(field)))})
+    do update set ${sql.join(columns.map((column) => sql`${column} = excluded.${column}`))}`;
   await sql`
     insert into ${sql.table(table)} (account_id, ${sql.join(columns)})
-    select ${sql.join([accountId, ...Object.values(shared), ...own])}
-    from json_populate_recordset(null::${sql.table(table)}, ${`[${json.join()}]`})
-    on conflict (${sql.join(['accountId', ...key].map((field) => sql.id(field)))})
-    do update set ${sql.join(columns.map((column) => sql`${column} = excluded.${column}`))}
+    select ${sql.join([accountId, ...Object.values(shared)])}, *
+    from unnest(${sql.join(fields.map((field) => listFor(table, field, cellsOf(field))))})
+    ${areNew ? sql`` : replacing}
   `.execute(tx);
 }

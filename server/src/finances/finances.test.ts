@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyBooks, anyPeriod } from '../../../test/any-books';
 import { testServer } from '../../../test/server';
+import { inAccount } from '../db/scope';
 
 const server = testServer();
 
@@ -37,3 +38,24 @@ test.each(['', 'from=2027-02-30&to=2027-03-01', 'from=2027-02-01&to=2027-01-01']
     expect(await (await server.newHost()).send('GET', `/finances?${query}`)).toMatchObject({ status: 422 });
   },
 );
+
+test('the totals follow a record that moves to another car, changes and goes', async () => {
+  const host = await server.newHost();
+  const [white, grey] = [
+    await host.post('/vehicles', { name: 'White' }),
+    await host.post('/vehicles', { name: 'Grey' }),
+  ];
+  const fuel = { vehicleId: white.id, category: 'fuel', amount: '40.00', startDate: '2027-01-05' };
+  const path = `/expenses/${(await host.post('/expenses', fuel)).id}`;
+  for (const change of [{ vehicleId: grey.id }, { amount: '45.00' }, { vehicleId: null }]) {
+    const { vehicleId, amount } = await host.patch(path, change);
+    expect((await host.finances()).rows).toMatchObject([{ vehicleId, expenses: amount }]);
+  }
+
+  await inAccount(server.services.database, host.id, ({ tx }) =>
+    tx.updateTable('expenses').set({ amount: '50.00' }).execute(),
+  );
+  expect((await host.finances()).total.expenses).toBe('50.00');
+  await host.delete(path);
+  expect((await host.finances()).rows).toEqual([]);
+});

@@ -1,11 +1,10 @@
-import { sortBy } from '@fleet/core/collections';
-import { sumTotals, type Totals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
+import { sumTotals, type Totals } from '@fleet/core/finances/totals';
 import { toDecimal } from '@fleet/core/money/cents';
 import * as field from '@fleet/core/records/fields';
 import { z } from 'zod';
 import { createRoutes, describe, queryOf, reading } from '../http/routes';
 import { accountOf } from '../records/store';
-import { moneyRecords } from './money-records';
+import { findTotals } from './car-spreads';
 
 const query = z
   .object({ from: field.day, to: field.day })
@@ -16,8 +15,9 @@ const reply = z.object({
   total: totals,
 });
 
-function inDecimals({ income, expenses, net }: Totals): z.input<typeof totals> {
-  return { income: toDecimal(income), expenses: toDecimal(expenses), net: toDecimal(net) };
+/** By hand, as the schema would take longer over a large fleet's rows than all the rest of the request. */
+function inDecimals(row: Totals): z.input<typeof totals> {
+  return { ...row, income: toDecimal(row.income), expenses: toDecimal(row.expenses), net: toDecimal(row.net) };
 }
 
 export const financesRoutes = createRoutes();
@@ -25,12 +25,6 @@ export const financesRoutes = createRoutes();
 describe(financesRoutes, 'get', '/finances', { summary: 'Totals by car and month', query, reply });
 financesRoutes.get('/finances', async (c) => {
   const period = queryOf(c, query);
-  const rows = await reading(c, async (scope) =>
-    totalsByCarAndMonth(await moneyRecords(scope, period), period, (await accountOf(scope)).currency),
-  );
-  const inOrder = sortBy(rows, ({ vehicleId }) => vehicleId ?? '');
-  return c.json({
-    rows: inOrder.map((row) => ({ vehicleId: row.vehicleId, month: row.month, ...inDecimals(row) })),
-    total: inDecimals(sumTotals(rows)),
-  });
+  const rows = await reading(c, async (scope) => findTotals(scope, period, (await accountOf(scope)).currency));
+  return c.json({ rows: rows.map(inDecimals), total: inDecimals(sumTotals(rows)) });
 });

@@ -15,7 +15,7 @@ import { BATCH_SIZE, findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
 import { withGuest } from './guests';
 import { loadReservations, type Stored } from './reservations';
-import { storeEvents } from './stored-events';
+import { knownReservations, storeEvents } from './stored-events';
 
 export interface Arrival {
   platformName: string;
@@ -74,14 +74,19 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
 
   async function* saves(): AsyncGenerator<Job> {
     const others = new Set(affected.filter((externalRef) => !arriving.has(externalRef)));
-    for (const references of chunks([...arriving.keys(), ...others], BATCH_SIZE)) {
-      const storedOf = await loadReservations(scope, platformName, references);
+    const batches = chunks([...arriving.keys(), ...others], BATCH_SIZE);
+    // Most of a long file can be new, and looking for each of those would hold up the saving.
+    const known = batches.length > 1 ? await knownReservations(scope, platformName) : undefined;
+    for (const references of batches) {
+      const mayBeStored = references.filter((externalRef) => known?.has(externalRef) ?? true);
+      const storedOf = await loadReservations(scope, platformName, mayBeStored);
       const unsaved = await inTurns(references, (externalRef) => fold(externalRef, storedOf(externalRef)));
       if (!write) continue;
       const news = unsaved.flatMap((each) => each.news);
       const changes = unsaved.flatMap((each) => each.changes);
-      yield () => storeEvents(write, platformName, news);
-      yield () => saveChanges(write, changes);
+      const areNew = mayBeStored.length === 0;
+      yield () => storeEvents(write, platformName, news, { areNew });
+      yield () => saveChanges(write, changes, { areNew });
     }
   }
 

@@ -26,10 +26,8 @@ export async function loadReservations(
   const tripless = events.filter(({ externalRef }) => tripOf.get(externalRef)?.source !== 'platform');
   const loose = ledgerEntries(tripless).map((entry) => ({ id: adjustmentIdOf(entry), externalRef: entry.externalRef }));
   const reservationOf = new Map([...trips, ...loose].map(({ id, externalRef }) => [id, externalRef]));
-  const imported = async (field: 'id' | 'tripId', owners: { id: string }[]): Promise<Adjustment[]> =>
-    owners.length === 0
-      ? []
-      : findRecords(scope, 'adjustments', { imported: true, [field]: { oneOf: owners.map(({ id }) => id) } });
+  const imported = (field: 'id' | 'tripId', owners: { id: string }[]): Promise<Adjustment[]> =>
+    findRecords(scope, 'adjustments', { imported: true, [field]: { oneOf: owners.map(({ id }) => id) } });
   const adjustments = [...(await imported('tripId', trips)), ...(await imported('id', loose))];
 
   const eventsBy = groupBy(events, ({ externalRef }) => externalRef);

@@ -1,13 +1,22 @@
 import type { TripEvent } from '@fleet/core/imports/trip-event';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { rowsWithAny } from '../db/plans';
 import type { Scope } from '../db/scope';
-import { upsert } from '../db/upsert';
+import { type Upserting, upsert } from '../db/upsert';
+import { selectFields } from '../records/store';
 import type { Write } from '../records/write';
 
-export async function storeEvents(write: Write, platformName: string, events: TripEvent[]): Promise<void> {
+const ofPlatform = (accountId: string, platformName: string): RawBuilder<boolean> =>
+  sql`account_id = ${accountId} and platform_name = ${platformName}`;
+
+export async function storeEvents(
+  write: Write,
+  platformName: string,
+  events: TripEvent[],
+  { areNew }: Pick<Upserting, 'areNew'>,
+): Promise<void> {
   const shared = { platformName, receivedAt: write.now };
-  await upsert(write, 'importEvents', ['externalRef', 'platformName', 'origin'], events, shared);
+  await upsert(write, 'importEvents', ['externalRef', 'platformName', 'origin'], events, { shared, areNew });
 }
 
 export async function eventsOf(
@@ -15,11 +24,17 @@ export async function eventsOf(
   platformName: string,
   references: string[],
 ): Promise<TripEvent[]> {
-  const ofPlatform = sql`account_id = ${accountId} and platform_name = ${platformName}`;
-  const { rows } = await sql<TripEvent>`
-    select kind, external_ref, via, origin, occurred_at, undated, payload
-    from ${rowsWithAny('importEvents', 'externalRef', references, ofPlatform)}`.execute(tx);
-  return rows;
+  if (references.length === 0) return [];
+  const rows = rowsWithAny('importEvents', 'externalRef', references, ofPlatform(accountId, platformName));
+  return selectFields(tx, ['kind', 'externalRef', 'via', 'origin', 'occurredAt', 'undated', 'payload'], rows);
+}
+
+/** Those with a trip or an event. */
+export async function knownReservations({ tx, accountId }: Scope, platformName: string): Promise<Set<string>> {
+  const { rows } = await sql<{ externalRef: string }>`
+    select external_ref from trips where ${ofPlatform(accountId, platformName)}
+    union select external_ref from import_events where ${ofPlatform(accountId, platformName)}`.execute(tx);
+  return new Set(rows.map(({ externalRef }) => externalRef));
 }
 
 /** The reservations that may lack a car: Unassigned trips, and those that only a ledger has named. */

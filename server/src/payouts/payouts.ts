@@ -3,6 +3,7 @@ import { type Payout, payoutsSeen, type Sighting } from '@fleet/core/payouts/pay
 import { USUAL_WAIT_DAYS } from '@fleet/core/payouts/unpaid';
 import { put, remove } from '@fleet/core/records/books';
 import { addDays, type Day, earlierOf, laterOf } from '@fleet/core/time/days';
+import { sql } from 'kysely';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import { findRecords, saveChanges } from '../records/store';
@@ -80,8 +81,11 @@ async function reservationsSettledAround(
     .where((where) =>
       where('payoutState', '=', 'pending')
         .or('paidOn', '>=', first)
-        .or('returnLocal', '>=', addDays(first, -USUAL_WAIT_DAYS)),
+        .or(where('returnLocal', '>=', addDays(first, -USUAL_WAIT_DAYS)).and('paidOn', 'is', null)),
     )
+    // The host's word and a ledger's both outrank a payout's day.
+    .where('hostMarkedPayout', '=', false)
+    .where(sql<boolean>`payments = '[]'`)
     .execute();
   return rows.flatMap(({ externalRef }) => externalRef ?? []);
 }

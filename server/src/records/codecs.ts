@@ -6,8 +6,8 @@ import { z } from 'zod';
 const decoderOf = memoized((schema: z.ZodType) => z.compile(schema));
 const encoderOf = memoized((schema: z.ZodType) => z.compile(reversed(schema)));
 
-export function fromRow<K extends Kind>(kind: K, row: EncodedOf<K>): RecordOf<K> {
-  return decoderOf(kinds[kind].record).parse(row) as RecordOf<K>;
+export function fromRow<Decoded>(schema: z.ZodType<Decoded>, row: unknown): Decoded {
+  return decoderOf(schema).parse(row) as Decoded;
 }
 
 /** Throws on a record that breaks its schema, which no phone could read. */
@@ -33,6 +33,7 @@ function reversed(schema: z.ZodType): z.ZodType {
     if (schema instanceof z.ZodDefault) return inner(schema.unwrap());
     if (schema instanceof z.ZodNullable) return inner(schema.unwrap()).nullable();
     if (schema instanceof z.ZodOptional) return inner(schema.unwrap()).optional();
+    if (schema instanceof z.ZodUnion) return z.union(schema.options.map(inner));
     if (schema instanceof z.ZodArray) return z.array(inner(schema.element));
     if (schema instanceof z.ZodObject && !schema.def.catchall)
       return z.object(Object.fromEntries(Object.entries(schema.shape).map(([name, part]) => [name, inner(part)])));

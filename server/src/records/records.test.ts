@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { testServer } from '../../../test/server';
 import { writeAccount } from './write';
 
 const server = testServer();
 const fuel = { category: 'fuel', amount: '40.00', startDate: '2027-01-05' };
+let anyHost;
+
+beforeAll(async () => {
+  anyHost = await server.newHost();
+});
 
 test('a record keeps the client’s id, and an update changes only the fields it names', async () => {
   const host = await server.newHost();
@@ -17,6 +22,13 @@ test('a record keeps the client’s id, and an update changes only the fields it
     oilInterval: 5000,
   });
 });
+
+test.each(['NULL', '{"a", b}', 'C:\\new\\"x"', 'one\n\ttwo\u0001', '🚗 \u2028 é'])(
+  'the text %j is stored as written',
+  async (notes) => {
+    expect(await anyHost.post('/guests', { name: 'Noor', notes })).toMatchObject({ notes });
+  },
+);
 
 test('a list comes in pages', async () => {
   const host = await server.newHost();
@@ -73,7 +85,7 @@ test.each([
   ['note', '\ud800'],
   ['vehicleId', 'one'],
 ])('a bad %s is refused by name', async (field, value) => {
-  const { status, body } = await (await server.newHost()).send('POST', '/expenses', { ...fuel, [field]: value });
+  const { status, body } = await anyHost.send('POST', '/expenses', { ...fuel, [field]: value });
   expect([status, Object.keys(body.error.fields)]).toEqual([422, [field]]);
 });
 

@@ -6,19 +6,30 @@ import type { Change } from '@fleet/core/records/books';
 import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
 import { Refusal } from '@fleet/core/refusal';
 import { type RawBuilder, sql } from 'kysely';
+import type { z } from 'zod';
 import { rowsWithAny } from '../db/plans';
-import type { Scope } from '../db/scope';
-import { upsert } from '../db/upsert';
+import type { Scope, Tx } from '../db/scope';
+import { type Upserting, upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
 import { fromRow, toRow } from './codecs';
 
 /** How many rows go to PostgreSQL at once. */
-export const BATCH_SIZE = 500;
+export const BATCH_SIZE = 1000;
 
-/** A kind's columns. PostgreSQL returns them just as the API writes them. */
-export function columnsOf(kind: Kind): RawBuilder<unknown> {
-  return sql.join(Object.keys(kinds[kind].record.shape).map((field) => sql.id(field)));
+/** The schema of a kind's records, or of some of their fields. */
+export type PartSchema<Part> = z.ZodType<Part> & { shape: object };
+
+export const fieldsOf = (kind: Kind): string[] => Object.keys(kinds[kind].record.shape);
+
+/** PostgreSQL returns fields just as the API writes them. It names them too, which saves a copy of every row. */
+export async function selectFields<Row>(tx: Tx, fields: string[], from: RawBuilder<unknown>): Promise<Row[]> {
+  const columns = fields.map((field) => sql`${sql.id(field)} as ${sql.raw(`"${field}"`)}`);
+  const query = sql<Row>`select ${sql.join(columns)} from ${from}`.compile(tx);
+  return (await tx.withoutPlugins().executeQuery(query)).rows;
 }
+
+const isList = (condition: unknown): condition is Extract<Condition, { oneOf: unknown }> =>
+  condition instanceof Object && 'oneOf' in condition;
 
 function conditionOn(field: string, condition: Condition): RawBuilder<boolean> {
   const column = sql.id(field);
@@ -29,40 +40,47 @@ function conditionOn(field: string, condition: Condition): RawBuilder<boolean> {
   return sql`${column} = any(${condition.oneOf})`;
 }
 
-function rowsMeeting(kind: Kind, conditions: [field: string, Condition][]): RawBuilder<unknown> {
+function rowsMeeting<K extends Kind>(accountId: string, kind: K, filter: Filter<K>): RawBuilder<unknown> {
+  const conditions: [field: string, Condition][] = Object.entries({ ...filter, accountId });
   const allBut = (omitted?: string): RawBuilder<unknown> =>
     sql.join(
       conditions.filter(([field]) => field !== omitted).map((each) => conditionOn(...each)),
       sql` and `,
     );
   for (const [field, condition] of conditions)
-    if (condition && typeof condition === 'object' && 'oneOf' in condition)
-      return rowsWithAny(kind, field, condition.oneOf, allBut(field));
+    if (isList(condition)) return rowsWithAny(kind, field, condition.oneOf, allBut(field));
   return sql`${sql.table(kind)} where ${allBut()}`;
 }
 
-export async function findEncoded<K extends Kind>(
+export function findEncoded<K extends Kind>(
   { tx, accountId }: Scope,
   kind: K,
   filter: Filter<K>,
   ending: RawBuilder<unknown> = sql``,
 ): Promise<EncodedOf<K>[]> {
-  const rows = rowsMeeting(kind, Object.entries({ ...filter, accountId }));
-  return (await sql<EncodedOf<K>>`select ${columnsOf(kind)} from ${rows} ${ending}`.execute(tx)).rows;
+  return selectFields(tx, fieldsOf(kind), sql`${rowsMeeting(accountId, kind, filter)} ${ending}`);
 }
 
-export async function findRecords<K extends Kind>(
-  scope: Scope,
+export async function findParts<K extends Kind, Part>(
+  { tx, accountId }: Scope,
   kind: K,
-  filter: Filter<K> = {},
-): Promise<RecordOf<K>[]> {
-  return inTurns(await findEncoded(scope, kind, filter), (row) => fromRow(kind, row));
+  part: PartSchema<Part>,
+  filter: Filter<K>,
+): Promise<Part[]> {
+  if (Object.values(filter).some((each) => isList(each) && each.oneOf.length === 0)) return [];
+  const rows = await selectFields(tx, Object.keys(part.shape), rowsMeeting(accountId, kind, filter));
+  return inTurns(rows, (row) => fromRow(part, row));
+}
+
+export function findRecords<K extends Kind>(scope: Scope, kind: K, filter: Filter<K> = {}): Promise<RecordOf<K>[]> {
+  const whole: PartSchema<unknown> = kinds[kind].record;
+  return findParts(scope, kind, whole as PartSchema<RecordOf<K>>, filter);
 }
 
 export async function accountOf(scope: Scope, locking?: RawBuilder<unknown>): Promise<Account> {
   const [row] = await findEncoded(scope, 'accounts', {}, locking);
   if (!row) throw new Refusal('not_found', 'This account no longer exists');
-  return fromRow('accounts', row);
+  return fromRow(kinds.accounts.record, row);
 }
 
 /** Runs one of core's lookups against the database. */
@@ -72,13 +90,18 @@ export async function answer<Result>(scope: Scope, lookup: Lookup<Result>): Prom
   return step.value;
 }
 
-export async function saveChanges(write: Scope & { version: number }, changes: Change[]): Promise<void> {
+export async function saveChanges(
+  write: Scope & { version: number },
+  changes: Change[],
+  { areNew }: Pick<Upserting, 'areNew'> = {},
+): Promise<void> {
   const { tx, accountId, version } = write;
   for (const [kind, ofKind] of groupBy(changes, (change) => change.kind)) {
     const lastOfEach = new Map(ofKind.map((change) => [change.id, change]));
     for (const batch of chunks([...lastOfEach.values()], BATCH_SIZE)) {
       const records = batch.flatMap(({ record }) => record ?? []);
-      await upsert(write, kind, ['id'], await inTurns(records, (record) => toRow(kind, record)), { version });
+      const rows = await inTurns(records, (record) => toRow(kind, record));
+      await upsert(write, kind, ['id'], rows, { shared: { version }, areNew });
 
       const deletedIds = batch.filter(({ record }) => !record).map(({ id }) => id);
       if (deletedIds.length === 0) continue;

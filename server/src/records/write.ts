@@ -6,6 +6,7 @@ import type { Change } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import { sql } from 'kysely';
 import { inAccount, type Scope } from '../db/scope';
+import { refillSpreads } from '../finances/car-spreads';
 import type { Services } from '../services';
 import { accountOf, answer, saveChanges } from './store';
 
@@ -55,6 +56,7 @@ export function writeAccount<Reply>(
 
     const write = { ...scope, account, now: now(), version: (await latestWrite(scope)).version + 1 };
     const reply = await work(write);
+    await refillSpreads(write);
     await logWrite(write, idempotency && { ...idempotency, reply });
     return { reply, version: write.version };
   });

@@ -7,6 +7,8 @@ import { passwords } from './006-passwords';
 import { support } from './007-support';
 import { costs } from './008-costs';
 import { statements } from './009-statements';
+import { spreads } from './010-spreads';
+import { quickerImports } from './011-quicker-imports';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -19,4 +21,6 @@ export const migrations: Record<string, string> = {
   '007-support': support,
   '008-costs': costs,
   '009-statements': statements,
+  '010-spreads': spreads,
+  '011-quicker-imports': quickerImports,
 };

@@ -25,8 +25,8 @@ export interface RowFormat {
   layout: Layout;
   dateOrder: DateOrder;
   currency: string;
-  /** The cars read so far, by the cells that name them. A file names each in hundreds of rows. */
-  cars: Map<string, CarReference>;
+  /** What has been read so far, by its text. A fleet's file names each car and time in many rows. */
+  seen: { cars: Map<string, CarReference>; times: Map<string, LocalTime | undefined> };
 }
 
 const carColumns: Column[] = ['label', 'carName', 'carId', 'vin'];
@@ -36,7 +36,7 @@ export function cellOf({ cells }: Row, layout: Layout, column: Column): string {
 }
 
 /** Reads one reservation, or throws `UnreadableRow` with the cause. */
-export function readRow(row: Row, { layout, dateOrder, currency, cars }: RowFormat): ExportRow {
+export function readRow(row: Row, { layout, dateOrder, currency, seen }: RowFormat): ExportRow {
   const cell = (column: Column): string => cellOf(row, layout, column);
   const text = (column: Column): string | undefined => tidy(cell(column));
 
@@ -46,23 +46,15 @@ export function readRow(row: Row, { layout, dateOrder, currency, cars }: RowForm
   }
 
   function time(column: Column): LocalTime {
-    const local = readWrittenTime(filled(column), dateOrder);
+    const local = readOnce(seen.times, filled(column), (written) => readWrittenTime(written, dateOrder));
     if (!local)
       throw new UnreadableRow(`${titleOf(column)} ${quoted(cell(column))} is not a date and time from 1990 to 2100.`);
     return local;
   }
 
   function car(): CarReference {
-    const cells = carColumns.map(cell).join('\0');
-    const reference =
-      cars.get(cells) ??
-      carOf(text('label'), {
-        name: text('carName'),
-        platformId: tidy(plainId(cell('carId'))),
-        vin: text('vin')?.toUpperCase(),
-      });
-    cars.set(cells, reference);
-    return reference;
+    const platformId = tidy(plainId(cell('carId')));
+    return carOf(text('label'), { name: text('carName'), platformId, vin: text('vin')?.toUpperCase() });
   }
 
   checkShape(row, layout.width);
@@ -86,7 +78,7 @@ export function readRow(row: Row, { layout, dateOrder, currency, cars }: RowForm
     returnLocal,
     earnings,
     breakdown: readBreakdown(row, layout, earnings, currency),
-    car: car(),
+    car: readOnce(seen.cars, carColumns.map(cell).join('\0'), car),
     guestName: text('guest'),
     startOdometer: readOdometer(cell('startOdometer')),
     endOdometer: readOdometer(cell('endOdometer')),
@@ -98,6 +90,14 @@ export function readRow(row: Row, { layout, dateOrder, currency, cars }: RowForm
     completed: /completed/i.test(status),
     facts: withoutBlanks(facts),
   };
+}
+
+function readOnce<Value>(seen: Map<string, Value>, text: string, read: (text: string) => Value): Value {
+  const known = seen.get(text);
+  if (known) return known;
+  const value = read(text);
+  seen.set(text, value);
+  return value;
 }
 
 function readBreakdown({ cells }: Row, layout: Layout, total: Cents, currency: string): Breakdown {

@@ -20,7 +20,8 @@ const YEAR_LAST = /^\d\d?\D/;
 /** Every row of the file ends up as a reservation or as a problem. */
 export async function readTripExport(table: Table, currency: string, dateOrder?: DateOrder): Promise<TripExport> {
   const layout = layoutOf(table.header);
-  const format = { layout, currency, dateOrder: dateOrder ?? 'month-first', cars: new Map() };
+  const seen = { cars: new Map(), times: new Map() };
+  const format = { layout, currency, dateOrder: dateOrder ?? 'month-first', seen };
   const rows = new Map<string, ExportRow>();
   const problems: Problem[] = [];
   let orderMatters = false;

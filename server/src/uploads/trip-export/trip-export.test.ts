@@ -1,7 +1,8 @@
 import { sortBy } from '@fleet/core/collections';
 import Papa from 'papaparse';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { sample, testServer } from '../../../../test/server';
+import { BATCH_SIZE } from '../../records/store';
 
 const server = testServer();
 const [OLDEST, OLDER, NEWER] = ['20250815', '20261220', '20270107'].map((day) => `trip_earnings_export_${day}.csv`);
@@ -29,6 +30,11 @@ async function booksAfter(...files) {
   return booksOf(host);
 }
 
+let booksOfSample;
+beforeAll(async () => {
+  booksOfSample = await booksAfter([NEWER]);
+});
+
 test.each(
   Object.entries({
     'spaces around its commas': text.replaceAll('","', '" , "'),
@@ -44,7 +50,7 @@ test.each(
     'day-first dates and bare numbers': rewritten((cell) => dates('$3.$2.20$1 ')(cell).replace(/ ?\$/, '')),
   }),
 )('a file with %s gives the same books', async (_, bytes) => {
-  expect(await booksAfter([NEWER, bytes])).toEqual(await booksAfter([NEWER]));
+  expect(await booksAfter([NEWER, bytes])).toEqual(booksOfSample);
 });
 
 test('the order and repetition of exports do not matter', async () => {
@@ -53,8 +59,18 @@ test('the order and repetition of exports do not matter', async () => {
   expect(forward.total.income).toBe('9172.01');
 });
 
+test('a file of several batches adds its new trips and leaves the known ones', async () => {
+  const host = await server.newHost();
+  const rowOf = (_, at) => `${at},2026-11-01,2026-11-03,Completed,10\n`;
+  const fileOf = (length) =>
+    `Reservation ID,Trip start,Trip end,Trip status,Total earnings\n${Array.from({ length }, rowOf).join('')}`;
+  await host.upload(OLDER, fileOf(5));
+  expect(await host.upload(NEWER, fileOf(BATCH_SIZE + 5))).toMatchObject({ created: BATCH_SIZE, unchanged: 5 });
+  expect((await host.finances()).total.income).toBe(`${(BATCH_SIZE + 5) * 10}.00`);
+});
+
 test('a file uploaded again under another name keeps its first time', async () => {
-  expect(await booksAfter([OLDER], [NEWER], ['copy.csv', sample(`turo/${OLDER}`)])).toEqual(await booksAfter([NEWER]));
+  expect(await booksAfter([OLDER], [NEWER], ['copy.csv', sample(`turo/${OLDER}`)])).toEqual(booksOfSample);
 });
 
 test('a preview saves nothing, and says what the import then does', async () => {

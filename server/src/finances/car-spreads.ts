@@ -1,0 +1,100 @@
+import { adjustmentSpread, adjustments } from '@fleet/core/adjustments/adjustment';
+import { groupBy, sortBy } from '@fleet/core/collections';
+import { expenseSpread, expenses } from '@fleet/core/expenses/expense';
+import { addSpread, emptyTally, talliedRows, tallyOfCar } from '@fleet/core/finances/tally';
+import type { CarMonth } from '@fleet/core/finances/totals';
+import type { Spread } from '@fleet/core/money/spread';
+import { dayNumber, type Period } from '@fleet/core/time/days';
+import { trips } from '@fleet/core/trips/trip';
+import { tripSpread } from '@fleet/core/trips/trip-days';
+import { sql } from 'kysely';
+import type { Scope } from '../db/scope';
+import { upsert } from '../db/upsert';
+import { inTurns } from '../in-turns';
+import { findParts, type PartSchema, selectFields } from '../records/store';
+
+type MoneyKind = 'trips' | 'adjustments' | 'expenses';
+
+/**
+ * The spreads of one car's records of one kind, in one row. PostgreSQL's cost is by the row, and merely to visit
+ * a large fleet's records takes longer than all the rest of a report.
+ */
+export interface CarSpreads {
+  kind: MoneyKind;
+  /** The car's id, or empty for records with no car. */
+  car: string;
+  /** Each record's first day, days and amount in turn. A trigger sets it to null when one of the records changes. */
+  spreads: number[] | null;
+}
+
+function packer<Money extends { vehicleId: string | null }>(
+  kind: MoneyKind,
+  part: PartSchema<Money>,
+  spreadOf: (record: NoInfer<Money>) => Spread,
+): (scope: Scope, cars: string[]) => Promise<CarSpreads[]> {
+  return async (scope, cars) => {
+    const byCar = new Map(cars.map((car): [string, number[]] => [car, []]));
+    const withCar = await findParts(scope, kind, part, { vehicleId: { oneOf: cars.filter(Boolean) } });
+    const withNone = byCar.has('') ? await findParts(scope, kind, part, { vehicleId: null }) : [];
+    await inTurns([...withCar, ...withNone], (record) => {
+      const { firstDay, days, amount } = spreadOf(record);
+      byCar.get(record.vehicleId ?? '')?.push(dayNumber(firstDay), days, amount);
+    });
+    return Array.from(byCar, ([car, spreads]) => ({ kind, car, spreads }));
+  };
+}
+
+const tripMoney = trips.record.pick({
+  vehicleId: true,
+  pickupLocal: true,
+  returnLocal: true,
+  cancelledOn: true,
+  grossAmount: true,
+  platformFee: true,
+});
+const adjustmentMoney = adjustments.record.pick({ vehicleId: true, date: true, amount: true });
+const expenseMoney = expenses.record.pick({ vehicleId: true, startDate: true, endDate: true, amount: true });
+
+const packers = {
+  trips: packer('trips', tripMoney, tripSpread),
+  adjustments: packer('adjustments', adjustmentMoney, adjustmentSpread),
+  expenses: packer('expenses', expenseMoney, expenseSpread),
+};
+
+function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<CarSpreads[]> {
+  return selectFields(
+    tx,
+    ['kind', 'car', 'spreads'],
+    sql`car_spreads where account_id = ${accountId} and ${condition}`,
+  );
+}
+
+async function refilled(scope: Scope, emptied: CarSpreads[]): Promise<CarSpreads[]> {
+  const rows: CarSpreads[] = [];
+  for (const [kind, ofKind] of groupBy(emptied, (row) => row.kind)) {
+    const cars = ofKind.map(({ car }) => car);
+    rows.push(...(await packers[kind](scope, cars)));
+  }
+  return rows;
+}
+
+/** Ends each write, so that no reader has to do it. */
+export async function refillSpreads(scope: Scope): Promise<void> {
+  const emptied = await rowsOf(scope, sql`spreads is null`);
+  await upsert(scope, 'carSpreads', ['kind', 'car'], await refilled(scope, emptied));
+}
+
+/** In the order of the cars' ids, then by month. */
+export async function findTotals(scope: Scope, period: Period, currency: string): Promise<CarMonth[]> {
+  const stored = await rowsOf(scope);
+  const emptied = stored.filter(({ spreads }) => !spreads);
+  const tally = emptyTally(period, currency);
+  for (const { kind, car, spreads } of sortBy([...stored, ...(await refilled(scope, emptied))], (row) => row.car)) {
+    if (!spreads) continue;
+    const ofCar = tallyOfCar(tally, car || null);
+    const isIncome = kind !== 'expenses';
+    for (let at = 0; at < spreads.length; at += 3)
+      addSpread(ofCar, isIncome, spreads[at] ?? 0, spreads[at + 1] ?? 0, spreads[at + 2] ?? 0);
+  }
+  return talliedRows(tally);
+}

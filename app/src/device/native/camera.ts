@@ -10,7 +10,7 @@ const reasons: Record<ErrorCode, string> = {
 };
 
 export const pickPicture: PickPicture = async (source, { longestSide, quality }) => {
-  const { assets, errorCode } = await (source === 'camera' ? launchCamera : launchImageLibrary)({
+  const { assets, didCancel, errorCode } = await (source === 'camera' ? launchCamera : launchImageLibrary)({
     mediaType: 'photo',
     maxWidth: longestSide,
     maxHeight: longestSide,
@@ -19,7 +19,8 @@ export const pickPicture: PickPicture = async (source, { longestSide, quality })
     // JPEG rather than HEIC, which an accountant's computer may not open.
     assetRepresentationMode: 'compatible',
   });
-  if (errorCode) throw new Refusal('unreadable_file', reasons[errorCode]);
+  if (didCancel) return undefined;
   const text = assets?.[0]?.base64;
-  return text ? toByteArray(text) : undefined;
+  if (!text) throw new Refusal('unreadable_file', reasons[errorCode ?? 'others']);
+  return toByteArray(text);
 };

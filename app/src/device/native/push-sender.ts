@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import notifee, {
-  AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -11,7 +11,9 @@ import notifee, {
 import { lightTheme } from '../../ui/theme';
 import type { Push, PushSender, PushTarget } from '../push-sender';
 
-const channel = { id: 'fleet', name: 'Bookings and reminders', importance: AndroidImportance.HIGH };
+// With no sound named, the library makes a notification silent.
+const sound = 'default';
+const channel = { id: 'fleet', name: 'Bookings and reminders', importance: AndroidImportance.HIGH, sound };
 
 /** Android reads a notification's text as HTML. */
 const asText = (text: string): string =>
@@ -22,16 +24,23 @@ const notificationOf = ({ id, title, body, screen, recordId }: Push): Notificati
   title: asText(title),
   body: asText(body),
   data: { screen, recordId: recordId ?? '' },
-  android: { channelId: channel.id, smallIcon: 'ic_notification', color: lightTheme.accent },
+  ios: { sound },
+  android: {
+    channelId: channel.id,
+    smallIcon: 'ic_notification',
+    color: lightTheme.accent,
+    // Otherwise a long text is cut short.
+    ...(body && { style: { type: AndroidStyle.BIGTEXT, text: asText(body) } }),
+  },
 });
 
-// A tap can come before any screen is there to open, and the one that starts the app can be reported twice.
-const taps: { lastId?: string; waiting?: PushTarget; listener?(target: PushTarget): void } = {};
+// A tap can come before any screen is there to open, and Android keeps reporting the one that started the app.
+const taps: { seen: Set<string>; waiting?: PushTarget; listener?(target: PushTarget): void } = { seen: new Set() };
 
 function tapped({ id, data }: Notification = {}): void {
-  if (!data || id === taps.lastId) return;
+  if (!id || !data || taps.seen.has(id)) return;
   const target = { screen: String(data.screen), recordId: String(data.recordId) || null };
-  taps.lastId = id;
+  taps.seen.add(id);
   if (taps.listener) taps.listener(target);
   else taps.waiting = target;
 }
@@ -61,8 +70,6 @@ export const push: PushSender = {
       await notifee.createTriggerNotification(notificationOf(scheduled), {
         type: TriggerType.TIMESTAMP,
         timestamp: Date.parse(scheduled.at),
-        // A few minutes late is fine, and an exact alarm needs a permission of its own.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     }
   },

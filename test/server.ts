@@ -6,7 +6,7 @@ import { saveChanges } from '@fleet/server/records/store';
 import { writeAccount } from '@fleet/server/records/write';
 import { startServer } from '@fleet/server/server';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
-import { dropDatabase, ensureDatabase } from '../dev/postgres';
+import { administer, dropDatabase, ensureDatabase } from '../dev/postgres';
 import { developmentServices } from '../dev/services';
 
 /** Noon in Phoenix on the day of the newest samples. */
@@ -42,6 +42,7 @@ export function testServer(settings = {}) {
   beforeAll(async () => {
     server.setNow(TEST_NOW);
     const DATABASE_URL = await ensureDatabase(name, inject('templateDatabase'));
+    await administer(`alter database ${name} set synchronous_commit = off`);
     server.services = {
       ...(await developmentServices({ DATABASE_URL, PORT: '0', SMTP_PORT: '0', ...settings })),
       now: server.now,
@@ -58,8 +59,8 @@ export function testServer(settings = {}) {
 }
 
 export async function request(url, method, body, headers) {
-  const isBytes = body === undefined || typeof body === 'string' || body instanceof Uint8Array;
-  const response = await fetch(url, { method, headers, body: isBytes ? body : JSON.stringify(body) });
+  const isBytes = typeof body === 'string' || body instanceof Uint8Array || body instanceof ReadableStream;
+  const response = await fetch(url, { method, headers, body: isBytes ? body : JSON.stringify(body), duplex: 'half' });
   const text = await response.text();
   return { status: response.status, headers: response.headers, body: text ? JSON.parse(text) : undefined };
 }
@@ -75,8 +76,15 @@ async function newHost(server, details) {
   });
   const { body: tokens } = await server.request('POST', '/auth/login', { ...credentials, email: account.email });
 
-  const send = (method, path, body, headers) =>
-    server.request(method, path, body, { Authorization: `Bearer ${tokens.access_token}`, ...headers });
+  /** On a busy machine one of two racing writes can outwait the lock, and is then sent again, as a phone would. */
+  async function send(method, path, body, headers) {
+    const reply = await server.request(method, path, body, {
+      Authorization: `Bearer ${tokens.access_token}`,
+      ...headers,
+    });
+    return reply.body?.error?.code === 'busy' ? send(method, path, body, headers) : reply;
+  }
+
   async function succeed(method, path, body) {
     const reply = await send(method, path, body);
     if (reply.status >= 300) throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);

@@ -3,7 +3,6 @@ import { startServer } from './server';
 
 const services = await productionServices().catch(exitWith);
 const server = await startServer(services).catch(exitWith);
-services.log.info({ url: server.url, smtpPort: server.smtpPort }, 'listening');
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, async () => {
@@ -11,3 +10,4 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
     await services.database.close();
   });
 }
+services.log.info({ url: server.url, smtpPort: server.smtpPort }, 'listening');

@@ -1,23 +1,25 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { withPolicy } from './db/scope';
+import { allAccounts } from './account/all-accounts';
+import { isLockTimeout } from './records/write';
 import { addDueExpenses } from './recurring-expenses/add-due-expenses';
 import { announceReminders } from './reminders/reminders';
 import type { Services } from './services';
 
 /** Brings one account up to date with the clock. Every server runs it, so it must be safe to repeat. */
-export type Job = (services: Services, accountId: string) => Promise<unknown>;
+type Job = (services: Services, accountId: string) => Promise<unknown>;
 
 const jobs: Job[] = [announceReminders, addDueExpenses];
 const INTERVAL_MS = 10 * 60_000;
 
 export async function runScheduledWork(services: Services, stopping?: AbortSignal): Promise<void> {
-  const accounts = await withPolicy(services.database, 'scheduler', 'on', (tx) =>
-    tx.selectFrom('accounts').select('id').execute(),
-  );
-  for (const { id } of accounts) {
+  for (const { id } of await allAccounts(services.database)) {
     if (stopping?.aborted) return;
-    for (const job of jobs)
-      await job(services, id).catch((err) => services.reportError(err, { during: job.name, accountId: id }));
+    for (const job of jobs) {
+      await job(services, id).catch((err) => {
+        // An account that is busy with an import can wait for the next round.
+        if (!isLockTimeout(err)) services.reportError(err, { during: job.name, accountId: id });
+      });
+    }
   }
 }
 

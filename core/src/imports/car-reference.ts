@@ -18,6 +18,9 @@ export const carKey = memoized(({ platformId, vin, plate, name }: CarReference):
   comparable(platformId ?? vin ?? plate ?? name),
 );
 
+/** The fields by which a reference can find a car. */
+export const namingFields: (keyof Vehicle)[] = ['platformVehicleRef', 'vin', 'plate', 'name', 'make', 'model', 'year'];
+
 /**
  * The cars that a reference could mean, trying platform id, VIN, plate and name in turn.
  * Only a single result is a match; more are twins.

@@ -5,7 +5,7 @@ import { ofCar } from '../records/indexes';
 import { clashes } from '../trips/overlap';
 import type { Trip } from '../trips/trip';
 import type { Vehicle } from '../vehicles/vehicle';
-import { type CarReference, carsMatching, contradicts } from './car-reference';
+import { type CarReference, carFinder, carsMatching, contradicts } from './car-reference';
 import { withReference } from './link-cars';
 
 export interface Candidate {
@@ -57,4 +57,16 @@ function* learn(reference: CarReference, trip: Trip): Lookup<{ car: Vehicle; wai
   if (!means(reference, [car])) return undefined;
   const unassigned = yield* find('trips', { vehicleId: null, hostChoseCar: false });
   return { car, waiting: unassigned.filter(({ id, unmatchedCar }) => id !== trip.id && means(unmatchedCar, [car])) };
+}
+
+/** The Unassigned trips that can mean only this car, now that the host has added or renamed it. */
+export function* tripsWaitingFor(vehicleId: string): Lookup<Trip[]> {
+  const unassigned = yield* find('trips', { vehicleId: null, hostChoseCar: false });
+  if (unassigned.length === 0) return [];
+  const carFor = carFinder(yield* find('vehicles'));
+  const fits = (reference: CarReference): boolean => carFor(reference, null) === vehicleId;
+  const namesakes = unassigned.flatMap(({ unmatchedCar }) => unmatchedCar ?? []).filter(({ name }) => fits({ name }));
+  // Two listings that share its name show that it has a twin, which the host has yet to add.
+  const hasTwin = new Set(namesakes.flatMap(({ platformId, vin }) => platformId ?? vin ?? [])).size > 1;
+  return unassigned.filter(({ unmatchedCar }) => fits({ ...unmatchedCar, ...(hasTwin && { name: undefined }) }));
 }

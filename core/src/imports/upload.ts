@@ -38,6 +38,7 @@ const problem = z.object({
   row: z.int().describe('As a spreadsheet numbers it.'),
   message: z.string(),
   unreadable: z.boolean().describe('The row is left out. Otherwise it is imported, with this remark.'),
+  otherCurrency: z.boolean().optional().describe('It is not in the account’s currency, and goes to Needs review.'),
   cutOff: z.boolean().optional().describe('The file stops in the middle of this row, so later rows may be missing.'),
 });
 export type Problem = z.output<typeof problem>;

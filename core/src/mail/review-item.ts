@@ -17,7 +17,7 @@ const partlyRead = z
   .partial();
 export type PartlyRead = z.output<typeof partlyRead>;
 
-/** A mail that could not be read, under Needs review. */
+/** What waits under Needs review: a mail that could not be read, or a file in another currency. */
 export const reviewItems = defineKind({
   noun: 'mail',
   path: '/review',

@@ -36,3 +36,5 @@ export function smallestCoin(currency: string): Cents {
   }
   return coin;
 }
+
+export const isInWholeCoins = (amount: Cents, currency: string): boolean => amount % smallestCoin(currency) === 0;

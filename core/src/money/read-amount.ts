@@ -1,4 +1,4 @@
-import { AMOUNT_LIMIT, type Cents, fromDecimal } from './cents';
+import { AMOUNT_LIMIT, type Cents, fromDecimal, isInWholeCoins } from './cents';
 
 export type DecimalMark = '.' | ',';
 export type AmountReading = { amount: Cents; symbol: string } | { problem: string };
@@ -63,4 +63,16 @@ const currenciesBySymbol: Record<string, string[]> = {
 /** Whether an amount written with this symbol, or with none, can be in the currency. */
 export function symbolFits(symbol: string, currency: string): boolean {
   return symbol === '' || symbol.startsWith(currency) || (currenciesBySymbol[symbol]?.includes(currency) ?? false);
+}
+
+/** Reads an amount from a file or a mail. A `doubt` ends a sentence that begins with the text. */
+export function readAmountIn(
+  text: string,
+  currency: string,
+): { amount: Cents } | { doubt: string; otherCurrency?: boolean } {
+  const reading = readAmount(text, '.');
+  if ('problem' in reading) return { doubt: 'is not an amount' };
+  if (!symbolFits(reading.symbol, currency))
+    return { doubt: `is not in ${currency}, the account’s currency`, otherCurrency: true };
+  return isInWholeCoins(reading.amount, currency) ? reading : { doubt: `has decimals, which ${currency} does not` };
 }

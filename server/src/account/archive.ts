@@ -77,7 +77,7 @@ async function addTable(
 
   for (let rows = await nextRows(); rows.length > 0; rows = await nextRows()) {
     const lines: string[] = [];
-    for (const { accountId: _, version: __, ...row } of rows) {
+    for (const { version: _, ...row } of rows) {
       for (const [column, value] of Object.entries(row)) {
         if (!Buffer.isBuffer(value)) continue;
         const extension = extensions.find(([start]) => start.test(value.toString('latin1', 0, 80)))?.[1] ?? 'bin';

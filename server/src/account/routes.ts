@@ -1,8 +1,8 @@
 import { accounts } from '@fleet/core/account/account';
 import { encodeRecord } from '@fleet/core/records/kinds';
-import { tryLimit } from '../http/limits';
 import { createRoutes, describe, type Routes, reading } from '../http/routes';
-import { saveRecord } from '../records/routes';
+import { tryLimit } from '../http/try-limit';
+import { saveRecord } from '../records/save-record';
 import { accountOf } from '../records/store';
 import type { Services } from '../services';
 import { archiveOf } from './archive';
@@ -18,9 +18,11 @@ describe(accountRoutes, 'patch', '/account', {
   body: accounts.update,
   reply: accounts.record,
 });
-accountRoutes.patch('/account', async (c) =>
-  c.json(await saveRecord(c, { action: 'update', kind: 'accounts', id: c.var.session.accountId })),
-);
+accountRoutes.patch('/account', async (c) => {
+  const edit = { action: 'update', kind: 'accounts', id: c.var.session.accountId } as const;
+  const { accountId: _, ...account } = await saveRecord(c, edit);
+  return c.json(account);
+});
 
 describe(accountRoutes, 'delete', '/account', { summary: 'Delete the account and all that it holds, at once' });
 accountRoutes.delete('/account', async (c) => {

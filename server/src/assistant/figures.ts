@@ -1,6 +1,7 @@
 import type { Account } from '@fleet/core/account/account';
 import { sumOf } from '@fleet/core/collections';
 import { categoryNames } from '@fleet/core/expenses/expense';
+import { writtenMoney } from '@fleet/core/exports/written-money';
 import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
 import type { Link } from '@fleet/core/messages/message';
 import { longUnpaidTrips, stillOwed } from '@fleet/core/payouts/unpaid';
@@ -14,7 +15,7 @@ import { findRecords } from '../records/store';
 import { findReminders } from '../reminders/reminders';
 import type { Article } from './articles';
 import type { Question } from './question';
-import { bullets, counted, dayName, during, listed, money } from './wording';
+import { bullets, counted, dayName, during, listed } from './wording';
 
 export interface Asking extends Scope {
   account: Account;
@@ -44,10 +45,11 @@ const profit: Figure = async ({ cars, period: asked }, asking) => {
   const period = asked ?? monthPeriod(monthOf(asking.today));
   const rows = await findTotals(asking, period, currency);
   const { income, expenses, net } = sumTotals(rows.filter(isOf(cars)));
-  const lines = [`Income: ${money(income, currency)}`, `Expenses: ${money(expenses, currency)}`];
+  const money = writtenMoney(currency);
+  const lines = [`Income: ${money(income)}`, `Expenses: ${money(expenses)}`];
   const ahead = period.to > asking.today ? '\n\nThat includes the days still to come, as booked so far.' : '';
   return {
-    body: `The net for ${nameOf(cars)} ${during(period)} is ${money(net, currency)}.${bullets(lines)}${ahead}`,
+    body: `The net for ${nameOf(cars)} ${during(period)} is ${money(net)}.${bullets(lines)}${ahead}`,
     link: recordsLink(cars, period),
   };
 };
@@ -61,7 +63,7 @@ const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
     ...(categories.length > 0 && { category: { oneOf: categories } }),
   });
   const rows = totalsByCarAndMonth({ trips: [], adjustments: [], expenses }, period, currency);
-  const spent = money(sumTotals(rows.filter(isOf(cars))).expenses, currency);
+  const spent = writtenMoney(currency)(sumTotals(rows.filter(isOf(cars))).expenses);
   const kind = listed(categories.map((category) => categoryNames[category])) || 'All';
   return {
     body: `${kind} expenses for ${nameOf(cars)} ${during(period)} come to ${spent}.`,
@@ -72,7 +74,7 @@ const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
 const unpaid: Figure = async ({ cars }, asking) => {
   const pending = await findRecords(asking, 'trips', { payoutState: 'pending' });
   const trips = longUnpaidTrips(pending.filter(isOf(cars)), asking.today);
-  const owed = money(sumOf(trips, stillOwed), asking.account.currency);
+  const owed = writtenMoney(asking.account.currency)(sumOf(trips, stillOwed));
   const finding =
     trips.length === 0
       ? 'every trip that ended over a week ago is paid'

@@ -1,4 +1,3 @@
-import { type Cents, toDecimal } from '@fleet/core/money/cents';
 import { type Day, type Month, monthOf, type Period } from '@fleet/core/time/days';
 
 // The assistant writes English, whatever the phone's locale.
@@ -13,10 +12,6 @@ export const monthName = (month: Month): string => months.format(Date.parse(mont
 export const dayName = (day: Day): string => days.format(Date.parse(day));
 export const counted = (count: number, noun: string): string =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-
-export function money(amount: Cents, currency: string): string {
-  return new Intl.NumberFormat('en', { style: 'currency', currency }).format(toDecimal(amount) as `${number}`);
-}
 
 /** Of whole months: `in 2026`, `in March 2026`, `from March 2026 to June 2026`. */
 export function during({ from, to }: Period): string {

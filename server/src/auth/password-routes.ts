@@ -1,8 +1,8 @@
 import { passwordChange, passwordReset, resetCodeRequest } from '@fleet/core/account/sign-in';
 import { fieldRefusal, Refusal } from '@fleet/core/refusal';
 import { inAccount } from '../db/scope';
-import { clientAddress, tryLimit } from '../http/limits';
 import { bodyOf, createRoutes, describe, type Routes, reading } from '../http/routes';
+import { clientAddress, tryLimit } from '../http/try-limit';
 import { accountOf } from '../records/store';
 import type { Services } from '../services';
 import { checkCredentials, setPassword } from './passwords';

@@ -8,8 +8,12 @@ import { upsert } from '../db/upsert';
 
 export type StoredPassword = Tables['passwords'];
 
-/** Checked in place of a missing account's, so that an unknown email takes as long as a wrong password. */
 const decoyHash = hash(randomUUID());
+
+/** With no hash it checks a decoy, so that an unknown email takes as long as a wrong password. */
+export async function matchesHash(password: string, stored: string | undefined): Promise<boolean> {
+  return verify(stored ?? (await decoyHash), password);
+}
 
 /** Whoever knew the old password loses what it gave them: every session but `keptSessionId`, and any reset code. */
 export async function setPassword(scope: Scope, password: string, keptSessionId?: string): Promise<void> {
@@ -45,6 +49,5 @@ export async function checkCredentials(
   const stored = await inAccountOfEmail(database, email, ({ tx, accountId }) =>
     tx.selectFrom('passwords').selectAll().where('accountId', '=', accountId).executeTakeFirst(),
   );
-  const matches = await verify(stored?.hash ?? (await decoyHash), password);
-  return matches ? stored : undefined;
+  return (await matchesHash(password, stored?.hash)) ? stored : undefined;
 }

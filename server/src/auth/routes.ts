@@ -2,18 +2,13 @@ import { signedInPhones, signInRequest, tokens } from '@fleet/core/account/sign-
 import { Refusal } from '@fleet/core/refusal';
 import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
-import { clientAddress, tryLimit } from '../http/limits';
-import { bodyOf, createRoutes, describe, type Env, type RequestContext, type Routes } from '../http/routes';
-import { idParam } from '../records/routes';
+import { bearerToken, bodyOf, createRoutes, describe, type Env, idParam, type Routes } from '../http/routes';
 import type { Services } from '../services';
 import { checkCredentials } from './passwords';
 import { endSession, listSessions, refreshSession, sessionOf, startSession } from './sessions';
+import { limitedSignIn, wrongCredentials } from './sign-in-limit';
 
 const refreshRequest = z.object({ refresh_token: z.string() });
-
-export function bearerToken(c: RequestContext): string {
-  return /^Bearer (.+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
-}
 
 export const requireSession: MiddlewareHandler<Env> = async (c, next) => {
   const session = await sessionOf(c.var.services, bearerToken(c));
@@ -24,7 +19,7 @@ export const requireSession: MiddlewareHandler<Env> = async (c, next) => {
 
 export function signInRoutes(services: Services): Routes {
   const routes = createRoutes();
-  const failures = tryLimit(services, 'sign-in', 10, 15);
+  const attempt = limitedSignIn(services, 'sign-in');
 
   describe(routes, 'post', '/auth/login', {
     summary: 'Sign in',
@@ -34,15 +29,10 @@ export function signInRoutes(services: Services): Routes {
   });
   routes.post('/auth/login', async (c) => {
     const given = await bodyOf(c, signInRequest);
-    const subject = `${given.email} ${clientAddress(c)}`;
-    await failures.check(c, subject);
-    const password = await checkCredentials(services.database, given);
-    // Guesses sent together all pass the first check.
-    await failures.check(c, subject);
-    const started = password && (await startSession(services, password, given.deviceName));
-    if (started) return c.json(started);
-    await failures.spend(c, subject);
-    throw new Refusal('unauthorized', 'Wrong email or password');
+    const password = await attempt(c, given.email, () => checkCredentials(services.database, given));
+    const started = await startSession(services, password, given.deviceName);
+    if (!started) throw wrongCredentials();
+    return c.json(started);
   });
 
   describe(routes, 'post', '/auth/refresh', {
@@ -59,21 +49,21 @@ export function signInRoutes(services: Services): Routes {
   return routes;
 }
 
-export const signOutRoutes = createRoutes();
+export const sessionRoutes = createRoutes();
 
-describe(signOutRoutes, 'post', '/auth/logout', { summary: 'End this session' });
-signOutRoutes.post('/auth/logout', async (c) => {
+describe(sessionRoutes, 'post', '/auth/logout', { summary: 'End this session' });
+sessionRoutes.post('/auth/logout', async (c) => {
   await endSession(c.var.services, c.var.session);
   return c.body(null, 204);
 });
 
-describe(signOutRoutes, 'get', '/sessions', { summary: 'List the signed-in phones', reply: signedInPhones });
-signOutRoutes.get('/sessions', async (c) =>
+describe(sessionRoutes, 'get', '/sessions', { summary: 'List the signed-in phones', reply: signedInPhones });
+sessionRoutes.get('/sessions', async (c) =>
   c.json({ items: await listSessions(c.var.services, c.var.session), nextCursor: null }),
 );
 
-describe(signOutRoutes, 'delete', '/sessions/{id}', { summary: 'Sign one phone out' });
-signOutRoutes.delete('/sessions/:id', async (c) => {
+describe(sessionRoutes, 'delete', '/sessions/{id}', { summary: 'Sign one phone out' });
+sessionRoutes.delete('/sessions/:id', async (c) => {
   const hasEnded = await endSession(c.var.services, { ...c.var.session, id: idParam(c) });
   if (!hasEnded) throw new Refusal('not_found', 'That phone is already signed out');
   return c.body(null, 204);

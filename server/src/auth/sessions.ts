@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { SESSION_MS, type SignedInPhone, type Tokens } from '@fleet/core/account/sign-in';
 import * as field from '@fleet/core/records/fields';
 import { instantOf } from '@fleet/core/time/zones';
@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { inAccount } from '../db/scope';
 import type { Services } from '../services';
 import type { StoredPassword } from './passwords';
+import { randomToken, tokenHash } from './tokens';
 
 export interface Session {
   accountId: string;
@@ -15,7 +16,6 @@ export interface Session {
 
 const ACCESS_SECONDS = 3600;
 
-const digestOf = (token: string): string => createHash('sha256').update(token).digest('hex');
 const keyOf = ({ settings }: Services): Uint8Array => Buffer.from(settings.TOKEN_SECRET);
 
 /** Resolves to nothing if the password has changed since it was checked. */
@@ -26,7 +26,7 @@ export function startSession(
 ): Promise<Tokens | undefined> {
   const session = { accountId, id: randomUUID() };
   // The token names its account, so that it is looked up inside that account like everything else.
-  const refreshToken = `${accountId}.${randomBytes(32).toString('base64url')}`;
+  const refreshToken = `${accountId}.${randomToken()}`;
   const createdAt = services.now();
   const times = { createdAt, lastSeenAt: createdAt, expiresAt: instantOf(Date.parse(createdAt) + SESSION_MS) };
   return inAccount(services.database, accountId, async ({ tx }) => {
@@ -35,7 +35,7 @@ export function startSession(
     await tx.deleteFrom('sessions').where('accountId', '=', accountId).where('expiresAt', '<=', createdAt).execute();
     await tx
       .insertInto('sessions')
-      .values({ ...session, ...times, deviceName, refreshHash: digestOf(refreshToken) })
+      .values({ ...session, ...times, deviceName, refreshHash: tokenHash(refreshToken) })
       .execute();
     return tokensFor(services, session, refreshToken);
   });
@@ -51,7 +51,7 @@ export async function refreshSession(services: Services, refreshToken: string): 
       .updateTable('sessions')
       .set({ lastSeenAt: now })
       .where('accountId', '=', accountId)
-      .where('refreshHash', '=', digestOf(refreshToken))
+      .where('refreshHash', '=', tokenHash(refreshToken))
       .where('expiresAt', '>', now)
       .returning(['accountId', 'id'])
       .executeTakeFirst(),

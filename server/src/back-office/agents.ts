@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { type Credentials, newPassword } from '@fleet/core/account/sign-in';
 import * as field from '@fleet/core/records/fields';
 import { Refusal, validOrRefused } from '@fleet/core/refusal';
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { z } from 'zod';
+import { matchesHash } from '../auth/passwords';
 import type { Services } from '../services';
 
 export interface Agent {
@@ -40,7 +41,5 @@ export async function checkAgent(
   { email, password }: Credentials,
 ): Promise<string | undefined> {
   const agent = await database.kysely.selectFrom('agents').selectAll().where('email', '=', email).executeTakeFirst();
-  // Hashing makes an unknown email take as long as a wrong password.
-  if (!agent) await hash(password);
-  return agent && (await verify(agent.passwordHash, password)) ? agent.id : undefined;
+  return (await matchesHash(password, agent?.passwordHash)) ? agent?.id : undefined;
 }

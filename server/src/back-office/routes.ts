@@ -3,8 +3,8 @@ import { Refusal, refusalStatuses } from '@fleet/core/refusal';
 import { csrf } from 'hono/csrf';
 import { HTTPException } from 'hono/http-exception';
 import { secureHeaders } from 'hono/secure-headers';
+import { limitedSignIn } from '../auth/sign-in-limit';
 import { asRefusal, reportRequestError } from '../http/errors';
-import { clientAddress, tryLimit } from '../http/limits';
 import { createRoutes, type RequestContext, type Routes } from '../http/routes';
 import type { Services } from '../services';
 import { checkAgent } from './agents';
@@ -29,7 +29,7 @@ const headers = secureHeaders({
 
 export function backOfficeRoutes(services: Services): Routes {
   const routes = createRoutes();
-  const failures = tryLimit(services, 'agent-sign-in', 10, 15);
+  const attempt = limitedSignIn(services, 'agent-sign-in');
   routes.use('/support/*', headers, csrf());
   routes.onError(showError);
 
@@ -37,14 +37,7 @@ export function backOfficeRoutes(services: Services): Routes {
 
   async function signIn(c: RequestContext, form: unknown): Promise<void> {
     const given = credentials.safeParse(form).data;
-    const subject = `${given?.email} ${clientAddress(c)}`;
-    await failures.check(c, subject);
-    const agentId = given && (await checkAgent(services, given));
-    if (!agentId) {
-      await failures.spend(c, subject);
-      throw new Refusal('unauthorized', 'Wrong email or password');
-    }
-    await failures.check(c, subject);
+    const agentId = await attempt(c, given?.email ?? '', async () => given && checkAgent(services, given));
     await startAgentSession(c, agentId);
   }
 

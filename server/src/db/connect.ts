@@ -38,7 +38,9 @@ export async function connect(url: string, log: Logger): Promise<Database> {
       if (role) await client.query(`set role ${pg.escapeIdentifier(role)}`);
     },
   });
-  pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
+  pool.on('error', (err) => {
+    if (!pool.ending) log.warn({ err }, 'an idle database connection was lost');
+  });
   const kysely = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -7,11 +7,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { accountRoutes, archiveRoutes } from '../account/routes';
 import { passwordChangeRoutes, passwordResetRoutes } from '../auth/password-routes';
-import { requireSession, signInRoutes, signOutRoutes } from '../auth/routes';
+import { requireSession, sessionRoutes, signInRoutes } from '../auth/routes';
 import { backOfficeRoutes } from '../back-office/routes';
 import { changesRoutes } from '../changes/routes';
 import { financesRoutes } from '../finances/routes';
-import { historyRoutes, importRoutes } from '../imports/routes';
+import { importRoutes } from '../imports/routes';
+import { assignWaitingTrips } from '../imports/waiting-trips';
 import { mailRoutes } from '../mail/routes';
 import { messageRoutes } from '../messages/routes';
 import { notificationRoutes } from '../notifications/routes';
@@ -24,8 +25,8 @@ import { tripRoutes } from '../trips/routes';
 import { uploadRoutes } from '../uploads/routes';
 import { compression } from './compression';
 import { replyToError } from './errors';
-import { sizeLimit } from './limits';
 import { createRoutes, describe, type Env, type Routes } from './routes';
+import { sizeLimit } from './size-limit';
 
 /** These take files, and set a limit of their own. */
 const filePaths = ['/uploads', '/receipts/:id/image'];
@@ -50,45 +51,55 @@ export function createApi(services: Services): Routes {
   });
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Rental Fleet Manager', version: '1' } });
-  api.route('/', signInRoutes(services));
-  api.route('/', importRoutes);
-  api.route('/', passwordResetRoutes(services));
-  api.route('/', backOfficeRoutes(services));
-
-  // Every route below needs a host's token.
+  for (const routes of openRoutes(services)) api.route('/', routes);
   api.use(requireSession);
-  api.route('/', signOutRoutes);
-  api.route('/', accountRoutes);
-  api.route('/', changesRoutes);
-  api.route('/', financesRoutes);
-  api.route('/', uploadRoutes);
-  api.route('/', tripRoutes);
-  api.route('/', recordRoutes('vehicles'));
-  api.route('/', recordRoutes('guests'));
-  api.route('/', recordRoutes('adjustments'));
-  api.route('/', recordRoutes('expenses'));
-  api.route('/', recordRoutes('blocks'));
-  api.route('/', recordRoutes('tasks'));
-  api.route('/', recordRoutes('partners'));
-  api.route('/', recordRoutes('partnerShares'));
-  api.route('/', recordRoutes('partnerPayments'));
-  api.route('/', recordRoutes('partnerStatements'));
-  api.route('/', recordRoutes('maintenance'));
-  api.route('/', recordRoutes('ownReminders'));
-  api.route('/', readOnlyRoutes('readings'));
-  api.route('/', reminderRoutes);
-  api.route('/', notificationRoutes);
-  api.route('/', historyRoutes);
-  api.route('/', mailRoutes);
-  api.route('/', readOnlyRoutes('payouts'));
-  api.route('/', passwordChangeRoutes(services));
-  api.route('/', archiveRoutes(services));
-  api.route('/', pdfRoutes(services));
-  api.route('/', messageRoutes);
-  api.route('/', recordRoutes('recurringExpenses'));
-  api.route('/', recordRoutes('loans'));
-  api.route('/', receiptRoutes);
+  for (const routes of hostRoutes(services)) api.route('/', routes);
   return api;
+}
+
+/** These need no host's token. */
+function openRoutes(services: Services): Routes[] {
+  return [signInRoutes(services), passwordResetRoutes(services), importRoutes, backOfficeRoutes(services)];
+}
+
+function hostRoutes(services: Services): Routes[] {
+  return [
+    sessionRoutes,
+    passwordChangeRoutes(services),
+    accountRoutes,
+    archiveRoutes(services),
+    changesRoutes,
+
+    recordRoutes('vehicles', { afterwards: assignWaitingTrips }),
+    readOnlyRoutes('readings'),
+    recordRoutes('maintenance'),
+    recordRoutes('ownReminders'),
+    reminderRoutes,
+    recordRoutes('tasks'),
+
+    tripRoutes,
+    recordRoutes('guests'),
+    recordRoutes('blocks'),
+    uploadRoutes,
+    mailRoutes,
+
+    recordRoutes('adjustments'),
+    readOnlyRoutes('payouts'),
+    recordRoutes('expenses'),
+    recordRoutes('recurringExpenses'),
+    recordRoutes('loans'),
+    receiptRoutes,
+    financesRoutes,
+    pdfRoutes(services),
+
+    recordRoutes('partners'),
+    recordRoutes('partnerShares'),
+    recordRoutes('partnerPayments'),
+    recordRoutes('partnerStatements'),
+
+    messageRoutes,
+    notificationRoutes,
+  ];
 }
 
 /** The log names the route, never the address as requested, which can hold a host's data. */

@@ -10,7 +10,7 @@ const QUICKLY = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
 export const compression: MiddlewareHandler = async (c, next) => {
   await next();
   const encoding = accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' });
-  if (encoding !== 'gzip' || !c.res.headers.get('Content-Type')?.startsWith('application/json')) return;
+  if (encoding !== 'gzip' || !c.res.ok || !c.res.headers.get('Content-Type')?.startsWith('application/json')) return;
 
   const bytes = await c.res.arrayBuffer();
   const isLong = bytes.byteLength >= WORTH_COMPRESSING_BYTES;

@@ -1,18 +1,20 @@
 import { Refusal, refusalStatuses } from '@fleet/core/refusal';
 import { routePath } from 'hono/route';
 import { z } from 'zod';
+import { isLockTimeout } from '../records/write';
 import type { RequestContext } from './routes';
 
 export const errorReply = z.object({
   error: z.object({ code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() }),
 });
 
-const LOCK_NOT_AVAILABLE = '55P03';
+export const errorBody = ({ code, message, fields }: Refusal): z.output<typeof errorReply> => ({
+  error: { code, message, fields },
+});
 
 /** The "no" that an error stands for, unless it is a fault of ours. */
 export function asRefusal(error: NodeJS.ErrnoException): Refusal | undefined {
-  if (error.code === LOCK_NOT_AVAILABLE)
-    return new Refusal('busy', 'The account is busy with another change; try again');
+  if (isLockTimeout(error)) return new Refusal('busy', 'The account is busy with another change; try again');
   return error instanceof Refusal ? error : undefined;
 }
 
@@ -20,9 +22,8 @@ export function asRefusal(error: NodeJS.ErrnoException): Refusal | undefined {
 export function replyToError(error: Error, c: RequestContext): Response {
   const refusal = asRefusal(error);
   if (refusal) {
-    const { code, message, fields } = refusal;
-    if (code === 'busy') c.header('Retry-After', '2');
-    return c.json({ error: { code, message, fields } }, refusalStatuses[code]);
+    if (refusal.code === 'busy') c.header('Retry-After', '2');
+    return c.json(errorBody(refusal), refusalStatuses[refusal.code]);
   }
   reportRequestError(error, c);
   return c.json({ error: { code: 'internal', message: 'Something went wrong on the server' } }, 500);

@@ -1,4 +1,6 @@
+import { MADE_AT_HEADER } from '@fleet/core/edits/edit';
 import { VERSION_HEADER } from '@fleet/core/records/changes-page';
+import * as field from '@fleet/core/records/fields';
 import { Refusal, validOrRefused } from '@fleet/core/refusal';
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import type { Context } from 'hono';
@@ -55,6 +57,16 @@ export function describe(routes: Routes, method: RouteConfig['method'], path: st
   });
 }
 
+export function bearerToken(c: RequestContext): string {
+  return /^Bearer (.+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
+}
+
+export function idParam(c: RequestContext): string {
+  const id = field.id.safeParse(c.req.param('id'));
+  if (!id.success) throw new Refusal('not_found', 'There is no record with this id');
+  return id.data;
+}
+
 export function queryOf<Query>(c: RequestContext, schema: z.ZodType<Query>): Query {
   return validOrRefused(schema.safeParse(c.req.query()));
 }
@@ -83,4 +95,10 @@ export async function writing<Reply>(
   const { reply, version } = await writeAccount(c.var.services, accountId, work, idempotency);
   c.header(VERSION_HEADER, String(version));
   return reply;
+}
+
+/** The write, at the time that the host made the edit. A phone's clock may be wrong, which must not cost the edit. */
+export function backdated(c: RequestContext, write: Write): Write {
+  const madeAt = field.instant.safeParse(c.req.header(MADE_AT_HEADER)).data;
+  return madeAt && madeAt < write.now ? { ...write, now: madeAt } : write;
 }

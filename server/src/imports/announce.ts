@@ -1,4 +1,4 @@
-import { type Cents, toDecimal } from '@fleet/core/money/cents';
+import { writtenMoney } from '@fleet/core/exports/written-money';
 import type { Payout } from '@fleet/core/payouts/payout';
 import type { LocalTime } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
@@ -10,8 +10,6 @@ import type { Outcome } from './events';
 
 const days = new Intl.DateTimeFormat('en', { month: 'short', day: 'numeric', timeZone: 'UTC' });
 const day = (local: LocalTime): string => days.format(Date.parse(`${local}Z`));
-const money = (amount: Cents, currency: string): string =>
-  new Intl.NumberFormat('en', { style: 'currency', currency }).format(toDecimal(amount) as `${number}`);
 
 export async function announceTrip(write: Write, { trip, before }: Outcome, origin: string): Promise<void> {
   const title = trip && headline(trip, before);
@@ -21,7 +19,7 @@ export async function announceTrip(write: Write, { trip, before }: Outcome, orig
     trip.guestName,
     car?.name ?? (!trip.cancelledAt && 'Needs a car'),
     `${day(trip.pickupLocal)} to ${day(trip.returnLocal)}`,
-    !trip.cancelledAt && money(tripSpread(trip).amount, write.account.currency),
+    !trip.cancelledAt && writtenMoney(write.account.currency)(tripSpread(trip).amount),
   ];
   const body = parts.filter(Boolean).join(' · ');
   await notify(write, { key: `import ${origin}`, title, body, screen: 'Trip', recordId: trip.id });
@@ -36,6 +34,6 @@ function headline(trip: Trip, before: Trip | undefined): string | undefined {
 }
 
 export function announcePayout(write: Write, { id, platformName, amount }: Payout): Promise<void> {
-  const body = `${platformName} sent you ${money(amount, write.account.currency)}.`;
+  const body = `${platformName} sent you ${writtenMoney(write.account.currency)(amount)}.`;
   return notify(write, { key: `payout ${id}`, title: 'Payout on its way', body, screen: 'Payouts' });
 }

@@ -93,6 +93,11 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
   await overlapping(saves());
 }
 
+/** Brings reservations up to date with something other than an event, such as a new car. */
+export async function foldAgain(write: Write, platformName: string, affected: string[]): Promise<void> {
+  if (affected.length > 0) await importEvents(write, { platformName, events: [], affected }, write);
+}
+
 function differences(
   { trip, adjustments }: Folded,
   stored: Trip | undefined,

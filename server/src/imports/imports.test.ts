@@ -83,3 +83,26 @@ test('only the import token and a sound event are accepted', async () => {
     expect(await status(host, 'booking_new', { ...BOOKING, ...wrong })).toBe(422);
   expect(await host.list('/trips')).toEqual([]);
 });
+
+test('a car that the host adds or renames takes the trips that name it', async () => {
+  const host = await server.newHost();
+  const carOfTrip = async ({ body }) => (await host.get(`/trips/${body.tripId}`)).vehicleId;
+  const forCorolla = await post(host, 'booking_new', BOOKING);
+  const forVan = await post(host, 'booking_new', { ...BOOKING, vehicleRef: 'KDW 4821' }, { externalRef: 'BK-2' });
+  const corolla = await host.post('/vehicles', { name: 'White', platformVehicleRef: 'Corolla-7' });
+  const van = await host.post('/vehicles', { name: 'Van' });
+  expect([await carOfTrip(forCorolla), await carOfTrip(forVan)]).toEqual([corolla.id, null]);
+  await host.patch(`/vehicles/${van.id}`, { plate: 'kdw-4821' });
+  expect(await carOfTrip(forVan)).toBe(van.id);
+});
+
+test('no event, edit or file brings in part of a yen', async () => {
+  const host = await server.newHost({ currency: 'JPY' });
+  const fieldsOf = ({ body }) => Object.keys(body.error.fields);
+  const car = await host.post('/vehicles', { name: 'Aqua', purchasePrice: '1800000.00' });
+  const loan = { vehicleId: car.id, principal: '900000.50', rate: '2.5', months: 36, startDate: '2027-01-01' };
+  expect(fieldsOf(await post(host, 'booking_new', { ...BOOKING, fee: 60.5 }))).toEqual(['payload.fee']);
+  expect(fieldsOf(await host.send('POST', '/loans', loan))).toEqual(['principal']);
+  expect(fieldsOf(await host.send('PATCH', `/vehicles/${car.id}`, { salePrice: '0.01' }))).toEqual(['salePrice']);
+  await expect(host.upload('fuel.csv', 'Date,Item,Cost\n2027-01-05,Fuel,¥4000.50\n')).rejects.toThrow('has decimals');
+});

@@ -2,10 +2,10 @@ import type { Channel, TripEvent, TripFacts } from '@fleet/core/imports/trip-eve
 import type { Cents } from '@fleet/core/money/cents';
 import { laterOf } from '@fleet/core/time/days';
 import { dayIn, type Instant, instantOf } from '@fleet/core/time/zones';
+import { digestOf } from '../digest';
 import { recordPayouts } from '../payouts/payouts';
 import type { Write } from '../records/write';
 import { announcePayout, announceTrip } from './announce';
-import { digestOf } from './digest';
 import { importEvents, type Outcome } from './events';
 import { eventsOf } from './stored-events';
 

@@ -37,13 +37,21 @@ export async function knownReservations({ tx, accountId }: Scope, platformName: 
   return new Set(rows.map(({ externalRef }) => externalRef));
 }
 
-/** The reservations that may lack a car: Unassigned trips, and those that only a ledger has named. */
-export async function reservationsWithoutCar({ tx, accountId }: Scope, platformName: string): Promise<string[]> {
+/** Those that have no trip yet, so that their ledger rows stand as adjustments. */
+export async function reservationsOnlyInLedger({ tx, accountId }: Scope, platformName: string): Promise<string[]> {
+  const { rows } = await sql<{ externalRef: string }>`
+    select external_ref from import_events
+    where ${ofPlatform(accountId, platformName)}
+      and exists (select from adjustments where account_id = ${accountId} and trip_id is null and imported)
+    group by external_ref having every(kind in ('ledger_row', 'guest_message', 'payout'))`.execute(tx);
+  return rows.map(({ externalRef }) => externalRef);
+}
+
+/** Those that a new car may fit. */
+export async function reservationsWithoutCar(scope: Scope, platformName: string): Promise<string[]> {
   const { rows } = await sql<{ externalRef: string }>`
     select external_ref from trips
-      where account_id = ${accountId} and platform_name = ${platformName} and vehicle_id is null
-    union select external_ref from import_events
-      where account_id = ${accountId} and platform_name = ${platformName}
-      group by external_ref having every(kind in ('ledger_row', 'guest_message', 'payout'))`.execute(tx);
-  return rows.map(({ externalRef }) => externalRef);
+    where ${ofPlatform(scope.accountId, platformName)} and vehicle_id is null and external_ref is not null
+  `.execute(scope.tx);
+  return [...rows.map(({ externalRef }) => externalRef), ...(await reservationsOnlyInLedger(scope, platformName))];
 }

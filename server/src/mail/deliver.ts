@@ -2,13 +2,13 @@ import type { Account } from '@fleet/core/account/account';
 import { put, remove } from '@fleet/core/records/books';
 import { derivedId } from '@fleet/core/records/derived-id';
 import { NOTE_LIMIT } from '@fleet/core/records/fields';
-import { digestOf } from '../imports/digest';
+import { storable } from '../db/storable';
+import { digestOf } from '../digest';
 import { receive } from '../imports/receive';
 import { notify } from '../notifications/notify';
 import { findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
 import { type Letter, lettersIn } from './letters';
-import { storable } from './plain-text';
 import type { Reading } from './reader';
 import { readLetter } from './readers';
 

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Account } from '@fleet/core/account/account';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerOptions } from 'smtp-server';
 import { withPolicy } from '../db/scope';
-import { writeAccount } from '../records/write';
+import { isLockTimeout, writeAccount } from '../records/write';
 import type { Services } from '../services';
 import { type Settings, SettingsError } from '../settings';
 import { deliver, readMail } from './deliver';
@@ -39,7 +39,7 @@ export async function startMailListener(services: Services): Promise<MailListene
         () => reply(),
         (err: NodeJS.ErrnoException) => {
           if (err instanceof SmtpRefusal) return reply(err);
-          if (err.code !== SENDER_HUNG_UP) services.reportError(err, { during: 'mail intake' });
+          if (err.code !== SENDER_HUNG_UP && !isLockTimeout(err)) services.reportError(err, { during: 'mail intake' });
           reply(new SmtpRefusal(451, 'The mail cannot be stored now; try again later'));
         },
       )

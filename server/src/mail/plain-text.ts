@@ -1,5 +1,6 @@
 import { NAME_LIMIT } from '@fleet/core/records/fields';
 import { compile } from 'html-to-text';
+import { storable } from '../db/storable';
 
 const plainBlocks = ['td', 'th', 'blockquote', 'ul', 'ol', 'li', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
@@ -15,13 +16,6 @@ export const textOfHtml: (html: string) => string = compile({
     ...plainBlocks.map((selector) => ({ selector, format: 'block' })),
   ],
 });
-
-/** At most `limit` characters, all of which PostgreSQL can store. */
-export const storable = (text: string, limit: number): string =>
-  text
-    .slice(0, limit)
-    .replaceAll('\0', '')
-    .replace(/[\ud800-\udfff]/gu, '');
 
 export const tidyLine = (line: string, limit = NAME_LIMIT): string =>
   storable(line.replace(/[\u00ad\u200b\u200e\u200f]/g, '').replace(/\s+/g, ' '), limit).trim();

@@ -1,5 +1,6 @@
 import { Refusal } from '@fleet/core/refusal';
-import { readAccount, type Scope, withPolicy } from '../db/scope';
+import { allAccounts } from '../account/all-accounts';
+import { readAccount, type Scope } from '../db/scope';
 import { findRecords } from '../records/store';
 import { writeAccount } from '../records/write';
 import type { Services } from '../services';
@@ -8,9 +9,7 @@ import { applyMail, readMail } from './deliver';
 /** Reads stored mail again with today's readers: every account's, or that of the one with this email. */
 export async function rereadMail(services: Services, email?: string): Promise<{ read: number; waiting: number }> {
   const { database } = services;
-  const everyAccount = await withPolicy(database, 'scheduler', 'on', (tx) =>
-    tx.selectFrom('accounts').select(['id', 'email', 'currency', 'timezone']).execute(),
-  );
+  const everyAccount = await allAccounts(database);
   const accounts = everyAccount.filter((account) => !email || account.email === email.trim().toLowerCase());
   if (email && accounts.length === 0) throw new Refusal('not_found', `${email} has no account`);
 

@@ -52,3 +52,13 @@ test('what has been read stays read, and nothing is read before it is written', 
   const read = async (readUpTo) => (await host.patch(`/threads/${threadIdOf(host.id)}`, { readUpTo })).readUpTo;
   expect([await read(1), await read(99), await read(1)]).toEqual([1, 2, 2]);
 });
+
+test('a message written offline keeps its time, and the answer has its own', async () => {
+  const host = await server.newHost();
+  const madeAt = '2027-01-02T08:00:00.000Z';
+  await host.send('POST', '/messages', { body: 'Hello' }, { 'Made-At': madeAt });
+  expect(await host.list('/messages')).toMatchObject([
+    { accountId: host.id, sentAt: madeAt },
+    { sentAt: expect.stringMatching(/^2027-01-07/) },
+  ]);
+});

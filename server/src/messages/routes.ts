@@ -1,25 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { messages } from '@fleet/core/messages/message';
-import { threads } from '@fleet/core/messages/thread';
 import * as field from '@fleet/core/records/fields';
-import type { EncodedOf } from '@fleet/core/records/kinds';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Answer, answerTo, NO_ANSWER } from '../assistant/answer';
 import { reportRequestError } from '../http/errors';
-import { bodyOf, createRoutes, describe, queryOf, type RequestContext, reading, writing } from '../http/routes';
-import { idParam, listOf, listQuery, pageOf, saveRecord } from '../records/routes';
+import { listOf, listQuery, pageOf } from '../http/paging';
+import { bodyOf, createRoutes, describe, queryOf, type RequestContext, reading } from '../http/routes';
+import { updateRoute } from '../records/routes';
+import { saveRecord } from '../records/save-record';
 import { findEncoded } from '../records/store';
-import { applyEdit } from '../records/write';
+import { shown, shownSchema, type View } from '../records/view';
+import type { Write } from '../records/write';
 import { appendMessage } from './append';
 
+const view: View<'messages'> = {
+  shape: { status: z.literal('sent').describe('A message is queued or failed only while it is on the phone.') },
+  show: () => ({ status: 'sent' }),
+};
 const posted = messages.create.extend({ id: field.id.optional() });
-const reply = messages.record.extend({
-  status: z.literal('sent').describe('A message is queued or failed only while it is on the phone.'),
-});
-const sent = (message: EncodedOf<'messages'>): z.input<typeof reply> => ({ ...message, status: 'sent' });
+const reply = shownSchema('messages', view);
 
 export const messageRoutes = createRoutes();
+messageRoutes.route('/', updateRoute('threads'));
 
 describe(messageRoutes, 'get', '/messages', {
   summary: 'List the thread, oldest first',
@@ -28,12 +31,12 @@ describe(messageRoutes, 'get', '/messages', {
 });
 messageRoutes.get('/messages', async (c) => {
   const { cursor = null, limit } = queryOf(c, listQuery);
-  const rows = await reading(c, (scope) => {
-    const last = sql`select position from messages where account_id = ${scope.accountId} and id = ${cursor}`;
-    const page = sql`and position > coalesce((${last}), 0) order by position limit ${limit + 1}`;
-    return findEncoded(scope, 'messages', {}, page);
-  });
-  return c.json(pageOf(rows.map(sent), limit));
+  const { accountId } = c.var.session;
+  const last = sql`select position from messages where account_id = ${accountId} and id = ${cursor}`;
+  const page = sql`and position > coalesce((${last}), 0) order by position limit ${limit + 1}`;
+  const rows = await reading(c, (scope) => findEncoded(scope, 'messages', {}, page));
+  const items = rows.map((row) => shown(accountId, row, c.var.services.now(), view));
+  return c.json(pageOf(items, limit));
 });
 
 describe(messageRoutes, 'post', '/messages', {
@@ -43,26 +46,15 @@ describe(messageRoutes, 'post', '/messages', {
   status: 201,
 });
 messageRoutes.post('/messages', async (c) => {
-  const { id = randomUUID(), ...fields } = await bodyOf(c, posted);
+  const { id = randomUUID(), body } = await bodyOf(c, posted);
   // Worked out before the write, which holds the account's lock.
-  const answer = fields.body ? await answerOrApology(c, fields.body) : undefined;
-  const saved = await writing(c, async (write) => {
-    await applyEdit(write, { action: 'create', kind: 'messages', id, fields });
-    const [message] = (await findEncoded(write, 'messages', { id })).map(sent);
+  const answer = body ? await answerOrApology(c, body) : undefined;
+  async function afterwards(write: Write): Promise<void> {
+    const [message] = await findEncoded(write, 'messages', { id });
     if (answer && !message?.escalated) await appendMessage(write, { sender: 'assistant', ...answer });
-    return message;
-  });
-  return c.json(saved, 201);
+  }
+  return c.json(await saveRecord(c, { action: 'create', kind: 'messages', id }, { view, afterwards }), 201);
 });
-
-describe(messageRoutes, 'patch', '/threads/{id}', {
-  summary: 'Mark messages as read',
-  body: threads.update,
-  reply: threads.record,
-});
-messageRoutes.patch('/threads/:id', async (c) =>
-  c.json(await saveRecord(c, { action: 'update', kind: 'threads', id: idParam(c) })),
-);
 
 /** A fault in the assistant must not hold up the message, and the edits queued behind it. */
 function answerOrApology(c: RequestContext, question: string): Promise<Answer> {

@@ -2,8 +2,8 @@ import { newDevice, notificationPage, registeredDevice } from '@fleet/core/notif
 import { derivedId } from '@fleet/core/records/derived-id';
 import { inAccount } from '../db/scope';
 import { upsert } from '../db/upsert';
+import { listQuery, pageOf } from '../http/paging';
 import { bodyOf, createRoutes, describe, queryOf, reading } from '../http/routes';
-import { listQuery, pageOf } from '../records/routes';
 import { announceReminders } from '../reminders/reminders';
 import { endOfFeed, feedAfter } from './feed';
 

@@ -36,6 +36,16 @@ test('the ledger alone gives its payouts, and income for the cars it names', asy
   expect(sumOf(rows, ({ vehicleId, income }) => (vehicleId === mazda.id ? fromDecimal(income) : 0))).toBe(1343_87);
 });
 
+test('a car that the host adds after the ledger takes its rows', async () => {
+  const host = await server.newHost();
+  await host.upload(LEDGER);
+  const { listingId } = JSON.parse(sample('account.json')).vehicles.find(({ make }) => make === 'Mazda');
+  await host.post('/vehicles', { name: 'Red', platformVehicleRef: listingId });
+  expect(sumOf((await host.finances()).rows, ({ vehicleId, income }) => (vehicleId ? fromDecimal(income) : 0))).toBe(
+    1343_87,
+  );
+});
+
 test('with the trips, only the ledger’s other rows add income, and every payout adds up', async () => {
   const host = await hostWithMail(server, { cars: [] });
   await host.mail(inventPayoutMail(712_07, '2027-01-06T19:00:00Z'));
@@ -81,7 +91,7 @@ async function booksAfter(deliveries) {
   const names = new Map(
     lists.flat().map((record) => [record.id, record.vin ?? record.platformRef ?? record.externalRef]),
   );
-  const comparable = ({ id, createdAt, updatedAt, vehicleId, guestId, tripId, ...fields }) =>
+  const comparable = ({ id, accountId, createdAt, updatedAt, vehicleId, guestId, tripId, ...fields }) =>
     JSON.stringify([[vehicleId, guestId, tripId].map((target) => names.get(target)), fields]);
   return lists.map((records) => records.map(comparable).sort());
 }

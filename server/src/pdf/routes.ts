@@ -1,6 +1,6 @@
 import { printout } from '@fleet/core/exports/printout';
-import { tryLimit } from '../http/limits';
 import { bodyOf, createRoutes, describe, type Routes, reading } from '../http/routes';
+import { tryLimit } from '../http/try-limit';
 import { accountOf } from '../records/store';
 import type { Services } from '../services';
 import { printoutPdf } from './printout-pdf';

@@ -82,3 +82,14 @@ test('an archive names each file for its itemised row, and lists what has not ar
   expect(Buffer.from(files[`${name}.png`])).toEqual(picture);
   expect(Buffer.from(files['Missing.txt']).toString()).toContain(`${name} (2)`);
 });
+
+test('receipts that come to more than 100 MB make no archive', async () => {
+  const { host, expense } = await hostWithReceipt();
+  await host.post('/receipts', { expenseId: expense.id });
+  const size = 50 * 2 ** 20 + 1;
+  await inAccount(server.services.database, host.id, ({ tx }) => tx.updateTable('receipts').set({ size }).execute());
+  expect(await host.send('POST', '/receipts/archive', { expenseIds: [expense.id] })).toMatchObject({
+    status: 413,
+    body: { error: { message: expect.stringMatching(/more than 100 MB. Choose a shorter period/) } },
+  });
+});

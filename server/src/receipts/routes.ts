@@ -2,9 +2,9 @@ import { Readable } from 'node:stream';
 import { archiveRequest } from '@fleet/core/receipts/archive';
 import { formatOf, IMAGE_LIMIT, IMAGE_TOO_LARGE } from '@fleet/core/receipts/image';
 import { Refusal } from '@fleet/core/refusal';
-import { sizeLimit } from '../http/limits';
-import { bodyOf, describe, reading, writing } from '../http/routes';
-import { idParam, recordRoutes } from '../records/routes';
+import { bodyOf, describe, idParam, reading, writing } from '../http/routes';
+import { sizeLimit } from '../http/size-limit';
+import { recordRoutes } from '../records/routes';
 import { findEntries, zipped } from './archive';
 import { findImage, storeImage } from './images';
 

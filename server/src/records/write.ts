@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@fleet/core/account/account';
 import type { Edit, EditContext } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
+import { amountsIn, refusePartCoins } from '@fleet/core/money/whole-coins';
 import type { Change } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import { sql } from 'kysely';
@@ -35,6 +36,10 @@ export async function latestWrite({ tx, accountId }: Scope): Promise<{ version: 
     .limit(1)
     .executeTakeFirstOrThrow();
 }
+
+const LOCK_NOT_AVAILABLE = '55P03';
+
+export const isLockTimeout = ({ code }: NodeJS.ErrnoException): boolean => code === LOCK_NOT_AVAILABLE;
 
 export async function lockAccount(scope: Scope): Promise<Account> {
   // Waiting longer behind an import would let one account drain the pool.
@@ -97,6 +102,7 @@ async function earlierWrite<Reply>(
 }
 
 export async function applyEdit(write: Write, edit: Edit): Promise<Change[]> {
+  refusePartCoins(amountsIn(edit), write.account.currency);
   const changes = await answer(write, effectsOf(edit, write));
   await saveChanges(write, changes);
   return changes;

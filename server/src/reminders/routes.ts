@@ -3,8 +3,8 @@ import { derivedId } from '@fleet/core/records/derived-id';
 import { reminderStates } from '@fleet/core/reminders/reminders';
 import { reminderKinds } from '@fleet/core/reminders/routines';
 import { z } from 'zod';
+import { listOf, listQuery, pageOf } from '../http/paging';
 import { createRoutes, describe, queryOf, reading } from '../http/routes';
-import { listOf, listQuery, pageOf } from '../records/routes';
 import { findReminders, whenNotified } from './reminders';
 
 const shownReminder = z.object({

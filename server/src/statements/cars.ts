@@ -4,12 +4,12 @@ import type { EditContext } from '@fleet/core/edits/edit';
 import { comparable } from '@fleet/core/imports/car-reference';
 import { carFromReference } from '@fleet/core/imports/link-cars';
 import type { CarChoice, FileCar } from '@fleet/core/imports/upload';
-import { fieldRefusal, Refusal } from '@fleet/core/refusal';
 import type { StatementKind } from '@fleet/core/statements/layout';
 import { modelName, type Vehicle } from '@fleet/core/vehicles/vehicle';
 import { sql } from 'kysely';
 import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
+import { refuseTooManyCars, unknownCar } from '../uploads/file-cars';
 import { recall } from './memory';
 import type { Line } from './read-line';
 
@@ -22,8 +22,6 @@ export interface LinkedCars {
   exists(vehicleId: string | null | undefined): boolean;
 }
 
-const CAR_LIMIT = 1000;
-
 /** Links each tag, plate or name in a file to a car. Only a unique match counts. */
 export async function linkCars(
   scope: Scope & EditContext,
@@ -33,7 +31,7 @@ export async function linkCars(
 ): Promise<LinkedCars> {
   const named = groupBy(lines, ({ car }) => comparable(car));
   named.delete('');
-  if (named.size > CAR_LIMIT) throw new Refusal('too_large', 'The file names more than 1,000 cars.');
+  refuseTooManyCars(named.size);
   const fleet = await findRecords(scope, 'vehicles');
   const ids = new Set(fleet.map(({ id }) => id));
   const exists = (id: string | null | undefined): boolean => ids.has(id ?? '');
@@ -75,8 +73,6 @@ export async function linkCars(
   }
   return cars;
 }
-
-export const unknownCar = (): Refusal => fieldRefusal('cars', 'That car no longer exists', 'unknown_reference');
 
 type Index = Map<string, { id: string }[]>;
 

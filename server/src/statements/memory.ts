@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { chunks } from '@fleet/core/collections';
 import type { Layout } from '@fleet/core/statements/layout';
 import type { RowChoice } from '@fleet/core/statements/report';
@@ -23,10 +22,6 @@ export interface StatementMemoryRow {
   topic: keyof Memory;
   key: string;
   value: unknown;
-}
-
-export function digestOf(parts: (string | number)[]): string {
-  return createHash('sha256').update(parts.join('\n')).digest('base64url').slice(0, 22);
 }
 
 export async function recall<Topic extends keyof Memory>(

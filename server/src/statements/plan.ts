@@ -4,10 +4,10 @@ import type { Layout } from '@fleet/core/statements/layout';
 import type { StatementRow } from '@fleet/core/statements/report';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
+import { digestOf } from '../digest';
 import { inTurns } from '../in-turns';
 import type { Write } from '../records/write';
 import type { LinkedCars } from './cars';
-import { digestOf } from './memory';
 import type { Line } from './read-line';
 
 export interface PlannedRow extends StatementRow {
@@ -42,7 +42,7 @@ export function newRows(
   const sheet = mayBeOneCars ? [options.name ?? ''] : [];
   const counts = new Map<string, number>();
   return inTurns(lines, (line) => {
-    const identity = digestOf([...sheet, ...identify(line)]);
+    const identity = digestOf([...sheet, ...identify(line)].join('\n'));
     const count = (counts.get(identity) ?? 0) + 1;
     counts.set(identity, count);
     return {

@@ -2,7 +2,7 @@ import type { Problem } from '@fleet/core/imports/upload';
 import { Refusal } from '@fleet/core/refusal';
 import { type Layout, missingRoles, roleNames } from '@fleet/core/statements/layout';
 import { inTurns } from '../in-turns';
-import { UnreadableRow } from '../uploads/cells';
+import { isTotalsLabel, problemOf, UnreadableRow } from '../uploads/cells';
 import { dateOrderClues } from '../uploads/date-order';
 import type { Upload } from '../uploads/file-kind';
 import type { Row, Table } from '../uploads/table';
@@ -11,7 +11,6 @@ import { type RowFormat, splitOffset } from './row-cells';
 
 /** A preview lists every row on a phone. */
 const ROW_LIMIT = 50_000;
-const TOTAL = /^(grand |sub)?(total|sum)s?:?$/i;
 const BALANCE = /^(beginning|opening|ending|closing) balance/i;
 const HAS_TIME = /\d:\d\d|^\d{5}[.,]\d/;
 const MIDNIGHT = /[ T](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
@@ -49,12 +48,12 @@ export async function readLines(
         throw new UnreadableRow(`It has more than the header’s ${table.header.length} columns.`);
       lines.push(readLine(row, format));
     } catch (error) {
-      if (!(error instanceof UnreadableRow)) throw error;
+      const problem = problemOf(error, row.number);
       const cutOff = row === cutRow || (row.brokenQuotes && row === rows.at(-1));
       problems.push(
         holdsTotal(row, layout) && !cutOff
           ? { row: row.number, message: 'It holds a total, and is not counted.', unreadable: false }
-          : { row: row.number, message: error.message, unreadable: true, cutOff },
+          : { ...problem, cutOff },
       );
     }
   });
@@ -68,7 +67,7 @@ export async function readLines(
 function holdsTotal({ cells }: Row, { columns }: Layout): boolean {
   // With a date, “Total” is more likely the filling station.
   const isDated = /\d/.test(cells[columns.date ?? -1] ?? '');
-  return cells.some((cell) => BALANCE.test(cell.trim()) || (!isDated && TOTAL.test(cell.trim())));
+  return cells.some((cell) => BALANCE.test(cell.trim()) || (!isDated && isTotalsLabel(cell)));
 }
 
 function formatOf(rows: Row[], layout: Layout, { account, options }: Upload): RowFormat {

@@ -2,10 +2,9 @@ import type { Account } from '@fleet/core/account/account';
 import type { DateOrder } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
 import { symbolFits } from '@fleet/core/money/read-amount';
-import { NAME_LIMIT } from '@fleet/core/records/fields';
 import { type Layout, type Role, roleNames } from '@fleet/core/statements/layout';
 import { dayOf, instantOf, type LocalTime, toLocal } from '@fleet/core/time/zones';
-import { quoted, readCellAmount, UnreadableRow } from '../uploads/cells';
+import { quoted, readCellAmount, tidy, UnreadableRow } from '../uploads/cells';
 import type { Row } from '../uploads/table';
 import { readWrittenTime } from '../uploads/written-time';
 
@@ -42,14 +41,14 @@ export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, ac
 
   function text(role: Role): string {
     const cell = cells[layout.columns[role] ?? -1];
-    if (!cell) return '';
-    const tidy = cell.normalize().replace(/\s+/g, ' ').trim().slice(0, NAME_LIMIT);
-    return /^(n\/a|null|-+)$/i.test(tidy) ? '' : tidy.replace(/[\ud800-\udfff]/gu, '').trim();
+    return (cell && tidy(cell)) ?? '';
   }
 
   function amount(role: Role): Cents {
-    if (!symbolFits(text('currency').toUpperCase(), account.currency))
-      throw new UnreadableRow(`It is in ${quoted(text('currency'))}, not ${account.currency}, the account’s currency.`);
+    const stated = text('currency');
+    const isOther = !symbolFits(stated.toUpperCase(), account.currency);
+    if (isOther)
+      throw new UnreadableRow(`It is in ${quoted(stated)}, not ${account.currency}, the account’s currency.`, isOther);
     return readCellAmount(text(role), nameOf(role), account.currency);
   }
 

@@ -1,9 +1,10 @@
+import { digestOf } from '../digest';
 import type { FileKind } from '../uploads/file-kind';
 import { columnKey } from '../uploads/table';
 import { isStatementHeader } from './column-titles';
 import { guessLayout } from './guess-layout';
 import { importLines } from './import';
-import { digestOf, recall, remember } from './memory';
+import { recall, remember } from './memory';
 import { readLines, rowsOf } from './read';
 
 const SAMPLE_ROWS = 200;
@@ -16,7 +17,7 @@ export const statementFile: FileKind = {
   async read(table, upload) {
     const rows = await rowsOf(table);
     const sample = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
-    const headerKey = digestOf(table.header.map(columnKey));
+    const headerKey = digestOf(table.header.map(columnKey).join('\n'));
     const chosen = upload.choices.layout;
     const remembered = chosen
       ? undefined

@@ -86,3 +86,26 @@ test('a top-up that the host typed is flagged, and goes only if ticked', async (
   expect(await host.import(TOLLS, { rows: { 10: { ticked: true } } })).toMatchObject({ removed: 1 });
   expect((await host.finances()).total.expenses).toBe(expected.totalTolls);
 });
+
+test('a ledger payment beyond a trip’s total repays its tolls only when it is their exact sum', async () => {
+  const host = await newHost();
+  await host.import(
+    csv(
+      'Reservation ID,Vehicle name,Trip start,Trip end,Trip status,Total earnings',
+      '1,Van,2026-12-01 10:00,2026-12-03 10:00,Completed,100',
+      '2,Van,2026-12-05 10:00,2026-12-07 10:00,Completed,100',
+    ),
+  );
+  await host.import(csv('Date,Plaza,Toll', '2026-12-02 08:15,Bridge,14.50', '2026-12-06 08:15,Bridge,14.50'));
+  const claimed = async () =>
+    tollsToClaim(withChanges(emptyBooks, changesOf(await host.get('/changes')))).claims.map(
+      ({ trip }) => trip.externalRef,
+    );
+  expect(await claimed()).toEqual(['1', '2']);
+
+  const row = (reservation, amount) => `Sam’s trip,https://turo.com/reservation/${reservation},2026-12-09,${amount},`;
+  const header = 'Type,Reservation URL,Date,Earnings,Payment';
+  await host.import(csv(header, row(1, 100), row(1, '14.50'), row(2, 100), row(2, 30)));
+  expect(await claimed()).toEqual(['2']);
+  expect((await host.finances()).total).toMatchObject({ income: '244.50', expenses: '29.00' });
+});

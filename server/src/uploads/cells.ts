@@ -1,21 +1,38 @@
+import type { Problem } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
-import { readAmount, symbolFits } from '@fleet/core/money/read-amount';
+import { readAmountIn } from '@fleet/core/money/read-amount';
+import { NAME_LIMIT } from '@fleet/core/records/fields';
+import { storable } from '../db/storable';
 
 /** Why one row of a file cannot be read. It is no `Error`, as a file can throw thousands and a stack is costly. */
 export class UnreadableRow {
-  constructor(readonly message: string) {}
+  constructor(
+    readonly message: string,
+    readonly otherCurrency?: boolean,
+  ) {}
+}
+
+/** The problem that an `UnreadableRow` stands for. Any other error is thrown on. */
+export function problemOf(error: unknown, row: number): Problem {
+  if (!(error instanceof UnreadableRow)) throw error;
+  return { row, message: error.message, unreadable: true, otherCurrency: error.otherCurrency };
 }
 
 export const quoted = (cell: string): string => `“${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}”`;
+
+/** A cell as one line that fits a name, unless it stands for nothing. */
+export function tidy(cell: string): string | undefined {
+  const line = storable(cell.normalize().replace(/\s+/g, ' ').trim(), NAME_LIMIT).trim();
+  return /^(n\/a|null|-*)$/i.test(line) ? undefined : line;
+}
+
+export const isTotalsLabel = (cell: string): boolean => /^(grand |sub)?(total|sum)s?:?$/i.test(cell.trim());
 
 /** An empty cell is zero, and so is the lone dash of a spreadsheet's accounting format. */
 export function readCellAmount(cell: string, title: string, currency: string): Cents {
   const text = cell.trim();
   if (/^([$€£]?\s*-\s*€?)?$/.test(text)) return 0;
-  const reading = readAmount(text, '.');
-  if ('problem' in reading) throw new UnreadableRow(`${title} ${quoted(text)} is not an amount.`);
-  if (!symbolFits(reading.symbol, currency)) {
-    throw new UnreadableRow(`${title} ${quoted(text)} is not in ${currency}, the account’s currency.`);
-  }
+  const reading = readAmountIn(text, currency);
+  if ('doubt' in reading) throw new UnreadableRow(`${title} ${quoted(text)} ${reading.doubt}.`, reading.otherCurrency);
   return reading.amount;
 }

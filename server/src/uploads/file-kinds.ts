@@ -1,9 +1,9 @@
 import { looksLikeRecord } from '../statements/guess-layout';
 import { statementFile } from '../statements/statement-file';
 import type { FileKind } from './file-kind';
-import { ledgerFile } from './ledger-file';
+import { ledgerFile } from './ledger/ledger-file';
 import { findTable, findTableByRows, type Table, unreadable } from './table';
-import { tripExportFile } from './trip-export-file';
+import { tripExportFile } from './trip-export/trip-export-file';
 
 /** The most particular comes first. */
 const fileKinds: FileKind[] = [tripExportFile, ledgerFile, statementFile];

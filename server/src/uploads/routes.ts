@@ -1,13 +1,28 @@
-import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, type Problem, uploadOptions } from '@fleet/core/imports/upload';
-import { uploadReport } from '@fleet/core/imports/upload-report';
+import {
+  FILE_LIMIT_BYTES,
+  FILE_TOO_LARGE,
+  type Problem,
+  type UploadOptions,
+  uploadOptions,
+} from '@fleet/core/imports/upload';
+import { type UploadReport, uploadReport } from '@fleet/core/imports/upload-report';
+import { put } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
-import { sizeLimit } from '../http/limits';
-import { createRoutes, describe, queryOf, reading, writing } from '../http/routes';
-import { accountOf } from '../records/store';
+import type { StatementChoices } from '@fleet/core/statements/report';
+import { createRoutes, describe, queryOf, type RequestContext, reading, writing } from '../http/routes';
+import { sizeLimit } from '../http/size-limit';
+import { oneAtATime } from '../in-turns';
+import { accountOf, saveChanges } from '../records/store';
+import { type Write, writeAccount } from '../records/write';
 import { cutOffRow } from './cut-off';
 import { recognise } from './file-kinds';
+import { reviewItemFor } from './other-currency';
 import { uploadedIn } from './request';
 import { unreadable } from './table';
+
+const LONG_FILE = 1024 * 1024;
+/** A file's rows take several times its size in memory, so a few long ones at once would exhaust the heap. */
+const longFiles = oneAtATime();
 
 export const uploadRoutes = createRoutes();
 
@@ -21,28 +36,50 @@ describe(uploadRoutes, 'post', '/uploads', {
 uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async (c) => {
   const options = queryOf(c, uploadOptions);
   const { text, choices } = await uploadedIn(c);
+  const take = (): Promise<UploadReport> => takeFile(c, text, options, choices);
+  return c.json(uploadReport.encode(await (text.length > LONG_FILE ? longFiles(take) : take())));
+});
+
+async function takeFile(
+  c: RequestContext,
+  text: string,
+  options: UploadOptions,
+  choices: StatementChoices,
+): Promise<UploadReport> {
+  const { services } = c.var;
   const { kind, table } = recognise(text);
   const account = await reading(c, accountOf);
   const file = await kind.read(table, { account, options, choices, lookUp: (work) => reading(c, work) });
-  const isEmpty = file.rowCount === 0 && !(options.dryRun && file.canBeRemapped);
-  if (!options.skipUnreadable || isEmpty) refuseUnreadable(file.problems);
-  if (isEmpty) throw unreadable(kind.whenEmpty);
-  const cutRow = await cutOffRow(table, file.problems);
 
+  const reviewItem = await reviewItemFor(table, file.problems, options.name, services.now());
+  const keepForReview = (write: Write): Promise<void> =>
+    saveChanges(write, reviewItem ? [put('reviewItems', reviewItem)] : []);
+
+  const isEmpty = file.rowCount === 0 && !(options.dryRun && file.canBeRemapped);
+  const refusal = !options.skipUnreadable || isEmpty ? refusalOfRows(file.problems) : undefined;
+  if (refusal && reviewItem && !options.dryRun) {
+    await writeAccount(services, account.id, keepForReview);
+    refusal.message += ' The file waits under Needs review.';
+  }
+  if (refusal || isEmpty) throw refusal ?? unreadable(kind.whenEmpty);
+
+  const cutRow = await cutOffRow(table, file.problems);
   const report = options.dryRun
-    ? await reading(c, (scope) => file.apply({ ...scope, account, now: c.var.services.now() }))
-    : await writing(c, (write) => file.apply(write, write));
+    ? await reading(c, (scope) => file.apply({ ...scope, account, now: services.now() }))
+    : await writing(c, (write) => keepForReview(write).then(() => file.apply(write, write)));
   const problems = report.problems.map((each) =>
     each.unreadable && each.row === cutRow ? { cutOff: true, ...each } : each,
   );
-  return c.json(uploadReport.encode({ ...report, problems }));
-});
+  return { ...report, problems };
+}
 
-function refuseUnreadable(problems: Problem[]): void {
+function refusalOfRows(problems: Problem[]): Refusal | undefined {
   const rows = problems.filter((problem) => problem.unreadable);
   const [first] = rows;
-  if (!first) return;
+  if (!first) return undefined;
   const others = rows.length > 1 ? ` In all, ${rows.length} rows cannot be read.` : '';
-  const byRow = Object.fromEntries(rows.slice(0, 100).map(({ row, message }) => [`row ${row}`, message]));
-  throw new Refusal('unreadable_file', `Row ${first.row}: ${first.message}${others}`, byRow);
+  const fields = Object.fromEntries(rows.slice(0, 100).map(({ row, message }) => [`row ${row}`, message]));
+  const foreign = rows.find(({ otherCurrency }) => otherCurrency);
+  if (foreign) fields.currency = foreign.message;
+  return new Refusal('unreadable_file', `Row ${first.row}: ${first.message}${others}`, fields);
 }

@@ -2,10 +2,10 @@ import type { LedgerRow } from '@fleet/core/imports/trip-event';
 import type { DateOrder, Problem } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
 import { dayOf } from '@fleet/core/time/zones';
-import { quoted, readCellAmount, UnreadableRow } from '../cells';
+import { isTotalsLabel, problemOf, quoted, readCellAmount, tidy, UnreadableRow } from '../cells';
 import { dateOrderClues } from '../date-order';
 import { columnKey, type Row, type Table, unreadable } from '../table';
-import { checkShape, isTotalsLabel, plainId, tidy, withoutBlanks } from '../trip-export/turo-cells';
+import { checkShape, plainId, withoutBlanks } from '../turo-cells';
 import { readWrittenTime } from '../written-time';
 
 /** Earnings for a reservation, or a payout. `externalRef` is empty where a row names no reservation. */
@@ -41,18 +41,16 @@ export async function readLedger(table: Table, currency: string, dateOrder?: Dat
   const ledger: Ledger = { lines: [], problems: [] };
   await table.eachRow((row) => {
     const cell = cellsOf(row);
-    const report = (message: string, unreadable = false): unknown =>
-      ledger.problems.push({ row: row.number, message, unreadable });
-    if (!cell('Date') && row.cells.some(isTotalsLabel)) return report('It holds totals, and is not counted.');
+    const remark = (message: string): void =>
+      void ledger.problems.push({ row: row.number, message, unreadable: false });
+    if (!cell('Date') && row.cells.some(isTotalsLabel)) return remark('It holds totals, and is not counted.');
     try {
       checkShape(row, width);
       ledger.lines.push(...readLines(cell, order, currency));
-      if (/[1-9]/.test(cell('Failed payment'))) report('It shows a payment that failed, which is not counted.');
+      if (/[1-9]/.test(cell('Failed payment'))) remark('It shows a payment that failed, which is not counted.');
     } catch (error) {
-      if (!(error instanceof UnreadableRow)) throw error;
-      report(error.message, true);
+      ledger.problems.push(problemOf(error, row.number));
     }
-    return undefined;
   });
   return ledger;
 }

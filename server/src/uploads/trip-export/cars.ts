@@ -13,7 +13,6 @@ import {
 import { carFromReference, proposeLinks, withoutReference, withReference } from '@fleet/core/imports/link-cars';
 import type { CarChoice, Problem, TripExportReport } from '@fleet/core/imports/upload';
 import { type Change, put } from '@fleet/core/records/books';
-import { fieldRefusal, Refusal } from '@fleet/core/refusal';
 import type { Instant } from '@fleet/core/time/zones';
 import { sortOutReadings, withReading } from '@fleet/core/vehicles/odometer';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
@@ -22,6 +21,7 @@ import { rowsWithAny } from '../../db/plans';
 import type { Scope } from '../../db/scope';
 import { groupInTurns } from '../../in-turns';
 import { findRecords } from '../../records/store';
+import { refuseTooManyCars, unknownCar } from '../file-cars';
 import type { ExportRow } from './read-row';
 
 export interface CarPlan {
@@ -37,8 +37,6 @@ interface FileCar {
   rows: ExportRow[];
 }
 
-const CAR_LIMIT = 1000;
-
 /** Links each car of a file to one in the fleet or adds it, and brings its plate and mileage up to date. */
 export async function planCars(
   scope: Scope & EditContext,
@@ -49,7 +47,7 @@ export async function planCars(
   const inFile = [...(await groupInTurns(rows, ({ facts }) => carKey(facts.car)))].map(
     ([key, ofCar]): FileCar => ({ key, rows: ofCar, reference: ofCar.at(-1)?.facts.car ?? {} }),
   );
-  if (inFile.length > CAR_LIMIT) throw new Refusal('too_large', 'The file names more than 1,000 cars.');
+  refuseTooManyCars(inFile.length);
   const stored = await findRecords(scope, 'vehicles');
   const proposed = proposeLinks(
     inFile.map(({ reference }) => reference),
@@ -71,7 +69,7 @@ export async function planCars(
         scope,
       );
     }
-    if (!fleet.has(choice)) throw fieldRefusal('cars', 'That car no longer exists', 'unknown_reference');
+    if (!fleet.has(choice)) throw unknownCar();
     return fleet.get(choice);
   }
 

@@ -2,18 +2,18 @@ import { sortBy, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import { type TripEvent, TURO } from '@fleet/core/imports/trip-event';
 import type { TripExportReport, UploadOptions } from '@fleet/core/imports/upload';
-import { addDays, earlierOf, laterOf, type Period } from '@fleet/core/time/days';
-import { dayIn, dayOf } from '@fleet/core/time/zones';
+import { earlierOf, laterOf, type Period } from '@fleet/core/time/days';
+import { dayOf } from '@fleet/core/time/zones';
 import type { Scope } from '../../db/scope';
 import { upsert } from '../../db/upsert';
-import { digestOfEach } from '../../imports/digest';
+import { digestOfEach } from '../../digest';
 import { importEvents, type Outcome } from '../../imports/events';
 import { reservationsWithoutCar } from '../../imports/stored-events';
 import { inTurns } from '../../in-turns';
 import { saveChanges } from '../../records/store';
 import type { Write } from '../../records/write';
-import { whenWritten } from '../written-at';
 import { planCars } from './cars';
+import { datesOf } from './dates';
 import type { TripExport } from './read';
 import type { ExportRow } from './read-row';
 
@@ -25,15 +25,7 @@ export async function importTripExport(
   write?: Write,
 ): Promise<TripExportReport> {
   const origin = await originOf(file.rows);
-  const occurredAt = await whenWritten(scope, origin, options.name);
-  const earlier = await scope.tx
-    .selectFrom('uploads')
-    .select('paidBefore')
-    .where('accountId', '=', scope.accountId)
-    .where('digest', '=', origin)
-    .executeTakeFirst();
-  const paidBefore =
-    options.paidBefore ?? earlier?.paidBefore ?? addDays(dayIn(occurredAt, scope.account.timezone), -1);
+  const { occurredAt, paidBefore } = await datesOf(scope, origin, options);
   const { cars, changes, problems, carFor } = await planCars(scope, file.rows, occurredAt, options.cars);
   if (write) {
     await upsert(write, 'uploads', ['digest'], [{ digest: origin, occurredAt, paidBefore }]);

@@ -7,11 +7,11 @@ import { SPAN_LIMIT_DAYS } from '@fleet/core/time/days';
 import type { LocalTime } from '@fleet/core/time/zones';
 import type { Breakdown } from '@fleet/core/trips/trip';
 import { nightsOf } from '@fleet/core/trips/trip-days';
-import { quoted, readCellAmount, UnreadableRow } from '../cells';
+import { quoted, readCellAmount, tidy, UnreadableRow } from '../cells';
 import type { Row } from '../table';
+import { checkShape, plainId, withoutBlanks } from '../turo-cells';
 import { readWrittenTime } from '../written-time';
 import { type Column, type Layout, titleOf } from './columns';
-import { checkShape, plainId, tidy, withoutBlanks } from './turo-cells';
 
 export interface ExportRow {
   number: number;

@@ -2,13 +2,12 @@ import { isSame, sumOf } from '@fleet/core/collections';
 import type { DateOrder, Problem } from '@fleet/core/imports/upload';
 import { toDecimal } from '@fleet/core/money/cents';
 import { daysBetween } from '@fleet/core/time/days';
-import { UnreadableRow } from '../cells';
+import { isTotalsLabel, problemOf } from '../cells';
 import { dateOrderClues } from '../date-order';
 import type { Row, Table } from '../table';
 import { readWrittenTime } from '../written-time';
 import { type Layout, layoutOf } from './columns';
 import { cellOf, type ExportRow, readRow } from './read-row';
-import { isTotalsLabel } from './turo-cells';
 
 export interface TripExport {
   rows: ExportRow[];
@@ -63,8 +62,7 @@ export async function readTripExport(table: Table, currency: string, dateOrder?:
       if (isTotalsRow(row, layout)) report(row, 'It holds totals, not a trip, and is not counted.', false);
       else take(row);
     } catch (error) {
-      if (!(error instanceof UnreadableRow)) throw error;
-      report(row, error.message, true);
+      problems.push(problemOf(error, row.number));
     }
   });
   // Turo writes the year first, so only a file that a spreadsheet saved is read again.

@@ -17,7 +17,7 @@ const dates = (pattern) => (cell) => cell.replace(/^20(\d\d)-0?(\d+)-0?(\d+) 0?/
 
 async function booksOf(host) {
   const cars = await host.list('/vehicles');
-  const trips = (await host.list('/trips')).map(({ id, updatedAt, cancelledAt, vehicleId, ...trip }) => {
+  const trips = (await host.list('/trips')).map(({ id, accountId, updatedAt, cancelledAt, vehicleId, ...trip }) => {
     const { plate, mileage } = cars.find((car) => car.id === vehicleId) ?? {};
     return { ...trip, plate, mileage };
   });
@@ -135,7 +135,6 @@ test.each([
   ['is cut off inside its last bare number', rewritten(String).slice(0, -1), /Row 29.*cut off/],
   ['has an unreadable amount', text.replace('$120.55', 'soon'), /Row 2: Total earnings “soon”/],
   ['has an impossible date', text.replace('2026-10-06', '2026-02-30'), /Row 3: Trip start/],
-  ['is in another currency', text.replaceAll('$', '€'), /not in USD/],
   [
     'has dates that could be either way round',
     'Reservation ID,Trip start,Trip end,Trip status,Total earnings\n1,1/2/27 10:00,1/3/27 10:00,Booked,5\n',
@@ -163,4 +162,23 @@ test('a trip that Turo moved to a new car brings that car in', async () => {
 test('a file imported again keeps the paid date that the host chose', async () => {
   const chosen = [NEWER, text, '&paidBefore=2026-12-01'];
   expect(await booksAfter(chosen, [NEWER])).toEqual(await booksAfter(chosen));
+});
+
+test('a file in another currency waits under Needs review, once, and adds nothing', async () => {
+  const host = await server.newHost();
+  const inEuros = text.replaceAll('$', '€');
+  await expect(host.upload(NEWER, inEuros, '&dryRun=true')).rejects.toThrow('not in USD');
+  expect(await host.list('/review')).toEqual([]);
+  for (const query of ['', '&skipUnreadable=true'])
+    await expect(host.upload(NEWER, inEuros, query)).rejects.toThrow('waits under Needs review');
+  expect(await host.list('/review')).toMatchObject([
+    { subject: NEWER, reason: expect.stringMatching(/^28 rows.*not in USD/), text: expect.stringContaining('€120.55') },
+  ]);
+  expect(await host.list('/trips')).toEqual([]);
+});
+
+test('a row in another currency that the host leaves out waits under Needs review', async () => {
+  const host = await server.newHost();
+  const { created } = await host.upload(NEWER, text.replace('$120.55', '€120.55'), '&skipUnreadable=true');
+  expect([created, await host.list('/review')]).toMatchObject([27, [{ reason: expect.stringMatching(/^One row/) }]]);
 });

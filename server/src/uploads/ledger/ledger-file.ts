@@ -1,6 +1,6 @@
-import type { FileKind } from './file-kind';
-import { importLedger } from './ledger/import';
-import { isLedgerHeader, readLedger } from './ledger/read';
+import type { FileKind } from '../file-kind';
+import { importLedger } from './import';
+import { isLedgerHeader, readLedger } from './read';
 
 export const ledgerFile: FileKind = {
   isHeader: isLedgerHeader,

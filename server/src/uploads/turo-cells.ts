@@ -1,6 +1,5 @@
-import { NAME_LIMIT } from '@fleet/core/records/fields';
-import { UnreadableRow } from '../cells';
-import type { Row } from '../table';
+import { UnreadableRow } from './cells';
+import type { Row } from './table';
 
 export function checkShape({ cells, brokenQuotes }: Row, width: number): void {
   if (brokenQuotes)
@@ -9,16 +8,6 @@ export function checkShape({ cells, brokenQuotes }: Row, width: number): void {
     throw new UnreadableRow(`It has ${cells.length} of ${width} columns, so the file may be cut off.`);
   if (cells.slice(width).some((cell) => cell.trim()))
     throw new UnreadableRow(`It has more than the header’s ${width} columns.`);
-}
-
-export function tidy(cell: string): string | undefined {
-  if (/^(n\/a|null|-)?$/i.test(cell)) return undefined;
-  return cell
-    .slice(0, NAME_LIMIT)
-    .replace(/[\ud800-\udfff]/gu, '')
-    .replace(/\s+/g, ' ')
-    .normalize()
-    .trim();
 }
 
 /** Undoes a spreadsheet's number formatting: `90,010,114` and `90010114.0` are `90010114`. */
@@ -33,5 +22,3 @@ export function withoutBlanks<Facts extends object>(facts: Facts): Facts {
   for (const name in facts) if (facts[name] !== undefined) stated[name] = facts[name];
   return stated;
 }
-
-export const isTotalsLabel = (cell: string): boolean => /^(grand )?(total|sum)s?:?$/i.test(cell.trim());

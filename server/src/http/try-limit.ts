@@ -1,22 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '@fleet/core/refusal';
 import { getConnInfo } from '@hono/node-server/conninfo';
-import type { MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Services } from '../services';
 import type { RequestContext } from './routes';
-
-export function sizeLimit(maxSize: number, message: string): MiddlewareHandler {
-  return bodyLimit({
-    maxSize,
-    onError(c) {
-      // The rest of the body is never read, so the connection cannot carry another request.
-      c.header('Connection', 'close');
-      throw new Refusal('too_large', message);
-    },
-  });
-}
 
 /** Only the entries that our own proxies appended to `X-Forwarded-For` are believed. */
 export function clientAddress(c: RequestContext): string {

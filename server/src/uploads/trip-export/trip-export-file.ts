@@ -1,7 +1,7 @@
-import type { FileKind } from './file-kind';
-import { isTripExportHeader } from './trip-export/columns';
-import { importTripExport } from './trip-export/import';
-import { readTripExport } from './trip-export/read';
+import type { FileKind } from '../file-kind';
+import { isTripExportHeader } from './columns';
+import { importTripExport } from './import';
+import { readTripExport } from './read';
 
 export const tripExportFile: FileKind = {
   isHeader: isTripExportHeader,

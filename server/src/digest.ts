@@ -1,6 +1,6 @@
 import { createHash, type Hash } from 'node:crypto';
 import { chunks } from '@fleet/core/collections';
-import { inTurns } from '../in-turns';
+import { inTurns } from './in-turns';
 
 const shortName = (hash: Hash): string => hash.digest('base64url').slice(0, 22);
 

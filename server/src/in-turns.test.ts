@@ -1,0 +1,17 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { oneAtATime } from './in-turns';
+
+test('queued work starts when the one before has ended, even if that failed', async () => {
+  const queue = oneAtATime();
+  const steps = [];
+  const failing = queue(async () => {
+    await nextTurn();
+    steps.push('first');
+    throw new Error('refused');
+  });
+  const second = queue(async () => steps.push('second'));
+  await expect(failing).rejects.toThrow('refused');
+  await second;
+  expect(steps).toEqual(['first', 'second']);
+});

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { inTurns } from '../in-turns';
 import { listFor } from './plans';
 import type { Scope } from './scope';
 import type { Tables } from './tables';
@@ -27,6 +28,7 @@ export async function upsert(
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
   const cellsOf = (field: string): unknown[] => rows.map((row) => asCell(Reflect.get(row, field)));
+  const lists = await inTurns(fields, (field) => listFor(table, field, cellsOf(field)));
   const columns = [...Object.keys(shared), ...fields].map((field) => sql.id(field));
   const replacing = sql`
     on conflict (${sql.join(['accountId', ...key].map((field) => sql.id(field)))})
@@ -34,7 +36,7 @@ export async function upsert(
   await sql`
     insert into ${sql.table(table)} (account_id, ${sql.join(columns)})
     select ${sql.join([accountId, ...Object.values(shared)])}, *
-    from unnest(${sql.join(fields.map((field) => listFor(table, field, cellsOf(field))))})
+    from unnest(${sql.join(lists)})
     ${areNew ? sql`` : replacing}
   `.execute(tx);
 }

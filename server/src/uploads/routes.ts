@@ -1,3 +1,4 @@
+import { sumOf } from '@fleet/core/collections';
 import {
   FILE_LIMIT_BYTES,
   FILE_TOO_LARGE,
@@ -8,7 +9,6 @@ import {
 import { type UploadReport, uploadReport } from '@fleet/core/imports/upload-report';
 import { put } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
-import type { StatementChoices } from '@fleet/core/statements/report';
 import { createRoutes, describe, queryOf, type RequestContext, reading, writing } from '../http/routes';
 import { sizeLimit } from '../http/size-limit';
 import { oneAtATime } from '../in-turns';
@@ -17,10 +17,11 @@ import { type Write, writeAccount } from '../records/write';
 import { cutOffRow } from './cut-off';
 import { recognise } from './file-kinds';
 import { reviewItemFor } from './other-currency';
-import { uploadedIn } from './request';
+import { type Uploaded, uploadedIn } from './request';
 import { unreadable } from './table';
+import { textOf } from './text';
 
-const LONG_FILE = 1024 * 1024;
+const LONG_FILE_BYTES = 1024 * 1024;
 /** A file's rows take several times its size in memory, so a few long ones at once would exhaust the heap. */
 const longFiles = oneAtATime();
 
@@ -35,19 +36,19 @@ describe(uploadRoutes, 'post', '/uploads', {
 });
 uploadRoutes.post('/uploads', sizeLimit(FILE_LIMIT_BYTES, FILE_TOO_LARGE), async (c) => {
   const options = queryOf(c, uploadOptions);
-  const { text, choices } = await uploadedIn(c);
-  const take = (): Promise<UploadReport> => takeFile(c, text, options, choices);
-  return c.json(uploadReport.encode(await (text.length > LONG_FILE ? longFiles(take) : take())));
+  const uploaded = await uploadedIn(c);
+  const isLong = sumOf(uploaded.chunks, ({ length }) => length) > LONG_FILE_BYTES;
+  const take = (): Promise<UploadReport> => takeFile(c, uploaded, options);
+  return c.json(uploadReport.encode(await (isLong ? longFiles(take) : take())));
 });
 
 async function takeFile(
   c: RequestContext,
-  text: string,
+  { chunks, choices }: Uploaded,
   options: UploadOptions,
-  choices: StatementChoices,
 ): Promise<UploadReport> {
   const { services } = c.var;
-  const { kind, table } = recognise(text);
+  const { kind, table } = recognise(await textOf(chunks));
   const account = await reading(c, accountOf);
   const file = await kind.read(table, { account, options, choices, lookUp: (work) => reading(c, work) });
 

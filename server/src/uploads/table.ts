@@ -2,7 +2,6 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sortBy } from '@fleet/core/collections';
 import { Refusal } from '@fleet/core/refusal';
-import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
 export interface Row {
@@ -32,15 +31,6 @@ export const unreadable = (message: string): Refusal => new Refusal('unreadable_
 
 /** `Trip start`, `TRIP_START` and ` trip start ` name one column. */
 export const columnKey = (title: string): string => title.toLowerCase().replace(/[^\p{L}\d]/gu, '');
-
-export function textOf(bytes: Uint8Array): string {
-  const text = ensureString(bytes);
-  if (!text.trim()) throw unreadable('The file is empty.');
-  if (text.includes('\0') || text.startsWith('%PDF')) {
-    throw unreadable('This is not a CSV file. If it is a spreadsheet, open it and save or export it as CSV.');
-  }
-  return text;
-}
 
 /** Finds the header that `isHeader` accepts, whatever the separator and below any titles. */
 export function findTable(text: string, isHeader: (columnKeys: string[]) => boolean): Table | undefined {

@@ -10,6 +10,8 @@ export interface Phone {
   page: Page;
   find(name: Name, role?: Role): Locator;
   tap(name: Name, role?: Role): Promise<void>;
+  /** Of a list's rows. */
+  tapFirst(name: RegExp): Promise<void>;
   tab(name: Name): Promise<void>;
   type(label: string, text: string): Promise<void>;
   sees(name: Name, role?: Role): Promise<void>;
@@ -36,11 +38,13 @@ const inWords = (date: string, options: Intl.DateTimeFormatOptions): string =>
 // Sheets come last in the page, so the last match is the one on top.
 const onTop = (locator: Locator): Locator => locator.filter({ visible: true }).last();
 
-export function gestures(page: Page): Phone {
+/** `pressMs` is how long the finger stays down. */
+export function gestures(page: Page, pressMs = 0): Phone {
   const phone: Phone = {
     page,
     find: (name, role) => onTop(role ? page.getByRole(role, { name: startingWith(name) }) : page.getByText(name)),
-    tap: (name, role = 'button') => phone.find(name, role).click(),
+    tap: (name, role = 'button') => phone.find(name, role).click({ delay: pressMs }),
+    tapFirst: (name) => page.getByRole('button', { name }).first().click({ delay: pressMs }),
     tab: (name) => phone.tap(name, 'tab'),
     type: (label, text) =>
       onTop(page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'))).fill(text),

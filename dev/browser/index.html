@@ -13,7 +13,9 @@
       textarea { field-sizing: content; }
       /* A covered screen keeps its size, as on a phone. With no height, every row of a list would count as in sight. */
       /* biome-ignore lint/complexity/noImportantStyles: the navigator sets `display` inline */
-      [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+      [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; }
+      /* Nor does a phone draw the tabs behind the current one. */
+      [style*="z-index: -1"] { content-visibility: hidden; }
       @media (min-width: 600px) {
         html { display: flex; align-items: center; justify-content: center; overflow: hidden; background: light-dark(#c9d0cc, #2b3330); }
         /* The transform keeps sheets, which are fixed, inside the frame. */

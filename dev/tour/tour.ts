@@ -23,8 +23,8 @@ export const type =
     phone.type(label, text);
 export const tapFirst =
   (name: RegExp): Step =>
-  ({ page }) =>
-    page.getByRole('button', { name }).first().click();
+  (phone) =>
+    phone.tapFirst(name);
 
 export async function toursByFeature(): Promise<[feature: string, stops: Stops][]> {
   const modules = await modulesIn<{ stops: Stops }>(new URL('stops/', import.meta.url));

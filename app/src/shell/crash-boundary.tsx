@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useClient } from '../data/hooks';
 import { Button } from '../ui/buttons';
@@ -12,11 +12,6 @@ export function CrashBoundary({ children }: PropsWithChildren): ReactNode {
       {children}
     </ErrorBoundary>
   );
-}
-
-/** A navigator's `screenLayout`, so that one screen's crash leaves the others as they are. */
-export function withCrashBoundary({ children }: PropsWithChildren): ReactElement {
-  return <CrashBoundary>{children}</CrashBoundary>;
 }
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {

@@ -48,9 +48,10 @@ import { TripScreen } from '../features/trips/trip-screen';
 import { VehicleForm } from '../features/vehicles/vehicle-form';
 import { VehicleScreen } from '../features/vehicles/vehicle-screen';
 import { darkTheme, useTheme } from '../ui/theme';
-import { withCrashBoundary } from './crash-boundary';
 import type { Routes } from './routes';
+import { screenLayout } from './screen-layout';
 import { Tabs } from './tabs';
+import { WorkAhead } from './work-ahead';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -68,8 +69,9 @@ export const Navigator = memo(function Navigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OfflineBanner />
-      <Stack.Navigator screenLayout={withCrashBoundary} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {/* Each tab has the layout around it. */}
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
         <Stack.Screen name="AdjustmentForm" component={AdjustmentForm} />
         <Stack.Screen name="BlockForm" component={BlockForm} />
         <Stack.Screen name="CarReminders" component={VehicleScreen} />
@@ -117,6 +119,7 @@ export const Navigator = memo(function Navigator(): ReactNode {
         <Stack.Screen name="VehicleForm" component={VehicleForm} />
       </Stack.Navigator>
       <Notifications />
+      <WorkAhead />
     </NavigationContainer>
   );
 });

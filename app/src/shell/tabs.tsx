@@ -4,7 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { DashboardScreen } from '../features/dashboard/dashboard-screen';
 import { FinancesScreen } from '../features/finances/finances-screen';
@@ -17,8 +17,9 @@ import { type Glyph, Icon } from '../ui/icon';
 import { Inline } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
-import { withCrashBoundary } from './crash-boundary';
 import type { TabRoutes } from './routes';
+import { screenLayout } from './screen-layout';
+import { whenIdle } from './when-idle';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -33,8 +34,8 @@ const icons: Record<keyof TabRoutes, Glyph> = {
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
-      screenLayout={withCrashBoundary}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
@@ -48,6 +49,7 @@ export function Tabs(): ReactNode {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const theme = useTheme();
+  useEffect(() => whenIdle(Object.keys(icons).map((name) => () => navigation.preload(name))), [navigation]);
   return (
     <Inline
       role="tablist"

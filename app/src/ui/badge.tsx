@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Inline } from './layout';
+import { fillOf } from './style-for';
 import { Text } from './text';
 import { type Tone, useTheme } from './theme';
 
@@ -12,14 +13,21 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
+  const pill = [styles.badge, fillOf(useTheme().tint[tone])];
+  const text = (
+    <Text variant="label" color={tone} style={!icon && pill}>
+      {label}
+    </Text>
+  );
+  if (!icon) return text;
   return (
-    <Inline gap={4} style={[styles.badge, { backgroundColor: useTheme().tint[tone] }]}>
-      {icon && <Icon glyph={icon} color={tone} size={13} />}
-      <Text variant="label" color={tone}>
-        {label}
-      </Text>
+    <Inline gap={4} style={pill}>
+      <Icon glyph={icon} color={tone} size={13} />
+      {text}
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ badge: { borderRadius: 12, paddingHorizontal: 9, paddingVertical: 3.5 } });
+const styles = StyleSheet.create({
+  badge: { borderRadius: 12, overflow: 'hidden', paddingHorizontal: 9, paddingVertical: 3.5 },
+});

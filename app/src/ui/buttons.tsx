@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { type Glyph, Icon } from './icon';
+import { edgeOf, fillOf } from './style-for';
 import { Text } from './text';
 import { type Color, size, useTheme } from './theme';
 
@@ -49,7 +50,7 @@ export function Button({ label, onPress, kind = 'primary', small, icon, busy, di
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, small && styles.pill, { backgroundColor }]}
+      style={[styles.button, small && styles.pill, fillOf(backgroundColor)]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={theme[color]} />
@@ -97,7 +98,7 @@ export function AddButton({ label, onPress }: Action): ReactNode {
     <Tappable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.centered, styles.round, { backgroundColor: useTheme().accent }]}
+      style={[styles.centered, styles.round, fillOf(useTheme().accent)]}
     >
       <Icon glyph={Plus} color="card" size={22} />
     </Tappable>
@@ -123,9 +124,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const theme = useTheme();
   const color = selected ? 'accent' : 'ink';
-  const look = selected
-    ? { backgroundColor: theme.tint.accent, borderColor: theme.accent }
-    : { backgroundColor: theme.card, borderColor: theme.line };
+  const look = selected ? [fillOf(theme.tint.accent), edgeOf(theme.accent)] : [fillOf(theme.card), edgeOf(theme.line)];
   return (
     <Tappable
       role={role}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from './buttons';
 import { useFormat } from './format';
 import { Inline, Stack } from './layout';
+import { fillOf, styleFor } from './style-for';
 import { Text, type TextVariant } from './text';
 import { type Color, useTheme } from './theme';
 
@@ -43,25 +44,32 @@ export function Figure({ label, value, variant = 'amount', dot, onPress }: Figur
   const theme = useTheme();
   const format = useFormat();
   const name = `${label}: ${typeof value === 'number' ? format.money(value) : value}`;
+  const caption = <Text variant="caption">{label}</Text>;
   const content = (
-    <Stack gap={2}>
-      <Inline gap={5}>
-        {dot && <View style={[styles.dot, { backgroundColor: theme[dot] }]} />}
-        <Text variant="caption">{label}</Text>
-      </Inline>
+    <>
+      {dot ? (
+        <Inline gap={5}>
+          <View style={[styles.dot, fillOf(theme[dot])]} />
+          {caption}
+        </Inline>
+      ) : (
+        caption
+      )}
       {typeof value === 'number' ? <Money amount={value} variant={variant} /> : <Text variant={variant}>{value}</Text>}
-    </Stack>
+    </>
   );
   return onPress ? (
-    <Tappable aria-label={name} onPress={() => onPress()}>
+    <Tappable aria-label={name} onPress={() => onPress()} style={styles.figure}>
       {content}
     </Tappable>
   ) : (
-    <Stack accessible role="group" aria-label={name}>
+    <Stack style={styles.figure} accessible role="group" aria-label={name}>
       {content}
     </Stack>
   );
 }
+
+const heightOf = styleFor((height: number) => ({ height }));
 
 /** Coloured lengths in proportion. It is a picture only: the figures always stand beside it. */
 export function Meter({
@@ -80,16 +88,9 @@ export function Meter({
   const whole = outOf ?? shown.reduce((sum, { value }) => sum + value, 0);
   const showsTrack = track && (outOf !== undefined || shown.length === 0);
   return (
-    <Inline aria-hidden gap={3} style={[styles.bar, { height }, showsTrack && { backgroundColor: theme.line }]}>
+    <Inline aria-hidden gap={3} style={[styles.bar, heightOf(height), showsTrack && fillOf(theme.line)]}>
       {shown.map(({ color, value }) => (
-        <View
-          key={color}
-          style={[
-            styles.bar,
-            styles.part,
-            { height, width: `${(100 * value) / whole}%`, backgroundColor: theme[color] },
-          ]}
-        />
+        <View key={color} style={[styles.part, fillOf(theme[color]), { width: `${(100 * value) / whole}%` }]} />
       ))}
     </Inline>
   );
@@ -99,5 +100,6 @@ const styles = StyleSheet.create({
   longHero: { fontSize: 26 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   bar: { borderRadius: 4 },
-  part: { flexShrink: 1, minWidth: 4 },
+  part: { flexShrink: 1, minWidth: 4, height: '100%', borderRadius: 4 },
+  figure: { gap: 2 },
 });

@@ -1,11 +1,13 @@
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentType, memo, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { fillOf, styleFor } from './style-for';
 import { type Color, type Tone, useTheme } from './theme';
 
 /** One of Lucide's, imported from `lucide-react-native/icons/<name>`. */
-export type Glyph = ComponentType<{ size?: number; color?: string }>;
+export type Glyph = ComponentType<{ size?: number; color?: string; style?: StyleProp<ViewStyle> }>;
 
-export function Icon({
+/** Lucide hides it from screen readers. */
+export const Icon = memo(function Icon({
   glyph: Drawing,
   color = 'muted',
   size = 20,
@@ -14,14 +16,12 @@ export function Icon({
   color?: Color;
   size?: number;
 }): ReactNode {
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={useTheme()[color]} />
-    </View>
-  );
-}
+  return <Drawing size={size} color={useTheme()[color]} style={styles.rigid} />;
+});
 
-export function IconTile({
+const tileOf = styleFor((side: number) => ({ width: side, height: side, borderRadius: side * 0.3 }));
+
+export const IconTile = memo(function IconTile({
   glyph: Drawing,
   tone = 'muted',
   side = 40,
@@ -31,12 +31,14 @@ export function IconTile({
   side?: number;
 }): ReactNode {
   const theme = useTheme();
-  const look = { width: side, height: side, borderRadius: side * 0.3, backgroundColor: theme.tint[tone] };
   return (
-    <View aria-hidden style={[styles.tile, look]}>
+    <View aria-hidden style={[styles.tile, tileOf(side), fillOf(theme.tint[tone])]}>
       <Drawing color={theme[tone]} size={side / 2} />
     </View>
   );
-}
+});
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  rigid: { flexShrink: 0 },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { styleFor } from './style-for';
+import { fillOf, styleFor } from './style-for';
 import { Text } from './text';
 import { size, useTheme } from './theme';
 
@@ -11,13 +11,11 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = styleFor((gap: number) => ({ gap }));
+const gapOf = styleFor((gap: number) => ({ gap, maxWidth: '100%' }));
 const alignmentOf = styleFor((alignItems: BoxProps['align']) => ({ alignItems }));
 
 export function Stack({ gap = size.gap, align, grow, style, ...props }: BoxProps): ReactNode {
-  return (
-    <View style={[gapOf(gap), align && alignmentOf(align), styles.within, grow && styles.grow, style]} {...props} />
-  );
+  return <View style={[gapOf(gap), align && alignmentOf(align), grow && styles.grow, style]} {...props} />;
 }
 
 interface InlineProps extends BoxProps {
@@ -26,19 +24,13 @@ interface InlineProps extends BoxProps {
   wrap?: boolean;
 }
 
-export function Inline({ gap = 8, align = 'center', spread, wrap, style, ...props }: InlineProps): ReactNode {
-  return (
-    <Stack
-      gap={gap}
-      align={align}
-      style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]}
-      {...props}
-    />
-  );
+export function Inline({ gap = 8, align = 'center', grow, spread, wrap, style, ...props }: InlineProps): ReactNode {
+  const flow = [grow && styles.grow, spread && styles.spread, wrap && styles.wrap];
+  return <View style={[styles.row, gapOf(gap), alignmentOf(align), flow, style]} {...props} />;
 }
 
 export function Card({ style, ...props }: BoxProps): ReactNode {
-  return <Stack style={[styles.card, { backgroundColor: useTheme().card }, style]} {...props} />;
+  return <Stack style={[styles.card, fillOf(useTheme().card), style]} {...props} />;
 }
 
 /** The scrolling part of a `fixed` screen, where that is not a `List`. */
@@ -55,7 +47,7 @@ export function Scrolling({ children }: PropsWithChildren): ReactNode {
 }
 
 export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useTheme().line }} />;
+  return <View style={[styles.divider, fillOf(useTheme().line)]} />;
 }
 
 /** A card of rows with lines between them. */
@@ -74,19 +66,27 @@ export function Rows({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+export function SectionTitle({
+  title,
+  action,
+  style,
+}: {
+  title: string;
+  action?: ReactNode;
+  style?: ViewStyle;
+}): ReactNode {
   return (
-    <Inline spread style={styles.sectionTitle}>
+    <Inline spread style={[styles.sectionTitle, style]}>
       <Text variant="heading" role="heading" aria-level={2}>
         {title}
       </Text>
-      <View style={styles.sectionAction}>{action}</View>
+      {action ? <View style={styles.sectionAction}>{action}</View> : null}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  within: { maxWidth: '100%' },
+  divider: { height: 1 },
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },

@@ -1,13 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tappable } from './buttons';
 import { type Glyph, Icon, IconTile } from './icon';
-import { Inline, Stack } from './layout';
 import { Text } from './text';
 import type { Tone } from './theme';
 
-interface Props extends PropsWithChildren {
+interface Props extends Pick<ViewProps, 'children' | 'role' | 'aria-checked'> {
   title: string;
   subtitle?: ReactNode;
   icon?: Glyph;
@@ -19,52 +18,64 @@ interface Props extends PropsWithChildren {
 }
 
 /** One line of a list. Children go under the subtitle. */
-export function Row({ title, subtitle, icon, tone, trailing, chevron, onPress, children }: Props): ReactNode {
-  const content = (
-    <Inline gap={12} style={styles.row}>
-      {icon && <IconTile glyph={icon} tone={tone} />}
-      <Inline grow wrap gap={6}>
-        <Stack gap={2} style={styles.main}>
-          <Text variant="strong">{title}</Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-          {children}
-        </Stack>
-        {trailing ? (
-          <Stack gap={4} align="flex-end" style={styles.trailing}>
-            {trailing}
-          </Stack>
-        ) : null}
-      </Inline>
-      {chevron && <Icon glyph={ChevronRight} size={18} />}
-    </Inline>
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  chevron,
+  onPress,
+  children,
+  ...choice
+}: Props): ReactNode {
+  const Line = onPress ? Tappable : View;
+  const main = (
+    <View style={styles.main}>
+      <Text variant="strong">{title}</Text>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      {children}
+    </View>
   );
-  return onPress ? <Tappable onPress={() => onPress()}>{content}</Tappable> : content;
+  return (
+    <Line onPress={() => onPress?.()} style={styles.row} {...choice}>
+      {icon && <IconTile glyph={icon} tone={tone} />}
+      {trailing ? (
+        <View style={styles.sideBySide}>
+          {main}
+          <View style={styles.trailing}>{trailing}</View>
+        </View>
+      ) : (
+        main
+      )}
+      {chevron && <Icon glyph={ChevronRight} size={18} />}
+    </Line>
+  );
 }
 
 /** A label with its value, which can open something. */
 export function ValueRow({ label, value, onPress }: { label: string; value: string; onPress?(): void }): ReactNode {
-  const content = (
-    <Inline style={styles.row}>
-      <Inline grow wrap>
-        <Text>{label}</Text>
-        <Text color="muted" align="right" style={styles.trailing}>
-          {value}
-        </Text>
-      </Inline>
-      {onPress && <Icon glyph={ChevronRight} size={18} />}
-    </Inline>
+  const texts = (
+    <View style={styles.sideBySide}>
+      <Text>{label}</Text>
+      <Text color="muted" align="right" style={styles.trailing}>
+        {value}
+      </Text>
+    </View>
   );
-  return onPress ? (
-    <Tappable aria-label={`${label}: ${value}`} onPress={() => onPress()}>
-      {content}
+  if (!onPress) return <View style={styles.row}>{texts}</View>;
+  return (
+    <Tappable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={[styles.row, styles.close]}>
+      {texts}
+      <Icon glyph={ChevronRight} size={18} />
     </Tappable>
-  ) : (
-    content
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: 10 },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  trailing: { marginLeft: 'auto' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
+  close: { gap: 8 },
+  sideBySide: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120, maxWidth: '100%', gap: 2 },
+  trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 4 },
 });

@@ -8,3 +8,6 @@ export function styleFor<Value, Style extends TextStyle>(create: (value: Value) 
     return styles.get(value) as Style;
   };
 }
+
+export const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
+export const edgeOf = styleFor((borderColor: string) => ({ borderColor }));

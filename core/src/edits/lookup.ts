@@ -31,8 +31,9 @@ export function answerFrom<Result>(books: Books, lookup: Lookup<Result>): Result
 }
 
 function matching(books: Books, { kind, filter }: Question): object[] {
-  const candidates = typeof filter.id === 'string' ? [books[kind].get(filter.id)] : books[kind].values();
-  let found: object[] = [...candidates].filter((record) => record !== undefined);
+  const records: ReadonlyMap<string, object> = books[kind];
+  let found =
+    typeof filter.id === 'string' ? [records.get(filter.id)].filter((one) => one !== undefined) : [...records.values()];
   for (const [field, condition] of Object.entries(filter)) {
     const passes = testFor(condition);
     found = found.filter((record) => passes((record as Record<string, unknown>)[field]));

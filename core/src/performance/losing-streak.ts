@@ -1,19 +1,13 @@
-import { groupBy } from '../collections';
-import { moneyIn, totalsByCarAndMonth } from '../finances/totals';
-import type { Books } from '../records/books';
-import { addMonths, type Day, earlierOf, type Month, monthOf, monthPeriod } from '../time/days';
+import type { CarMoney } from '../records/indexes';
+import { addMonths, type Day, earlierOf, type Month, monthOf, monthPeriod, monthsOf } from '../time/days';
+import { totalsWithin } from './car-books';
 
 const MONTHS = 3;
 
-/** The cars that lost money in each of the three months up to this one. A month still under way is not judged. */
-export function carsOnLosingStreak(books: Books, month: Month, today: Day, currency: string): Set<string | null> {
+/** Whether a car lost money in each of the three months up to this one. A month still under way is not judged. */
+export function isOnLosingStreak(money: CarMoney, month: Month, today: Day, currency: string): boolean {
   const last = earlierOf(month, addMonths(monthOf(today), -1));
-  const period = { from: monthPeriod(addMonths(last, 1 - MONTHS)).from, to: monthPeriod(last).to };
-  const losses = groupBy(
-    totalsByCarAndMonth(moneyIn(books, period), period, currency).filter(({ net }) => net < 0),
-    ({ vehicleId }) => vehicleId,
-  );
-  return new Set(
-    [...losses].filter(([vehicleId, { length }]) => vehicleId && length === MONTHS).map(([vehicleId]) => vehicleId),
+  return monthsOf(addMonths(last, 1 - MONTHS), last).every(
+    (each) => totalsWithin(money, monthPeriod(each), currency).net < 0,
   );
 }

@@ -1,8 +1,8 @@
-import { sumTotals, totalsByCarAndMonth } from '../finances/totals';
 import type { Cents } from '../money/cents';
+import { tripsTouching } from '../records/indexes';
 import { dayNumber, daysBetween, type Period } from '../time/days';
 import { nightsOf } from '../trips/trip-days';
-import { type CarBooks, ownedSince } from './car-books';
+import { type CarBooks, ownedSince, totalsWithin } from './car-books';
 
 export interface Occupancy {
   booked: number;
@@ -25,13 +25,13 @@ export function occupancyOf(books: CarBooks, period: Period, currency: string): 
   const { saleDate } = books.car;
   mark(FREE, indexOf(ownedSince(books) ?? period.from), saleDate ? indexOf(saleDate) : nights.length);
   for (const block of books.blocks) mark(UNAVAILABLE, indexOf(block.startDate), indexOf(block.endDate) + 1);
-  for (const trip of books.trips) {
+  for (const trip of tripsTouching(books.trips, period)) {
     if (!trip.cancelledAt) mark(BOOKED, indexOf(trip.pickupLocal), indexOf(trip.pickupLocal) + nightsOf(trip));
   }
 
   const count = (state: number): number => nights.reduce((sum, night) => sum + Number(night === state), 0);
   const booked = count(BOOKED);
-  const { income } = sumTotals(totalsByCarAndMonth({ ...books, expenses: [] }, period, currency));
+  const { income } = totalsWithin(books, period, currency);
   return {
     booked,
     available: booked + count(FREE),

@@ -1,5 +1,7 @@
-import { sumTotals, totalsByCarAndMonth } from '../finances/totals';
+import { sumOf } from '../collections';
 import type { Cents } from '../money/cents';
+import { entriesByDayEarned } from '../reports/by-day-earned';
+import type { Sum } from '../reports/entry';
 import { ALL_TIME, addDays, type Day, daysBetween, laterOf } from '../time/days';
 import { type CarBooks, ownedSince } from './car-books';
 
@@ -23,17 +25,19 @@ export interface Payback {
 const PACE_DAYS = 180;
 export const LEAST_PACE_DAYS = 60;
 
+/** A loan's principal pays off the price, which would otherwise count twice. */
+function towardPrice({ category, amount, parts }: Sum): Cents {
+  if (!category) return amount;
+  return category === 'loan' ? -parts.interest : -amount;
+}
+
 /** How much of its price a car had earned back by a day. Absent if the price is not known. */
 export function paybackOf(books: CarBooks, until: Day, currency: string): Payback | undefined {
   const { purchasePrice: price, salePrice, saleDate } = books.car;
   if (!price) return undefined;
 
-  // The principal pays off the price, which would otherwise count twice.
-  const expenses = books.expenses.map((cost) =>
-    cost.category === 'loan' ? { ...cost, amount: cost.interest ?? 0 } : cost,
-  );
   const earnedSince = (from: Day): Cents =>
-    from > until ? 0 : sumTotals(totalsByCarAndMonth({ ...books, expenses }, { from, to: until }, currency)).net;
+    from > until ? 0 : sumOf(entriesByDayEarned(books, { from, to: until }, currency), towardPrice);
   const since = ownedSince(books) ?? until;
   const isSold = saleDate ? saleDate <= until : salePrice !== null;
   const earned = earnedSince(since);

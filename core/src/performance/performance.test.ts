@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { someBooks } from '../../../test/books';
 import { monthPeriod } from '../time/days';
 import { carBooks } from './car-books';
-import { carsOnLosingStreak } from './losing-streak';
+import { isOnLosingStreak } from './losing-streak';
 import { occupancyOf } from './occupancy';
 import { paybackOf } from './payback';
 import { runningCostOf } from './running-cost';
@@ -70,10 +70,10 @@ test('payback counts a loan’s interest but not its principal: 2,000 of 10,000 
 });
 
 test('a car is pointed out after three whole months of losses, not two', () => {
-  const { host, spend } = aCar({});
-  const losing = () => [...carsOnLosingStreak(host.books, '2027-01', '2027-01-07', 'USD')];
+  const { books, spend } = aCar({});
+  const isLosing = () => isOnLosingStreak(books(), '2027-01', '2027-01-07', 'USD');
   for (const day of ['2026-11-03', '2026-12-03', '2027-01-03']) spend(day, '50');
-  expect(losing()).toEqual([]);
+  expect(isLosing()).toBe(false);
   spend('2026-10-03', '50');
-  expect(losing()).toEqual([host.car.id]);
+  expect(isLosing()).toBe(true);
 });

@@ -1,9 +1,9 @@
-import { sumTotals, totalsByCarAndMonth } from '../finances/totals';
 import type { Cents } from '../money/cents';
-import { daysBetween, type Period } from '../time/days';
+import { between } from '../time/between';
+import { addDays, daysBetween, type Period } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { OdometerReading } from '../vehicles/odometer';
-import type { CarBooks } from './car-books';
+import { type CarBooks, totalsWithin } from './car-books';
 
 export interface RunningCost {
   /** From the first to the last reading, so that the costs and the distance cover the same days. */
@@ -22,13 +22,13 @@ export function runningCostOf(
   period: Period,
   currency: string,
 ): RunningCost | undefined {
-  const within = readings.filter(({ at }) => dayOf(at) >= period.from && dayOf(at) <= period.to);
+  const within = between(readings, period.from, addDays(period.to, 1));
   const [first, last] = [within[0], within.at(-1)];
   if (!first || !last || daysBetween(first.at, last.at) < LEAST_MEASURED_DAYS || last.mileage <= first.mileage)
     return undefined;
 
   const measured = { from: dayOf(first.at), to: dayOf(last.at) };
   const distance = last.mileage - first.mileage;
-  const { expenses } = sumTotals(totalsByCarAndMonth(books, measured, currency));
+  const { expenses } = totalsWithin(books, measured, currency);
   return { measured, distance, expenses, perUnit: Math.round(expenses / distance) };
 }

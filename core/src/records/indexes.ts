@@ -1,7 +1,7 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import { groupBy, memoized } from '../collections';
 import type { Expense } from '../expenses/expense';
-import { ALL_TIME, addDays, dayNumber, earlierOf, laterOf, type Period } from '../time/days';
+import { ALL_TIME, addDays, dayNumber, type Period } from '../time/days';
 import type { Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import type { Books } from './books';
@@ -11,12 +11,37 @@ import type { Books } from './books';
 type OfCar = { vehicleId: string | null };
 const none: never[] = [];
 
-const byCar = memoized((records: ReadonlyMap<string, OfCar>) =>
-  groupBy(records.values(), ({ vehicleId }) => vehicleId),
-);
+const groupsByFirstRecord = new WeakMap<OfCar, OfCar[]>();
 
+const byCar = memoized((records: ReadonlyMap<string, OfCar>) => {
+  const groups = groupBy(records.values(), ({ vehicleId }) => vehicleId);
+  for (const [vehicleId, group] of groups) {
+    const first = group[0] as OfCar;
+    const known = groupsByFirstRecord.get(first);
+    if (known?.length === group.length && known.every((record, at) => record === group[at]))
+      groups.set(vehicleId, known);
+    else groupsByFirstRecord.set(first, group);
+  }
+  return groups;
+});
+
+/** It is the same array until one of its records changes, so an edit spares what is `memoized` for other cars. */
 export function ofCar<Item extends OfCar>(records: ReadonlyMap<string, Item>, vehicleId: string | null): Item[] {
   return (byCar(records).get(vehicleId) ?? none) as Item[];
+}
+
+export interface CarMoney {
+  trips: Trip[];
+  adjustments: Adjustment[];
+  expenses: Expense[];
+}
+
+export function moneyOfCar({ trips, adjustments, expenses }: Books, vehicleId: string | null): CarMoney {
+  return {
+    trips: ofCar(trips, vehicleId),
+    adjustments: ofCar(adjustments, vehicleId),
+    expenses: ofCar(expenses, vehicleId),
+  };
 }
 
 const byTrip = memoized((adjustments: Books['adjustments']) => groupBy(adjustments.values(), ({ tripId }) => tripId));
@@ -25,21 +50,19 @@ export function ofTrip(adjustments: Books['adjustments'], tripId: string): Adjus
   return byTrip(adjustments).get(tripId) ?? none;
 }
 
-function indexByDays<Item>(
-  firstDayOf: (record: Item) => string,
-  lastDayOf: (record: Item) => string,
-): (records: ReadonlyMap<string, Item>, period: Period) => Item[] {
-  const indexOf = memoized((records: ReadonlyMap<string, Item>) => {
-    const all = [...records.values()];
-    const [firstDays, lastDays] = [new Int32Array(all.length), new Int32Array(all.length)];
-    all.forEach((record, at) => {
-      firstDays[at] = dayNumber(firstDayOf(record));
-      lastDays[at] = dayNumber(lastDayOf(record));
-    });
-    return { all, firstDays, lastDays };
+type Items<Item> = { values(): Iterable<Item> };
+
+/** Makes a search for the items with a day in a period, given the numbers of each one's first and last day. */
+export function indexByDays<Item>(
+  firstDayOf: (item: Item) => number,
+  lastDayOf: (item: Item) => number,
+): (items: Items<Item>, period: Period) => Item[] {
+  const indexOf = memoized((items: Items<Item>) => {
+    const all = [...items.values()];
+    return { all, firstDays: all.map(firstDayOf), lastDays: all.map(lastDayOf) };
   });
-  return (records, period) => {
-    const { all, firstDays, lastDays } = indexOf(records);
+  return (items, period) => {
+    const { all, firstDays, lastDays } = indexOf(items);
     const [from, to] = [dayNumber(period.from), dayNumber(period.to)];
     return all.filter((_, at) => (firstDays[at] as number) <= to && (lastDays[at] as number) >= from);
   };
@@ -47,14 +70,14 @@ function indexByDays<Item>(
 
 /** The trips with a day in a period, counting from the pickup, or an earlier cancellation, to the return. */
 export const tripsTouching = indexByDays<Trip>(
-  ({ pickupLocal, cancelledOn }) => (cancelledOn ? earlierOf(cancelledOn, pickupLocal) : pickupLocal),
+  ({ pickupLocal, cancelledOn }) => Math.min(dayNumber(pickupLocal), cancelledOn ? dayNumber(cancelledOn) : Infinity),
   // When the clocks go back, a return can read earlier than its pickup.
-  ({ pickupLocal, returnLocal }) => laterOf(pickupLocal, returnLocal),
+  ({ pickupLocal, returnLocal }) => Math.max(dayNumber(pickupLocal), dayNumber(returnLocal)),
 );
 
 export const expensesTouching = indexByDays<Expense>(
-  ({ startDate }) => startDate,
-  ({ endDate }) => endDate,
+  ({ startDate }) => dayNumber(startDate),
+  ({ endDate }) => dayNumber(endDate),
 );
 
 /** The trips that are due back after a moment, the cancelled ones too. */

@@ -1,10 +1,12 @@
 import type { Account } from '../account/account';
-import { isSame, sortBy } from '../collections';
-import { servicesByCar } from '../maintenance/service-history';
+import { isSame, memoized, sortBy } from '../collections';
+import type { Maintenance } from '../maintenance/maintenance';
+import { servicesOf } from '../maintenance/service-history';
 import type { Books } from '../records/books';
 import { ofCar } from '../records/indexes';
 import { addDays, type Day } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
+import type { OwnReminder } from './own-reminder';
 import { type Due, oilRoutine, ownRoutine, type Routine, registrationRoutine } from './routines';
 
 /** The most pressing first. */
@@ -37,17 +39,16 @@ export const isInUse = (car: Vehicle, today: Day): boolean =>
 export function remindersOf(books: ReminderBooks, account: Account, today: Day): Reminder[] {
   const reminders = [...books.vehicles.values()]
     .filter((car) => isInUse(car, today))
-    .flatMap((car) => {
-      const services = servicesByCar(books.maintenance).get(car.id) ?? [];
-      const own = sortBy(ofCar(books.ownReminders, car.id), ({ title }) => title).map((each) =>
-        ownRoutine(each, services),
-      );
-      return [oilRoutine(car, services), registrationRoutine(car), ...own].flatMap((routine) =>
-        latestRounds(routine, car, account, today),
-      );
-    });
+    .flatMap((car) => ofOneCar(car, servicesOf(books, car.id), ofCar(books.ownReminders, car.id), account, today));
   return sortBy(reminders, ({ state }) => reminderStates.indexOf(state));
 }
+
+const ofOneCar = memoized((car: Vehicle, services: Maintenance[], own: OwnReminder[], account: Account, today: Day) => {
+  const ownRoutines = sortBy(own, ({ title }) => title).map((each) => ownRoutine(each, services));
+  return [oilRoutine(car, services), registrationRoutine(car), ...ownRoutines].flatMap((routine) =>
+    latestRounds(routine, car, account, today),
+  );
+});
 
 function latestRounds(routine: Routine, car: Vehicle, account: Account, today: Day): Reminder[] {
   const leadDays = routine.kind === 'registration' ? account.registrationLeadDays : account.ownReminderLeadDays;

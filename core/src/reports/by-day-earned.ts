@@ -1,23 +1,52 @@
-import { expenseShares, incomeShares } from '../finances/shares';
+import { type Adjustment, adjustmentSpread } from '../adjustments/adjustment';
+import { memoized } from '../collections';
+import { type Expense, expenseSpread } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
-import { amountWithin } from '../money/spread';
-import type { Books } from '../records/books';
+import { amountWithin, daysWithin } from '../money/spread';
+import type { CarMoney } from '../records/indexes';
 import type { Period } from '../time/days';
-import { type Entry, entryOf, wholeParts } from './entry';
+import type { Trip } from '../trips/trip';
+import { tripSpread } from '../trips/trip-days';
+import { type Entry, entriesTouching, holdsMoney, wholeEntry } from './entry';
+
+const ofTrips = memoized((trips: Trip[]) =>
+  trips.map((record) => wholeEntry({ kind: 'trips', record }, tripSpread(record))).filter(holdsMoney),
+);
+const ofAdjustments = memoized((adjustments: Adjustment[]) =>
+  adjustments.map((record) => wholeEntry({ kind: 'adjustments', record }, adjustmentSpread(record))).filter(holdsMoney),
+);
+const ofExpenses = memoized((expenses: Expense[]) =>
+  expenses.map((record) => wholeEntry({ kind: 'expenses', record }, expenseSpread(record))).filter(holdsMoney),
+);
+
+export function entriesByDayEarned(
+  { trips, adjustments, expenses }: CarMoney,
+  period: Period,
+  currency: string,
+): Entry[] {
+  const coin = smallestCoin(currency);
+  return entriesTouching([ofTrips(trips), ofAdjustments(adjustments), ofExpenses(expenses)], period).map((whole) =>
+    whole.days === 1 ? whole : partWithin(whole, period, coin),
+  );
+}
 
 /** Each part is split by day just as its record is, so the parts of adjoining periods add up too. */
-export function entriesByDayEarned(books: Books, period: Period, currency: string): Entry[] {
-  const coin = smallestCoin(currency);
-  return [...incomeShares(books, period, currency), ...expenseShares(books, period, currency)].map((share) => {
-    const whole = wholeParts(share);
-    if (share.days === share.spread.days) return entryOf(share, whole);
-    const within = (amount: Cents): Cents => amountWithin({ ...share.spread, amount }, period, coin);
-    return entryOf(share, {
-      reimbursements: within(whole.reimbursements),
-      otherIncome: within(whole.otherIncome),
-      salesTax: within(whole.salesTax),
-      platformFee: within(whole.platformFee),
-      interest: within(whole.interest),
-    });
-  });
+function partWithin(whole: Entry, period: Period, coin: Cents): Entry {
+  const { spread, parts } = whole;
+  const days = daysWithin(spread, period);
+  if (days === whole.days) return whole;
+  const within = (amount: Cents): Cents => amount && amountWithin({ ...spread, amount }, period, coin);
+  return {
+    ...whole,
+    days,
+    amount: within(whole.amount),
+    parts: {
+      reimbursements: within(parts.reimbursements),
+      otherIncome: within(parts.otherIncome),
+      salesTax: within(parts.salesTax),
+      platformFee: within(parts.platformFee),
+      interest: within(parts.interest),
+      unsplitLoan: within(parts.unsplitLoan),
+    },
+  };
 }

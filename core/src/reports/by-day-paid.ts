@@ -1,15 +1,15 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import { groupBy, memoized, sortBy, sumOf } from '../collections';
-import type { Share } from '../finances/shares';
+import type { Expense } from '../expenses/expense';
 import type { Cents } from '../money/cents';
-import type { Books } from '../records/books';
+import type { Spread } from '../money/spread';
 import { derivedId } from '../records/derived-id';
-import { expensesTouching, tripsTouching } from '../records/indexes';
+import { type CarMoney, tripsTouching } from '../records/indexes';
 import type { Day, Period } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import { tripEarnings } from '../trips/trip-days';
-import { type Entry, entryOf, NO_PARTS, type Parts, tripParts, wholeParts } from './entry';
+import { type Entry, entriesTouching, holdsMoney, NO_PARTS, type Parts, tripParts, wholeEntry } from './entry';
 import { includes } from './periods';
 
 interface Payment {
@@ -18,20 +18,15 @@ interface Payment {
   isDayAssumed?: boolean;
 }
 
-const onDay = (firstDay: Day, amount: Cents): Omit<Share, 'kind' | 'record'> => ({
-  spread: { firstDay, days: 1, amount },
-  days: 1,
-  amount,
-});
+const onDay = (firstDay: Day, amount: Cents): Spread => ({ firstDay, days: 1, amount });
 
-/** By trip. A platform pays these out as it would the trip's rent; any other adjustment is cash on its own date. */
-const cancellationPay = memoized(({ trips, adjustments }: Books): Map<string | null, Adjustment[]> => {
-  const pay = [...adjustments.values()].filter(
-    ({ id, tripId, imported }) =>
-      imported && tripId && trips.get(tripId)?.cancelledAt && id === derivedId(tripId, 'cancellation'),
+/** A platform pays this out as it would the trip's rent; any other adjustment is cash on its own date. */
+function cancellationPay({ id: tripId, cancelledAt }: Trip, adjustments: Adjustment[]): Adjustment[] {
+  if (!cancelledAt) return [];
+  return adjustments.filter(
+    (each) => each.imported && each.tripId === tripId && each.id === derivedId(tripId, 'cancellation'),
   );
-  return groupBy(pay, ({ tripId }) => tripId);
-});
+}
 
 const paidDayOf = ({ paidOn, returnLocal }: Trip): Day => paidOn ?? dayOf(returnLocal);
 
@@ -75,41 +70,40 @@ function tripEntries(record: Trip, earnings: Cents): Entry[] {
       salesTax: paid.salesTax - before.salesTax,
       platformFee: paid.platformFee - before.platformFee,
       interest: 0,
+      unsplitLoan: 0,
     };
-    return entryOf({ kind: 'trips', record, ...onDay(date, amount) }, parts, isDayAssumed);
+    return wholeEntry({ kind: 'trips', record }, onDay(date, amount), parts, isDayAssumed);
   });
 }
 
-/** Money counts whole, on the day it moved. For an expense that is its first day. */
-export function entriesByDayPaid(books: Books, period: Period): Entry[] {
-  const pay = cancellationPay(books);
+const ofIncome = memoized((trips: Trip[], adjustments: Adjustment[]): Entry[] => {
   const entries: Entry[] = [];
-  const addWhole = (share: Share): number => entries.push(entryOf(share, wholeParts(share)));
+  const paidApart = new Set(adjustments);
+  for (const trip of trips) {
+    const pay = cancellationPay(trip, adjustments);
+    for (const each of pay) paidApart.delete(each);
+    entries.push(...tripEntries(trip, tripEarnings(trip, pay)));
+  }
+  for (const record of paidApart)
+    entries.push(wholeEntry({ kind: 'adjustments', record }, onDay(record.date, record.amount)));
+  return entries.filter(holdsMoney);
+});
 
-  for (const trip of books.trips.values()) {
-    if (!includes(period, paidDayOf(trip)) && !trip.payments.some(({ date }) => includes(period, date))) continue;
-    for (const entry of tripEntries(trip, tripEarnings(trip, pay.get(trip.id) ?? [])))
-      if (includes(period, entry.spread.firstDay)) entries.push(entry);
-  }
-  for (const record of books.adjustments.values()) {
-    if (includes(period, record.date) && !pay.get(record.tripId)?.includes(record))
-      addWhole({ kind: 'adjustments', record, ...onDay(record.date, record.amount) });
-  }
-  for (const record of expensesTouching(books.expenses, period)) {
-    if (includes(period, record.startDate))
-      addWhole({ kind: 'expenses', record, ...onDay(record.startDate, record.amount) });
-  }
-  return entries;
+const ofExpenses = memoized((expenses: Expense[]) =>
+  expenses
+    .map((record) => wholeEntry({ kind: 'expenses', record }, onDay(record.startDate, record.amount)))
+    .filter(holdsMoney),
+);
+
+/** Money counts whole, on the day it moved. For an expense that is its first day. */
+export function entriesByDayPaid({ trips, adjustments, expenses }: CarMoney, period: Period): Entry[] {
+  return entriesTouching([ofIncome(trips, adjustments), ofExpenses(expenses)], period);
 }
 
 /** What is still owed on each trip that ended in a period. */
-export function unpaidTrips(books: Books, period: Period): { record: Trip; amount: Cents }[] {
-  const pay = cancellationPay(books);
-  return tripsTouching(books.trips, period)
+export function unpaidAmounts({ trips, adjustments }: CarMoney, period: Period): Cents[] {
+  return tripsTouching(trips, period)
     .filter(({ payoutState, returnLocal }) => payoutState === 'pending' && includes(period, dayOf(returnLocal)))
-    .map((record) => ({
-      record,
-      amount: tripEarnings(record, pay.get(record.id) ?? []) - sumOf(record.payments, ({ amount }) => amount),
-    }))
-    .filter(({ amount }) => amount !== 0);
+    .map((trip) => tripEarnings(trip, cancellationPay(trip, adjustments)) - sumOf(trip.payments, (each) => each.amount))
+    .filter((amount) => amount !== 0);
 }

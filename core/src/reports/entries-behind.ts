@@ -1,9 +1,9 @@
+import { joined } from '../collections';
 import type { Books } from '../records/books';
 import type { Period } from '../time/days';
-import type { Entry } from './entry';
+import { type Entry, onSide } from './entry';
 import { type LineKey, lines } from './lines';
-import { onSide } from './report';
-import { coveredBy, entriesIn, type ReportScope } from './scope';
+import { carsCovered, entriesOfCar, type ReportScope } from './scope';
 
 /** Picks out any total that the app shows. */
 export interface TotalQuery extends Partial<ReportScope> {
@@ -17,10 +17,11 @@ export interface TotalQuery extends Partial<ReportScope> {
 /** The records behind a total, each with the amount that it adds to it. */
 export function entriesBehind(books: Books, query: TotalQuery, currency: string): Entry[] {
   const { period, basis = 'earned', vehicleIds = [], vehicleId, only, line } = query;
-  const entries = onSide(entriesIn(books, period, basis, currency), only)
-    .filter(coveredBy(vehicleIds))
-    .filter(({ record }) => vehicleId === undefined || record.vehicleId === vehicleId);
+  const cars = carsCovered(books, vehicleIds).filter((id) => vehicleId === undefined || id === vehicleId);
+  const entries = onSide(joined(cars.map((id) => entriesOfCar(books, id, { period, basis }, currency))), only);
   if (!line) return entries;
   const { amountOf } = lines[line];
-  return entries.filter(amountOf).map((entry) => ({ ...entry, amount: amountOf(entry) }));
+  return entries
+    .filter(amountOf)
+    .map((entry) => (amountOf(entry) === entry.amount ? entry : { ...entry, amount: amountOf(entry) }));
 }

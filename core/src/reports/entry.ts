@@ -1,5 +1,11 @@
+import type { Adjustment } from '../adjustments/adjustment';
+import { joined } from '../collections';
+import type { Category, Expense } from '../expenses/expense';
 import type { Share } from '../finances/shares';
 import type { Cents } from '../money/cents';
+import type { Spread } from '../money/spread';
+import { indexByDays } from '../records/indexes';
+import { dayNumber, type Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 
 /** What reports tell apart in an amount. */
@@ -11,19 +17,61 @@ export interface Parts {
   /** Already taken off the amount. */
   platformFee: Cents;
   interest: Cents;
+  /** Loan payments that state no interest. */
+  unsplitLoan: Cents;
+}
+
+export interface Sum {
+  /** Null for income. */
+  category: Category | null;
+  amount: Cents;
+  parts: Parts;
 }
 
 /** A record's money in a period, on one basis. Every figure of a report is a sum over entries. */
-export type Entry = Share & {
-  parts: Parts;
-  /** Nobody knows when the trip was paid, so its return date stands in. */
-  isDayAssumed: boolean;
+export type Entry = Share &
+  Sum & {
+    /** Nobody knows when the trip was paid, so its return date stands in. */
+    isDayAssumed: boolean;
+  };
+
+type Source =
+  { kind: 'trips'; record: Trip } | { kind: 'adjustments'; record: Adjustment } | { kind: 'expenses'; record: Expense };
+
+export const NO_PARTS: Parts = {
+  reimbursements: 0,
+  otherIncome: 0,
+  salesTax: 0,
+  platformFee: 0,
+  interest: 0,
+  unsplitLoan: 0,
 };
 
-export const NO_PARTS: Parts = { reimbursements: 0, otherIncome: 0, salesTax: 0, platformFee: 0, interest: 0 };
+export function wholeEntry(
+  source: Source,
+  spread: Spread,
+  parts = partsOf(source, spread.amount),
+  isDayAssumed = false,
+): Entry {
+  const { kind, record } = source;
+  const category = kind === 'expenses' ? record.category : null;
+  return { kind, record, spread, days: spread.days, category, amount: spread.amount, parts, isDayAssumed } as Entry;
+}
 
-export function entryOf({ kind, record, spread, days, amount }: Share, parts: Parts, isDayAssumed = false): Entry {
-  return { kind, record, spread, days, amount, parts, isDayAssumed } as Entry;
+export const holdsMoney = ({ amount, parts }: Entry): boolean => amount !== 0 || Object.values(parts).some(Boolean);
+
+const touching = indexByDays<Entry>(
+  ({ spread }) => dayNumber(spread.firstDay),
+  ({ spread }) => dayNumber(spread.firstDay) + spread.days - 1,
+);
+
+/** The entries of these lists that have a day in a period. */
+export function entriesTouching(lists: Entry[][], period: Period): Entry[] {
+  return joined(lists.map((entries) => touching(entries, period)));
+}
+
+export function onSide(entries: Entry[], only: 'income' | 'expenses' | undefined): Entry[] {
+  return only ? entries.filter(({ kind }) => (kind === 'expenses') === (only === 'expenses')) : entries;
 }
 
 // These are column titles of Turo's trip export.
@@ -47,11 +95,11 @@ export function tripParts({ breakdown, platformFee, cancelledAt }: Trip, earning
   return parts;
 }
 
-/** The parts of a share's whole record. */
-export function wholeParts({ kind, record, spread }: Share): Parts {
-  if (kind === 'trips') return tripParts(record, spread.amount);
-  if (kind === 'adjustments') return { ...NO_PARTS, otherIncome: record.amount };
-  return record.category === 'loan' && record.interest ? { ...NO_PARTS, interest: record.interest } : NO_PARTS;
+function partsOf({ kind, record }: Source, amount: Cents): Parts {
+  if (kind === 'trips') return tripParts(record, amount);
+  if (kind === 'adjustments') return { ...NO_PARTS, otherIncome: amount };
+  if (record.category !== 'loan') return NO_PARTS;
+  return record.interest === null ? { ...NO_PARTS, unsplitLoan: amount } : { ...NO_PARTS, interest: record.interest };
 }
 
 /** `2 of 4 nights`, for a record that a period holds only part of. */

@@ -1,17 +1,15 @@
 import { type Category, categories, categoryNames } from '../expenses/expense';
 import type { Cents } from '../money/cents';
-import type { Entry } from './entry';
+import type { Sum } from './entry';
 
 /** A named figure, and what any entry adds to it. A total and the list behind it both come from this. */
 interface Line {
   name: string;
-  amountOf(entry: Entry): Cents;
+  amountOf(entry: Sum): Cents;
 }
 
-const income = ({ kind, amount }: Entry): Cents => (kind === 'expenses' ? 0 : amount);
-const spent = ({ kind, record, amount }: Entry, category: Category): Cents =>
-  kind === 'expenses' && record.category === category ? amount : 0;
-const isSplit = ({ kind, record }: Entry): boolean => kind === 'expenses' && record.interest !== null;
+const income = ({ category, amount }: Sum): Cents => (category ? 0 : amount);
+const spent = ({ category, amount }: Sum, on: Category): Cents => (category === on ? amount : 0);
 
 const categoryLines = Object.fromEntries(
   categories.map((category): [Category, Line] => [
@@ -38,10 +36,10 @@ export const lines = {
     amountOf: (entry) => spent(entry, 'repair') + spent(entry, 'maintenance'),
   },
   licences: { name: 'Taxes and licenses', amountOf: (entry) => spent(entry, 'registration') },
-  unsplitLoans: { name: 'Loan payments not split', amountOf: (entry) => (isSplit(entry) ? 0 : spent(entry, 'loan')) },
+  unsplitLoans: { name: 'Loan payments not split', amountOf: ({ parts }) => parts.unsplitLoan },
   principal: {
     name: 'Loan principal',
-    amountOf: (entry) => (isSplit(entry) ? spent(entry, 'loan') - entry.parts.interest : 0),
+    amountOf: (entry) => spent(entry, 'loan') - entry.parts.interest - entry.parts.unsplitLoan,
   },
   otherExpenses: { name: 'Other expenses', amountOf: (entry) => spent(entry, 'other') },
   salesTax: { name: 'Sales tax passed to you', amountOf: ({ parts }) => parts.salesTax },

@@ -1,17 +1,20 @@
 import type { Account } from '../account/account';
-import { groupBy, sumOf } from '../collections';
+import { joined, memoized, sumOf } from '../collections';
 import { categories } from '../expenses/expense';
-import { totalsOfShares } from '../finances/shares';
-import type { Totals } from '../finances/totals';
+import { sumTotals, type Totals } from '../finances/totals';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
+import { moneyOfCar } from '../records/indexes';
 import { type Day, earlierOf, type Period } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
-import { unpaidTrips } from './by-day-paid';
-import type { Entry } from './entry';
+import { unpaidAmounts } from './by-day-paid';
+import { type Entry, onSide, type Sum } from './entry';
 import { incomeLines, type LineKey, lines } from './lines';
 import { periodBefore } from './periods';
-import { coveredBy, entriesIn, type ReportScope } from './scope';
+import { carsCovered, entriesOfCar, type ReportScope } from './scope';
+import { sumsByCategory, totalsOf } from './sums';
+
+type ByCar = Map<string | null, Entry[]>;
 
 export interface LineTotal {
   key: LineKey;
@@ -34,6 +37,8 @@ export interface Report extends ReportScope {
   account: Account;
   preparedOn: Day;
   entries: Entry[];
+  /** The entries, added up by category. */
+  sums: Sum[];
   total: Totals;
   before: Totals & { period: Period };
   income: LineTotal[];
@@ -49,60 +54,59 @@ export interface Report extends ReportScope {
 
 export function buildReport(books: Books, scope: ReportScope, account: Account, today: Day): Report {
   const { period, basis, vehicleIds } = scope;
-  const isCovered = coveredBy(vehicleIds);
-  const ofFleet = entriesIn(books, period, basis, account.currency);
-  const entries = ofFleet.filter(isCovered);
-  const earlier = entriesIn(books, periodBefore(period), basis, account.currency).filter(isCovered);
-  const others = ofFleet.filter((entry) => !isCovered(entry));
-  const withNoCar = totalsOfShares(others.filter(({ record }) => !record.vehicleId));
-  const cars = carsIn(books, scope);
+  const covered = carsCovered(books, vehicleIds);
+  const entriesOf = (cars: (string | null)[], within: Period): ByCar =>
+    new Map(cars.map((id) => [id, entriesOfCar(books, id, { period: within, basis }, account.currency)]));
+  const now = entriesOf(covered, period);
+  const before = entriesOf(covered, periodBefore(period));
+  const others = entriesOf(
+    carsCovered(books).filter((id) => !now.has(id)),
+    period,
+  );
+  const entries = joined([...now.values()]);
+  const sums = sumsByCategory(entries);
+  const sumsBefore = sumsByCategory(joined([...before.values()]));
   const soFar = { from: period.from, to: earlierOf(period.to, today) };
-  const unpaid = basis === 'paid' ? unpaidTrips(books, soFar).filter(isCovered) : [];
+  const unpaid = basis === 'paid' ? covered.flatMap((id) => unpaidAmounts(moneyOfCar(books, id), soFar)) : [];
+
+  function lineTotal(key: LineKey): LineTotal {
+    const { name, amountOf } = lines[key];
+    return { key, name, amount: sumOf(sums, amountOf), before: sumOf(sumsBefore, amountOf) };
+  }
 
   return {
     ...scope,
     account,
     preparedOn: today,
     entries,
-    total: totalsOfShares(entries),
-    before: { ...totalsOfShares(earlier), period: periodBefore(period) },
-    ...lineTotals(entries, earlier),
-    cars: carRows(cars, entries, earlier, vehicleIds.length > 0),
-    leftOut: {
-      otherCars: {
-        ...totalsOfShares(others.filter(({ record }) => record.vehicleId)),
-        count: books.vehicles.size - cars.length,
-      },
-      unassigned: withNoCar.income,
-      fleetWide: withNoCar.expenses,
-    },
+    sums,
+    total: totalsOf(sums),
+    before: { ...totalsOf(sumsBefore), period: periodBefore(period) },
+    income: incomeLines.map(lineTotal),
+    expenses: categories
+      .filter((key) => [...sums, ...sumsBefore].some(({ category }) => category === key))
+      .map(lineTotal),
+    cars: carRows(carsIn(books, scope), now, before, vehicleIds.length > 0),
+    leftOut: leftOut(others),
     assumedTrips: entries.filter(({ isDayAssumed }) => isDayAssumed).length,
-    unpaid: { trips: unpaid.length, amount: sumOf(unpaid, ({ amount }) => amount) },
+    unpaid: { trips: unpaid.length, amount: sumOf(unpaid, (amount) => amount) },
   };
 }
 
-function lineTotals(entries: Entry[], earlier: Entry[]): Pick<Report, 'income' | 'expenses'> {
-  const groupOf = ({ kind, record }: Entry): string => (kind === 'expenses' ? record.category : 'income');
-  const now = groupBy(entries, groupOf);
-  const before = groupBy(earlier, groupOf);
-
-  function totalOf(key: LineKey, group: string): LineTotal {
-    const sumIn = (groups: typeof now): Cents => sumOf(groups.get(group) ?? [], lines[key].amountOf);
-    return { key, name: lines[key].name, amount: sumIn(now), before: sumIn(before) };
-  }
-
-  return {
-    income: incomeLines.map((key) => totalOf(key, 'income')),
-    expenses: categories.filter((key) => now.has(key) || before.has(key)).map((key) => totalOf(key, key)),
-  };
+function leftOut(others: ByCar): Report['leftOut'] {
+  const ofCars = [...others].filter(([id]) => id).map(([, entries]) => totalsOf(entries));
+  const { income: unassigned, expenses: fleetWide } = totalsOf(others.get(null) ?? []);
+  return { otherCars: { ...sumTotals(ofCars), count: ofCars.length }, unassigned, fleetWide };
 }
+
+const byName = memoized((vehicles: Books['vehicles']) => {
+  const names = new Intl.Collator('en', { numeric: true });
+  return [...vehicles.values()].sort((a, b) => names.compare(carLabel(a), carLabel(b)));
+});
 
 /** In the order of their names. */
 export function carsIn({ vehicles }: Books, { vehicleIds }: ReportScope): Vehicle[] {
-  const names = new Intl.Collator('en', { numeric: true });
-  return [...vehicles.values()]
-    .filter(({ id }) => vehicleIds.length === 0 || vehicleIds.includes(id))
-    .sort((a, b) => names.compare(carLabel(a), carLabel(b)));
+  return byName(vehicles).filter(({ id }) => vehicleIds.length === 0 || vehicleIds.includes(id));
 }
 
 /** With the plate, which tells twins apart. */
@@ -110,25 +114,18 @@ export function carLabel({ name, plate }: Pick<Vehicle, 'name' | 'plate'>): stri
   return plate && !name.includes(plate) ? `${name} (${plate})` : name;
 }
 
-function carRows(cars: Vehicle[], entries: Entry[], earlier: Entry[], areChosen: boolean): CarRow[] {
-  const now = groupBy(entries, ({ record }) => record.vehicleId);
-  const before = groupBy(earlier, ({ record }) => record.vehicleId);
-
+function carRows(cars: Vehicle[], now: ByCar, before: ByCar, areChosen: boolean): CarRow[] {
   function rowOf(row: Omit<CarRow, keyof Totals | 'netBefore'>): CarRow {
-    const totalsIn = (byCar: typeof now): Totals => totalsOfShares(onSide(byCar.get(row.vehicleId) ?? [], row.only));
+    const totalsIn = (byCar: ByCar): Totals => totalsOf(onSide(byCar.get(row.vehicleId) ?? [], row.only));
     return { ...row, ...totalsIn(now), netBefore: totalsIn(before).net };
   }
 
   const ofCars = cars
-    .filter(({ id, status }) => areChosen || status !== 'inactive' || now.has(id) || before.has(id))
+    .filter(({ id, status }) => areChosen || status !== 'inactive' || now.get(id)?.length || before.get(id)?.length)
     .map(({ id, name, plate }) => rowOf({ vehicleId: id, name, plate }));
   const ofNoCar = [
     rowOf({ vehicleId: null, only: 'income', name: 'Unassigned', plate: null }),
     rowOf({ vehicleId: null, only: 'expenses', name: 'Fleet-wide', plate: null }),
   ];
   return [...ofCars, ...ofNoCar.filter(({ net, netBefore }) => net !== 0 || netBefore !== 0)];
-}
-
-export function onSide(entries: Entry[], only: CarRow['only']): Entry[] {
-  return only ? entries.filter(({ kind }) => (kind === 'expenses') === (only === 'expenses')) : entries;
 }

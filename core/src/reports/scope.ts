@@ -1,5 +1,5 @@
-import { memoized } from '../collections';
 import type { Books } from '../records/books';
+import { moneyOfCar } from '../records/indexes';
 import type { Period } from '../time/days';
 import { entriesByDayEarned } from './by-day-earned';
 import { entriesByDayPaid } from './by-day-paid';
@@ -19,25 +19,17 @@ export interface ReportScope {
   vehicleIds: string[];
 }
 
-export function coveredBy(vehicleIds: string[]): (item: { record: { vehicleId: string | null } }) => boolean {
-  const chosen = new Set<string | null>(vehicleIds);
-  return ({ record }) => chosen.size === 0 || chosen.has(record.vehicleId);
+/** Null stands for the records that have no car. */
+export function carsCovered({ vehicles }: Books, chosen: string[] = []): (string | null)[] {
+  return chosen.length > 0 ? [...new Set(chosen)] : [...vehicles.keys(), null];
 }
 
-function findEntries(books: Books, period: Period, basis: Basis, currency: string): Entry[] {
-  const entries = basis === 'paid' ? entriesByDayPaid(books, period) : entriesByDayEarned(books, period, currency);
-  return entries.filter(({ spread, parts }) => spread.amount !== 0 || Object.values(parts).some(Boolean));
-}
-
-const KEPT_PERIODS = 4;
-const keptEntries = memoized((_books: Books) => new Map<string, Entry[]>());
-
-/** The whole fleet's entries that hold any money. The last few are kept, as one report leads to many views of them. */
-export function entriesIn(books: Books, period: Period, basis: Basis, currency: string): Entry[] {
-  const kept = keptEntries(books);
-  const key = [period.from, period.to, basis, currency].join();
-  const entries = kept.get(key) ?? findEntries(books, period, basis, currency);
-  kept.set(key, entries);
-  for (const oldest of [...kept.keys()].slice(0, -KEPT_PERIODS)) kept.delete(oldest);
-  return entries;
+export function entriesOfCar(
+  books: Books,
+  vehicleId: string | null,
+  { period, basis }: Omit<ReportScope, 'vehicleIds'>,
+  currency: string,
+): Entry[] {
+  const money = moneyOfCar(books, vehicleId);
+  return basis === 'paid' ? entriesByDayPaid(money, period) : entriesByDayEarned(money, period, currency);
 }

@@ -50,7 +50,7 @@ const questions: [line: LineKey, why: string][] = [
 
 export function taxSummaryOf(books: Books, report: Report): TaxSummary {
   function itemOf(line: LineKey, detail: string): TaxItem {
-    return { source: { line }, name: lines[line].name, detail, amount: sumOf(report.entries, lines[line].amountOf) };
+    return { source: { line }, name: lines[line].name, detail, amount: sumOf(report.sums, lines[line].amountOf) };
   }
 
   function scheduleC(): ScheduleC {

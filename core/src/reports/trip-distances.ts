@@ -1,13 +1,11 @@
-import { groupBy, sumOf } from '../collections';
+import { sumOf } from '../collections';
 import type { Books } from '../records/books';
-import { tripsTouching } from '../records/indexes';
-import { earlierOf } from '../time/days';
-import { dayOf } from '../time/zones';
+import { ofCar, tripsTouching } from '../records/indexes';
+import { dayNumber, earlierOf } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { nightsOf } from '../trips/trip-days';
-import { sortOutReadings } from '../vehicles/odometer';
+import { canFollow } from '../vehicles/odometer';
 import type { Vehicle } from '../vehicles/vehicle';
-import { includes } from './periods';
 import { carsIn, type Report } from './report';
 
 export interface Driving {
@@ -25,12 +23,8 @@ export interface TripDistances {
 
 function distanceOf({ pickupLocal, returnLocal, startOdometer, endOdometer }: Trip): number | undefined {
   if (startOdometer === null || endOdometer === null) return undefined;
-  const readings = [
-    { at: pickupLocal, mileage: startOdometer },
-    { at: returnLocal, mileage: endOdometer },
-  ];
-  const { rejected } = sortOutReadings(readings, { mileage: 0, mileageOn: null });
-  return rejected.length > 0 ? undefined : endOdometer - startOdometer;
+  const isPlausible = canFollow({ at: pickupLocal, mileage: startOdometer }, { at: returnLocal, mileage: endOdometer });
+  return isPlausible ? endOdometer - startOdometer : undefined;
 }
 
 function drivingOn(trips: Trip[]): Driving {
@@ -46,12 +40,13 @@ function drivingOn(trips: Trip[]): Driving {
 /** Over the trips that have ended in the report's period. Nothing is estimated. */
 export function tripDistances(books: Books, report: Report): TripDistances {
   const soFar = { from: report.period.from, to: earlierOf(report.period.to, report.preparedOn) };
-  const ended = tripsTouching(books.trips, soFar).filter(
-    ({ cancelledAt, returnLocal }) => !cancelledAt && includes(soFar, dayOf(returnLocal)),
-  );
-  const byCar = groupBy(ended, ({ vehicleId }) => vehicleId);
+  const lastDay = dayNumber(soFar.to);
+  const endedTrips = ({ id }: Vehicle): Trip[] =>
+    tripsTouching(ofCar(books.trips, id), soFar).filter(
+      ({ cancelledAt, returnLocal }) => !cancelledAt && dayNumber(returnLocal) <= lastDay,
+    );
   const cars = carsIn(books, report)
-    .map((car) => ({ car, ...drivingOn(byCar.get(car.id) ?? []) }))
+    .map((car) => ({ car, ...drivingOn(endedTrips(car)) }))
     .filter(({ trips }) => trips > 0);
   const sum = (figure: keyof Driving): number => sumOf(cars, (car) => car[figure]);
   return {

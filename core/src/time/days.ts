@@ -34,7 +34,18 @@ export function dayNumber(text: string): number {
   return monthStart(monthNumber(text)) + twoDigits(text, 8) - 1;
 }
 
-export const dayFromNumber = (day: number): Day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+// Building a Date is slow, and the same few thousand days come up again and again.
+const daysByNumber = new Map<number, Day>();
+
+export function dayFromNumber(number: number): Day {
+  let day = daysByNumber.get(number);
+  if (!day) {
+    day = new Date(number * DAY_MS).toISOString().slice(0, 10);
+    if (day >= ALL_TIME.from && day <= ALL_TIME.to) daysByNumber.set(number, day);
+  }
+  return day;
+}
+
 export const monthFromNumber = (month: number): Month => monthOf(dayFromNumber(monthStart(month)));
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);

@@ -1,9 +1,10 @@
 import type { Adjustment } from '../adjustments/adjustment';
-import { memoized, sortBy, sumOf } from '../collections';
+import { joined, memoized, sortBy, sumOf } from '../collections';
 import type { Expense } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
-import { ofCar, ofTrip } from '../records/indexes';
+import { moneyOfCar, ofCar } from '../records/indexes';
+import { between } from '../time/between';
 import type { LocalTime } from '../time/zones';
 import type { Trip } from '../trips/trip';
 
@@ -42,20 +43,8 @@ const tollsAmong = memoized((expenses: Expense[]) => {
 /** They belong to no trip until they are given a car. */
 export const tollsWithoutCar = (expenses: Books['expenses']): Toll[] => tollsAmong(ofCar(expenses, null));
 
-function countBefore(tolls: Toll[], time: LocalTime): number {
-  let [low, high] = [0, tolls.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((tolls[middle]?.at ?? time) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function tollsDuring(trip: Trip, expenses: Books['expenses']): Toll[] {
-  if (trip.cancelledAt || !trip.vehicleId) return [];
-  const tolls = tollsAmong(ofCar(expenses, trip.vehicleId));
-  return tolls.slice(countBefore(tolls, trip.pickupLocal), countBefore(tolls, trip.returnLocal));
+function tollsDuring(trip: Trip, ofItsCar: Toll[]): Toll[] {
+  return trip.cancelledAt || !trip.vehicleId ? [] : between(ofItsCar, trip.pickupLocal, trip.returnLocal);
 }
 
 function reimbursedFor(trip: Trip, adjustments: Adjustment[], paid: Cents): Cents {
@@ -68,29 +57,42 @@ function reimbursedFor(trip: Trip, adjustments: Adjustment[], paid: Cents): Cent
   return adjustments.some(({ imported, amount }) => imported && amount === paid) ? paid : 0;
 }
 
-function balanceOf(trip: Trip, tolls: Toll[], adjustments: Books['adjustments']): TripTolls {
+function balanceOf(trip: Trip, tolls: Toll[], adjustmentsOfCar: Adjustment[]): TripTolls {
   const paid = sumOf(tolls, ({ amount }) => amount);
-  const reimbursed = reimbursedFor(trip, ofTrip(adjustments, trip.id), paid);
+  const adjustments = adjustmentsOfCar.filter(({ tripId }) => tripId === trip.id);
+  const reimbursed = reimbursedFor(trip, adjustments, paid);
   return { trip, tolls, paid, reimbursed, toClaim: Math.max(paid - reimbursed, 0) };
 }
 
 /** A toll's trip is worked out, not stored, so it follows a trip that arrives later, is extended or changes car. */
 export function tollsOfTrip(trip: Trip, { expenses, adjustments }: TollBooks): TripTolls {
-  return balanceOf(trip, tollsDuring(trip, expenses), adjustments);
+  const tolls = tollsDuring(trip, tollsAmong(ofCar(expenses, trip.vehicleId)));
+  return balanceOf(trip, tolls, ofCar(adjustments, trip.vehicleId));
 }
 
-/** The trips whose tolls are not fully paid back, oldest first. Where trips overlap, a toll is claimed once. */
-export function tollsToClaim(books: TollBooks & Pick<Books, 'trips'>): { claims: TripTolls[]; total: Cents } {
-  const withTolls = [...books.trips.values()].flatMap((trip) => {
-    const tolls = tollsDuring(trip, books.expenses);
-    return tolls.length > 0 ? [balanceOf(trip, tolls, books.adjustments)] : [];
+/** Where trips overlap, a toll is claimed once. */
+const claimsAmong = memoized((tolls: Toll[], trips: Trip[], adjustments: Adjustment[]): TripTolls[] => {
+  if (tolls.length === 0) return [];
+  const withTolls = trips.flatMap((trip) => {
+    const during = tollsDuring(trip, tolls);
+    return during.length > 0 ? [balanceOf(trip, during, adjustments)] : [];
   });
   const counted = new Set<Toll>();
-  const open = sortBy(withTolls, ({ toClaim }) => toClaim).flatMap(({ trip, tolls }) => {
-    const own = tolls.filter((toll) => !counted.has(toll));
+  return sortBy(withTolls, ({ toClaim }) => toClaim).flatMap((each) => {
+    const own = each.tolls.filter((toll) => !counted.has(toll));
     for (const toll of own) counted.add(toll);
-    const balance = balanceOf(trip, own, books.adjustments);
+    const balance = balanceOf(each.trip, own, adjustments);
     return balance.toClaim > 0 ? [balance] : [];
   });
+});
+
+export function claimsOfCar(books: Books, vehicleId: string): TripTolls[] {
+  const { trips, adjustments, expenses } = moneyOfCar(books, vehicleId);
+  return claimsAmong(tollsAmong(expenses), trips, adjustments);
+}
+
+/** The trips whose tolls are not fully paid back, oldest first. */
+export function tollsToClaim(books: Books): { claims: TripTolls[]; total: Cents } {
+  const open = joined([...books.vehicles.keys()].map((id) => claimsOfCar(books, id)));
   return { claims: sortBy(open, ({ trip }) => trip.pickupLocal), total: sumOf(open, ({ toClaim }) => toClaim) };
 }

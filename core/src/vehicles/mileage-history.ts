@@ -1,10 +1,12 @@
 import { memoized, sortBy } from '../collections';
-import { servicesByCar } from '../maintenance/service-history';
+import type { Maintenance } from '../maintenance/maintenance';
+import { servicesOf } from '../maintenance/service-history';
 import type { Books } from '../records/books';
 import { ofCar } from '../records/indexes';
 import type { Day } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { type OdometerReading, sortOutReadings } from './odometer';
+import type { Reading } from './reading';
 import type { Vehicle } from './vehicle';
 
 export type MileageBooks = Pick<Books, 'readings' | 'maintenance' | 'trips'>;
@@ -29,9 +31,11 @@ export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {
 
 /** Every dated figure of a car's odometer, oldest first, without a platform's typos. */
 export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[] {
-  const typed = ofCar(books.readings, car.id);
-  const serviced = servicesByCar(books.maintenance).get(car.id) ?? [];
-  const imported = drivenTrips(car, books.trips)
+  return historyFrom(car, ofCar(books.readings, car.id), servicesOf(books, car.id), drivenTrips(car, books.trips));
+}
+
+const historyFrom = memoized((car: Vehicle, typed: Reading[], serviced: Maintenance[], trips: Trip[]) => {
+  const imported = trips
     .flatMap(({ id, pickupLocal, returnLocal, startOdometer, endOdometer }): DatedReading[] => [
       { id, source: 'pickup', at: pickupLocal, mileage: startOdometer ?? 0 },
       { id, source: 'return', at: returnLocal, mileage: endOdometer ?? 0 },
@@ -41,7 +45,7 @@ export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[
     [...typed.map(atNoon('host')), ...serviced.map(atNoon('maintenance')), ...sortOutReadings(imported, car).accepted],
     ({ at }) => at,
   );
-}
+});
 
 const atNoon =
   (source: DatedReading['source']) =>

@@ -10,7 +10,7 @@ export interface OdometerReading {
 
 const MOST_PER_DAY = 1000;
 
-function canFollow(last: OdometerReading, next: OdometerReading): boolean {
+export function canFollow(last: OdometerReading, next: OdometerReading): boolean {
   const driven = next.mileage - last.mileage;
   return driven >= 0 && driven <= MOST_PER_DAY * Math.max(1, daysBetween(last.at, next.at));
 }

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
@@ -9,3 +10,5 @@ export const readings = defineKind({
   managed: {},
   derived: { vehicleId: field.id, date: field.day, mileage: field.distance },
 });
+
+export type Reading = z.output<typeof readings.record>;

@@ -21,5 +21,5 @@ export const stops: Stops = {
   'Cash calendar': toCalendar,
   'Cash calendar, another year': [...toCalendar, tap('Previous year')],
   // Last, since it leaves Finances on the view and month that other stops expect.
-  'A month’s cars': [...toCalendar, tap('Next year'), (phone) => phone.find(/· now$/).click()],
+  'A month’s cars': [...toCalendar, tap('Next year'), tap(/· now/)],
 };

@@ -74,7 +74,14 @@ export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCa
   ];
   return (
     <Screen fixed title="Free cars">
-      <List header={header} sections={isBackwards ? [] : sections} keyOf={idOf} renderItem={renderCar} empty={null} />
+      <List
+        header={header}
+        sections={isBackwards ? [] : sections}
+        inSight={12}
+        keyOf={idOf}
+        renderItem={renderCar}
+        empty={null}
+      />
     </Screen>
   );
 }

@@ -47,6 +47,7 @@ export function ContactListScreen<Person extends Contact>(props: Props<Person>):
       {(people.size > 0 || typed !== '') && <SearchBox label={`Search ${noun}s`} value={typed} onChange={setTyped} />}
       <List
         sections={sections}
+        inSight={13}
         keyOf={idOf}
         renderItem={(person) => (
           <Row

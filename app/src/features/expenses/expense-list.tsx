@@ -46,6 +46,7 @@ export function ExpenseList({ vehicleId }: { vehicleId: string }): ReactNode {
           title: format.month(month),
           items,
         }))}
+        inSight={10}
         keyOf={idOf}
         header={
           !query && (

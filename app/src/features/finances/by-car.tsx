@@ -1,6 +1,7 @@
 import { sortBy } from '@fleet/core/collections';
 import { fleetTotals } from '@fleet/core/finances/fleet-totals';
-import { carsOnLosingStreak } from '@fleet/core/performance/losing-streak';
+import { isOnLosingStreak } from '@fleet/core/performance/losing-streak';
+import { moneyOfCar } from '@fleet/core/records/indexes';
 import { monthOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -35,7 +36,6 @@ export function ByCar(): ReactNode {
     () => fleetTotals(books, period, currency),
     [books, period, currency],
   );
-  const losing = useMemo(() => carsOnLosingStreak(books, month, today, currency), [books, month, today, currency]);
   const ranked = useMemo(() => {
     const rows = cars.map((totals) => ({
       ...totals,
@@ -61,12 +61,13 @@ export function ByCar(): ReactNode {
           </>
         }
         sections={[{ items: ranked }]}
+        inSight={7}
         keyOf={({ car }) => car.id}
         renderItem={(row) => (
           <CarRow
             {...row}
             largest={largest}
-            isLosing={losing.has(row.car.id)}
+            isLosing={isOnLosingStreak(moneyOfCar(books, row.car.id), month, today, currency)}
             onPress={() => open({ vehicleId: row.car.id })}
           />
         )}

@@ -47,6 +47,7 @@ export function ShareList({ shares, namesCars = true, namesPaidDays, empty = not
       header={children}
       sections={sections}
       // A trip paid in parts has a row for each day.
+      inSight={9}
       keyOf={({ record, spread }) => record.id + spread.firstDay}
       renderItem={(share) => (
         <ShareRow share={share} namesCar={namesCars} paidOn={namesPaidDays ? share.spread.firstDay : undefined} />

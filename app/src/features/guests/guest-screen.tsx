@@ -41,6 +41,7 @@ export function GuestScreen({ route, navigation: { navigate } }: ScreenProps<'Gu
       <List
         header={header}
         sections={[{ title: format.count(history.trips.length, 'trip'), action, items: history.trips }]}
+        inSight={7}
         keyOf={idOf}
         renderItem={(trip) => <TripRow trip={trip} />}
         empty={<Button kind="secondary" label="Add their first trip" onPress={addTrip} />}

@@ -58,6 +58,7 @@ function LoanDetails({ loan }: { loan: Loan }): ReactNode {
           { title: 'To come', action: toggle, items: showsAll ? toCome : toCome.slice(0, 1) },
           { title: 'Paid', items: [...made].reverse() },
         ]}
+        inSight={8}
         keyOf={({ date }) => date}
         renderItem={(payment) => <PaymentRow loanId={loan.id} payment={payment} />}
         empty={null}

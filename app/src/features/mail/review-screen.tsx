@@ -44,6 +44,7 @@ export function ReviewScreen(): ReactNode {
       )}
       <List
         sections={[{ items: waiting.filter(({ subject, sender }) => matches(subject, sender)) }]}
+        inSight={10}
         keyOf={idOf}
         renderItem={({ id, subject, sender, reason, receivedAt }) => (
           <Row

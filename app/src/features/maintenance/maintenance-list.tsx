@@ -1,5 +1,5 @@
 import { type Maintenance, type MaintenanceType, maintenanceTypeNames } from '@fleet/core/maintenance/maintenance';
-import { servicesByCar } from '@fleet/core/maintenance/service-history';
+import { servicesOf } from '@fleet/core/maintenance/service-history';
 import { useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Disc3 from 'lucide-react-native/icons/disc-3';
@@ -31,7 +31,7 @@ const icons: Record<MaintenanceType, Glyph> = {
 /** One car's service history, latest first. */
 export function MaintenanceList({ vehicleId }: { vehicleId: string }): ReactNode {
   const { navigate } = useNavigation();
-  const history = servicesByCar(useRecords('maintenance')).get(vehicleId) ?? [];
+  const history = servicesOf({ maintenance: useRecords('maintenance') }, vehicleId);
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const log = (): void => navigate('MaintenanceForm', { defaults: { vehicleId } });
@@ -47,6 +47,7 @@ export function MaintenanceList({ vehicleId }: { vehicleId: string }): ReactNode
       )}
       <List
         sections={[{ items: history.filter(({ type, note }) => matches(maintenanceTypeNames[type], note)).reverse() }]}
+        inSight={9}
         keyOf={idOf}
         renderItem={(record) => <MaintenanceRow {...record} />}
         empty={

@@ -31,6 +31,7 @@ export function MileageScreen({ route }: ScreenProps<'Mileage'>): ReactNode {
       <MileageCard car={car} />
       <List
         sections={[{ title: 'Readings', items }]}
+        inSight={12}
         keyOf={({ id, source }) => source + id}
         renderItem={(reading) => <ReadingRow {...reading} />}
         empty={

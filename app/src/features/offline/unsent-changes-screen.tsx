@@ -27,6 +27,7 @@ export function UnsentChangesScreen(): ReactNode {
     <Screen fixed title="Unsent changes">
       <List
         sections={sections}
+        inSight={8}
         keyOf={({ number }) => String(number)}
         renderItem={(entry) => <UnsentRow entry={entry} />}
         header={damaged > 0 && <Damaged count={damaged} />}

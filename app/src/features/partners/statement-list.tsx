@@ -74,6 +74,7 @@ export function StatementList({ statement, caption, actions, footer }: Props): R
       header={header}
       footer={footer}
       sections={sections}
+      inSight={9}
       keyOf={({ key }) => key}
       renderItem={(entry) => ('line' in entry ? <LineRow line={entry.line} /> : <ShareRow section={entry.totalOf} />)}
       empty={

@@ -26,6 +26,7 @@ export function PayoutScreen({ route }: ScreenProps<'Payout'>): ReactNode {
     <Screen fixed title="Payout">
       <List
         sections={[{ title: 'What it paid for', items }]}
+        inSight={8}
         keyOf={({ record }) => record.id}
         renderItem={(line) => <LineRow {...line} />}
         header={<Summary {...settlement} />}

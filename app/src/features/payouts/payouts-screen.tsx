@@ -37,6 +37,7 @@ export function PayoutsScreen(): ReactNode {
     <Screen fixed title="Payouts">
       <List
         sections={useMemo(() => [{ title: 'Paid out', items }], [items])}
+        inSight={10}
         keyOf={({ payout }) => payout.id}
         renderItem={(settlement) => <PayoutRow {...settlement} />}
         header={<LongUnpaid />}

@@ -60,6 +60,7 @@ export function RecurringCostsScreen({ route: { params }, navigation }: ScreenPr
       <List
         header={header}
         sections={[{ items: running.filter(isFound) }, { title: 'Ended', items: ended.filter(isFound) }]}
+        inSight={8}
         keyOf={({ record }) => record.id}
         renderItem={(cost) => <CostRow cost={cost} />}
         empty={

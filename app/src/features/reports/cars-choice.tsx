@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
-import { Button, Tappable, TextButton } from '../../ui/buttons';
+import { Button, TextButton } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
@@ -38,15 +38,17 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
       <SearchBox label="Search" value={query} onChange={setQuery} />
       <List
         sections={[{ items: cars.map((car) => ({ ...car, isTicked: ticked.includes(car.value) })) }]}
+        inSight={10}
         keyOf={(car) => car.value}
         renderItem={({ value: id, label, detail, isTicked }) => (
-          <Tappable role="checkbox" aria-checked={isTicked} onPress={() => toggle(id)}>
-            <Row
-              title={label}
-              subtitle={detail}
-              trailing={isTicked ? <Icon glyph={SquareCheck} color="accent" /> : <Icon glyph={Square} />}
-            />
-          </Tappable>
+          <Row
+            role="checkbox"
+            aria-checked={isTicked}
+            title={label}
+            subtitle={detail}
+            trailing={isTicked ? <Icon glyph={SquareCheck} color="accent" /> : <Icon glyph={Square} />}
+            onPress={() => toggle(id)}
+          />
         )}
         empty={
           <Text color="muted" align="center">

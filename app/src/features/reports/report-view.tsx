@@ -48,6 +48,7 @@ export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(s
     <List
       header={header}
       sections={[{ title: 'Totals by car', items: isEmpty ? [] : report.cars }]}
+      inSight={0}
       keyOf={({ vehicleId, name }) => vehicleId ?? name}
       renderItem={({ vehicleId, only, name, income, expenses, net, netBefore }) => (
         <Row

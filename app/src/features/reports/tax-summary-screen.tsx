@@ -48,6 +48,7 @@ export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<
       <List
         header={header}
         sections={[{ title: 'Distance driven on trips', items: summary.distances.cars }]}
+        inSight={0}
         keyOf={({ car }) => car.id}
         renderItem={({ car, trips, nights, distance, unmeasured }) => (
           <Row

@@ -68,6 +68,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
         header={header}
         footer={below}
         sections={sections}
+        inSight={6}
         keyOf={({ row }) => String(row)}
         renderItem={(row) => (
           <StatementLine

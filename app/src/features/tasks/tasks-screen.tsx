@@ -35,6 +35,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactNode {
       {(tasks.size > 0 || query !== '') && <SearchBox label="Search tasks" value={query} onChange={setQuery} />}
       <List
         sections={sections}
+        inSight={13}
         keyOf={idOf}
         renderItem={(task) => <TaskRow task={task} />}
         empty={

@@ -21,12 +21,10 @@ const SEARCH_FROM = 8;
 
 export function TollsToClaimScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const { trips, expenses, adjustments, vehicles, guests } = useBooks();
+  const books = useBooks();
+  const { vehicles, guests } = books;
   const [query, setQuery] = useState('');
-  const { claims, total } = useMemo(
-    () => tollsToClaim({ trips, expenses, adjustments }),
-    [trips, expenses, adjustments],
-  );
+  const { claims, total } = useMemo(() => tollsToClaim(books), [books]);
   const matches = matcherFor(query);
   const found = claims.filter(({ trip }) =>
     matches(
@@ -69,6 +67,7 @@ export function TollsToClaimScreen(): ReactNode {
       <List
         header={header}
         sections={[{ items: found }]}
+        inSight={7}
         keyOf={({ trip }) => trip.id}
         renderItem={(claim) => <ClaimRow {...claim} />}
         empty={

@@ -82,5 +82,7 @@ export function TripList({ empty, ...filters }: TripFilters & { empty: ReactNode
     return (wantsEarlier ? earlier() : current).map((section, at) => (at === 0 ? { ...section, action } : section));
   }, [trips, isWanted, now, format, showsBoth, wantsEarlier]);
 
-  return <List sections={sections} keyOf={idOf} renderItem={(trip) => <TripRow trip={trip} />} empty={empty} />;
+  return (
+    <List sections={sections} inSight={10} keyOf={idOf} renderItem={(trip) => <TripRow trip={trip} />} empty={empty} />
+  );
 }

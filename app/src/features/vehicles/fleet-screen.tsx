@@ -31,6 +31,7 @@ export function FleetScreen(): ReactNode {
       {(cars.length > 8 || query !== '') && <SearchBox label="Search cars" value={query} onChange={setQuery} />}
       <List
         sections={cars.filter((car) => matches(car.name, car.plate, modelName(car))).map((car) => ({ items: [car] }))}
+        inSight={7}
         keyOf={idOf}
         renderItem={(car) => <VehicleCard car={car} />}
         empty={

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { Tappable } from '../buttons';
 import { Icon } from '../icon';
 import { Rows } from '../layout';
 import { List } from '../list';
@@ -35,18 +34,15 @@ export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }
 
   const keyOf = (option: Option<Value>): string => String(option.value);
   const renderOption = (option: Option<Value>): ReactNode => (
-    <Tappable
+    <Row
       key={keyOf(option)}
       role="radio"
       aria-checked={option.value === value}
+      title={option.label}
+      subtitle={option.detail}
+      trailing={option.value === value && <Icon glyph={Check} color="accent" />}
       onPress={() => choose(option.value)}
-    >
-      <Row
-        title={option.label}
-        subtitle={option.detail}
-        trailing={option.value === value && <Icon glyph={Check} color="accent" />}
-      />
-    </Tappable>
+    />
   );
 
   if (options.length < SEARCH_FROM && !extra) {
@@ -63,6 +59,7 @@ export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }
       {extra?.(query.trim(), choose)}
       <List
         sections={[{ items: options.filter(({ label, detail }) => matches(label, detail)) }]}
+        inSight={12}
         keyOf={keyOf}
         renderItem={renderOption}
         empty={

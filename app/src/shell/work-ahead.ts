@@ -1,0 +1,38 @@
+import { chunks } from '@fleet/core/collections';
+import { carBooks, ownedSince } from '@fleet/core/performance/car-books';
+import type { Books } from '@fleet/core/records/books';
+import { entriesOfCar } from '@fleet/core/reports/scope';
+import { ALL_TIME } from '@fleet/core/time/days';
+import { claimsOfCar } from '@fleet/core/tolls/trip-tolls';
+import { mileageHistory } from '@fleet/core/vehicles/mileage-history';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useEffect } from 'react';
+import { useAccount, useBooks } from '../data/hooks';
+import { settlementsIn } from '../features/payouts/use-settlements';
+import { whenIdle } from './when-idle';
+
+const period = { from: ALL_TIME.from, to: ALL_TIME.from };
+
+const CARS_AT_A_TIME = 10;
+
+// All of this is `memoized`, so after an edit only what it touched takes any time.
+function workOut(cars: Vehicle[], books: Books, currency: string): void {
+  for (const car of cars) {
+    entriesOfCar(books, car.id, { period, basis: 'earned' }, currency);
+    entriesOfCar(books, car.id, { period, basis: 'paid' }, currency);
+    ownedSince(carBooks(books, car));
+    mileageHistory(car, books);
+    claimsOfCar(books, car.id);
+  }
+}
+
+/** Draws nothing. While the host reads one screen, it works out what a large fleet's others would wait for. */
+export function WorkAhead(): null {
+  const books = useBooks();
+  const { currency } = useAccount();
+  useEffect(() => {
+    const batches = chunks([...books.vehicles.values()], CARS_AT_A_TIME);
+    return whenIdle([...batches.map((cars) => () => workOut(cars, books, currency)), () => settlementsIn(books)]);
+  }, [books, currency]);
+  return null;
+}

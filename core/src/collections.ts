@@ -43,6 +43,15 @@ export function isSame(a: unknown, b: unknown): boolean {
   return keys.length === Object.keys(b).length && keys.every((key) => isSame(Reflect.get(a, key), Reflect.get(b, key)));
 }
 
+/** Computes once for each key and forgets nothing, so the keys must be few. */
+export function cached<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const known = new Map<Key, Result>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as Result;
+  };
+}
+
 /**
  * Computes once for each value that is never altered, such as one kind's records. If there are further
  * arguments, it computes again whenever they differ from the last ones given with that value.

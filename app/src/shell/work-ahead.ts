@@ -1,13 +1,15 @@
 import { chunks } from '@fleet/core/collections';
-import { carBooks, ownedSince } from '@fleet/core/performance/car-books';
+import { carBooks } from '@fleet/core/performance/car-books';
+import { occupancyOf } from '@fleet/core/performance/occupancy';
 import type { Books } from '@fleet/core/records/books';
-import { entriesOfCar } from '@fleet/core/reports/scope';
+import { entriesByDayPaid } from '@fleet/core/reports/by-day-paid';
 import { ALL_TIME } from '@fleet/core/time/days';
 import { claimsOfCar } from '@fleet/core/tolls/trip-tolls';
 import { mileageHistory } from '@fleet/core/vehicles/mileage-history';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useEffect } from 'react';
 import { useAccount, useBooks } from '../data/hooks';
+import { spansOfCar } from '../features/calendar/use-calendar-rows';
 import { settlementsIn } from '../features/payouts/use-settlements';
 import { whenIdle } from './when-idle';
 
@@ -18,11 +20,11 @@ const CARS_AT_A_TIME = 10;
 // All of this is `memoized`, so after an edit only what it touched takes any time.
 function workOut(cars: Vehicle[], books: Books, currency: string): void {
   for (const car of cars) {
-    entriesOfCar(books, car.id, { period, basis: 'earned' }, currency);
-    entriesOfCar(books, car.id, { period, basis: 'paid' }, currency);
-    ownedSince(carBooks(books, car));
+    occupancyOf(carBooks(books, car), period, currency);
+    entriesByDayPaid(carBooks(books, car), period);
     mileageHistory(car, books);
     claimsOfCar(books, car.id);
+    spansOfCar(books, car);
   }
 }
 

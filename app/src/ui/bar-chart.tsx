@@ -1,14 +1,14 @@
 import type { Cents } from '@fleet/core/money/cents';
 import type { Month } from '@fleet/core/time/days';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { type BarChartRenderBarProps, BarChart as Chart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { Tappable } from './buttons';
 import { useFormat } from './format';
 import { Inline } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { size, useTheme } from './theme';
 
 /** With `expenses`, the amount is income, and the two stand side by side. */
 type Bar = { month: Month; amount: Cents; expenses?: Cents };
@@ -21,7 +21,8 @@ const LEAST_BAR = 2;
 /** One bar a month, or a pair. A negative amount hangs below the line, and a loss is red. */
 export function BarChart({ bars, onPress }: { bars: Bar[]; onPress(month: Month): void }): ReactNode {
   const format = useFormat();
-  const [width, setWidth] = useState(0);
+  // A guess that fits a card, so that the bars need not wait for a second frame.
+  const [width, setWidth] = useState(Dimensions.get('window').width - 4 * size.margin);
   const figuresOf = ({ amount, expenses }: Bar): string =>
     expenses === undefined ? format.money(amount) : `${format.money(amount)} in, ${format.money(expenses)} out`;
   return (

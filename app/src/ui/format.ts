@@ -1,8 +1,9 @@
 import type { Account } from '@fleet/core/account/account';
+import { cached } from '@fleet/core/collections';
 import { type Cents, smallestCoin, toDecimal } from '@fleet/core/money/cents';
 import type { DecimalMark } from '@fleet/core/money/read-amount';
 import { type Day, daysBetween, type Month, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
-import type { LocalTime } from '@fleet/core/time/zones';
+import { dayOf, type LocalTime } from '@fleet/core/time/zones';
 import { createContext } from 'react';
 import { useProvided } from '../data/hooks';
 
@@ -45,21 +46,18 @@ export function createFormat(
     maximumFractionDigits: 2,
     minimumFractionDigits: smallestCoin(currency) === 1 ? 2 : 0,
   });
-  const dates = new Map<string, Intl.DateTimeFormat>();
+  const dateWriter = cached((form: string) => {
+    // The value is already in the account's zone, so no zone may move it.
+    const formatter = new Intl.DateTimeFormat(undefined, { ...JSON.parse(form), timeZone: 'UTC' });
+    return cached((value: string) => formatter.format(Date.parse(value + '0000-01-01T00:00:00Z'.slice(value.length))));
+  });
   const decimalMark = numbers.format(1.5).includes(',') ? ',' : '.';
 
-  function date(value: string, options: Intl.DateTimeFormatOptions): string {
-    const key = JSON.stringify(options);
-    // The value is already in the account's zone, so no zone may move it.
-    const formatter = dates.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    dates.set(key, formatter);
-    return formatter.format(Date.parse(value + '0000-01-01T00:00:00Z'.slice(value.length)));
-  }
-
+  const date: Format['date'] = (value, options) => dateWriter(JSON.stringify(options))(value);
   const yearOf = (value: string): 'numeric' | undefined =>
     value.startsWith(today.slice(0, 4)) ? undefined : 'numeric';
-  const day = (value: string): string => date(value, { day: 'numeric', month: 'short', year: yearOf(value) });
-  const time = (local: LocalTime): string => date(local, { hour: 'numeric', minute: '2-digit' });
+  const day = (value: string): string => date(dayOf(value), { day: 'numeric', month: 'short', year: yearOf(value) });
+  const time = (local: LocalTime): string => date(today + local.slice(10), { hour: 'numeric', minute: '2-digit' });
   const month = (value: Month): string => date(value, { month: 'long', year: 'numeric' });
 
   return {

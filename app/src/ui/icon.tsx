@@ -19,7 +19,7 @@ export const Icon = memo(function Icon({
   return <Drawing size={size} color={useTheme()[color]} style={styles.rigid} />;
 });
 
-const tileOf = styleFor((side: number) => ({ width: side, height: side, borderRadius: side * 0.3 }));
+const tileOf = styleFor([40, 56], (side) => ({ width: side, height: side, borderRadius: side * 0.3 }));
 
 export const IconTile = memo(function IconTile({
   glyph: Drawing,

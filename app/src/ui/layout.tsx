@@ -11,8 +11,10 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = styleFor((gap: number) => ({ gap, maxWidth: '100%' }));
-const alignmentOf = styleFor((alignItems: BoxProps['align']) => ({ alignItems }));
+const gapOf = styleFor([0, 2, 3, 4, 5, 6, 8, 10, 12, 16, 32], (gap) => ({ gap, maxWidth: '100%' }));
+const alignmentOf = styleFor(['center', 'flex-start', 'flex-end', 'stretch'], (alignItems: BoxProps['align']) => ({
+  alignItems,
+}));
 
 export function Stack({ gap = size.gap, align, grow, style, ...props }: BoxProps): ReactNode {
   return <View style={[gapOf(gap), align && alignmentOf(align), grow && styles.grow, style]} {...props} />;

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Tappable } from './buttons';
 import { type Glyph, Icon, IconTile } from './icon';
 import { Card, Inline, Stack } from './layout';
+import { fillOf } from './style-for';
 import { Text } from './text';
 import { size, type Tone, useTheme } from './theme';
 
@@ -18,7 +19,7 @@ export function Notice({
     <Inline
       gap={12}
       role={tone === 'danger' && !onPress ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: useTheme().tint[tone] }]}
+      style={[styles.notice, fillOf(useTheme().tint[tone])]}
     >
       <Icon glyph={icon} color={tone} />
       <Stack grow>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Input } from './input';
 import { Inline } from './layout';
+import { edgeOf, fillOf } from './style-for';
 import { useTheme } from './theme';
 
 const plain = (text: string): string =>
@@ -35,7 +36,7 @@ export function SearchBox({
 }): ReactNode {
   const theme = useTheme();
   return (
-    <Inline style={[styles.box, { backgroundColor: theme.card, borderColor: theme.line }]}>
+    <Inline style={[styles.box, fillOf(theme.card), edgeOf(theme.line)]}>
       <Icon glyph={Search} size={16} />
       <Input
         role="searchbox"

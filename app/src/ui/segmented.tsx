@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Tappable } from './buttons';
+import { edgeOf, fillOf } from './style-for';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -20,7 +21,7 @@ export function Segmented<Option extends string>({ options, value, onChange }: P
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.track, { backgroundColor: theme.line }]}
+      style={[styles.track, fillOf(theme.line)]}
       contentContainerStyle={styles.segments}
     >
       {options.map((option) => (
@@ -29,7 +30,7 @@ export function Segmented<Option extends string>({ options, value, onChange }: P
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, { borderColor: theme.line }, option === value && { backgroundColor: theme.card }]}
+          style={[styles.segment, edgeOf(theme.line), option === value && fillOf(theme.card)]}
         >
           <Text
             variant="label"

@@ -1,13 +1,22 @@
+import { cached } from '@fleet/core/collections';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { darkTheme, lightTheme } from './theme';
 
-/** One shared style for each of a few values, which is cheaper to apply than a new object on each render. */
-export function styleFor<Value, Style extends TextStyle>(create: (value: Value) => Style): (value: Value) => Style {
-  const styles = new Map<Value, Style>();
-  return (value) => {
-    if (!styles.has(value)) styles.set(value, StyleSheet.create({ style: create(value) }).style);
-    return styles.get(value) as Style;
-  };
+/**
+ * One shared style for each of a few values, which is cheaper to apply than a new object on each render.
+ * The `usual` ones are made at once, since a new one has a browser restyle the whole screen.
+ */
+export function styleFor<Value, Style extends TextStyle>(
+  usual: Value[],
+  create: (value: Value) => Style,
+): (value: Value) => Style {
+  const styleOf = cached((value: Value) => StyleSheet.create({ style: create(value) }).style);
+  for (const value of usual) styleOf(value);
+  return styleOf;
 }
 
-export const fillOf = styleFor((backgroundColor: string) => ({ backgroundColor }));
-export const edgeOf = styleFor((borderColor: string) => ({ borderColor }));
+const colors = [lightTheme, darkTheme].flatMap(({ tint, ...rest }) => [...Object.values(tint), ...Object.values(rest)]);
+
+export const inkOf = styleFor(colors, (color) => ({ color }));
+export const fillOf = styleFor(colors, (backgroundColor) => ({ backgroundColor }));
+export const edgeOf = styleFor(colors, (borderColor) => ({ borderColor }));

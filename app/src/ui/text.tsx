@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { styleFor } from './style-for';
+import { inkOf } from './style-for';
 import { type Color, useTheme } from './theme';
 
 export const textStyles = StyleSheet.create({
@@ -15,8 +15,11 @@ export const textStyles = StyleSheet.create({
   label: { fontSize: 12, fontWeight: '600' },
 });
 
-const alignments = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });
-const inkOf = styleFor((color: string) => ({ color, flexShrink: 1 }));
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 export type TextVariant = keyof typeof textStyles;
 
@@ -33,7 +36,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: Props)
   return (
     <NativeText
       maxFontSizeMultiplier={growth}
-      style={[textStyles[variant], ink, align && alignments[align], style]}
+      style={[textStyles[variant], styles.wrapping, ink, align && styles[align], style]}
       {...props}
     />
   );

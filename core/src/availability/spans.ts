@@ -10,6 +10,9 @@ export type Hold = { kind: 'trip'; record: Trip } | { kind: 'block'; record: Blo
 export type Span = Hold & {
   start: LocalTime;
   end: LocalTime;
+  /** The same two, as positions. */
+  from: number;
+  to: number;
   /** Spans that overlap lie side by side: this one is in `lane` of `lanes`. */
   lane: number;
   lanes: number;
@@ -20,24 +23,18 @@ export function positionOf(local: LocalTime): number {
   return dayNumber(local) + (Number(local.slice(11, 13)) + Number(local.slice(14)) / 60) / 24;
 }
 
+function spanOf(hold: Hold, start: LocalTime, end: LocalTime): Span {
+  return { ...hold, start, end, from: positionOf(start), to: positionOf(end), lane: 0, lanes: 1 };
+}
+
 /** One row of the calendar, in order of time. */
 export function spansOf(trips: readonly Trip[], blocks: readonly Block[]): Span[] {
   const ofTrips = trips
     .filter(({ cancelledAt }) => !cancelledAt)
-    .map(
-      (record): Span => ({
-        kind: 'trip',
-        record,
-        start: record.pickupLocal,
-        end: record.returnLocal,
-        lane: 0,
-        lanes: 1,
-      }),
-    );
-  const ofBlocks = blocks.map((record): Span => {
-    const [start, end] = [`${record.startDate}T00:00`, `${addDays(record.endDate, 1)}T00:00`];
-    return { kind: 'block', record, start, end, lane: 0, lanes: 1 };
-  });
+    .map((record) => spanOf({ kind: 'trip', record }, record.pickupLocal, record.returnLocal));
+  const ofBlocks = blocks.map((record) =>
+    spanOf({ kind: 'block', record }, `${record.startDate}T00:00`, `${addDays(record.endDate, 1)}T00:00`),
+  );
   const spans = sortBy([...ofTrips, ...ofBlocks], ({ start }) => start);
   for (const run of overlappingRuns(spans)) shareOutLanes(run);
   return spans;

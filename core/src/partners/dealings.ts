@@ -1,19 +1,15 @@
-import type { Adjustment } from '../adjustments/adjustment';
-import { groupBy, sortBy } from '../collections';
+import { sortBy } from '../collections';
 import { find, type Lookup } from '../edits/lookup';
-import type { Expense } from '../expenses/expense';
-import type { Trip } from '../trips/trip';
+import { type Books, emptyBooks, put, withChanges } from '../records/books';
+import { type CarMoney, moneyOfCar } from '../records/indexes';
 import type { Partner } from './partner';
 import type { PartnerPayment } from './payment';
 import type { PartnerShare } from './share';
 import type { PartnerStatement } from './statement';
 
-export interface SharedCar {
+export interface SharedCar extends CarMoney {
   share: PartnerShare;
   name: string;
-  trips: Trip[];
-  adjustments: Adjustment[];
-  expenses: Expense[];
 }
 
 /** All that a partner's statements are made from. No guest and no other car is in it. */
@@ -26,31 +22,34 @@ export interface Dealings {
   statements: PartnerStatement[];
 }
 
-const byCar = <Item extends { vehicleId: string | null }>(records: Item[]): Map<string | null, Item[]> =>
-  groupBy(records, ({ vehicleId }) => vehicleId);
-
-export function* dealingsWith(partner: Partner, currency: string): Lookup<Dealings> {
-  const theirs = { partnerId: partner.id };
-  const shares = yield* find('partnerShares', theirs);
-  const carIds = { oneOf: shares.map(({ vehicleId }) => vehicleId) };
-  const trips = byCar(yield* find('trips', { vehicleId: carIds }));
-  const adjustments = byCar(yield* find('adjustments', { vehicleId: carIds }));
-  const expenses = byCar(yield* find('expenses', { vehicleId: carIds }));
-  const sharesByCar = byCar(shares);
-  const cars = (yield* find('vehicles', { id: carIds })).flatMap(({ id, name }) =>
-    (sharesByCar.get(id) ?? []).map((share) => ({
-      share,
-      name,
-      trips: trips.get(id) ?? [],
-      adjustments: adjustments.get(id) ?? [],
-      expenses: expenses.get(id) ?? [],
-    })),
-  );
+export function dealingsIn(books: Books, partner: Partner, currency: string): Dealings {
+  const theirs = <Item extends { partnerId: string }>(records: ReadonlyMap<string, Item>): Item[] =>
+    [...records.values()].filter(({ partnerId }) => partnerId === partner.id);
+  const cars = theirs(books.partnerShares).flatMap((share) => {
+    const car = books.vehicles.get(share.vehicleId);
+    return car ? [{ share, name: car.name, ...moneyOfCar(books, car.id) }] : [];
+  });
   return {
     partner,
     currency,
     cars: sortBy(cars, ({ name, share }) => `${name} ${share.startDate}`),
-    payments: yield* find('partnerPayments', theirs),
-    statements: sortBy(yield* find('partnerStatements', theirs), ({ month }) => month),
+    payments: theirs(books.partnerPayments),
+    statements: sortBy(theirs(books.partnerStatements), ({ month }) => month),
   };
+}
+
+/** For a rule, which has no books but asks for the records that it needs. */
+export function* dealingsWith(partner: Partner, currency: string): Lookup<Dealings> {
+  const theirs = { partnerId: partner.id };
+  const shares = yield* find('partnerShares', theirs);
+  const carIds = { oneOf: shares.map(({ vehicleId }) => vehicleId) };
+  const found = [
+    shares.map((share) => put('partnerShares', share)),
+    (yield* find('vehicles', { id: carIds })).map((car) => put('vehicles', car)),
+  ];
+  for (const kind of ['partnerPayments', 'partnerStatements'] as const)
+    found.push((yield* find(kind, theirs)).map((record) => put(kind, record)));
+  for (const kind of ['trips', 'adjustments', 'expenses'] as const)
+    found.push((yield* find(kind, { vehicleId: carIds })).map((record) => put(kind, record)));
+  return dealingsIn(withChanges(emptyBooks, found.flat()), partner, currency);
 }

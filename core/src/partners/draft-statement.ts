@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../collections';
-import { type Cents, smallestCoin } from '../money/cents';
+import type { Cents } from '../money/cents';
 import { ALL_TIME, addMonths, type Day, earlierOf, type Month, monthOf, monthPeriod } from '../time/days';
 import type { Dealings } from './dealings';
 import { earnedUntil } from './earned';
@@ -20,7 +20,7 @@ export function draftStatement(dealings: Dealings, month: Month): StatementConte
   const { partner, cars, statements, currency } = dealings;
   const lastDay = monthPeriod(month).to;
   const sections = unstatedSections(
-    cars.flatMap((car) => earnedUntil(lastDay, car, smallestCoin(currency))),
+    cars.flatMap((car) => earnedUntil(lastDay, car, currency)),
     statements.flatMap((statement) => statement.sections),
   );
   const payments = unstatedPayments(dealings, lastDay);
@@ -70,6 +70,11 @@ function unstatedSections(current: StatementSection[], stated: StatementSection[
 const linesOf = ({ lines }: StatementSection): StatementLine[] => lines;
 
 function unstatedLines(current: StatementLine[], stated: StatementLine[]): StatementLine[] {
+  // Nearly every earlier month is just as it was stated.
+  const amounts = new Map(stated.map(({ recordId, amount }) => [recordId, amount]));
+  if (current.length === stated.length && current.every(({ recordId, amount }) => amounts.get(recordId) === amount))
+    return [];
+
   const lines = paired(current, stated, ({ recordId }) => recordId).flatMap(({ latest, now, before }) => {
     const amount = sumLines(now) - sumLines(before);
     return amount === 0 ? [] : [{ ...latest, amount, before: sumLines(before) }];

@@ -4,7 +4,7 @@ import { type Expense, expenseSpread } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountWithin, daysWithin } from '../money/spread';
 import type { CarMoney } from '../records/indexes';
-import type { Period } from '../time/days';
+import { dayNumber, type Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripSpread } from '../trips/trip-days';
 import { type Entry, entriesTouching, holdsMoney, wholeEntry } from './entry';
@@ -25,20 +25,19 @@ export function entriesByDayEarned(
   currency: string,
 ): Entry[] {
   const coin = smallestCoin(currency);
+  const [first, last] = [dayNumber(period.from), dayNumber(period.to)];
   return entriesTouching([ofTrips(trips), ofAdjustments(adjustments), ofExpenses(expenses)], period).map((whole) =>
-    whole.days === 1 ? whole : partWithin(whole, period, coin),
+    whole.start >= first && whole.start + whole.days - 1 <= last ? whole : partWithin(whole, period, coin),
   );
 }
 
 /** Each part is split by day just as its record is, so the parts of adjoining periods add up too. */
 function partWithin(whole: Entry, period: Period, coin: Cents): Entry {
   const { spread, parts } = whole;
-  const days = daysWithin(spread, period);
-  if (days === whole.days) return whole;
   const within = (amount: Cents): Cents => amount && amountWithin({ ...spread, amount }, period, coin);
   return {
     ...whole,
-    days,
+    days: daysWithin(spread, period),
     amount: within(whole.amount),
     parts: {
       reimbursements: within(parts.reimbursements),

@@ -31,6 +31,8 @@ export interface Sum {
 /** A record's money in a period, on one basis. Every figure of a report is a sum over entries. */
 export type Entry = Share &
   Sum & {
+    /** The number of the spread's first day. */
+    start: number;
     /** Nobody knows when the trip was paid, so its return date stands in. */
     isDayAssumed: boolean;
   };
@@ -55,14 +57,15 @@ export function wholeEntry(
 ): Entry {
   const { kind, record } = source;
   const category = kind === 'expenses' ? record.category : null;
-  return { kind, record, spread, days: spread.days, category, amount: spread.amount, parts, isDayAssumed } as Entry;
+  const { firstDay, days, amount } = spread;
+  return { kind, record, spread, start: dayNumber(firstDay), days, category, amount, parts, isDayAssumed } as Entry;
 }
 
 export const holdsMoney = ({ amount, parts }: Entry): boolean => amount !== 0 || Object.values(parts).some(Boolean);
 
 const touching = indexByDays<Entry>(
-  ({ spread }) => dayNumber(spread.firstDay),
-  ({ spread }) => dayNumber(spread.firstDay) + spread.days - 1,
+  ({ start }) => start,
+  ({ start, days }) => start + days - 1,
 );
 
 /** The entries of these lists that have a day in a period. */

@@ -1,8 +1,8 @@
-import { positionOf, type Span } from '@fleet/core/availability/spans';
-import { dayNumber } from '@fleet/core/time/days';
+import type { Span } from '@fleet/core/availability/spans';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tappable } from '../../ui/buttons';
+import { edgeOf, fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { size, type Tone, useTheme } from '../../ui/theme';
 import { useOpenHold } from '../availability/use-holds';
@@ -33,11 +33,11 @@ const ROOM_FOR_TEXT = 28;
 
 /** `hidden` is how much of the bar lies under the names. Its text starts after that. */
 function useExtent({ span, viewport }: Place): { left: number; width: number; hidden: number } {
-  const [start, end] = [xOf(positionOf(span.start)), xOf(positionOf(span.end))];
+  const [start, end] = [xOf(span.from), xOf(span.to)];
   const isCut = end - start > WIDEST;
   return useSight(viewport, ({ firstDay, endDay, restingX }) => {
-    const left = isCut ? Math.max(start, xOf(dayNumber(firstDay))) : start;
-    const right = isCut ? Math.min(end, xOf(dayNumber(endDay))) : end;
+    const left = isCut ? Math.max(start, xOf(firstDay)) : start;
+    const right = isCut ? Math.min(end, xOf(endDay)) : end;
     const hidden = left < restingX && restingX < right ? restingX - left : 0;
     return { left, width: Math.max(right - left, NARROWEST), hidden };
   });
@@ -52,14 +52,11 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
   const height = Math.min(HEIGHT, laneHeight * 0.86);
   const margin = (laneHeight - height) / 2;
   const reach = Math.max(0, size.touch - width) / 2;
-  const look = {
-    left,
-    top: place.top + span.lane * laneHeight + margin,
-    width,
-    height,
-    backgroundColor: theme.tint[isPast ? 'info' : tone],
-    borderColor: isPast ? theme.card : theme[tone],
-  };
+  const look = [
+    fillOf(theme.tint[isPast ? 'info' : tone]),
+    edgeOf(isPast ? theme.card : theme[tone]),
+    { left, top: place.top + span.lane * laneHeight + margin, width, height },
+  ];
   return (
     <Tappable
       aria-label={`${text}, ${details}`}
@@ -73,7 +70,7 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
           color={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={TEXT_GROWTH}
-          style={{ marginLeft: hidden + 6 }}
+          style={[styles.text, hidden > 0 && { marginLeft: hidden }]}
         >
           {text}
         </Text>
@@ -83,5 +80,6 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
 }
 
 const styles = StyleSheet.create({
+  text: { paddingLeft: 6 },
   bar: { position: 'absolute', minWidth: 0, minHeight: 0, borderRadius: 9, borderWidth: 1 },
 });

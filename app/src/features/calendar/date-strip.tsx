@@ -3,6 +3,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/hooks';
 import { useFormat } from '../../ui/format';
+import { edgeOf, fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DAY_WIDTH, GRID_WIDTH, NAME_WIDTH, xOf } from './geometry';
@@ -12,7 +13,7 @@ export function DateStrip({ viewport }: { viewport: Viewport }): ReactNode {
   const { scrollX } = viewport;
   const following = useMemo(() => ({ transform: [{ translateX: Animated.multiply(scrollX, -1) }] }), [scrollX]);
   return (
-    <View aria-hidden style={[styles.strip, { borderColor: useTheme().line }]}>
+    <View aria-hidden style={[styles.strip, edgeOf(useTheme().line)]}>
       <View style={styles.opening}>
         <Animated.View style={[styles.dates, following]}>
           <DateLabels viewport={viewport} />
@@ -42,7 +43,7 @@ const DateLabel = memo(function DateLabel({ number, isToday }: { number: number;
         color={isToday ? 'card' : 'ink'}
         align="center"
         allowFontScaling={false}
-        style={[styles.date, isToday && [styles.today, { backgroundColor: theme.accent }]]}
+        style={[styles.date, isToday && [styles.today, fillOf(theme.accent)]]}
       >
         {date}
       </Text>

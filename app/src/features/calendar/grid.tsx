@@ -3,6 +3,7 @@ import { toLocal } from '@fleet/core/time/zones';
 import { type ComponentType, memo, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useAccount, useNow } from '../../data/hooks';
+import { fillOf } from '../../ui/style-for';
 import { size, useTheme } from '../../ui/theme';
 import { DateStrip } from './date-strip';
 import { GRID_WIDTH, NAME_WIDTH, ROW_HEIGHT, xOf } from './geometry';
@@ -22,7 +23,7 @@ export function Grid({ rows, viewport }: Props): ReactNode {
   const now = positionOf(toLocal(useNow(), useAccount().timezone));
   const height = rows.length * ROW_HEIGHT;
   return (
-    <View style={[styles.card, { backgroundColor: theme.card }]}>
+    <View style={[styles.card, fillOf(theme.card)]}>
       <DateStrip viewport={viewport} />
       <ScrollView role="group" aria-label="Cars" scrollEventThrottle={1} {...viewport.down}>
         <View style={{ height }}>
@@ -39,7 +40,7 @@ export function Grid({ rows, viewport }: Props): ReactNode {
           >
             <View style={{ width: GRID_WIDTH, height }}>
               <DayLines viewport={viewport} />
-              <View style={[styles.line, styles.now, { left: xOf(now), backgroundColor: theme.accent }]} />
+              <View style={[styles.line, styles.now, fillOf(theme.accent), { left: xOf(now) }]} />
               <DrawnRows part={RowDays} rows={rows} viewport={viewport} />
             </View>
           </Animated.ScrollView>
@@ -61,7 +62,7 @@ function DayLines({ viewport }: { viewport: Viewport }): ReactNode {
 }
 
 const DayLine = memo(function DayLine({ day }: { day: number }): ReactNode {
-  return <View style={[styles.line, { left: xOf(day), backgroundColor: useTheme().line }]} />;
+  return <View style={[styles.line, fillOf(useTheme().line), { left: xOf(day) }]} />;
 });
 
 const styles = StyleSheet.create({

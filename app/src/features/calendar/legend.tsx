@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from '../../ui/layout';
+import { fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { size, type Tone, useTheme } from '../../ui/theme';
 import { TEXT_GROWTH } from './geometry';
@@ -18,7 +19,7 @@ export const Legend = memo(function Legend(): ReactNode {
     <Inline aria-hidden wrap gap={0} style={styles.legend}>
       {meanings.map(([tone, meaning]) => (
         <Inline key={tone} gap={4} style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: theme[tone] }]} />
+          <View style={[styles.dot, fillOf(theme[tone])]} />
           <Text variant="caption" maxFontSizeMultiplier={TEXT_GROWTH}>
             {meaning}
           </Text>

@@ -17,7 +17,7 @@ export interface RowProps {
 
 export const RowDays = memo(function RowDays({ row, top, viewport }: RowProps): ReactNode {
   const spans = useSight(viewport, ({ firstDay, endDay }) =>
-    row.spans().filter(({ start, end }) => end > firstDay && start < endDay),
+    row.spans().filter(({ from, to }) => to > firstDay && from < endDay),
   );
   return (
     <>

@@ -1,5 +1,6 @@
 import { type Span, spansOf } from '@fleet/core/availability/spans';
 import { groupBy, memoized } from '@fleet/core/collections';
+import type { Books } from '@fleet/core/records/books';
 import { ofCar } from '@fleet/core/records/indexes';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useMemo } from 'react';
@@ -14,19 +15,24 @@ export interface CalendarRow {
   spans(): Span[];
 }
 
+const sharedSpans = memoized(spansOf);
+
+export function spansOfCar({ trips, blocks }: Pick<Books, 'trips' | 'blocks'>, { id }: Vehicle): Span[] {
+  return sharedSpans(ofCar(trips, id), ofCar(blocks, id));
+}
+
 export function useCalendarRows(): CalendarRow[] {
   const cars = useCars();
   const trips = useRecords('trips');
   const blocks = useRecords('blocks');
   const today = useToday();
   return useMemo(() => {
-    const spansOfCar = memoized(({ id }: Vehicle) => spansOf(ofCar(trips, id), ofCar(blocks, id)));
     const isInUse = ({ id, status }: Vehicle): boolean =>
       status !== 'inactive' || ofCar(trips, id).some((trip) => !trip.cancelledAt && trip.returnLocal > today);
     // Unassigned trips that overlap are in different cars, so they get a row each.
     const unassigned = groupBy(spansOf(ofCar(trips, null), []), ({ lane }) => lane);
     return [
-      ...cars.filter(isInUse).map((car) => ({ key: car.id, car, spans: () => spansOfCar(car) })),
+      ...cars.filter(isInUse).map((car) => ({ key: car.id, car, spans: () => spansOfCar({ trips, blocks }, car) })),
       ...[...unassigned].map(([lane, ofLane]) => {
         const spans = ofLane.map((span) => ({ ...span, lane: 0, lanes: 1 }));
         return { key: `unassigned ${lane}`, spans: () => spans };

@@ -12,12 +12,13 @@ import {
 } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { size } from '../../ui/theme';
 import { NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
 
 /** What to draw: the days and rows in sight, and some to spare on each side. The ends are not included. */
 interface Sight {
-  firstDay: Day;
-  endDay: Day;
+  firstDay: number;
+  endDay: number;
   firstRow: number;
   endRow: number;
   month: Month;
@@ -34,47 +35,42 @@ export interface Viewport {
   startAt(day: Day): void;
 }
 
-const SPARE_DAYS = 4;
-const SPARE_ROWS = 2;
+type Area = Record<'x' | 'y' | 'width' | 'height' | 'spareDays' | 'spareRows', number>;
+
+const TO_SPARE = { spareDays: 4, spareRows: 2 };
 const REST_MS = 120;
 
-function daysAt(x: number, width: number): Pick<Sight, 'firstDay' | 'endDay' | 'month'> {
-  const first = Math.floor(positionAt(x));
+function sightOf({ x, y, width, height, spareDays, spareRows }: Area): Omit<Sight, 'restingX'> {
+  const day = Math.floor(positionAt(x));
+  const row = Math.max(0, Math.floor(y / ROW_HEIGHT));
   return {
-    firstDay: dayFromNumber(first - SPARE_DAYS),
-    endDay: dayFromNumber(Math.ceil(positionAt(xOf(first) + width)) + SPARE_DAYS),
+    firstDay: day - spareDays,
+    endDay: Math.ceil(positionAt(xOf(day) + width)) + spareDays,
+    firstRow: Math.max(0, row - spareRows),
+    endRow: row + Math.ceil(height / ROW_HEIGHT) + spareRows,
     month: monthOf(dayFromNumber(Math.round(positionAt(x)) + 1)),
   };
 }
 
-function rowsAt(y: number, height: number): Pick<Sight, 'firstRow' | 'endRow'> {
-  const first = Math.max(0, Math.floor(y / ROW_HEIGHT));
-  return { firstRow: Math.max(0, first - SPARE_ROWS), endRow: first + Math.ceil(height / ROW_HEIGHT) + SPARE_ROWS };
-}
-
-/** Under another screen, a browser reports no size and an offset of zero, which would be January 1990. */
-const isCovered = ({ width }: { width: number }): boolean => width === 0;
-
 function createViewport(firstDay: Day): Viewport {
   const screen = Dimensions.get('window');
   // The size is a guess until the grid has been laid out.
-  const view = { x: xOf(dayNumber(firstDay)), y: 0, width: screen.width - NAME_WIDTH, height: screen.height * 0.6 };
-  const inView = (): Omit<Sight, 'restingX'> => ({ ...daysAt(view.x, view.width), ...rowsAt(view.y, view.height) });
-  const sight = createStore<Sight>(() => ({ ...inView(), restingX: view.x }));
+  const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height * 0.6 };
+  const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, spareDays: 0, spareRows: 0 };
+  const sight = createStore<Sight>(() => ({ ...sightOf(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);
   const ref = createRef<ScrollView>();
   let resting: ReturnType<typeof setTimeout> | undefined;
 
-  function change(to: Partial<typeof view>): void {
+  function change(to: Partial<Area>): void {
     Object.assign(view, to);
-    const next = { ...sight.getState(), ...inView() };
+    const next = { ...sight.getState(), ...sightOf(view) };
     // Most frames of a scroll bring no new day or row into sight.
     if (!isSame(next, sight.getState())) sight.setState(next);
   }
 
   function listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (isCovered(nativeEvent.layoutMeasurement)) scrollX.setValue(view.x);
-    else change({ x: nativeEvent.contentOffset.x });
+    change({ x: nativeEvent.contentOffset.x });
     clearTimeout(resting);
     resting = setTimeout(() => sight.setState({ restingX: view.x }), REST_MS);
   }
@@ -88,12 +84,12 @@ function createViewport(firstDay: Day): Viewport {
       ref,
       contentOffset: { x: view.x, y: 0 },
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { listener, useNativeDriver }),
-      onLayout: ({ nativeEvent: { layout } }) => isCovered(layout) || change({ width: layout.width }),
+      onLayout: ({ nativeEvent: { layout } }) => change({ width: layout.width }),
     },
     down: {
-      onScroll: ({ nativeEvent }) =>
-        isCovered(nativeEvent.layoutMeasurement) || change({ y: nativeEvent.contentOffset.y }),
-      onLayout: ({ nativeEvent: { layout } }) => isCovered(layout) || change({ height: layout.height }),
+      onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
+      // The first frame draws only what is in sight.
+      onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height, ...TO_SPARE }),
     },
     startAt: (day) => ref.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
   };

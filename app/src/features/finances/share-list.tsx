@@ -1,13 +1,13 @@
 import { sortBy } from '@fleet/core/collections';
 import type { Share } from '@fleet/core/finances/shares';
 import { partInWords } from '@fleet/core/reports/entry';
-import type { Day } from '@fleet/core/time/days';
+import { type Day, dayNumber } from '@fleet/core/time/days';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Diff from 'lucide-react-native/icons/diff';
 import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useRecord } from '../../data/hooks';
 import { Money } from '../../ui/figures';
@@ -35,7 +35,7 @@ export function ShareList({ shares, namesCars = true, namesPaidDays, empty = not
   const sections = useMemo(() => {
     const inOrder = sortBy(
       shares.filter(({ spread, amount }) => spread.amount !== 0 || amount !== 0),
-      ({ spread }) => spread.firstDay,
+      ({ spread }) => dayNumber(spread.firstDay),
     );
     return [
       { title: 'Income', items: inOrder.filter(({ kind }) => kind !== 'expenses') },
@@ -96,7 +96,7 @@ function TripShareRow({ trip, car, trailing }: { trip: Trip; car?: string; trail
   const dates = useFormat().period({ from: dayOf(trip.pickupLocal), to: dayOf(trip.returnLocal) });
   return (
     <Row
-      icon={CalendarDays}
+      icon={KeyRound}
       tone="accent"
       title={useTripNames(trip).guest}
       subtitle={dotted(car, trip.cancelledAt && 'Cancelled')}

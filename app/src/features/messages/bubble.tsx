@@ -9,6 +9,7 @@ import { Tappable } from '../../ui/buttons';
 import { dotted, useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Divider, Inline, Stack } from '../../ui/layout';
+import { fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { size, useTheme } from '../../ui/theme';
 import { AnswerLink } from './answer-link';
@@ -27,7 +28,7 @@ export function Bubble({ message }: { message: Message }): ReactNode {
         {!isOwn && <Icon glyph={sender === 'agent' ? Headset : Bot} size={14} />}
         <Text variant="caption">{dotted(author, time)}</Text>
       </Inline>
-      <Stack gap={8} style={[styles.bubble, { backgroundColor: isOwn ? theme.accent : theme.card }]}>
+      <Stack gap={8} style={[styles.bubble, fillOf(isOwn ? theme.accent : theme.card)]}>
         {topic ? <Text variant="strong">{topic}</Text> : null}
         <Text selectable color={isOwn ? 'card' : 'ink'} style={styles.body}>
           {body}

@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Input } from '../../ui/input';
 import { Inline } from '../../ui/layout';
 import { useConfirm } from '../../ui/sheet';
+import { edgeOf, fillOf } from '../../ui/style-for';
 import { size, useTheme } from '../../ui/theme';
 import { useSend } from './use-send';
 
@@ -32,7 +33,7 @@ export function Composer({ placeholder }: { placeholder: string }): ReactNode {
   }
 
   return (
-    <Inline align="flex-end" style={[styles.box, { backgroundColor: theme.card, borderColor: theme.line }]}>
+    <Inline align="flex-end" style={[styles.box, fillOf(theme.card), edgeOf(theme.line)]}>
       <Input
         multiline
         aria-label="Message"
@@ -42,12 +43,7 @@ export function Composer({ placeholder }: { placeholder: string }): ReactNode {
         onChangeText={setText}
         style={styles.input}
       />
-      <Tappable
-        aria-label="Send"
-        disabled={!body}
-        onPress={submit}
-        style={[styles.send, { backgroundColor: theme.accent }]}
-      >
+      <Tappable aria-label="Send" disabled={!body} onPress={submit} style={[styles.send, fillOf(theme.accent)]}>
         <Icon glyph={ArrowUp} color="card" size={22} />
       </Tappable>
     </Inline>

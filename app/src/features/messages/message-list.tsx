@@ -1,9 +1,9 @@
 import type { Message } from '@fleet/core/messages/message';
 import { dayIn } from '@fleet/core/time/zones';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../data/hooks';
+import { TextButton } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -11,34 +11,48 @@ import { size } from '../../ui/theme';
 import { Bubble } from './bubble';
 import { NotSent } from './not-sent';
 
-/** The thread, oldest first. It opens at its end, and follows what arrives. */
+const AT_FIRST = 6;
+const AT_A_TIME = 30;
+
+/** The end of the thread, oldest first. It follows what arrives. */
 export function MessageList({ messages }: { messages: Message[] }): ReactNode {
-  const list = useRef<FlashListRef<Message>>(null);
+  const list = useRef<ScrollView>(null);
+  const [hidden, setHidden] = useState(Math.max(0, messages.length - AT_FIRST));
   const newest = messages.at(-1);
-  const shownId = useRef(newest?.id);
+  const announcedId = useRef(newest?.id);
+  const isLookingBack = useRef(false);
 
   useEffect(() => {
-    if (!newest || newest.id === shownId.current) return;
-    shownId.current = newest.id;
-    list.current?.scrollToEnd({ animated: false });
+    if (!newest || newest.id === announcedId.current) return;
+    announcedId.current = newest.id;
+    isLookingBack.current = false;
     if (newest.sender !== 'host') AccessibilityInfo.announceForAccessibility(newest.body);
   }, [newest]);
 
+  function keepEndInSight(): void {
+    if (!isLookingBack.current) list.current?.scrollToEnd({ animated: false });
+  }
+
+  function showEarlier(): void {
+    isLookingBack.current = true;
+    setHidden(Math.max(0, hidden - AT_A_TIME));
+  }
+
   return (
-    <FlashList
+    <ScrollView
       ref={list}
-      data={messages}
-      keyExtractor={({ id }) => id}
-      getItemType={({ sender }) => sender}
-      renderItem={({ item, index }) => <Entry message={item} before={messages[index - 1]} />}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: 0.2,
-        animateAutoScrollToBottom: false,
-      }}
+      tabIndex={0}
+      contentContainerStyle={styles.thread}
+      onContentSizeChange={keepEndInSight}
+      onLayout={keepEndInSight}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-    />
+    >
+      {hidden > 0 && <TextButton label="Earlier messages" onPress={showEarlier} />}
+      {messages.slice(hidden).map((message, at) => (
+        <Entry key={message.id} message={message} before={at > 0 ? messages[hidden + at - 1] : undefined} />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -47,7 +61,7 @@ function handoverOf({ handTo, agentName }: Message): string {
   return agentName ? `${agentName} closed the conversation` : 'You went back to the assistant';
 }
 
-function Entry({ message, before }: { message: Message; before: Message | undefined }): ReactNode {
+const Entry = memo(function Entry({ message, before }: { message: Message; before: Message | undefined }): ReactNode {
   const format = useFormat();
   const { timezone } = useAccount();
   const day = dayIn(message.sentAt, timezone);
@@ -70,6 +84,9 @@ function Entry({ message, before }: { message: Message; before: Message | undefi
       )}
     </Stack>
   );
-}
+});
 
-const styles = StyleSheet.create({ entry: { paddingBottom: size.gap } });
+const styles = StyleSheet.create({
+  thread: { flexGrow: 1, justifyContent: 'flex-end' },
+  entry: { paddingBottom: size.gap },
+});

@@ -23,8 +23,11 @@ export function Notifications(): null {
     void notifierOf(client).check();
   }, [client, now]);
 
-  // What is worth announcing also changes a record.
-  useEffect(() => view.subscribe(() => void notifierOf(client).check()), [client, view]);
+  // What is worth announcing also changes a record on the server.
+  useEffect(
+    () => view.subscribe((next, last) => next.madeFrom.copy !== last.madeFrom.copy && notifierOf(client).check()),
+    [client, view],
+  );
 
   useEffect(
     () =>

@@ -1,15 +1,11 @@
-import { memoized } from '@fleet/core/collections';
-import { answerFrom } from '@fleet/core/edits/lookup';
-import { type Dealings, dealingsWith } from '@fleet/core/partners/dealings';
-import type { Books } from '@fleet/core/records/books';
-import { useAccount, useBooks } from '../../data/hooks';
-
-const sharedDealings = memoized((books: Books, partnerId: string, currency: string) => {
-  const partner = books.partners.get(partnerId);
-  return partner && answerFrom(books, dealingsWith(partner, currency));
-});
+import { type Dealings, dealingsIn } from '@fleet/core/partners/dealings';
+import { useMemo } from 'react';
+import { useAccount, useBooks, useRecord } from '../../data/hooks';
 
 /** Absent once the partner is deleted. */
 export function useDealings(partnerId: string): Dealings | undefined {
-  return sharedDealings(useBooks(), partnerId, useAccount().currency);
+  const books = useBooks();
+  const partner = useRecord('partners', partnerId);
+  const { currency } = useAccount();
+  return useMemo(() => partner && dealingsIn(books, partner, currency), [books, partner, currency]);
 }

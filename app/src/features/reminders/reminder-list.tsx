@@ -27,8 +27,12 @@ const rowsOf = (reminders: Reminder[]): ReactNode => (
   </Rows>
 );
 
-export function OpenReminders({ car }: { car: Vehicle }): ReactNode {
-  return rowsOf(useReminders(car).filter(({ state }) => state !== 'done'));
+export function OpenReminders({ car, most }: { car: Vehicle; most?: number }): ReactNode {
+  return rowsOf(
+    useReminders(car)
+      .filter(({ state }) => state !== 'done')
+      .slice(0, most),
+  );
 }
 
 /** A car's Reminders tab. */

@@ -8,6 +8,7 @@ import { Tappable } from '../../ui/buttons';
 import { Money } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
 import { Inline, Stack } from '../../ui/layout';
+import { fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { size, useTheme } from '../../ui/theme';
 
@@ -41,7 +42,7 @@ function MonthCell({ month, income, expenses, net, isEmpty, onPress }: MonthTota
   const isNow = month === monthOf(useToday());
   const details = isEmpty ? ['No activity'] : [`${format.money(income)} in`, `${format.money(expenses)} out`];
   return (
-    <Tappable onPress={onPress} style={[styles.cell, { backgroundColor: useTheme().card }]}>
+    <Tappable onPress={onPress} style={[styles.cell, fillOf(useTheme().card)]}>
       <Text variant="caption" color={isNow ? 'accent' : 'muted'}>
         {format.date(month, { month: 'short' })}
         {isNow && ' · now'}

@@ -13,6 +13,7 @@ import { useFormat } from '../../ui/format';
 import { Inline, Rows, SectionTitle } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
+import { OutOfSight } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { TotalsCard } from '../finances/totals-card';
@@ -41,7 +42,7 @@ export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(s
       <Overview report={report} />
       <Caveats report={report} />
       {!isEmpty && <Lines title="Income by kind" report={report} side="income" />}
-      {!isEmpty && <Lines title="Expenses by category" report={report} side="expenses" />}
+      <OutOfSight>{!isEmpty && <Lines title="Expenses by category" report={report} side="expenses" />}</OutOfSight>
     </>
   );
   return (

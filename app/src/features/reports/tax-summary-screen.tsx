@@ -9,6 +9,7 @@ import { Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Inline, Rows, SectionTitle } from '../../ui/layout';
 import { List } from '../../ui/list';
+import { OutOfSight } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -99,8 +100,10 @@ function TaxItems({ summary }: { summary: TaxSummary }): ReactNode {
           </Rows>
         </>
       )}
-      {toDecide.length > 0 && <SectionTitle title="For an accountant to decide" />}
-      <Rows>{toDecide.map((item) => rowOf(item))}</Rows>
+      <OutOfSight>
+        {toDecide.length > 0 && <SectionTitle title="For an accountant to decide" />}
+        <Rows>{toDecide.map((item) => rowOf(item))}</Rows>
+      </OutOfSight>
     </>
   );
 }

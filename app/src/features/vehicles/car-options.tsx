@@ -56,7 +56,14 @@ export function CarField<Values extends FieldValues>({
   ...field
 }: FieldProps<Values> & CarFieldProps): ReactNode {
   const { navigate } = useNavigation();
-  const cars = useCarOptions().map((car) => ({ ...car, detail: dotted(car.detail, noteOn?.(car.value)) }));
+  const cars = useCarOptions().map(({ value, label, detail }) => ({
+    value,
+    label,
+    // Only the cars in sight of an open picker need their note.
+    get detail() {
+      return dotted(detail, noteOn?.(value));
+    },
+  }));
   const options = [...(noCar ? [{ value: null, label: noCar }] : []), ...cars];
   if (options.length === 0)
     return <ValueRow label={field.label} value="Add your first car" onPress={() => navigate('VehicleForm', {})} />;

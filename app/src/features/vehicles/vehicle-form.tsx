@@ -10,6 +10,7 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, NumberField, TextField } from '../../ui/form/typed-fields';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { Rows, SectionTitle, Stack } from '../../ui/layout';
+import { OutOfSight } from '../../ui/out-of-sight';
 import { Text } from '../../ui/text';
 import { useMileageCheck } from '../mileage/use-mileage-check';
 import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs';
@@ -70,20 +71,22 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
         <NumberField control={control} name="oilInterval" label="Change oil every" unit={unit} whenEmpty={null} />
         <DayField control={control} name="registrationDue" label="Registration due" optional />
       </Rows>
-      <SectionTitle title="Purchase and sale" />
-      <Rows>
-        <AmountField
-          control={control}
-          name="purchasePrice"
-          label="Purchase price"
-          placeholder="Optional"
-          whenEmpty={null}
-        />
-        <DayField control={control} name="purchaseDate" label="Purchase date" optional />
-        <AmountField control={control} name="salePrice" label="Sale price" placeholder="Optional" whenEmpty={null} />
-        <DayField control={control} name="saleDate" label="Sale date" optional />
-      </Rows>
-      {record && <DeleteVehicle car={record} />}
+      <OutOfSight>
+        <SectionTitle title="Purchase and sale" />
+        <Rows>
+          <AmountField
+            control={control}
+            name="purchasePrice"
+            label="Purchase price"
+            placeholder="Optional"
+            whenEmpty={null}
+          />
+          <DayField control={control} name="purchaseDate" label="Purchase date" optional />
+          <AmountField control={control} name="salePrice" label="Sale price" placeholder="Optional" whenEmpty={null} />
+          <DayField control={control} name="saleDate" label="Sale date" optional />
+        </Rows>
+        {record && <DeleteVehicle car={record} />}
+      </OutOfSight>
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '../../ui/buttons';
 import { dotted, useFormat } from '../../ui/format';
 import { Inline, Rows, Scrolling } from '../../ui/layout';
+import { OutOfSight } from '../../ui/out-of-sight';
 import { ValueRow } from '../../ui/row';
 import { CarLoans } from '../loans/loan-card';
 import { MileageCard } from '../mileage/mileage-card';
@@ -33,16 +34,18 @@ export function VehicleOverview({ car }: { car: Vehicle }): ReactNode {
     <Scrolling>
       <ProfitCard car={car} />
       <MileageCard car={car} onPress={() => navigate('Mileage', { id: car.id })} />
-      <OpenReminders car={car} />
-      <CarLoans vehicleId={car.id} />
       <Inline wrap>
         <Chip icon={Receipt} label="Expense" onPress={() => navigate('ExpenseForm', forCar)} />
         <Chip icon={Wrench} label="Maintenance" onPress={() => navigate('MaintenanceForm', forCar)} />
         <Chip icon={CalendarPlus} label="Trip" onPress={() => navigate('TripForm', forCar)} />
       </Inline>
-      <Rows>
-        {Object.entries(facts).map(([label, value]) => value && <ValueRow key={label} label={label} value={value} />)}
-      </Rows>
+      <OpenReminders car={car} most={2} />
+      <OutOfSight>
+        <CarLoans vehicleId={car.id} />
+        <Rows>
+          {Object.entries(facts).map(([label, value]) => value && <ValueRow key={label} label={label} value={value} />)}
+        </Rows>
+      </OutOfSight>
     </Scrolling>
   );
 }

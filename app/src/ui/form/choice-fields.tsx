@@ -5,6 +5,7 @@ import { Chip, Tappable } from '../buttons';
 import { Inline } from '../layout';
 import { type Option, OptionSheet, type OptionSheetProps } from '../pickers/option-sheet';
 import { ValueRow } from '../row';
+import { fillOf } from '../style-for';
 import { useTheme } from '../theme';
 import { type FieldProps, LabelledRow, WithError } from './field';
 
@@ -76,8 +77,8 @@ export function SwitchRow({
   return (
     <Tappable role="switch" aria-checked={value} onPress={() => onChange(!value)}>
       <LabelledRow label={label}>
-        <View style={[styles.track, { backgroundColor: value ? theme.accent : theme.line }, value && styles.on]}>
-          <View style={[styles.thumb, { backgroundColor: value ? theme.card : theme.muted }]} />
+        <View style={[styles.track, fillOf(value ? theme.accent : theme.line), value && styles.on]}>
+          <View style={[styles.thumb, fillOf(value ? theme.card : theme.muted)]} />
         </View>
       </LabelledRow>
     </Tappable>

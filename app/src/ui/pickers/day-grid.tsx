@@ -6,6 +6,7 @@ import { useToday } from '../../data/hooks';
 import { Tappable } from '../buttons';
 import { useFormat } from '../format';
 import { Card, Inline } from '../layout';
+import { fillOf } from '../style-for';
 import { Text } from '../text';
 import { size, useTheme } from '../theme';
 import { Stepper } from './grid';
@@ -88,7 +89,7 @@ function DayCell({ day, today, selected, onPick, isBooked }: Props & { day: Day;
       aria-label={useFormat().fullDay(day) + (booked ? ', booked' : '')}
       aria-checked={isWithin}
       onPress={() => onPick(day)}
-      style={[styles.cell, isWithin && { backgroundColor: isEnd ? theme.accent : theme.tint.accent }]}
+      style={[styles.cell, isWithin && fillOf(isEnd ? theme.accent : theme.tint.accent)]}
     >
       <Text
         variant={day === today ? 'heading' : 'body'}
@@ -97,7 +98,7 @@ function DayCell({ day, today, selected, onPick, isBooked }: Props & { day: Day;
       >
         {Number(day.slice(8))}
       </Text>
-      {booked && <View style={[styles.mark, { backgroundColor: isEnd ? theme.card : theme.info }]} />}
+      {booked && <View style={[styles.mark, fillOf(isEnd ? theme.card : theme.info)]} />}
     </Tappable>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Tappable } from '../buttons';
 import { Card, Inline } from '../layout';
+import { fillOf } from '../style-for';
 import { Text } from '../text';
 import { useTheme } from '../theme';
 import type { Option } from './option-sheet';
@@ -50,7 +51,7 @@ export function ChoiceGrid({
   value: string;
   onChange(value: string): void;
 }): ReactNode {
-  const chosen = { backgroundColor: useTheme().accent };
+  const chosen = fillOf(useTheme().accent);
   return (
     <Card gap={0} style={styles.grid}>
       {chunks(options, columns).map((row) => (

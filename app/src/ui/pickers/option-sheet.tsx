@@ -58,7 +58,7 @@ export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }
       <SearchBox label="Search" value={query} onChange={setQuery} />
       {extra?.(query.trim(), choose)}
       <List
-        sections={[{ items: options.filter(({ label, detail }) => matches(label, detail)) }]}
+        sections={[{ items: query ? options.filter(({ label, detail }) => matches(label, detail)) : options }]}
         inSight={12}
         keyOf={keyOf}
         renderItem={renderOption}

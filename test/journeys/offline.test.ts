@@ -6,7 +6,11 @@ import { testProduct } from './phone';
 
 const { server, openPhone } = testProduct();
 
-const setOffline = ({ page }, isOffline) => page.context().setOffline(isOffline);
+/** Chromium can let a request through while an offline page reloads, so the API is barred as well. */
+async function setOffline({ page }, isOffline) {
+  await (isOffline ? page.route('**/api/**', (route) => route.abort()) : page.unroute('**/api/**'));
+  await page.context().setOffline(isOffline);
+}
 
 /** A phone has the app itself on its disk, so only that is served while the network stays cut. */
 async function restartOffline({ page }) {

@@ -110,7 +110,6 @@ export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Pie
 }
 
 export function useDrawnDayNumbers(viewport: Viewport): number[] {
-  const first = useSight(viewport, ({ firstDay }) => dayNumber(firstDay));
-  const end = useSight(viewport, ({ endDay }) => dayNumber(endDay));
+  const { first, end } = useSight(viewport, ({ firstDay, endDay }) => ({ first: firstDay, end: endDay }));
   return Array.from({ length: end - first }, (_, at) => first + at);
 }

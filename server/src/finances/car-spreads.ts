@@ -38,7 +38,7 @@ function packer<Money extends { vehicleId: string | null }>(
     const withNone = byCar.has('') ? await findParts(scope, kind, part, { vehicleId: null }) : [];
     await inTurns([...withCar, ...withNone], (record) => {
       const { firstDay, days, amount } = spreadOf(record);
-      byCar.get(record.vehicleId ?? '')?.push(dayNumber(firstDay), days, amount);
+      if (amount !== 0) byCar.get(record.vehicleId ?? '')?.push(dayNumber(firstDay), days, amount);
     });
     return Array.from(byCar, ([car, spreads]) => ({ kind, car, spreads }));
   };

@@ -31,11 +31,15 @@ import { sizeLimit } from './size-limit';
 /** These take files, and set a limit of their own. */
 const filePaths = ['/uploads', '/receipts/:id/image'];
 
+/** These send a phone megabytes of JSON. */
+const compressedPaths = ['/changes', '/uploads'];
+
 export function createApi(services: Services): Routes {
   const api = createRoutes();
   api.onError(replyToError);
   api.notFound((c) => replyToError(new Refusal('not_found', 'There is no such route'), c));
-  api.use(beginRequest(services), compression);
+  api.use(beginRequest(services));
+  for (const path of compressedPaths) api.use(path, compression);
   api.use(except(filePaths, sizeLimit(1024 * 1024, 'The body is larger than 1 MB')));
 
   describe(api, 'get', '/health', {

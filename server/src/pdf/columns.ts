@@ -1,6 +1,6 @@
 import { sumOf } from '@fleet/core/collections';
 import type { Cell } from '@fleet/core/exports/printout';
-import { MARGIN, type Pdf, styled, textWidth } from './page';
+import { MARGIN, type Pdf, styled, TABULAR, textWidth } from './page';
 
 export type CellText = (cell: Cell) => string;
 
@@ -13,7 +13,6 @@ interface Layout {
 const GAP = 14;
 const LEAST_FIGURE_WIDTH = 56;
 const LEAST_TEXT_WIDTH = 64;
-export const TABULAR: PDFKit.Mixins.TextOptions = { features: ['tnum'] };
 
 const longestOf = (texts: string[]): string =>
   texts.reduce((longest, text) => (text.length > longest.length ? text : longest), '');

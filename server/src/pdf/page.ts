@@ -3,7 +3,22 @@ import { setImmediate as giveWay } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { wrap } from './wrap';
 
-export type Pdf = PDFKit.PDFDocument;
+/** Every digit then has the same width, so that a column of figures lines up. */
+export const TABULAR: PDFKit.Mixins.TextOptions = { features: ['tnum'] };
+
+/** PDFKit measures a figure three times to draw it, which is slow. One of each shape is enough. */
+export class Pdf extends PDFDocument {
+  typeface = '';
+  private readonly figureWidths = new Map<string, number>();
+
+  override widthOfString(text: string, options?: PDFKit.Mixins.TextOptions): number {
+    if (!options?.features?.includes('tnum')) return super.widthOfString(text, options);
+    const shape = `${this.typeface} ${text.replace(/\d/g, '0')}`;
+    const width = this.figureWidths.get(shape) ?? super.widthOfString(text, options);
+    this.figureWidths.set(shape, width);
+    return width;
+  }
+}
 
 export const MARGIN = 48;
 export const colors = { ink: '#101815', muted: '#5B6762', line: '#E3E8E5', accent: '#0B6B4F' };
@@ -27,11 +42,12 @@ export type TextStyle = keyof typeof textStyles;
 
 export function createPdf(title: string, size: 'LETTER' | 'A4'): Pdf {
   const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 12 };
-  return new PDFDocument({ size, margins, font: regular, bufferPages: true, info: { Title: title } });
+  return new Pdf({ size, margins, font: regular, bufferPages: true, info: { Title: title } });
 }
 
 export function styled(pdf: Pdf, style: TextStyle, scale = 1): Pdf {
   const { font, size, color } = textStyles[style];
+  pdf.typeface = `${style} ${scale}`;
   return pdf.font(font, size * scale).fillColor(color);
 }
 
@@ -42,8 +58,8 @@ export const hasRoom = (pdf: Pdf, height: number): boolean => pdf.y + height <= 
 export async function drawParagraph(pdf: Pdf, style: TextStyle, text: string, indent = 0): Promise<void> {
   const lineHeight = styled(pdf, style).currentLineHeight(true) + 1.5;
   for (const line of wrap(pdf, text, textWidth(pdf) - indent)) {
-    if (!hasRoom(pdf, lineHeight)) styled(pdf.addPage(), style);
-    pdf.text(line, MARGIN + indent, pdf.y, ONE_LINE);
+    if (!hasRoom(pdf, lineHeight)) pdf.addPage();
+    styled(pdf, style).text(line, MARGIN + indent, pdf.y, ONE_LINE);
     pdf.y += lineHeight;
   }
   pdf.y += 2;

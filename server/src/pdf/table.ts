@@ -1,6 +1,6 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
 import type { Cell, Table } from '@fleet/core/exports/printout';
-import { type CellText, layOutColumns, TABULAR } from './columns';
+import { type CellText, layOutColumns } from './columns';
 import {
   colors,
   drawHeading,
@@ -10,6 +10,7 @@ import {
   ONE_LINE,
   type Pdf,
   styled,
+  TABULAR,
   type TextStyle,
 } from './page';
 import { wrap } from './wrap';

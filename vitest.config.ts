@@ -4,6 +4,8 @@ const slow = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeo
 
 export default defineConfig({
   test: {
+    // A test spends much of its time waiting for PostgreSQL or Chromium.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
@@ -22,7 +24,8 @@ export default defineConfig({
           globalSetup: ['test/setup/template-database.ts', 'test/setup/browser-build.ts'],
         },
       },
-      { test: { name: 'phone', include: ['test/phone/*.test.ts'], testTimeout: 600_000 } },
+      // Projects start in the order of their names, and this one is a single long file.
+      { test: { name: 'bundles', include: ['test/phone/*.test.ts'], testTimeout: 600_000 } },
     ],
   },
 });

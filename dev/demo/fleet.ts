@@ -1,25 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import type { Expense } from '@fleet/core/expenses/expense';
 import { put } from '@fleet/core/records/books';
-import type { Kind } from '@fleet/core/records/kinds';
 import { isRefusal } from '@fleet/core/refusal';
 import { addDays, addMonths, type Day, monthOf } from '@fleet/core/time/days';
 import { dayIn, toInstant } from '@fleet/core/time/zones';
 import { saveChanges } from '@fleet/server/records/store';
-import { applyEdit, type Write } from '@fleet/server/records/write';
+import type { Write } from '@fleet/server/records/write';
 import { findTable, type Table } from '@fleet/server/uploads/table';
 import { isTripExportHeader } from '@fleet/server/uploads/trip-export/columns';
 import { importTripExport } from '@fleet/server/uploads/trip-export/import';
 import { readTripExport } from '@fleet/server/uploads/trip-export/read';
-import { addDemoCare } from './care';
-import { addDemoCosts } from './costs';
+import { blockFirstFreeDays } from './blocks';
+import { create } from './create';
 import { inventExpenses } from './invent-expenses';
 import { inventTripExport } from './invent-trips';
 import { addDemoMail } from './mail';
+import { addDemoMaintenance } from './maintenance';
+import { addDemoMessages } from './messages';
+import { addDemoPartners } from './partners';
 import { seededRandom } from './random';
-import { addDemoSchedule } from './schedule';
-import { addDemoStatements } from './statements';
-import { addDemoSupport } from './support';
+import { addDemoRecurringCosts } from './recurring-costs';
+import { addDemoTasks } from './tasks';
+import { addDemoTolls } from './tolls';
 
 // The Grey Corolla is rented least and carries a loan, so it loses money.
 const cars = [
@@ -44,12 +45,6 @@ const cars = [
   { name: 'Sienna', model: 'Toyota Sienna 2022', plate: 'FAM2047', nightly: 7900, idleDays: 5, mileage: 17_000 },
   { name: 'CX-5', model: 'Mazda CX-5 2023', plate: 'MZD3310', nightly: 5800, idleDays: 3, mileage: 9000 },
 ].map((car, index) => ({ ...car, listingId: 71_001 + index }));
-
-export async function create(write: Write, kind: Kind, fields: Record<string, unknown>): Promise<string> {
-  const id = randomUUID();
-  await applyEdit(write, { action: 'create', kind, id, fields });
-  return id;
-}
 
 /** Six cars with 18 months behind them and a few weeks booked ahead. */
 export async function fillDemoFleet(write: Write): Promise<void> {
@@ -86,17 +81,21 @@ export async function fillDemoFleet(write: Write): Promise<void> {
     isTripExportHeader,
   ) as Table;
   await importTripExport(write, await readTripExport(table, 'USD'), { paidBefore: addDays(today, -2) }, write);
-  await addPrivateTrips(write, ids.get('Wrangler'), today);
-  await addDemoCare(write);
+  const car = (name: string): string => ids.get(name) as string;
+  await addPrivateTrips(write, car('Wrangler'), today);
+  await addDemoMaintenance(write);
   await addDemoMail(write);
-  await addDemoSupport(write);
-  await addDemoCosts(write);
-  await addDemoStatements(write);
-  await addDemoSchedule(write);
+  await addDemoMessages(write);
+  await addDemoRecurringCosts(write);
+  await addDemoTolls(write);
+  await addDemoTasks(write, car, today);
+  await addDemoPartners(write, car, today);
+  await blockFirstFreeDays(write, car('Grey Corolla'), today);
+  await create(write, 'guests', { name: 'Renée Calloway', phone: '(480) 555-0117', notes: 'Asks for a child seat.' });
 }
 
 /** A regular borrows a car for two nights whenever it is free. */
-async function addPrivateTrips(write: Write, vehicleId: string | undefined, today: Day): Promise<void> {
+async function addPrivateTrips(write: Write, vehicleId: string, today: Day): Promise<void> {
   const guestId = await create(write, 'guests', {
     name: 'Jonah Pike',
     phone: '(602) 555-0142',

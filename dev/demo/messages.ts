@@ -3,7 +3,7 @@ import { appendMessage } from '@fleet/server/messages/append';
 import type { Write } from '@fleet/server/records/write';
 
 /** A conversation with support, whose reply is still unread. */
-export async function addDemoSupport(write: Write): Promise<void> {
+export async function addDemoMessages(write: Write): Promise<void> {
   const minutesAgo = (minutes: number): Write => ({
     ...write,
     now: instantOf(Date.parse(write.now) - minutes * 60_000),

@@ -7,7 +7,7 @@ import { inventTollStatement } from './invent-statements';
 import { seededRandom } from './random';
 
 /** Imports a toll statement for the account's trips. */
-export async function addDemoStatements(write: Write): Promise<void> {
+export async function addDemoTolls(write: Write): Promise<void> {
   const { account, now } = write;
   const trips = sortBy(await findRecords(write, 'trips'), ({ pickupLocal, externalRef }) => pickupLocal + externalRef);
   const cars = await findRecords(write, 'vehicles');

@@ -2,12 +2,12 @@ import { addDays } from '@fleet/core/time/days';
 import { dayIn } from '@fleet/core/time/zones';
 import { findRecords } from '@fleet/server/records/store';
 import type { Write } from '@fleet/server/records/write';
-import { create } from './fleet';
+import { create } from './create';
 import { inventOilChanges } from './invent-maintenance';
 import { seededRandom } from './random';
 
 /** Every car has a service history, and the White Corolla's oil is due. */
-export async function addDemoCare(write: Write): Promise<void> {
+export async function addDemoMaintenance(write: Write): Promise<void> {
   const random = seededRandom(7);
   const today = dayIn(write.now, write.account.timezone);
   const cars = (await findRecords(write, 'vehicles')).toSorted((a, b) => a.name.localeCompare(b.name));

@@ -2,7 +2,6 @@ import { type Stops, tab, tap, tapFirst, type } from '../tour';
 
 const toCar = [tab('Fleet'), tapFirst(/Active/)];
 const toMaintenanceForm = [...toCar, tap(/^Maintenance$/)];
-const toSettings = [tab('More'), tap('Settings')];
 
 export const stops: Stops = {
   'Coming up': [tap('See all that is coming up')],
@@ -14,6 +13,4 @@ export const stops: Stops = {
   'Reminder form': [...toCar, tab('Reminders'), tap('Add your own reminder')],
   'Maintenance form': toMaintenanceForm,
   'Maintenance saved': [...toMaintenanceForm, type('Cost', '60'), tap('Save')],
-  Settings: toSettings,
-  'Time zones': [...toSettings, tap('Time zone')],
 };

@@ -3,7 +3,7 @@ import { dayIn } from '@fleet/core/time/zones';
 import { storeImage } from '@fleet/server/receipts/images';
 import { findRecords } from '@fleet/server/records/store';
 import type { Write } from '@fleet/server/records/write';
-import { create } from './fleet';
+import { create } from './create';
 import { receiptPicture } from './receipt-picture';
 
 const loans = {
@@ -12,7 +12,7 @@ const loans = {
   Sienna: { principal: '20000.00', rate: '6', months: 60, lender: 'Saguaro Credit Union' },
 };
 
-export async function addDemoCosts(write: Write): Promise<void> {
+export async function addDemoRecurringCosts(write: Write): Promise<void> {
   const today = dayIn(write.now, write.account.timezone);
   const startDate = `${addMonths(monthOf(today), -17)}-01`;
   const fees = { category: 'fees', startDate };

@@ -15,15 +15,16 @@ export function nextMonthOf({ statements, cars }: Dealings): Month | undefined {
 /**
  * A statement is today's books up to the end of its month, less all that earlier statements said. So together
  * they always equal the books, and whatever changed in an earlier month is left over as a correction.
+ * Payments count up to the day of issue, so it never asks for money that the partner already has.
  */
-export function draftStatement(dealings: Dealings, month: Month): StatementContent {
+export function draftStatement(dealings: Dealings, month: Month, issuedOn: Day): StatementContent {
   const { partner, cars, statements, currency } = dealings;
   const lastDay = monthPeriod(month).to;
   const sections = unstatedSections(
     cars.flatMap((car) => earnedUntil(lastDay, car, currency)),
     statements.flatMap((statement) => statement.sections),
   );
-  const payments = unstatedPayments(dealings, lastDay);
+  const payments = unstatedPayments(dealings, issuedOn);
   const broughtForward = statements.at(-1)?.balance ?? 0;
   return {
     partnerId: partner.id,

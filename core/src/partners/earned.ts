@@ -1,7 +1,7 @@
 import { categoryNames } from '../expenses/expense';
 import { smallestCoin } from '../money/cents';
 import { entriesByDayEarned } from '../reports/by-day-earned';
-import type { Entry } from '../reports/entry';
+import { type Entry, partInWords } from '../reports/entry';
 import { type Day, earlierOf, laterOf, monthOf, monthPeriod, monthsOf, type Period } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -28,13 +28,16 @@ export function earnedUntil(lastDay: Day, car: SharedCar, currency: string): Sta
 }
 
 // No label holds a guest's name or a note: a host writes phone numbers in those.
-function lineOf({ kind, record, amount }: Entry): StatementLine {
+function lineOf(entry: Entry): StatementLine {
+  const { kind, record, amount } = entry;
+  const part = partInWords(entry);
   const line = (lineKind: StatementLine['kind'], label: string, from: Day, to: Day): StatementLine => ({
     recordId: record.id,
     kind: lineKind,
     label,
     from,
     to,
+    ...(part && { part }),
     amount,
     before: 0,
   });

@@ -84,7 +84,7 @@ test('whatever changes between them, all statements together equal the partnerâ€
         }
         const { balance } = host.create('partnerStatements', { partnerId, month });
         const sections = host.all('partnerStatements').flatMap((statement) => statement.sections);
-        const paid = sumOf(host.all('partnerPayments'), ({ date, amount }) => (date.slice(0, 7) <= month ? amount : 0));
+        const paid = sumOf(host.all('partnerPayments'), ({ amount }) => amount);
         const expected = shareByHand(host, month);
         expect(sumOf(sections, ({ share }) => share)).toBe(expected);
         expect(balance).toBe(expected - paid);

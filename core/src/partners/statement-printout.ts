@@ -1,4 +1,6 @@
+import type { Account } from '../account/account';
 import { type Cell, money, type Printout, type Table } from '../exports/printout';
+import { type DateStyle, datesInWords } from '../exports/written-dates';
 import {
   isCorrection,
   type PartnerStatement,
@@ -13,7 +15,11 @@ const isCost = ({ kind }: StatementLine): boolean => kind === 'cost';
 const isIncome = (line: StatementLine): boolean => !isCost(line);
 const between = (from: string, to: string): string => (from === to ? from : `${from} to ${to}`);
 
-export function statementPrintout(statement: PartnerStatement, currency: string): Printout {
+export function statementPrintout(
+  statement: PartnerStatement,
+  { email, currency }: Pick<Account, 'email' | 'currency'>,
+  dates: DateStyle = datesInWords,
+): Printout {
   const { partnerName, firstMonth, month, issuedOn, sections, payments, balance } = statement;
   const own = sections.filter((section) => !isCorrection(section, statement));
   const corrections = sections.filter((section) => isCorrection(section, statement));
@@ -23,20 +29,21 @@ export function statementPrintout(statement: PartnerStatement, currency: string)
       columns: ['Item', 'Amount'],
       rows: summaryOf(statement).map(({ label, amount }) => [label, money(amount)]),
       total: ['Balance', money(balance)],
-      note: balance < 0 ? CARRIED_FORWARD : undefined,
+      note: balance < 0 ? CARRIED_FORWARD : `The balance is what was owed to you on ${dates.day(issuedOn)}.`,
     },
-    sharesTable('Share by car', own),
-    linesTable('Trips and other income', own, isIncome),
-    linesTable('Costs', own, isCost),
-    sharesTable('Corrections to earlier statements', corrections),
-    changesTable(corrections),
-    paymentsTable(payments),
+    sharesTable('Share by car', own, dates),
+    linesTable('Trips and other income', own, isIncome, dates),
+    linesTable('Costs', own, isCost, dates),
+    sharesTable('Corrections to earlier statements', corrections, dates),
+    changesTable(corrections, dates),
+    paymentsTable(payments, dates),
   ];
   return {
     title: `Statement for ${partnerName}`,
     facts: [
-      ['Period', between(firstMonth, month)],
-      ['Issued', issuedOn],
+      ['From', email],
+      ['Period', between(dates.month(firstMonth), dates.month(month))],
+      ['Issued', dates.day(issuedOn)],
       ['Currency', currency],
     ],
     tables: tables.filter(({ rows }) => rows.length > 0),
@@ -48,9 +55,9 @@ export function statementPrintout(statement: PartnerStatement, currency: string)
   };
 }
 
-function sharesTable(title: string, sections: StatementSection[]): Table {
+function sharesTable(title: string, sections: StatementSection[], dates: DateStyle): Table {
   const rows = sections.map((section) => [
-    section.month,
+    dates.month(section.month),
     section.car,
     termsIn(section),
     money(sumLines(section.lines.filter(isIncome))),
@@ -62,31 +69,39 @@ function sharesTable(title: string, sections: StatementSection[]): Table {
 }
 
 const lineColumns = ['Month', 'Car', 'Item', 'Dates'];
-const lineCells = ({ month, car }: StatementSection, { label, from, to }: StatementLine): Cell[] => [
-  month,
-  car,
-  label,
-  between(from, to),
-];
+const lineCells = (
+  { month, car }: StatementSection,
+  { label, from, to, part }: StatementLine,
+  dates: DateStyle,
+): Cell[] => [dates.month(month), car, part ? `${label} (${part})` : label, between(dates.day(from), dates.day(to))];
 
-function linesTable(title: string, sections: StatementSection[], belongs: (line: StatementLine) => boolean): Table {
+function linesTable(
+  title: string,
+  sections: StatementSection[],
+  belongs: (line: StatementLine) => boolean,
+  dates: DateStyle,
+): Table {
   const rows = sections.flatMap((section) =>
-    section.lines.filter(belongs).map((line) => [...lineCells(section, line), money(line.amount)]),
+    section.lines.filter(belongs).map((line) => [...lineCells(section, line, dates), money(line.amount)]),
   );
   const sum = sumLines(sections.flatMap(({ lines }) => lines.filter(belongs)));
   return { title, columns: [...lineColumns, 'Amount'], rows, total: ['Total', null, null, null, money(sum)] };
 }
 
-function changesTable(corrections: StatementSection[]): Table {
+function changesTable(corrections: StatementSection[], dates: DateStyle): Table {
   const rows = corrections.flatMap((section) =>
-    section.lines.map((line) => [...lineCells(section, line), money(line.before), money(line.before + line.amount)]),
+    section.lines.map((line) => [
+      ...lineCells(section, line, dates),
+      money(line.before),
+      money(line.before + line.amount),
+    ]),
   );
   return { title: 'What changed', columns: [...lineColumns, 'Was', 'Now'], rows };
 }
 
-function paymentsTable(payments: StatementLine[]): Table {
+function paymentsTable(payments: StatementLine[], dates: DateStyle): Table {
   const rows = payments.map(({ from, label, before, amount }) => [
-    from,
+    dates.day(from),
     before ? `${label}, corrected` : label,
     money(amount),
   ]);

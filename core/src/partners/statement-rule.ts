@@ -24,7 +24,7 @@ export const statementRule: Rule<'partnerStatements'> = {
     if (dealings.statements.some((issued) => issued.month >= month)) {
       throw fieldRefusal('month', 'A statement already covers this month');
     }
-    const content = draftStatement(dealings, month);
+    const content = draftStatement(dealings, month, issuedOn);
     if (content.firstMonth < month && sumOf(content.sections, ({ lines }) => lines.length) > LINE_LIMIT) {
       throw fieldRefusal('month', 'That is too much for one statement. Issue an earlier month first.');
     }

@@ -15,6 +15,8 @@ const line = z.object({
   label: z.string(),
   from: z.iso.date(),
   to: z.iso.date(),
+  /** Such as `17 of 21 nights`, if the month holds only part of the record. */
+  part: z.string().optional(),
   amount: field.sum,
   /** What earlier statements said. */
   before: field.sum,

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { someBooks } from '../../../test/books';
 import { answerFrom } from '../edits/lookup';
 import { printoutCsv } from '../exports/csv';
+import { isoDates } from '../exports/written-dates';
 import { toDecimal } from '../money/cents';
 import { dealingsWith } from './dealings';
 import { owedNow } from './draft-statement';
@@ -72,10 +73,10 @@ test('a loss carries forward until later shares make it up', () => {
   expect(figures(issue('2026-11'))).toMatchObject({ 'Brought forward': '-150.00', Share: '240.00', Balance: '90.00' });
 });
 
-test('a payment lowers what is owed at once, and shows on the statement for its month', () => {
+test('a payment lowers what is owed at once, and shows on the next statement issued, whatever its month', () => {
   const { host, pay, issue, owed } = withInvestor();
-  const payment = pay('250', '2026-11-03');
   expect(figures(issue('2026-10'))).toMatchObject({ Paid: '0.00', Balance: '300.00' });
+  const payment = pay('250', '2027-01-07');
   expect(owed()).toBe('50.00');
   expect(figures(issue('2026-11'))).toMatchObject({ Paid: '-250.00', Balance: '50.00' });
   host.delete('partnerPayments', payment);
@@ -103,6 +104,18 @@ test('statements are issued in order, for ended months, and only the latest can 
   expect([...host.all('partnerStatements'), ...host.all('partnerShares')]).toEqual([]);
 });
 
+test('a printed statement names its sender, writes its dates in words, and says what part of a trip it holds', () => {
+  const { host, issue } = withInvestor();
+  host.addTrip('2026-10-15 10:00', '2026-11-05 10:00', '2100');
+  const { facts, tables } = statementPrintout(issue('2026-10'), host.account);
+  expect(Object.fromEntries(facts)).toMatchObject({ From: 'host@example.com', Period: 'October 2026' });
+  expect(tables[2].rows[1].slice(2)).toEqual([
+    'Private trip (17 of 21 nights)',
+    'Oct 15, 2026 to Nov 5, 2026',
+    { amount: 1700_00 },
+  ]);
+});
+
 test('a statement holds no other car, no guest and none of the host’s notes', () => {
   const { host, trip, spend, issue } = withInvestor();
   const guest = host.create('guests', { name: 'Secret', phone: '555-0142', email: 'secret@example.com' });
@@ -113,7 +126,7 @@ test('a statement holds no other car, no guest and none of the host’s notes', 
   host.addTrip('2026-10-05 10:00', '2026-10-15 10:00', '777', { vehicleId });
 
   const statement = issue('2026-10');
-  const csv = printoutCsv(statementPrintout(statement, 'USD'));
+  const csv = printoutCsv(statementPrintout(statement, host.account, isoDates));
   expect(csv + JSON.stringify(statement)).not.toMatch(/secret|555-0142|777\.00/i);
   expect(csv).toContain('2026-10,Corolla,30% of profit,1050.00,-100.00,285.00');
   expect(csv).toContain('2026-10,Corolla,Private trip,2026-10-05 to 2026-10-15,1000.00');

@@ -17,14 +17,15 @@ import { useDealings } from './use-dealings';
 export function NextPartnerStatementScreen({ route, navigation }: ScreenProps<'NextPartnerStatement'>): ReactNode {
   const { partnerId } = route.params;
   const dealings = useDealings(partnerId);
-  const thisMonth = monthOf(useToday());
+  const today = useToday();
+  const thisMonth = monthOf(today);
   const format = useFormat();
   const editor = useEditor();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const [chosen, setChosen] = useState(route.params.month);
   const month = laterOf(earlierOf(chosen, thisMonth), (dealings && nextMonthOf(dealings)) ?? chosen);
-  const draft = useMemo(() => dealings && draftStatement(dealings, month), [dealings, month]);
+  const draft = useMemo(() => dealings && draftStatement(dealings, month, today), [dealings, month, today]);
   if (!draft) return <GoneScreen kind="partners" />;
 
   async function issue(): Promise<void> {

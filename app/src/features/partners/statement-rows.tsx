@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRecord } from '../../data/hooks';
 import { Money } from '../../ui/figures';
-import { useFormat } from '../../ui/format';
+import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 
@@ -16,7 +16,7 @@ const sources = {
 } as const;
 
 export function LineRow({
-  line: { recordId: id, kind, label, from, to, amount, before },
+  line: { recordId: id, kind, label, from, to, part, amount, before },
 }: {
   line: StatementLine;
 }): ReactNode {
@@ -28,7 +28,7 @@ export function LineRow({
   return (
     <Row
       title={label}
-      subtitle={format.period({ from, to })}
+      subtitle={dotted(format.period({ from, to }), part)}
       trailing={<Money amount={amount} color="ink" />}
       onPress={canOpen ? () => navigate(screen, { id }) : undefined}
     >

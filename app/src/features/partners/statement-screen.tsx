@@ -1,4 +1,5 @@
 import { printoutCsv } from '@fleet/core/exports/csv';
+import { isoDates } from '@fleet/core/exports/written-dates';
 import type { PartnerStatement } from '@fleet/core/partners/statement';
 import { statementPrintout } from '@fleet/core/partners/statement-printout';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -41,7 +42,7 @@ export function PartnerStatementScreen({ route }: ScreenProps<'PartnerStatement'
 }
 
 function Exports({ statement }: { statement: PartnerStatement }): ReactNode {
-  const { currency } = useAccount();
+  const account = useAccount();
   // The server freezes it from its own books, which may know of a trip that this phone does not.
   if (useIsWaiting(statement.id)) {
     return (
@@ -59,13 +60,13 @@ function Exports({ statement }: { statement: PartnerStatement }): ReactNode {
         title="Share as PDF"
         subtitle="To read or print"
         needsConnection
-        makeFile={(send) => pdfFile(name, statementPrintout(statement, currency), send)}
+        makeFile={(send) => pdfFile(name, statementPrintout(statement, account), send)}
       />
       <ExportRow
         icon={FileSpreadsheet}
         title="Share as CSV"
         subtitle="For a spreadsheet"
-        makeFile={() => csvFile(name, printoutCsv(statementPrintout(statement, currency)))}
+        makeFile={() => csvFile(name, printoutCsv(statementPrintout(statement, account, isoDates)))}
       />
     </Rows>
   );

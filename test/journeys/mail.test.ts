@@ -146,7 +146,7 @@ test('the ledger settles the trips that were long unpaid', async () => {
   await phone.seesFigure('Earnings in the ledger', '$5,198.40');
   await phone.tap('Import 49 rows');
   await phone.tap('See payouts');
-  await phone.seesFigure('Unpaid after a week', '$0.00');
+  await phone.seesFigure('Latest payout', '$712.07');
   await phone.tap(/\$712\.07/);
   await phone.sees(/^Lucian.*\$8\.50/, 'button');
 });

@@ -27,7 +27,7 @@ test('the tax summary counts only a loan’s interest', () => {
   const scope = { period: { from: '2026-01-01', to: '2026-12-31' }, basis: 'paid', vehicleIds: [] };
   const { total, scheduleC } = taxSummaryOf(books, buildReport(books, scope, account, '2027-01-07'));
   expect(total.expenses).toBe(773_32);
-  expect(sumOf(scheduleC.items, ({ amount }) => amount)).toBe(198_57);
+  expect(sumOf(scheduleC, ({ amount }) => amount)).toBe(198_57);
 });
 
 test('after the last payment nothing is owed, and nothing more is added', () => {

@@ -1,3 +1,4 @@
+import { TURO } from '../imports/trip-event';
 import type { Cents } from '../money/cents';
 import { daysWithin } from '../money/spread';
 import { addDays } from '../time/days';
@@ -5,14 +6,24 @@ import type { Report } from './report';
 
 export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+export const TURO_GROSS =
+  'Turo reports earnings after its own fee. That fee is in neither income nor expenses, so a tax form from Turo may show a higher gross.';
+
+export const hasTuroTrips = ({ entries }: Report): boolean =>
+  entries.some(({ kind, record }) => kind === 'trips' && record.platformName === TURO);
+
 /** What a reader must know before relying on this report's totals. */
 export function caveatsOf(report: Report, money: (amount: Cents) => string): string[] {
-  const { assumedTrips, unpaid, period, preparedOn, entries } = report;
+  const { assumedTrips, unpaid, held, period, preparedOn, entries } = report;
   const { otherCars, unassigned, fleetWide } = report.leftOut;
   const leftOut = [
     otherCars.count > 0 && `${counted(otherCars.count, 'other car')} (net ${money(otherCars.net)})`,
     unassigned !== 0 && `${money(unassigned)} of Unassigned income`,
     fleetWide !== 0 && `${money(fleetWide)} of Fleet-wide expenses`,
+  ].filter(Boolean);
+  const unbanked = [
+    held.atEnd !== 0 && `includes ${money(held.atEnd)} not paid out within this period`,
+    held.atStart !== 0 && `leaves out ${money(held.atStart)} credited earlier and paid out within it`,
   ].filter(Boolean);
   const ahead = { from: addDays(preparedOn, 1), to: period.to };
   return [
@@ -20,6 +31,8 @@ export function caveatsOf(report: Report, money: (amount: Cents) => string): str
     assumedTrips > 0 && `The paid date of ${counted(assumedTrips, 'trip')} is not known, so the return date is used.`,
     unpaid.trips > 0 &&
       `Leaves out ${money(unpaid.amount)} not yet paid for ${counted(unpaid.trips, 'trip')} that ended in this period.`,
+    unbanked.length > 0 &&
+      `Turo’s money counts on the day Turo credits it, not when it reaches your bank. So this ${unbanked.join(', and ')}.`,
     entries.some(({ spread }) => daysWithin(spread, ahead) > 0) && 'Includes amounts on days that are still to come.',
   ].filter((caveat) => caveat !== false);
 }

@@ -89,9 +89,10 @@ test('the records behind any figure add up to it, and the tax lines leave nothin
       for (const { key, amount } of [...report.income, ...report.expenses])
         expect(sumShares(behind({ line: key }))).toBe(amount);
 
-      const { scheduleC, toDecide } = taxSummaryOf(books, { ...report, account: { ...account, currency: 'USD' } });
-      const undecidedCosts = toDecide.filter(({ source }) => source.line !== 'salesTax');
-      expect(scheduleC.remainder - sumShares(undecidedCosts)).toBe(total.net);
+      const tax = taxSummaryOf(books, { ...report, account: { ...account, currency: 'USD' } });
+      expect(sumShares(tax.scheduleC.slice(1))).toBe(tax.deducted);
+      expect(sumShares(tax.toDecide.filter(({ source }) => source.line !== 'salesTax'))).toBe(tax.undecided);
+      expect(tax.profit - tax.undecided).toBe(total.net);
     }),
   );
 });

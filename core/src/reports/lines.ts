@@ -36,6 +36,11 @@ export const lines = {
     amountOf: (entry) => spent(entry, 'repair') + spent(entry, 'maintenance'),
   },
   licences: { name: 'Taxes and licenses', amountOf: (entry) => spent(entry, 'registration') },
+  deductions: {
+    name: 'Deductions',
+    amountOf: ({ category, amount, parts }) =>
+      parts.platformFee + parts.interest + (category && category !== 'loan' && category !== 'other' ? amount : 0),
+  },
   unsplitLoans: { name: 'Loan payments not split', amountOf: ({ parts }) => parts.unsplitLoan },
   principal: {
     name: 'Loan principal',

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calendarName, periodBefore, quarterPresets, recentPresets } from './periods';
+import { calendarName, periodBefore, quarterPresets, recentPresets, taxYearFor } from './periods';
 
 test.each([
   ['2027-03-01', '2027-03-31', '2027-02-01', '2027-02-28'],
@@ -28,4 +28,13 @@ test('only a calendar year or quarter is named as one', () => {
   expect(calendarName({ from: '2027-01-01', to: '2027-12-31' })).toBe('2027');
   expect(calendarName({ from: '2027-02-01', to: '2027-04-30' })).toBeUndefined();
   expect(calendarName({ from: '2026-04-01', to: '2027-03-31' })).toBeUndefined();
+});
+
+test.each([
+  ['2027-04-30', '2027-04-01', '2027-04-30', 2026],
+  ['2027-05-01', '2027-05-01', '2027-05-31', 2027],
+  ['2027-01-07', '2027-01-01', '2027-12-31', 2027],
+  ['2027-01-07', '2026-12-01', '2026-12-31', 2026],
+])('on %s, a report from %s to %s leads to the tax summary of %i', (today, from, to, year) => {
+  expect(taxYearFor({ from, to }, today)).toBe(year);
 });

@@ -43,6 +43,13 @@ export function calendarName(period: Period): string | undefined {
   return months === 3 && firstMonth % 3 === 0 ? `Q${firstMonth / 3 + 1} ${yearOf(period.from)}` : undefined;
 }
 
+/** The year whose tax summary a report leads to. Until the end of April, a host is filing for last year. */
+export function taxYearFor(period: Period, today: Day): number {
+  const year = yearOf(period.from);
+  const isFiling = year === yearOf(today) && today < `${year}-05-01`;
+  return isFiling && wholeMonthsIn(period) < 12 ? year - 1 : year;
+}
+
 export function recentPresets(today: Day): Preset[] {
   return [
     { name: 'This month', period: monthPeriod(monthOf(today)) },

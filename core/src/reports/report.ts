@@ -13,6 +13,7 @@ import { incomeLines, type LineKey, lines } from './lines';
 import { periodBefore } from './periods';
 import { carsCovered, entriesOfCar, type ReportScope } from './scope';
 import { sumsByCategory, totalsOf } from './sums';
+import { type Held, heldByTuro } from './turo-balance';
 
 type ByCar = Map<string | null, Entry[]>;
 
@@ -40,7 +41,7 @@ export interface Report extends ReportScope {
   /** The entries, added up by category. */
   sums: Sum[];
   total: Totals;
-  before: Totals & { period: Period };
+  before: Totals & { period: Period; isEmpty: boolean };
   income: LineTotal[];
   expenses: LineTotal[];
   cars: CarRow[];
@@ -50,6 +51,8 @@ export interface Report extends ReportScope {
   assumedTrips: number;
   /** By day paid: what is still owed on the trips that have ended in the period. */
   unpaid: { trips: number; amount: Cents };
+  /** By day paid: why Turo's money differs from its deposits in the bank. */
+  held: Held;
 }
 
 export function buildReport(books: Books, scope: ReportScope, account: Account, today: Day): Report {
@@ -81,7 +84,7 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
     entries,
     sums,
     total: totalsOf(sums),
-    before: { ...totalsOf(sumsBefore), period: periodBefore(period) },
+    before: { ...totalsOf(sumsBefore), period: periodBefore(period), isEmpty: sumsBefore.length === 0 },
     income: incomeLines.map(lineTotal),
     expenses: categories
       .filter((key) => [...sums, ...sumsBefore].some(({ category }) => category === key))
@@ -90,6 +93,7 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
     leftOut: leftOut(others),
     assumedTrips: entries.filter(({ isDayAssumed }) => isDayAssumed).length,
     unpaid: { trips: unpaid.length, amount: sumOf(unpaid, (amount) => amount) },
+    held: heldByTuro(books, scope, account.currency),
   };
 }
 

@@ -1,7 +1,7 @@
 import { money, type Printout, type Table } from '../exports/printout';
 import { writtenMoney } from '../exports/written-money';
 import type { Period } from '../time/days';
-import { caveatsOf, counted } from './caveats';
+import { caveatsOf, counted, hasTuroTrips, TURO_GROSS } from './caveats';
 import { calendarName } from './periods';
 import { carLabel, type Report } from './report';
 import { bases } from './scope';
@@ -24,11 +24,10 @@ function carsCovered({ vehicleIds, cars }: Report): string {
 
 /** Tables under a heading that says what the report covers, and above its notes. */
 export function reportPrintout(title: string, report: Report, tables: Table[]): Printout {
-  const { period, basis, account, entries } = report;
+  const { period, basis, account } = report;
   const caveats = caveatsOf(report, writtenMoney(account.currency));
-  const hasTuroTrips = entries.some(({ kind, record }) => kind === 'trips' && record.platformName === 'Turo');
   const turoNotes = [
-    'Turo reports earnings after its own fee. That fee is in neither income nor expenses, so a tax form from Turo may show a higher gross.',
+    TURO_GROSS,
     'Reimbursements are the tolls, tickets, fuel and charging that Turo’s trip export names. They are not netted against expenses. A trip with no such detail counts as rent.',
   ];
   return {
@@ -42,11 +41,25 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
       ...caveats.map((caveat): [string, string] => ['Note', caveat]),
     ],
     tables,
-    notes: hasTuroTrips ? turoNotes : [],
+    notes: hasTuroTrips(report) ? turoNotes : [],
   };
 }
 
-export function summaryTables(report: Report): [totals: Table, ...details: Table[]] {
+export function summaryTables(report: Report): Table[] {
+  return report.before.isEmpty ? comparedTables(report).map(withoutComparison) : comparedTables(report);
+}
+
+function withoutComparison({ title, columns, rows, total }: Table): Table {
+  return {
+    title,
+    columns: columns.slice(0, -1),
+    rows: rows.map((row) => row.slice(0, -1)),
+    total: total?.slice(0, -1),
+  };
+}
+
+/** The last column of each is the period before. */
+function comparedTables(report: Report): Table[] {
   const { total, before, cars } = report;
   const periods = [calendarName(report.period) ?? 'This period', calendarName(before.period) ?? 'Period before'];
   const linesOf = (side: 'income' | 'expenses', title: string, column: string): Table => ({

@@ -1,16 +1,28 @@
 import { money, type Printout, type Table } from '../exports/printout';
 import { carLabel } from './report';
 import { reportPrintout, summaryTables } from './summary-printout';
-import { REMAINDER_NAME, type ScheduleC, type TaxSummary } from './tax-summary';
+import { profitName, type TaxSummary } from './tax-summary';
 import type { Driving } from './trip-distances';
 
-function scheduleCTable({ items, remainder }: ScheduleC): Table {
+function scheduleCTable(summary: TaxSummary): Table {
   return {
     title: 'By Schedule C line',
     columns: ['Line', 'Item', 'Holds', 'Amount'],
-    rows: items.map(({ number, name, detail, amount }) => [number, name, detail, money(amount)]),
-    total: [null, REMAINDER_NAME, null, money(remainder)],
+    rows: summary.scheduleC.map(({ number, name, detail, amount }) => [number, name, detail, money(amount)]),
+    total: [null, profitName(summary), null, money(summary.profit)],
     note: 'Actual expenses, with nothing taken off for personal use, and no depreciation.',
+  };
+}
+
+function profitTable(summary: TaxSummary): Table {
+  return {
+    title: 'Result',
+    columns: ['Figure', 'Amount'],
+    rows: [
+      ['Receipts', money(summary.receipts)],
+      ['Deductions', money(summary.deducted)],
+    ],
+    total: [profitName(summary), money(summary.profit)],
   };
 }
 
@@ -35,12 +47,10 @@ function distanceTable({ distances, account }: TaxSummary): Table {
 
 /** Holds the year's whole report too, so that one file is enough. */
 export function taxPrintout(summary: TaxSummary): Printout {
-  const [totals, ...details] = summaryTables(summary);
   const tables = [
-    totals,
-    ...(summary.scheduleC ? [scheduleCTable(summary.scheduleC)] : []),
+    summary.scheduleC.length > 0 ? scheduleCTable(summary) : profitTable(summary),
     decisionsTable(summary),
-    ...details,
+    ...summaryTables(summary),
     distanceTable(summary),
   ];
   return reportPrintout(

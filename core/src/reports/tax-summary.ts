@@ -1,4 +1,4 @@
-import { sumOf } from '../collections';
+import { groupBy, sortBy, sumOf } from '../collections';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import type { Day } from '../time/days';
@@ -8,8 +8,8 @@ import { carLabel, carsIn, type Report } from './report';
 import { type TripDistances, tripDistances } from './trip-distances';
 
 export interface TaxItem {
-  /** The line whose entries lie behind it, or the car that it is about. */
-  source: { line: LineKey } | { vehicleId: string };
+  /** The line whose entries lie behind it, or the car or partner that it is about. */
+  source: { line: LineKey } | { vehicleId: string } | { partnerId: string };
   name: string;
   detail: string;
   /** Of a purchase or a sale. */
@@ -17,22 +17,23 @@ export interface TaxItem {
   amount: Cents;
 }
 
-export interface ScheduleC {
-  items: (TaxItem & { number: string })[];
-  /** Receipts less the other lines. Less the loan payments and other expenses to decide, it is the report's net. */
-  remainder: Cents;
-}
-
 export interface TaxSummary extends Report {
-  /** Only for an account in US dollars. */
-  scheduleC: ScheduleC | undefined;
+  receipts: Cents;
+  deducted: Cents;
+  profit: Cents;
+  /** The loan payments and other expenses that are not deducted. The profit less these is the report's net. */
+  undecided: Cents;
+  /** Empty unless the account is in US dollars. */
+  scheduleC: (TaxItem & { number: string })[];
   toDecide: TaxItem[];
   distances: TripDistances;
 }
 
-export const REMAINDER_NAME = 'Line 1 less the other lines';
+export const profitName = ({ scheduleC }: TaxSummary): string =>
+  `${scheduleC.length > 0 ? 'Schedule C profit' : 'Profit for tax'}, before depreciation`;
 
-const deductions: [number: string, line: LineKey, holds: string][] = [
+const scheduleLines: [number: string, line: LineKey, holds: string][] = [
+  ['1', 'receipts', 'Income, before platform fees entered on trips'],
   ['9', 'carExpenses', 'Fuel, tolls and cleaning'],
   ['10', 'commissions', 'Fees, and platform fees entered on trips'],
   ['15', 'insurance', 'Insurance expenses'],
@@ -43,31 +44,54 @@ const deductions: [number: string, line: LineKey, holds: string][] = [
 
 const questions: [line: LineKey, why: string][] = [
   ['unsplitLoans', 'The interest in them is not known. The lender’s statement has it.'],
-  ['principal', 'In the expenses here, but usually not deductible.'],
+  ['principal', 'An expense in your books, but usually not deductible.'],
   ['otherExpenses', 'They have no tax category. The itemised CSV lists each one.'],
   ['salesTax', 'In the income here. It may be owed to a tax office.'],
 ];
 
 export function taxSummaryOf(books: Books, report: Report): TaxSummary {
+  const totalOf = (line: LineKey): Cents => sumOf(report.sums, lines[line].amountOf);
+
   function itemOf(line: LineKey, detail: string): TaxItem {
-    return { source: { line }, name: lines[line].name, detail, amount: sumOf(report.sums, lines[line].amountOf) };
+    return { source: { line }, name: lines[line].name, detail, amount: totalOf(line) };
   }
 
-  function scheduleC(): ScheduleC {
-    const receipts = { number: '1', ...itemOf('receipts', 'Income, before platform fees entered on trips') };
-    const others = deductions.map(([number, line, holds]) => ({ number, ...itemOf(line, holds) }));
-    return { items: [receipts, ...others], remainder: receipts.amount - sumOf(others, ({ amount }) => amount) };
-  }
-
+  const [receipts, deducted] = [totalOf('receipts'), totalOf('deductions')];
+  const numbered = report.account.currency === 'USD' ? scheduleLines : [];
   return {
     ...report,
-    scheduleC: report.account.currency === 'USD' ? scheduleC() : undefined,
+    receipts,
+    deducted,
+    profit: receipts - deducted,
+    undecided: totalOf('unsplitLoans') + totalOf('principal') + totalOf('otherExpenses'),
+    scheduleC: numbered.map(([number, line, holds]) => ({ number, ...itemOf(line, holds) })),
     toDecide: [
       ...questions.map(([line, why]) => itemOf(line, why)).filter(({ amount }) => amount !== 0),
+      ...paidToPartners(books, report),
       ...purchasesAndSales(books, report),
     ],
     distances: tripDistances(books, report),
   };
+}
+
+/** A payment is for no one car, so a report on chosen cars lists all that went to those cars' partners. */
+function paidToPartners(
+  { partners, partnerPayments, partnerShares }: Books,
+  { period, vehicleIds }: Report,
+): TaxItem[] {
+  const isWholeFleet = vehicleIds.length === 0;
+  const shares = [...partnerShares.values()].filter(({ vehicleId }) => vehicleIds.includes(vehicleId));
+  const made = [...partnerPayments.values()].filter(
+    ({ date, partnerId }) =>
+      includes(period, date) && (isWholeFleet || shares.some((each) => each.partnerId === partnerId)),
+  );
+  const items = [...groupBy(made, ({ partnerId }) => partnerId)].map(([partnerId, payments]) => ({
+    source: { partnerId },
+    name: `Paid to ${partners.get(partnerId)?.name}`,
+    detail: `${isWholeFleet ? '' : 'For all their cars. '}Not in the expenses here. It may be deductible, and need a tax form.`,
+    amount: sumOf(payments, ({ amount }) => amount),
+  }));
+  return sortBy(items, ({ name }) => name);
 }
 
 function purchasesAndSales(books: Books, report: Report): TaxItem[] {

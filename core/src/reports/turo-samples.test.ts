@@ -19,7 +19,7 @@ async function reportsAfterImporting(...files) {
   const host = await server.newHost();
   for (const file of files) await host.upload(file, undefined, '&paidBefore=1990-01-01');
   let books = emptyBooks;
-  for (const kind of ['vehicles', 'trips', 'adjustments']) {
+  for (const kind of ['vehicles', 'trips', 'adjustments', 'payouts']) {
     const changes = (await host.list(`/${kind}`)).map((item) => put(kind, decodeRecord(kind, item)));
     books = withChanges(books, changes);
   }
@@ -40,4 +40,12 @@ test('by day paid, each month’s income is what the ledger shows for it', async
   expect(months.map(([month]) => reportOf(monthPeriod(month), 'paid').total.income)).toEqual(
     months.map(([, rows]) => sumColumns(rows, 'Earnings')),
   );
+});
+
+test('by day paid, what Turo held at each end of a month explains the difference to its payouts', async () => {
+  const reportOf = await reportsAfterImporting(TRIPS, LEDGER);
+  for (const [month, rows] of groupBy(rowsOf(LEDGER), (row) => row.Date.slice(0, 7))) {
+    const { total, held } = reportOf(monthPeriod(month), 'paid');
+    expect(total.income + held.atStart - held.atEnd).toBe(Math.abs(sumColumns(rows, 'Payment')));
+  }
 });

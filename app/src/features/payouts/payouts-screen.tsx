@@ -1,4 +1,5 @@
 import { sumOf } from '@fleet/core/collections';
+import type { Payout } from '@fleet/core/payouts/payout';
 import type { Settlement } from '@fleet/core/payouts/settlements';
 import { longUnpaidTrips, stillOwed } from '@fleet/core/payouts/unpaid';
 import { useNavigation } from '@react-navigation/native';
@@ -40,28 +41,37 @@ export function PayoutsScreen(): ReactNode {
         inSight={10}
         keyOf={({ payout }) => payout.id}
         renderItem={(settlement) => <PayoutRow {...settlement} />}
-        header={<LongUnpaid />}
+        header={<Lead latest={items[0]?.payout} />}
         empty={empty}
       />
     </Screen>
   );
 }
 
-function LongUnpaid(): ReactNode {
+/** The trips that have waited too long for their money or, with none, the latest payout. */
+function Lead({ latest }: { latest: Payout | undefined }): ReactNode {
+  const format = useFormat();
   const trips = useRecords('trips');
   const today = useToday();
   const unpaid = useMemo(() => longUnpaidTrips(trips.values(), today), [trips, today]);
   const { shown, more } = useShortened(unpaid, 3, 'trip');
-  const count = useFormat().count(unpaid.length, 'trip');
+  if (unpaid.length === 0) {
+    return (
+      latest && (
+        <Card gap={4}>
+          <Figure variant="hero" label="Latest payout" value={latest.amount} />
+          <Text variant="caption">
+            Sent on {format.day(latest.date)}. No trip has waited over a week for its money.
+          </Text>
+        </Card>
+      )
+    );
+  }
   return (
     <>
       <Card gap={4}>
         <Figure variant="hero" label="Unpaid after a week" value={sumOf(unpaid, stillOwed)} />
-        <Text variant="caption">
-          {unpaid.length > 0
-            ? `For ${count} that ended over a week ago.`
-            : 'No trip has waited over a week for its money.'}
-        </Text>
+        <Text variant="caption">For {format.count(unpaid.length, 'trip')} that ended over a week ago.</Text>
       </Card>
       <Rows>
         {shown.map((trip) => (

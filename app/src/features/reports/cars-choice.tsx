@@ -27,6 +27,16 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
   const cars = useCarOptions().filter(({ label, detail }) => matches(label, detail));
   const toggle = (id: string): void =>
     setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
+  const found = cars.map((car) => car.value);
+  const others = ticked.filter((id) => !found.includes(id));
+  const ofSearch = {
+    title: `${count(found.length, 'car')} found`,
+    action: found.every((id) => ticked.includes(id)) ? (
+      <TextButton label="Untick all" onPress={() => setTicked(others)} />
+    ) : (
+      <TextButton label="Tick all" onPress={() => setTicked([...others, ...found])} />
+    ),
+  };
 
   function choose(vehicleIds: string[]): void {
     onClose();
@@ -37,7 +47,9 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
     <Sheet tall title="Cars" onClose={onClose}>
       <SearchBox label="Search" value={query} onChange={setQuery} />
       <List
-        sections={[{ items: cars.map((car) => ({ ...car, isTicked: ticked.includes(car.value) })) }]}
+        sections={[
+          { items: cars.map((car) => ({ ...car, isTicked: ticked.includes(car.value) })), ...(query && ofSearch) },
+        ]}
         inSight={10}
         keyOf={(car) => car.value}
         renderItem={({ value: id, label, detail, isTicked }) => (

@@ -1,5 +1,5 @@
 import type { Cents } from '@fleet/core/money/cents';
-import { yearOf } from '@fleet/core/reports/periods';
+import { taxYearFor } from '@fleet/core/reports/periods';
 import type { Report } from '@fleet/core/reports/report';
 import type { ReportScope } from '@fleet/core/reports/scope';
 import { summaryPrintout } from '@fleet/core/reports/summary-printout';
@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../data/hooks';
 import { Button } from '../../ui/buttons';
 import { Money } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
@@ -55,7 +56,7 @@ export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(s
         <Row
           title={name}
           subtitle={`${money(income)}\u00a0in · ${money(expenses)}\u00a0out`}
-          trailing={<Compared amount={net} before={netBefore} />}
+          trailing={<Compared report={report} amount={net} before={netBefore} />}
           onPress={() => open({ vehicleId, only })}
         />
       )}
@@ -73,14 +74,18 @@ function Overview({ report }: { report: Report }): ReactNode {
   const { money } = useFormat();
   const open = useOpenTotal(report);
   const { period, basis, vehicleIds, total, before } = report;
-  const openTaxSummary = (): void => navigate('TaxSummary', { year: yearOf(period.from), basis, vehicleIds });
+  const nameBefore = usePeriodName(before.period);
+  const year = taxYearFor(period, useToday());
+  const openTaxSummary = (): void => navigate('TaxSummary', { year, basis, vehicleIds });
   return (
     <>
       <TotalsCard label={`${usePeriodName(period)} net`} totals={total} onPress={(only) => open({ only })}>
-        <Text variant="caption">
-          The period before, {usePeriodName(before.period)}: {money(before.net)} net, from {money(before.income)} in and{' '}
-          {money(before.expenses)} out.
-        </Text>
+        {!before.isEmpty && (
+          <Text variant="caption">
+            The period before, {nameBefore}: {money(before.net)} net, from {money(before.income)} in and{' '}
+            {money(before.expenses)} out.
+          </Text>
+        )}
       </TotalsCard>
       <Inline wrap>
         <View style={styles.action}>
@@ -105,7 +110,7 @@ function Lines({ title, report, side }: { title: string; report: Report; side: '
           <Row
             key={key}
             title={name}
-            trailing={<Compared {...amounts} />}
+            trailing={<Compared report={report} {...amounts} />}
             onPress={() => open({ only: side, line: key })}
           />
         ))}
@@ -114,11 +119,12 @@ function Lines({ title, report, side }: { title: string; report: Report; side: '
   );
 }
 
-function Compared({ amount, before }: { amount: Cents; before: Cents }): ReactNode {
+function Compared({ report, amount, before }: { report: Report; amount: Cents; before: Cents }): ReactNode {
+  const { money } = useFormat();
   return (
     <>
       <Money amount={amount} />
-      <Text variant="caption">was {useFormat().money(before)}</Text>
+      {!report.before.isEmpty && <Text variant="caption">was {money(before)}</Text>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { yearPeriod } from '@fleet/core/reports/periods';
 import { taxPrintout } from '@fleet/core/reports/tax-printout';
-import { REMAINDER_NAME, type TaxItem, type TaxSummary, taxSummaryOf } from '@fleet/core/reports/tax-summary';
+import { type TaxItem, type TaxSummary, taxSummaryOf } from '@fleet/core/reports/tax-summary';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '../../data/hooks';
@@ -13,11 +13,11 @@ import { OutOfSight } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { TotalsCard } from '../finances/totals-card';
 import { BasisChoice } from './basis-choice';
 import { CarsChoice } from './cars-choice';
 import { Caveats } from './caveats';
 import { ExportButton } from './export-button';
+import { TaxProfitCard } from './tax-profit-card';
 import { useOpenTotal } from './use-open-total';
 import { useReport } from './use-report';
 import { YearStepper } from './year-stepper';
@@ -27,14 +27,13 @@ export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<
   const books = useBooks();
   const report = useReport({ ...params, period: yearPeriod(params.year) });
   const summary = useMemo(() => taxSummaryOf(books, report), [books, report]);
-  const open = useOpenTotal(summary);
   const header = (
     <>
       <Inline wrap gap={6}>
         <CarsChoice value={summary.vehicleIds} onChange={(vehicleIds) => navigation.setParams({ vehicleIds })} />
         <BasisChoice value={summary.basis} onChange={(basis) => navigation.setParams({ basis })} />
       </Inline>
-      <TotalsCard label="Net for the year" totals={summary.total} onPress={(only) => open({ only })} />
+      <TaxProfitCard summary={summary} />
       <Caveats report={summary} />
       <TaxItems summary={summary} />
     </>
@@ -80,26 +79,26 @@ function TaxItems({ summary }: { summary: TaxSummary }): ReactNode {
   const format = useFormat();
   const open = useOpenTotal(summary);
   const { scheduleC, toDecide } = summary;
+
+  function openSource(source: TaxItem['source']): void {
+    if ('line' in source) open(source);
+    else if ('partnerId' in source) navigate('Partner', { id: source.partnerId });
+    else navigate('Vehicle', { id: source.vehicleId });
+  }
+
   const rowOf = ({ source, name, day, detail, amount }: TaxItem, number?: string): ReactNode => (
     <Row
       key={name + JSON.stringify(source)}
       title={name}
       subtitle={dotted(number && `Line ${number}`, day && format.day(day), detail)}
       trailing={<Money amount={amount} />}
-      onPress={() => ('line' in source ? open(source) : navigate('Vehicle', { id: source.vehicleId }))}
+      onPress={() => openSource(source)}
     />
   );
   return (
     <>
-      {scheduleC && (
-        <>
-          <SectionTitle title="By Schedule C line" />
-          <Rows>
-            {scheduleC.items.map((item) => rowOf(item, item.number))}
-            <Row title={REMAINDER_NAME} trailing={<Money amount={scheduleC.remainder} />} />
-          </Rows>
-        </>
-      )}
+      {scheduleC.length > 0 && <SectionTitle title="By Schedule C line" />}
+      <Rows>{scheduleC.map((item) => rowOf(item, item.number))}</Rows>
       <OutOfSight>
         {toDecide.length > 0 && <SectionTitle title="For an accountant to decide" />}
         <Rows>{toDecide.map((item) => rowOf(item))}</Rows>

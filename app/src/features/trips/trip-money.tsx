@@ -12,6 +12,7 @@ import { ValueRow } from '../../ui/row';
 import { useAttempt } from '../../ui/toast';
 import { SplitNotice } from '../finances/split-notice';
 import { WaitingMark } from '../offline/waiting-mark';
+import { PayoutDay } from '../payouts/payout-day';
 import { stateBadges } from './trip-names';
 import { useTripEarnings } from './use-trip-earnings';
 
@@ -62,6 +63,7 @@ export function TripEarnings({ trip }: { trip: Trip }): ReactNode {
           onPress={togglePaid}
         />
       </Inline>
+      {paidOn && trip.payments.some(({ date }) => date === paidOn) && <PayoutDay creditedOn={paidOn} />}
     </Card>
   );
 }

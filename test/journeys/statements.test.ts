@@ -21,7 +21,9 @@ test('the host ticks a card statement’s business rows, and the next one follow
   const phone = await openFile(host, sample('bank/card_purchases_positive.csv'));
   await phone.sees(/Description: “Merchant Name”.*Spending: positive amounts/);
   await phone.sees('Looks like your Registration expense of Dec 21');
+  await phone.seesNo(/Tick all.*Check these/, 'button');
   await phone.seesFigure('Total to add', '$1,477.89');
+  await phone.sees('10 expenses are Fleet-wide');
 
   await phone.type('Search the rows', 'wash');
   await phone.choose(/^Car$/, 'Corolla');
@@ -31,10 +33,13 @@ test('the host ticks a card statement’s business rows, and the next one follow
   await phone.tap('PALO VERDE GROCER');
   await phone.choose('Category:', 'Cleaning');
   await phone.tap('Business expense');
-  await phone.tap('Back');
+  await phone.pickFile('Choose another file', 'other.csv', csv('Date,Amount'));
   await phone.tap('Keep choosing');
   await phone.tap('Import 9 expenses');
   await phone.sees('9 new expenses, $1,495.60 in all');
+  await phone.tap('6 expenses are Fleet-wide');
+  await phone.sees(/PALO VERDE GROCER/, 'button');
+  await phone.tap('Back');
   expect((await host.list('/expenses')).filter(({ vehicleId }) => vehicleId === car.id)).toHaveLength(3);
 
   const next = csv(
@@ -55,9 +60,14 @@ test('a toll statement leads to the tolls that are yet to be claimed', async () 
   await host.upload('trip_earnings_export_20270107.csv');
   const phone = await openFile(host, sample('tolls/toll_statement_20270107.csv'));
   await phone.seesFigure('Total to add', '$78.75');
+  await phone.tap('Import 15 tolls');
+  await phone.sees('15 new tolls');
+  await phone.tap('10 tolls are Fleet-wide');
   await phone.choose('Change 7700000304', 'Honda Odyssey');
   await phone.sees(/is your Honda Odyssey 2021\s+3 tolls/);
-  await phone.tap('Import 15 tolls');
+  await phone.tap('Back');
+  await phone.tap('Keep choosing');
+  await phone.tap('Import 3 tolls');
   await phone.tap('See tolls to claim');
   await phone.seesFigure('Not reimbursed yet', '$13.00');
   await phone.sees('This leaves out 7 tolls with no car');

@@ -19,6 +19,8 @@ test.each(exports)('%s gives its totals for each car and overall', async (name, 
   await phone.tap(`Import ${expected.rows} trips`);
   await phone.sees(`Together they earn ${dollars(expected.totalEarnings)}.`);
   await phone.sees(`${expected.perCar.length} cars added`);
+  await phone.sees('Connect your bookings', 'button');
+  await phone.sees('Add Turo’s ledger', 'button');
   await phone.tap('See profit per car');
 
   // Add up what the Finances screen shows, month by month.

@@ -13,11 +13,20 @@ import { Text } from '../../ui/text';
 import { failureText } from '../../ui/toast';
 import { viewOf } from './file-views';
 import { IMPORT_TITLE, PreviewScreen } from './preview-screen';
+import { useDiscardGuard } from './use-discard-guard';
 import { type Upload, useUpload } from './use-upload';
 
+interface Props {
+  file: PickedFile;
+  /** Once another file is picked, `mayReplace` decides whether it takes this one's place. */
+  onPickFile(mayReplace: () => Promise<boolean>): void;
+}
+
 /** Takes one file from its preview to its result. */
-export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAnother(): void }): ReactNode {
+export function FileImport({ file, onPickFile }: Props): ReactNode {
   const upload = useUpload(file);
+  const mayDiscard = useDiscardGuard(upload);
+  const onPickAnother = (): void => onPickFile(mayDiscard);
   const { preview, commit } = upload;
   const another = (
     <Button
@@ -31,7 +40,7 @@ export function FileImport({ file, onPickAnother }: { file: PickedFile; onPickAn
     const { Result } = viewOf(commit.data);
     return (
       <Screen title={IMPORT_TITLE} footer={another}>
-        <Result report={commit.data} />
+        <Result report={commit.data} upload={upload} onPickAnother={onPickAnother} />
       </Screen>
     );
   }

@@ -10,7 +10,13 @@ export interface FileView<Report> {
   Preview: ComponentType<PreviewProps<Report>>;
   /** The preview is a `List`, so it scrolls by itself and places `above` and `below`. */
   isList?: boolean;
-  Result: ComponentType<{ report: Report }>;
+  Result: ComponentType<ResultProps<Report>>;
+}
+
+export interface ResultProps<Report> {
+  report: Report;
+  upload: Upload;
+  onPickAnother(): void;
 }
 
 export interface PreviewProps<Report> {

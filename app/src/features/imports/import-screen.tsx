@@ -20,14 +20,14 @@ export function ImportScreen(): ReactNode {
   const toast = useToast();
   const [picked, setPicked] = useState<{ key: string; file: PickedFile }>();
 
-  async function pickFile(): Promise<void> {
+  async function pickFile(mayReplace = async () => true): Promise<void> {
     const file = await device.pickFile().catch(() => toast({ text: 'That file could not be opened' }));
-    if (file) setPicked({ key: device.randomId(), file });
+    if (file && (await mayReplace())) setPicked({ key: device.randomId(), file });
   }
 
-  if (picked) return <FileImport key={picked.key} file={picked.file} onPickAnother={pickFile} />;
+  if (picked) return <FileImport key={picked.key} file={picked.file} onPickFile={pickFile} />;
   return (
-    <Screen title={IMPORT_TITLE} footer={<Button label="Choose file" onPress={pickFile} />}>
+    <Screen title={IMPORT_TITLE} footer={<Button label="Choose file" onPress={() => pickFile()} />}>
       <EmptyState
         icon={FileSpreadsheet}
         title="Trips and costs, with no retyping"

@@ -1,5 +1,4 @@
 import type { UploadReport } from '@fleet/core/imports/upload-report';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
@@ -13,13 +12,6 @@ import type { Upload } from './use-upload';
 
 export const IMPORT_TITLE = 'Import a file';
 
-const DISCARD = {
-  title: 'Discard your choices?',
-  text: 'Nothing from this file has been imported yet.',
-  yes: 'Discard',
-  no: 'Keep choosing',
-};
-
 interface Props {
   report: UploadReport;
   upload: Upload;
@@ -27,7 +19,6 @@ interface Props {
 }
 
 export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNode {
-  const navigation = useNavigation();
   const format = useFormat();
   const confirm = useConfirm();
   const { preview, commit } = upload;
@@ -35,10 +26,6 @@ export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNo
   const count = view.count?.(report, upload) ?? report.created + report.updated;
   const leftOut = report.problems.filter(({ unreadable }) => unreadable);
   const cut = leftOut.find(({ cutOff }) => cutOff);
-
-  usePreventRemove(Object.keys(upload.rowChoices).length > 0, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
 
   async function start(): Promise<void> {
     const lack = cut

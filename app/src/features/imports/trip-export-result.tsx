@@ -1,9 +1,11 @@
 import type { TripExportReport } from '@fleet/core/imports/upload';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
+import type { ResultProps } from './file-view';
 import { carsAdded, Imported, SeeProfitButton } from './imported';
+import { NextSteps } from './next-steps';
 
-export function TripExportResult({ report }: { report: TripExportReport }): ReactNode {
+export function TripExportResult({ report, onPickAnother }: ResultProps<TripExportReport>): ReactNode {
   const format = useFormat();
   const { created, updated, unchanged, total, cars, period } = report;
   const lines = [
@@ -12,8 +14,11 @@ export function TripExportResult({ report }: { report: TripExportReport }): Reac
     carsAdded(cars, format),
   ];
   return (
-    <Imported report={report} text={lines.filter(Boolean).join('\n')}>
-      <SeeProfitButton lastDay={period.to} />
-    </Imported>
+    <>
+      <Imported report={report} text={lines.filter(Boolean).join('\n')}>
+        <SeeProfitButton lastDay={period.to} />
+      </Imported>
+      <NextSteps onPickFile={onPickAnother} />
+    </>
   );
 }

@@ -26,6 +26,8 @@ export interface Upload {
   chooseRows(choices: RowChoices): void;
   preview: UseQueryResult<UploadReport>;
   commit: UseMutationResult<UploadReport, Error, void>;
+  /** Goes from the result back to a fresh preview of the same file. */
+  reopen(): void;
 }
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -67,5 +69,12 @@ export function useUpload(file: PickedFile): Upload {
   });
   const commit = useMutation({ mutationFn: () => upload(false), onSuccess: sync });
   const choose = (changed: Choices): void => setChoices({ ...choices, ...changed });
-  return { choices, choose, rowChoices, chooseRows, preview, commit };
+
+  function reopen(): void {
+    chooseRows({});
+    commit.reset();
+    void preview.refetch();
+  }
+
+  return { choices, choose, rowChoices, chooseRows, preview, commit, reopen };
 }

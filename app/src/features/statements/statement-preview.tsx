@@ -11,6 +11,7 @@ import { FileCars } from '../imports/file-cars';
 import type { PreviewProps } from '../imports/file-view';
 import { PaidBefore } from '../imports/paid-before';
 import { Problems } from '../imports/problems';
+import { CarlessRows } from './carless-rows';
 import { BulkChoices, RowChoiceSheet } from './row-choices';
 import { StatementLine } from './statement-line';
 import { StatementSummary } from './statement-summary';
@@ -35,7 +36,8 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   const sections = sectionTitles.map((title) => {
     const items = bySection.get(title) ?? [];
     const ticked = items.some((row) => !row.ticked);
-    const action = items.some(canBeTicked) && (
+    // Each suspected duplicate needs a look of its own.
+    const action = title !== 'Check these' && items.some(canBeTicked) && (
       <TextButton
         label={ticked ? 'Tick all' : 'Untick all'}
         hint={`under ${title}`}
@@ -49,6 +51,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
     <>
       {above}
       <StatementSummary report={report} rows={rows} upload={upload} />
+      <CarlessRows rows={rows} kind={kind} />
       <FileCars cars={report.cars} noun={rowNouns[kind]} canAdd={kind !== 'toll_statement'} upload={upload} />
       {kind === 'trip_sheet' && <PaidBefore proposed={today} upload={upload} />}
       <Problems problems={report.problems.filter(({ unreadable }) => !unreadable)} />

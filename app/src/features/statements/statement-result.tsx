@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
 import { listed, useFormat } from '../../ui/format';
+import type { ResultProps } from '../imports/file-view';
 import { carsAdded, Imported, SeeProfitButton } from '../imports/imported';
+import { CarlessResult } from './carless-rows';
 import { rowNouns } from './statement-words';
 
-export function StatementResult({ report }: { report: StatementReport }): ReactNode {
+export function StatementResult({ report, upload }: ResultProps<StatementReport>): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { kind, created, updated, unchanged, leftOut, removed, total, lastDay } = report;
@@ -20,12 +22,15 @@ export function StatementResult({ report }: { report: StatementReport }): ReactN
     carsAdded(report.cars, format),
   ];
   return (
-    <Imported report={report} text={lines.filter(Boolean).join('\n')}>
-      {kind === 'toll_statement' ? (
-        <Button label="See tolls to claim" onPress={() => navigate('TollsToClaim')} />
-      ) : (
-        lastDay && <SeeProfitButton lastDay={lastDay} />
-      )}
-    </Imported>
+    <>
+      <Imported report={report} text={lines.filter(Boolean).join('\n')}>
+        {kind === 'toll_statement' ? (
+          <Button label="See tolls to claim" onPress={() => navigate('TollsToClaim')} />
+        ) : (
+          lastDay && <SeeProfitButton lastDay={lastDay} />
+        )}
+      </Imported>
+      <CarlessResult upload={upload} />
+    </>
   );
 }

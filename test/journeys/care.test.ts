@@ -196,3 +196,30 @@ test('a mileage that is not sent yet already brings the badge', async () => {
   await phone.sees(/44,500 mi.*Oil due/, 'button');
   await phone.sees('Waiting to send');
 });
+
+test('back-dated work takes the nearest reading, and a tenfold mileage is asked about', async () => {
+  const { host, car } = await hostWithCar();
+  await host.post('/maintenance', { vehicleId: car.id, type: 'tyres', date: '2026-11-18', mileage: 40_500 });
+  const phone = await openCar(host);
+  await phone.tap('Update mileage');
+  await phone.type('Mileage', '421000');
+  await phone.tap('Save');
+  await phone.sees('That would be 379,000 mi more.');
+  await phone.tap('Change it');
+  await phone.tap('Close');
+
+  await phone.tab('Maintenance');
+  await phone.tap('Log maintenance');
+  await phone.tap('Date');
+  await phone.pickDay('2026-11-20');
+  await phone.sees('That mileage is the nearest reading, from Nov 18');
+  await phone.save();
+  await phone.sees(/Oil change Nov 20.* · 40,500 mi/, 'button');
+
+  await phone.tap('Log maintenance');
+  await phone.type('Mileage', '410000');
+  await phone.tap('Date');
+  await phone.pickDay('2026-12-01');
+  await phone.tap('Save');
+  await phone.sees('Is 410,000 mi right?');
+});

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { receiptPicture } from '../../dev/demo/receipt-picture';
+import { csv } from '../statements';
 import { testProduct } from './phone';
 
 const { server, openPhone } = testProduct();
@@ -165,4 +166,41 @@ test('a maintenance record’s receipt is in the report’s archive, named for i
   const names = Object.keys(unzipSync(await exported('Receipts')));
   expect(names).toEqual([expect.stringMatching(/^E-\w+ 2027-01-07 Maintenance 60\.00\.jpg$/)]);
   expect(String(await exported(/^Itemised/))).toContain(names[0].split(' ')[0]);
+});
+
+test('a loan, a premium and an oil change that a statement brought in count once, and keep their receipts', async () => {
+  const { host, car } = await hostWithCar();
+  const statement = csv(
+    'Date,Description,Amount,Balance',
+    '2026-12-02,EXAMPLE AUTO FINANCE LOAN PMT,-386.66,900',
+    '2027-01-04,SAMPLE MUTUAL INSURANCE,-214.50,800',
+    '2027-01-05,QUICKQUAIL LUBE,-68.95,700',
+  );
+  await host.upload('bank.csv', statement);
+  const oil = (await host.list('/expenses')).find(({ amount }) => amount === '68.95');
+  await host.post('/receipts', { expenseId: oil.id });
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Recurring costs');
+  await phone.tap('Add a loan');
+  await phone.type('Amount borrowed', '20,000');
+  await phone.type('Interest rate', '6');
+  await phone.tap('First payment');
+  await phone.pickDay('2026-12-01');
+  await phone.sees('EXAMPLE AUTO FINANCE LOAN PMT · Dec 2');
+  await phone.save();
+  await phone.tap('Add expense');
+  await phone.type('Amount', '214.50');
+  await phone.sees('SAMPLE MUTUAL INSURANCE · Jan 4');
+  await phone.save();
+  const work = await host.post('/maintenance', {
+    vehicleId: car.id,
+    type: 'oil_change',
+    date: '2027-01-03',
+    cost: '68.95',
+  });
+
+  await expensesOf(host).toEqual(['2026-12-01 386.66', '2027-01-01 386.66', '2027-01-03 68.95', '2027-01-07 214.50']);
+  expect(await host.list('/receipts')).toMatchObject([{ maintenanceId: work.id }]);
+  expect(await host.upload('bank.csv', statement)).toMatchObject({ created: 0 });
 });

@@ -1,6 +1,7 @@
 import { deletionOf } from '../edits/deletion';
 import type { Rule } from '../edits/edit';
 import { find, type Lookup } from '../edits/lookup';
+import { countedOnce } from '../expenses/count-once';
 import type { Expense } from '../expenses/expense';
 import { blankOccurrence, dueBy, type Plan } from '../expenses/occurrences';
 import { AMOUNT_LIMIT, type Cents, smallestCoin } from '../money/cents';
@@ -19,7 +20,7 @@ export const loanRule: Rule<'loans'> = {
     const { due, progress } = dueBy(dayIn(now, account.timezone), planOf(loan, coin), 1);
     const added = due.slice(loan.nextOccurrence - 1).map((payment) => put('expenses', payment));
     const corrections = previous ? yield* corrected(loan.id, planOf(previous, coin), due) : [];
-    return [put('loans', { ...loan, ...progress }), ...corrections, ...added];
+    return yield* countedOnce([put('loans', { ...loan, ...progress }), ...corrections, ...added]);
   },
 };
 

@@ -1,6 +1,7 @@
 import { deletionOf } from '../edits/deletion';
 import type { Rule } from '../edits/edit';
 import { findById, type Lookup } from '../edits/lookup';
+import { countedOnce } from '../expenses/count-once';
 import { expenses } from '../expenses/expense';
 import { toDecimal } from '../money/cents';
 import { type Change, put } from '../records/books';
@@ -9,7 +10,7 @@ import { NOTE_LIMIT } from '../records/fields';
 import { earlierOf, laterOf } from '../time/days';
 import { dayIn } from '../time/zones';
 import type { Vehicle } from '../vehicles/vehicle';
-import { type Maintenance, maintenanceTypeNames } from './maintenance';
+import { categoryOfWork, type Maintenance, maintenanceTypeNames } from './maintenance';
 
 export const maintenanceRule: Rule<'maintenance'> = {
   *save(draft, { previous, account, now }) {
@@ -28,7 +29,7 @@ export const maintenanceRule: Rule<'maintenance'> = {
       const mileageOn = laterOf(earlierOf(record.date, dayIn(now, account.timezone)), car.mileageOn ?? '');
       changes.push(put('vehicles', { ...car, mileage: record.mileage, mileageOn }));
     }
-    return changes;
+    return yield* countedOnce(changes);
   },
 };
 
@@ -42,7 +43,7 @@ function* expenseOf({ id: maintenanceId, vehicleId, type, date, cost, note }: Ma
     id,
     maintenanceId,
     vehicleId,
-    category: type === 'repair' ? 'repair' : 'maintenance',
+    category: categoryOfWork(type),
     amount: toDecimal(cost),
     startDate: date,
     endDate: date,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Category } from '../expenses/expense';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
@@ -10,6 +11,8 @@ export const maintenanceTypeNames = {
   other: 'Other',
 } as const;
 export type MaintenanceType = keyof typeof maintenanceTypeNames;
+
+export const categoryOfWork = (type: MaintenanceType): Category => (type === 'repair' ? 'repair' : 'maintenance');
 
 export const maintenance = defineKind({
   noun: 'maintenance record',

@@ -1,6 +1,7 @@
 import { deletionOf } from '../edits/deletion';
 import type { Rule } from '../edits/edit';
 import { find, findById, type Lookup } from '../edits/lookup';
+import { countedOnce } from '../expenses/count-once';
 import type { Expense } from '../expenses/expense';
 import { checkedInterest } from '../expenses/expense-rule';
 import { dueBy } from '../expenses/occurrences';
@@ -33,11 +34,8 @@ export const recurringExpenseRule: Rule<'recurringExpenses'> = {
     }
     const { series, changes } = yield* previous ? revised(checked, previous, stated, today) : started(checked);
     const { due, progress } = dueBy(today, planOfSeries(series), series.nextOccurrence);
-    return [
-      put('recurringExpenses', { ...series, ...progress }),
-      ...changes,
-      ...due.map((expense) => put('expenses', expense)),
-    ];
+    const added = due.map((expense) => put('expenses', expense));
+    return yield* countedOnce([put('recurringExpenses', { ...series, ...progress }), ...changes, ...added]);
   },
 };
 

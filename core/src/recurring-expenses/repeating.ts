@@ -1,3 +1,4 @@
+import type { Cost } from '../expenses/count-once';
 import type { Expense } from '../expenses/expense';
 import type { FieldsOf } from '../records/kinds';
 import { fieldRefusal } from '../refusal';
@@ -29,6 +30,16 @@ export function timesDue(
   while (addIntervals(startDate, every, count) <= earlierOf(today, lastDay)) count++;
   const next = addIntervals(startDate, every, count);
   return { count, nextDate: next <= lastDay ? next : null };
+}
+
+/** The costs that a schedule has come to by today. */
+export function costsDue(
+  terms: Pick<Series, 'startDate' | 'every' | 'until' | 'vehicleId' | 'category' | 'amount'>,
+  today: Day,
+): Cost[] {
+  const { startDate, every, vehicleId, category, amount } = terms;
+  const dates = Array.from({ length: timesDue(terms, today).count }, (_, at) => addIntervals(startDate, every, at));
+  return dates.map((date) => ({ vehicleId, category, amount, date }));
 }
 
 /** The edit that deletes an occurrence and all later ones. */

@@ -3,7 +3,8 @@ import type { Maintenance } from '../maintenance/maintenance';
 import { servicesOf } from '../maintenance/service-history';
 import type { Books } from '../records/books';
 import { ofCar } from '../records/indexes';
-import type { Day } from '../time/days';
+import { type Day, daysBetween } from '../time/days';
+import { dayIn } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import { type OdometerReading, sortOutReadings } from './odometer';
 import type { Reading } from './reading';
@@ -32,6 +33,13 @@ export function drivenTrips(car: Vehicle, trips: Books['trips']): Trip[] {
 /** Every dated figure of a car's odometer, oldest first, without a platform's typos. */
 export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[] {
   return historyFrom(car, ofCar(books.readings, car.id), servicesOf(books, car.id), drivenTrips(car, books.trips));
+}
+
+/** The figure known for the day nearest to this one, the car's own included. */
+export function readingNearest(day: Day, car: Vehicle, books: MileageBooks, zone: string): OdometerReading | undefined {
+  const own = { at: `${car.mileageOn ?? dayIn(car.createdAt, zone)}T12:00`, mileage: car.mileage };
+  const known = [...mileageHistory(car, books), own].filter(({ mileage }) => mileage > 0);
+  return sortBy(known, ({ at }) => Math.abs(daysBetween(at, day)))[0];
 }
 
 const historyFrom = memoized((car: Vehicle, typed: Reading[], serviced: Maintenance[], trips: Trip[]) => {

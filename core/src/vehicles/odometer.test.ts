@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sortOutReadings } from './odometer';
+import { isImplausibleJump, sortOutReadings } from './odometer';
 
 const newCar = { mileage: 0, mileageOn: null };
 
@@ -18,4 +18,15 @@ test('a typo in the first reading does not condemn the rest', () => {
 
 test('the host’s own dated reading is the one to follow', () => {
   expect(typosIn([447_000, 447_100], { mileage: 44_700, mileageOn: '2026-12-30' })).toEqual([447_000, 447_100]);
+});
+
+test.each([
+  [67_331, '2024-01-01', 675_000, true],
+  [67_331, null, 675_000, true],
+  [67_331, '2027-01-04', 76_331, true],
+  [67_331, '2027-01-04', 68_500, false],
+  [42_000, null, 47_300, false],
+  [0, null, 675_000, false],
+])('from %i read on %s, %i on 7 January is a jump to ask about: %s', (mileage, mileageOn, typed, expected) => {
+  expect(isImplausibleJump({ mileage, mileageOn }, typed, '2027-01-07')).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { sortBy } from '../collections';
-import { daysBetween } from '../time/days';
+import { type Day, daysBetween } from '../time/days';
 import { dayOf, type LocalTime } from '../time/zones';
 import type { Vehicle } from './vehicle';
 
@@ -9,10 +9,21 @@ export interface OdometerReading {
 }
 
 const MOST_PER_DAY = 1000;
+/** About a year's driving, for when the last reading is old or has no date. */
+const MOST_AT_ONCE = 20_000;
 
 export function canFollow(last: OdometerReading, next: OdometerReading): boolean {
   const driven = next.mileage - last.mileage;
   return driven >= 0 && driven <= MOST_PER_DAY * Math.max(1, daysBetween(last.at, next.at));
+}
+
+/** Whether a typed mileage is further above the car's than it can well have driven since. */
+export function isImplausibleJump(car: Pick<Vehicle, 'mileage' | 'mileageOn'>, mileage: number, today: Day): boolean {
+  const isHigher = car.mileage > 0 && mileage > car.mileage;
+  const last = car.mileageOn && { at: car.mileageOn, mileage: car.mileage };
+  return (
+    isHigher && (mileage - car.mileage > MOST_AT_ONCE || (last ? !canFollow(last, { at: today, mileage }) : false))
+  );
 }
 
 /** Sorts readings that people typed on a platform into the plausible ones, in time order, and the typos. */

@@ -1,6 +1,7 @@
 import { categoryNames, expenseSpread } from '@fleet/core/expenses/expense';
+import { costsDue } from '@fleet/core/recurring-expenses/repeating';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../data/hooks';
+import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { ChipsField, optionsOf } from '../../ui/form/choice-fields';
 import { DayField, PeriodField } from '../../ui/form/date-fields';
@@ -17,6 +18,7 @@ import { DeleteOccurrence } from '../recurring-expenses/delete-occurrence';
 import { AppliesToField, RepeatField, SpreadField } from '../recurring-expenses/repeat-fields';
 import { EndNotice, StartNotice } from '../recurring-expenses/repeat-notices';
 import { CarField } from '../vehicles/car-options';
+import { AlreadyImported } from './already-imported';
 import { useExpenseForm } from './use-expense-form';
 
 const categories = optionsOf(categoryNames);
@@ -26,6 +28,7 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
   const series = useRecord('recurringExpenses', record?.recurringId);
   const receipts = useReceiptDraft('expenseId', params.id);
   const form = useExpenseForm(record, params.defaults, receipts);
+  const today = useToday();
   const { control } = form;
   const { amount, category, vehicleId, startDate, endDate, every, until, appliesTo } = form.watch();
   const setsRepeat = series ? appliesTo === 'later' : !record?.loanId;
@@ -53,6 +56,12 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         <ReceiptRow draft={receipts} />
       </Rows>
+      {interval && (
+        <AlreadyImported
+          costs={costsDue({ amount, category, vehicleId, startDate, until, every: interval }, today)}
+          before={record && costsDue({ ...record, every: interval, until: series ? until : record.startDate }, today)}
+        />
+      )}
       <SplitNotice spread={expenseSpread({ amount, startDate, endDate: endDate ?? startDate })} by="day" />
       {interval && !series && <StartNotice schedule={{ startDate, every: interval, until }} />}
       {interval && series && <EndNotice series={series} until={until} />}

@@ -1,4 +1,5 @@
-import { interestOf, paymentsUntilEnd } from '@fleet/core/loans/amortization';
+import type { Cost } from '@fleet/core/expenses/count-once';
+import { interestOf, type Payment, paymentsUntilEnd } from '@fleet/core/loans/amortization';
 import { loanTerms } from '@fleet/core/loans/loan';
 import { smallestCoin } from '@fleet/core/money/cents';
 import type { FieldsOf } from '@fleet/core/records/kinds';
@@ -15,15 +16,22 @@ import { useRecordForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { AlreadyImported } from '../expenses/already-imported';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
 
 export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactNode {
   const record = useRecord('loans', params.id);
+  const today = useToday();
   const form = useRecordForm('loans', {
     record,
-    defaults: { months: 60, startDate: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
+    defaults: { months: 60, startDate: today, vehicleId: useOnlyCar(), ...params.defaults },
   });
   const { control } = form;
+  const values = form.watch();
+  const coin = smallestCoin(useAccount().currency);
+  const payments = loanTerms.safeEncode(values).success ? paymentsUntilEnd(values, coin) : [];
+  const costsOf = ({ vehicleId }: FieldsOf<'loans'>, all: Payment[]): Cost[] =>
+    all.filter(({ date }) => date <= today).map((payment) => ({ ...payment, vehicleId, category: 'loan' }));
   return (
     <FormScreen title={params.id ? 'Edit loan' : 'New loan'} form={form}>
       <AmountField hero autoFocus={!params.id} control={control} name="principal" label="Amount borrowed" />
@@ -35,7 +43,11 @@ export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactN
         <TextField control={control} name="lender" label="Lender" placeholder="Optional" autoCapitalize="words" />
         {record && <DayField control={control} name="until" label="Paid off early" optional />}
       </Rows>
-      <PaymentsNotice values={form.watch()} />
+      <AlreadyImported
+        costs={costsOf(values, payments)}
+        before={record && costsOf(record, paymentsUntilEnd(record, coin))}
+      />
+      <PaymentsNotice payments={payments} />
       {record && (
         <Notice tone="warning">
           A change here corrects past payments too. If you refinanced, mark this loan paid off and add the new one.
@@ -63,10 +75,8 @@ function RateField({ control }: { control: Control<FieldsOf<'loans'>> }): ReactN
   );
 }
 
-function PaymentsNotice({ values }: { values: FieldsOf<'loans'> }): ReactNode {
+function PaymentsNotice({ payments }: { payments: Payment[] }): ReactNode {
   const format = useFormat();
-  const coin = smallestCoin(useAccount().currency);
-  const payments = loanTerms.safeEncode(values).success ? paymentsUntilEnd(values, coin) : [];
   if (!payments[0]) return null;
   return (
     <Notice tone="accent" icon={Landmark}>

@@ -1,6 +1,8 @@
-import { maintenanceTypeNames } from '@fleet/core/maintenance/maintenance';
+import type { Cost } from '@fleet/core/expenses/count-once';
+import { categoryOfWork, maintenanceTypeNames } from '@fleet/core/maintenance/maintenance';
+import type { FieldsOf } from '@fleet/core/records/kinds';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount, useRecord, useRecords, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { ChipsField, optionsOf, PickerField } from '../../ui/form/choice-fields';
@@ -13,32 +15,38 @@ import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { AlreadyImported } from '../expenses/already-imported';
+import { useMileageCheck } from '../mileage/use-mileage-check';
 import { ReceiptRow } from '../receipts/receipt-row';
 import { useReceiptDraft } from '../receipts/use-receipt-draft';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
+import { useOfferedMileage } from './use-offered-mileage';
 
 const types = optionsOf(maintenanceTypeNames);
+
+function costsOf({ vehicleId, type, cost, date }: FieldsOf<'maintenance'>): Cost[] {
+  return [{ vehicleId, category: categoryOfWork(type), amount: cost, date }];
+}
 
 export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceForm'>): ReactNode {
   const record = useRecord('maintenance', params.id);
   const format = useFormat();
   const receipts = useReceiptDraft('maintenanceId', params.id);
-  const form = useRecordForm('maintenance', {
+  const unchecked = useRecordForm('maintenance', {
     record,
     defaults: { type: 'oil_change', date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
     onSaved: receipts.save,
   });
-  const { control, getFieldState, resetField } = form;
-  const [vehicleId, mileage] = form.watch(['vehicleId', 'mileage']);
-  const carMileage = useRecord('vehicles', vehicleId)?.mileage;
+  const values = unchecked.watch();
+  const { vehicleId, mileage } = values;
+  const car = useRecord('vehicles', vehicleId);
+  const carMileage = car?.mileage;
+  const form = useMileageCheck(unchecked, car, { mayBeOld: true });
+  const { control } = form;
+  const offered = useOfferedMileage(form, params.id ? undefined : car);
   const reminders = [...useRecords('ownReminders').values()]
     .filter((reminder) => reminder.vehicleId === vehicleId)
     .map(({ id, title }) => ({ value: id, label: title }));
-
-  // The mileage follows the chosen car until the host types one.
-  useEffect(() => {
-    if (!params.id && !getFieldState('mileage').isDirty) resetField('mileage', { defaultValue: carMileage || null });
-  }, [params.id, carMileage, getFieldState, resetField]);
 
   return (
     <FormScreen title={params.id ? 'Edit maintenance' : 'Log maintenance'} form={form} unsaved={receipts.hasChanges}>
@@ -59,6 +67,13 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         <ReceiptRow draft={receipts} />
       </Rows>
+      {offered && (
+        <Notice tone="info" icon={Gauge}>
+          That mileage is the nearest reading, from {format.day(offered.at)}. Change it if you know the figure of the
+          day.
+        </Notice>
+      )}
+      <AlreadyImported costs={costsOf(values)} before={record && costsOf(record)} />
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
       {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (
         <Notice tone="accent" icon={Gauge}>

@@ -1,23 +1,38 @@
-import type { FieldsOf } from '@fleet/core/records/kinds';
+import { isImplausibleJump } from '@fleet/core/vehicles/odometer';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useToday } from '../../data/hooks';
 import type { SavingForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { useConfirm } from '../../ui/sheet';
 
-type CarForm = SavingForm<FieldsOf<'vehicles'>>;
-
-/** The same form, asking before it saves a mileage below the car's. */
-export function useMileageCheck(form: CarForm, car: Vehicle | undefined): CarForm {
+/** The same form, asking before it saves a mileage far above the car's or, unless it may be an old one, below it. */
+export function useMileageCheck<Values extends { mileage: number | null }>(
+  form: SavingForm<Values>,
+  car: Vehicle | undefined,
+  { mayBeOld = false } = {},
+): SavingForm<Values> {
   const confirm = useConfirm();
-  const format = useFormat();
+  const { distance } = useFormat();
+  const today = useToday();
 
   async function isMeant(): Promise<boolean> {
-    const mileage = form.getValues('mileage');
-    const isLowered = car && mileage < car.mileage && mileage !== form.formState.defaultValues?.mileage;
+    const { mileage } = form.getValues();
+    if (!car || mileage === null || mileage === form.formState.defaultValues?.mileage) return true;
+    const standing = `${car.name} is at ${distance(car.mileage)}.`;
+    if (isImplausibleJump(car, mileage, today)) {
+      return confirm({
+        title: `Is ${distance(mileage)} right?`,
+        text: `${standing} That would be ${distance(mileage - car.mileage)} more.`,
+        yes: 'Yes, it is right',
+        no: 'Change it',
+        harmless: true,
+      });
+    }
+    const isLowered = !mayBeOld && mileage < car.mileage;
     if (!isLowered) return true;
     return confirm({
       title: 'Lower the mileage?',
-      text: `${car.name} is at ${format.distance(car.mileage)}. Take ${format.distance(mileage)} only if that was a mistake.`,
+      text: `${standing} Take ${distance(mileage)} only if that was a mistake.`,
       yes: 'Correct it',
       harmless: true,
     });

@@ -1,4 +1,5 @@
 import { categoryNames } from '@fleet/core/expenses/expense';
+import { costsDue } from '@fleet/core/recurring-expenses/repeating';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useRecord, useToday } from '../../data/hooks';
@@ -11,6 +12,7 @@ import { AmountField, TextField } from '../../ui/form/typed-fields';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { AlreadyImported } from '../expenses/already-imported';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
 import { intervalOptions } from './repeat-fields';
 import { EndNotice, StartNotice } from './repeat-notices';
@@ -18,12 +20,13 @@ import { EndNotice, StartNotice } from './repeat-notices';
 /** Sets what is yet to come. The expense form changes what has been added already. */
 export function RecurringExpenseForm({ route: { params } }: ScreenProps<'RecurringExpenseForm'>): ReactNode {
   const record = useRecord('recurringExpenses', params.id);
+  const today = useToday();
   const form = useRecordForm('recurringExpenses', {
     record,
     defaults: {
       category: 'insurance',
       every: 'month',
-      startDate: useToday(),
+      startDate: today,
       vehicleId: useOnlyCar(),
       ...params.defaults,
     },
@@ -46,6 +49,7 @@ export function RecurringExpenseForm({ route: { params } }: ScreenProps<'Recurri
         <DayField control={control} name="until" label="Ends" optional />
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       </Rows>
+      {!record && <AlreadyImported costs={costsDue(values, today)} />}
       {record ? <EndNotice series={record} until={values.until} /> : <StartNotice schedule={values} />}
       {record && record.nextOccurrence > 1 && (
         <Notice tone="info" icon={CalendarClock}>

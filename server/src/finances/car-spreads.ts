@@ -44,6 +44,7 @@ function packer<Money extends { vehicleId: string | null }>(
   };
 }
 
+// The triggers watch these same columns: see `watch_spreads` in the migrations.
 const tripMoney = trips.record.pick({
   vehicleId: true,
   pickupLocal: true,

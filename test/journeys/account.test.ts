@@ -74,3 +74,13 @@ test('a host who forgot their password gets in with a mailed code', async () => 
   await phone.sees('Dashboard', 'heading');
   expect((await host.send('GET', '/account')).status).toBe(401);
 });
+
+test('push shows as off until the phone allows it, and switching it on asks', async () => {
+  const phone = await openPhone(await server.newHost());
+  await phone.tab('More');
+  await phone.tap('Settings');
+  const push = phone.find('Push on this phone', 'switch');
+  expect(await push.isChecked()).toBe(false);
+  await push.click();
+  await expect.poll(() => push.isChecked()).toBe(true);
+});

@@ -113,7 +113,7 @@ test('the Dashboard shows the next five, overdue first, each with its action', a
   const phone = await openPhone(host);
   const titles = () => phone.page.getByText(/^(Job \d+|Registration overdue)$/).allTextContents();
   await expect.poll(titles).toEqual(['Registration overdue', 'Job 10', 'Job 11', 'Job 12', 'Job 13']);
-  await phone.tap('Renewed');
+  await phone.tap('Renew');
   await phone.save();
   await phone.sees('Job 14');
   await expect.poll(() => host.get(`/vehicles/${car.id}`)).toMatchObject({ registrationDue: '2028-01-02' });

@@ -134,6 +134,25 @@ test('unreadable mail can become a trip, with what was read filled in, or be dis
   });
 });
 
+test('a mail with no times starts a trip that can be saved, and takes a guest', async () => {
+  const host = await hostWithMail(server, { cars: [{ name: CAR }] });
+  await host.mail(rewrittenMail(16, () => 'From the 3rd?', { subject: 'Your car', from: 'rosa@example.com' }));
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  for (const button of ['Needs review', 'Your car', 'Make a trip', 'Guest:']) await phone.tap(button);
+  await phone.type('Search', 'Rosa');
+  await phone.tap('Add “Rosa”');
+  await phone.seesFigure('Guest', 'Rosa');
+  await phone.sees('Not all times could be read');
+  await phone.tap(/Pickup date/);
+  await phone.pickDay('2027-02-03');
+  await phone.type('You earn', '240');
+  await phone.save();
+  await expect
+    .poll(() => host.list('/trips'))
+    .toMatchObject([{ returnLocal: '2027-02-06T10:00', guestId: expect.any(String) }]);
+});
+
 test('the ledger settles the trips that were long unpaid', async () => {
   const host = await server.newHost();
   await host.upload('trip_earnings_export_20270107.csv', undefined, '&paidBefore=2026-12-25');

@@ -46,5 +46,6 @@ test('a car’s figures explain themselves, and Finances ranks by them and point
   await phone.choose('Rank by net', 'Per night');
   await expect.poll(order).toEqual([expect.stringMatching(/^Van.*\$90.00$/), expect.stringMatching(/^Jeep.*\$50.00$/)]);
   await phone.choose('One month', '6 months');
+  await phone.sees(/^Aug\s2026 – Jan\s2027/, 'button');
   await expect.poll(order).toEqual([expect.stringMatching(/^Jeep.*\$90.91$/), expect.stringMatching(/^Van/)]);
 });

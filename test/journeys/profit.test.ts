@@ -128,6 +128,46 @@ test('a bad amount is explained beside its field, and nothing typed is lost', as
     .toMatchObject([{ amount: '1234.50', note: 'Full tank', startDate: '2027-01-07' }]);
 });
 
+test('a second tap corrects a date, a span is asked for, and closing keeps neither', async () => {
+  const { phone } = await hostWithTrip();
+  await phone.tap(/^Add$/);
+  await phone.tap('Expense');
+  await phone.tap('Dates');
+  for (const day of [4, 5]) await phone.tap(`January ${day},`, 'radio');
+  await phone.sees(/^Use Jan 5$/, 'button');
+  await phone.tap('Close');
+  await phone.tap('Dates: Today');
+  await phone.tab('Several days');
+  for (const day of [4, 9]) await phone.tap(`January ${day},`, 'radio');
+  await phone.tap('Use');
+  await phone.sees(/^Dates: Jan\s4 – Jan\s9$/, 'button');
+});
+
+test('a figure shows its thousands, and can still be corrected key by key', async () => {
+  const host = await server.newHost();
+  await host.post('/vehicles', { name: 'Wrangler', year: 2020, mileage: 29_093, purchasePrice: '28000' });
+  const phone = await openPhone(host);
+  await phone.tab('Fleet');
+  await phone.tap('Wrangler');
+  await phone.tap('Edit');
+  const [year, mileage] = ['Year', 'Mileage'].map((label) => phone.find(label, 'textbox'));
+  expect([await year.inputValue(), await mileage.inputValue()]).toEqual(['2020', '29,093']);
+
+  const price = phone.find('Purchase price', 'textbox');
+  for (const key of ['End', 'Backspace', 'Backspace', 'Backspace', 'Backspace']) await price.press(key);
+  await price.blur();
+  await expect.poll(() => price.inputValue()).toBe('$2,800.00');
+});
+
+test('on a narrow phone, a car’s chosen tab scrolls into sight', async () => {
+  const host = await server.newHost();
+  await host.post('/vehicles', { name: 'Wrangler', registrationDue: '2027-01-27' });
+  const phone = await openPhone(host, { viewport: { width: 320, height: 640 } });
+  await phone.tap('Registration due');
+  const rightEdge = () => phone.find('Reminders', 'tab').evaluate((tab) => tab.getBoundingClientRect().right);
+  await expect.poll(rightEdge).toBeLessThan(306);
+});
+
 test('deleting a car with history offers to archive it, and says what goes with it', async () => {
   const { host, phone } = await hostWithTrip();
   for (const choice of [/^Archive$/, 'Delete with 1 record']) {

@@ -69,6 +69,29 @@ test('with 200 cars the calendar draws only those in sight, and keeps names and 
   await phone.tap(/^Back$/);
   await tapDay(phone, 'Van 198', 13);
   await phone.sees('Sun, Feb 13, 2028', 'button');
+
+  await phone.tap(/^Back$/);
+  await phone.type('Search cars', 'lorry');
+  await phone.sees('No cars match');
+  await phone.type('Search cars', 'corolla');
+  await tapDay(phone, 'Corolla', 12);
+  await phone.sees('Sat, Feb 12, 2028', 'button');
+});
+
+test('the return follows the pickup until the host has chosen it', async () => {
+  const { phone } = await hostWithTwoCars();
+  async function move(end, day) {
+    await phone.tap(new RegExp(`${end} date`));
+    await phone.pickDay(day);
+  }
+  await phone.tab('Trips');
+  await phone.tap('Add trip');
+  await move('Pickup', '2026-12-20');
+  await phone.sees('Wed, Dec 23, 2026 (Return date)', 'button');
+  await move('Return', '2026-12-27');
+  await move('Pickup', '2026-12-18');
+  await phone.sees('Fri, Dec 18, 2026 (Pickup date)', 'button');
+  await phone.sees('Sun, Dec 27, 2026 (Return date)', 'button');
 });
 
 test('blocked days take a car off the free list and stop a private trip', async () => {

@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   ActivityIndicator,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { type Glyph, Icon } from './icon';
@@ -13,8 +14,10 @@ import { edgeOf, fillOf } from './style-for';
 import { Text } from './text';
 import { type Color, size, useTheme } from './theme';
 
+type TappableProps = PressableProps & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
+
 /** Anything that can be tapped. It dims while pressed. */
-export function Tappable({ style, ...props }: PressableProps & { style?: StyleProp<ViewStyle> }): ReactNode {
+export function Tappable({ style, ...props }: TappableProps): ReactNode {
   return (
     <Pressable
       role="button"

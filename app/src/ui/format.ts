@@ -10,6 +10,8 @@ import { useProvided } from '../data/hooks';
 /** Figures and dates in the device's locale, and the account's currency and unit. */
 export interface Format {
   decimalMark: DecimalMark;
+  /** What stands between thousands. */
+  groupMark: string;
   currencySymbol: string;
   money(amount: Cents): string;
   /** As a host would type it. */
@@ -17,6 +19,8 @@ export interface Format {
   number(value: number): string;
   /** `1 trip`, `1,200 trips` */
   count(value: number, noun: string, plural?: string): string;
+  /** `Next · 1,200`, for a list's heading. */
+  titleWithCount(title: string, count: number): string;
   distance(value: number): string;
   /** `7 Jan`, with the year unless it is this one. */
   day(day: Day | LocalTime): string;
@@ -28,6 +32,8 @@ export interface Format {
   dayAndTime(local: LocalTime): string;
   /** `January 2027` */
   month(month: Month): string;
+  /** `Jan 2027` */
+  shortMonth(month: Month): string;
   period(period: Period): string;
   /** Any other form of a month, day or local time. */
   date(value: string, options: Intl.DateTimeFormatOptions): string;
@@ -62,6 +68,7 @@ export function createFormat(
 
   return {
     decimalMark,
+    groupMark: numbers.format(10_000).slice(2, -3),
     currencySymbol: amounts.format(0).replace(/[\d\s.,]/g, ''),
     // Intl takes decimal text as it is, which its ES2022 types do not know.
     money: (amount) => amounts.format(toDecimal(amount) as unknown as number).replace('-', '−'),
@@ -72,6 +79,7 @@ export function createFormat(
       ),
     number: (value) => numbers.format(value),
     count: (value, noun, plural = `${noun}s`) => `${numbers.format(value)} ${value === 1 ? noun : plural}`,
+    titleWithCount: (title, count) => dotted(title, numbers.format(count)),
     distance: (value) => `${numbers.format(value)} ${distanceUnit}`,
     day,
     fullDay: (value) => date(value, { day: 'numeric', month: 'long', year: 'numeric' }),
@@ -81,6 +89,7 @@ export function createFormat(
     time,
     dayAndTime: (local) => `${day(local)} ${time(local)}`,
     month,
+    shortMonth: (value) => date(value, { month: 'short', year: 'numeric' }),
     period({ from, to }) {
       const whole = monthPeriod(monthOf(from));
       if (from === whole.from && to === whole.to) return month(from);
@@ -88,7 +97,7 @@ export function createFormat(
       if (from === to) return day(from);
       const ends = [sameYear ? date(from, { day: 'numeric', month: 'short' }) : day(from), day(to)];
       // A span may wrap at its dash, but never inside a date.
-      return ends.map((end) => end.replaceAll(' ', '\u00a0')).join(' – ');
+      return ends.map(unbroken).join(' – ');
     },
     date,
   };
@@ -104,3 +113,6 @@ export const dotted = (...parts: (string | number | false | null | undefined)[])
 /** `a, b and c` */
 export const listed = (parts: string[]): string =>
   [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+
+/** Keeps a date or a time on one line. */
+export const unbroken = (text: string): string => text.replace(/\s/g, '\u00a0');

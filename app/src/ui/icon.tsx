@@ -1,7 +1,7 @@
 import { type ComponentType, memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { fillOf, styleFor } from './style-for';
-import { type Color, type Tone, useTheme } from './theme';
+import { type Color, size as sizes, type Tone, useTheme } from './theme';
 
 /** One of Lucide's, imported from `lucide-react-native/icons/<name>`. */
 export type Glyph = ComponentType<{ size?: number; color?: string; style?: StyleProp<ViewStyle> }>;
@@ -19,12 +19,12 @@ export const Icon = memo(function Icon({
   return <Drawing size={size} color={useTheme()[color]} style={styles.rigid} />;
 });
 
-const tileOf = styleFor([40, 56], (side) => ({ width: side, height: side, borderRadius: side * 0.3 }));
+const tileOf = styleFor([sizes.tile, 56], (side: number) => ({ width: side, height: side, borderRadius: side * 0.3 }));
 
 export const IconTile = memo(function IconTile({
   glyph: Drawing,
   tone = 'muted',
-  side = 40,
+  side = sizes.tile,
 }: {
   glyph: Glyph;
   tone?: Tone;

@@ -18,6 +18,16 @@ export function Input({ style, ...props }: InputProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The caret shows the focus.
-  input: { flex: 1, minWidth: 80, minHeight: size.touch, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    // With `flex: 1`, a phone would ignore a caller's `flexBasis: 'auto'`.
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minWidth: 80,
+    minHeight: size.touch,
+    padding: 0,
+    // The caret shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

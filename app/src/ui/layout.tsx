@@ -78,7 +78,7 @@ export function SectionTitle({
   style?: ViewStyle;
 }): ReactNode {
   return (
-    <Inline spread style={[styles.sectionTitle, style]}>
+    <Inline spread wrap style={[styles.sectionTitle, style]}>
       <Text variant="heading" role="heading" aria-level={2}>
         {title}
       </Text>
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: size.radius, padding: size.margin },
   scrolling: { gap: size.gap, paddingBottom: size.margin },
   rows: { paddingVertical: 2 },
-  sectionTitle: { minHeight: 28 },
+  sectionTitle: { minHeight: 28, alignContent: 'center' },
   // The action keeps its full touch target without making the title taller.
   sectionAction: { marginVertical: -8 },
 });

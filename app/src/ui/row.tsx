@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 import { Tappable } from './buttons';
 import { type Glyph, Icon, IconTile } from './icon';
 import { Text } from './text';
@@ -53,12 +53,20 @@ export function Row({
   );
 }
 
+interface ValueProps {
+  label: string;
+  value: string;
+  /** The value only says that there is none yet, and is grey like an input's placeholder. */
+  isUnset?: boolean;
+  onPress?(): void;
+}
+
 /** A label with its value, which can open something. */
-export function ValueRow({ label, value, onPress }: { label: string; value: string; onPress?(): void }): ReactNode {
+export function ValueRow({ label, value, isUnset, onPress }: ValueProps): ReactNode {
   const texts = (
     <View style={styles.sideBySide}>
       <Text>{label}</Text>
-      <Text color="muted" align="right" style={styles.trailing}>
+      <Text color={isUnset ? 'muted' : 'ink'} align="right" style={styles.trailing}>
         {value}
       </Text>
     </View>
@@ -72,10 +80,13 @@ export function ValueRow({ label, value, onPress }: { label: string; value: stri
   );
 }
 
+const LONG_WORD = 120 * PixelRatio.getFontScale();
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
   close: { gap: 8 },
   sideBySide: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120, maxWidth: '100%', gap: 2 },
+  // The words keep most of the line, so that none of them has to break.
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: LONG_WORD, minWidth: '58%', maxWidth: '100%', gap: 2 },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 4 },
 });

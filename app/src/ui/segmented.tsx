@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
 import { Tappable } from './buttons';
 import { edgeOf, fillOf } from './style-for';
 import { Text } from './text';
-import { useTheme } from './theme';
+import { size, useTheme } from './theme';
 
 interface Props<Option extends string> {
   options: readonly Option[];
@@ -14,8 +14,20 @@ interface Props<Option extends string> {
 /** Switches between views of one screen. The options are their own labels. */
 export function Segmented<Option extends string>({ options, value, onChange }: Props<Option>): ReactNode {
   const theme = useTheme();
+  const track = useRef<ScrollView>(null);
+  const trackWidth = useWindowDimensions().width - 2 * size.margin;
+  // Where not all fit, the chosen one moves to the middle, which also shows its neighbours.
+  const center = useCallback(
+    (segment: View | null) => {
+      requestAnimationFrame(() =>
+        segment?.measure((x, _y, width) => track.current?.scrollTo({ x: Math.max(0, x + (width - trackWidth) / 2) })),
+      );
+    },
+    [trackWidth],
+  );
   return (
     <ScrollView
+      ref={track}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -27,6 +39,7 @@ export function Segmented<Option extends string>({ options, value, onChange }: P
       {options.map((option) => (
         <Tappable
           key={option}
+          ref={option === value ? center : undefined}
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}

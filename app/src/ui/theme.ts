@@ -36,7 +36,7 @@ export const darkTheme: Theme = {
 export type Tone = keyof Theme['tint'];
 export type Color = Exclude<keyof Theme, 'tint'>;
 
-export const size = { margin: 16, gap: 12, radius: 16, touch: 44 } as const;
+export const size = { margin: 16, gap: 12, radius: 16, touch: 44, tile: 40 } as const;
 
 export const ThemeContext = createContext(lightTheme);
 export const useTheme = (): Theme => useContext(ThemeContext);

@@ -1,11 +1,11 @@
-import { sortBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import type { Books } from '../records/books';
 import { tripsEndingAfter } from '../records/indexes';
 import { needsAction, type Reminder } from '../reminders/reminders';
 import type { Task } from '../tasks/task';
 import { urgencyOf } from '../tasks/urgency';
 import type { Day } from '../time/days';
-import type { Instant, LocalTime } from '../time/zones';
+import { dayOf, type Instant, type LocalTime } from '../time/zones';
 import { type Handover, handoversAhead } from '../trips/schedule';
 
 export type AgendaItem = {
@@ -54,4 +54,21 @@ export function agendaOf(
 function placeOf({ dueDate, stateByDistance }: Reminder, today: Day): LocalTime {
   if (dueDate && dueDate < today) return endOf(dueDate);
   return stateByDistance === 'upcoming' ? endOf(today) : startOf(today);
+}
+
+export type AgendaGroup = 'overdue' | 'soon' | 'undated' | Day;
+
+function groupOf(item: AgendaItem, today: Day): AgendaGroup {
+  if (item.isOverdue) return 'overdue';
+  if ('reminder' in item && item.reminder.dueDate !== today) return 'soon';
+  return item.at ? dayOf(item.at) : 'undated';
+}
+
+/** The agenda day by day. Reminders whose limit is still ahead are a group of their own, after today. */
+export function agendaGroups(agenda: AgendaItem[], today: Day): [AgendaGroup, AgendaItem[]][] {
+  const leading = ['overdue', today, 'soon'];
+  return sortBy(
+    groupBy(agenda, (item) => groupOf(item, today)),
+    ([group]) => (leading.includes(group) ? leading.indexOf(group) : leading.length),
+  );
 }

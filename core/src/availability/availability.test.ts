@@ -4,7 +4,7 @@ import { anyBooks, anyPeriod } from '../../../test/any-books';
 import { someBooks } from '../../../test/books';
 import { dayNumber } from '../time/days';
 import { freeAndTaken, holdsByCar, nextFriday } from './free-cars';
-import { openingOn, positionOf, spansOf } from './spans';
+import { completedTimes, openingOn, positionOf, spansOf } from './spans';
 
 const spansIn = (host) => spansOf(host.all('trips'), host.all('blocks'));
 
@@ -71,4 +71,12 @@ test('the next Friday is never today', () => {
     '2027-01-15',
     '2027-01-15',
   ]);
+});
+
+test.each([
+  [{}, '2027-01-07T10:00', '2027-01-10T10:00'],
+  [{ pickupLocal: '2027-01-30T15:00' }, '2027-01-30T15:00', '2027-02-02T15:00'],
+  [{ returnLocal: '2027-01-02T09:00' }, '2026-12-30T09:00', '2027-01-02T09:00'],
+])('a trip known only as %o is offered three nights', (known, pickup, back) => {
+  expect(completedTimes(known, '2027-01-07')).toEqual({ pickup, back });
 });

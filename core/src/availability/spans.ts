@@ -61,10 +61,24 @@ function shareOutLanes(run: Span[]): void {
   for (const span of run) span.lanes = laneEnds.length;
 }
 
+const USUAL_NIGHTS = 3;
+
+/** The same time of day, some days later. */
+export const daysLater = (local: LocalTime, days: number): LocalTime => addDays(local, days) + local.slice(10);
+
 /** Times to offer for a new trip: three nights from 10:00, fitted between the car's other spans. */
 export function openingOn(day: Day, spans: readonly Span[] = []): { pickup: LocalTime; back: LocalTime } {
   let pickup = `${day}T10:00`;
   for (const { start, end } of spans) if (start <= pickup && pickup < end && dayOf(end) === day) pickup = end;
-  const usualReturn = addDays(day, 3) + pickup.slice(10);
+  const usualReturn = daysLater(pickup, USUAL_NIGHTS);
   return { pickup, back: earlierOf(usualReturn, spans.find(({ start }) => start > pickup)?.start ?? usualReturn) };
+}
+
+/** Times to offer for a trip of which one end may be known. With neither, it starts on `day`. */
+export function completedTimes(
+  { pickupLocal, returnLocal }: { pickupLocal?: LocalTime; returnLocal?: LocalTime },
+  day: Day,
+): { pickup: LocalTime; back: LocalTime } {
+  const pickup = pickupLocal ?? (returnLocal ? daysLater(returnLocal, -USUAL_NIGHTS) : openingOn(day).pickup);
+  return { pickup, back: returnLocal ?? daysLater(pickup, USUAL_NIGHTS) };
 }

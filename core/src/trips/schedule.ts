@@ -11,6 +11,19 @@ export function liveTrips(trips: Iterable<Trip>, now: Instant): Trip[] {
   );
 }
 
+/** The trips that have yet to start, soonest first, with those that never will set apart. */
+export function tripsAhead(trips: readonly Trip[], now: Instant): { booked: Trip[]; cancelled: Trip[] } {
+  const ahead = sortBy(
+    trips.filter(({ pickupAt }) => pickupAt > now),
+    ({ pickupAt }) => pickupAt,
+  );
+  return { booked: ahead.filter((trip) => !trip.cancelledAt), cancelled: ahead.filter((trip) => trip.cancelledAt) };
+}
+
+/** Neither under way nor ahead. */
+export const isPast = (trip: Trip, now: Instant): boolean =>
+  trip.pickupAt <= now && tripState(trip, now) !== 'in_progress';
+
 /** How much of a live trip has passed, from 0 to 1. */
 export function progressOf({ pickupAt, returnAt }: Trip, now: Instant): number {
   return (Date.parse(now) - Date.parse(pickupAt)) / (Date.parse(returnAt) - Date.parse(pickupAt));

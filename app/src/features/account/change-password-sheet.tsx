@@ -22,7 +22,7 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode
       <Rows>
         <PasswordField control={control} name="currentPassword" label="Current password" />
         <NewPasswordField control={control} name="newPassword" label="New password" />
-        <NewPasswordField control={control} name="repeated" label="Repeat it" placeholder="" />
+        <NewPasswordField control={control} name="repeated" label="Repeat it" placeholder="Required" />
       </Rows>
       <Text variant="caption">Your other phones will be signed out.</Text>
     </FormSheet>

@@ -37,6 +37,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
       <Rows>
         <InputRow
           label={`Type ${WORD} to confirm`}
+          placeholder="Type here"
           autoCapitalize="characters"
           autoCorrect={false}
           value={typed}

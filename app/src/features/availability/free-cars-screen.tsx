@@ -15,7 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useShowTrips } from '../trips/trip-filters';
 import { type TripFields, TripTimes } from '../trips/trip-times';
-import { statusBadges, useCars } from '../vehicles/car-options';
+import { statusBadges, unlessIn, useCars } from '../vehicles/car-options';
 import { useHoldsByCar, useHoldText, useOpenHold, usualTimesFrom } from './use-holds';
 
 export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCars'>): ReactNode {
@@ -41,7 +41,7 @@ export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCa
         icon={Car}
         tone="accent"
         title={name}
-        subtitle={plate}
+        subtitle={unlessIn(name, plate)}
         trailing={
           <Text variant="strong" color="accent">
             Book

@@ -1,16 +1,17 @@
 import { addDays, type Month } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
-import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useToday } from '../../data/hooks';
 import { Button, Chip, Tappable } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
-import { Inline, Stack } from '../../ui/layout';
+import { Inline } from '../../ui/layout';
 import { EmptyState } from '../../ui/notice';
 import { MonthGrid } from '../../ui/pickers/month-picker';
+import { useSearch } from '../../ui/search';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { isCarFound } from '../vehicles/car-options';
 import { Grid } from './grid';
 import { Legend } from './legend';
 import { type CalendarRow, useCalendarRows } from './use-calendar-rows';
@@ -29,11 +30,17 @@ export function Calendar(): ReactNode {
 
 function FilledCalendar({ rows }: { rows: CalendarRow[] }): ReactNode {
   const viewport = useViewport(addDays(useToday(), -1));
+  const { query, matches, box, noMatch } = useSearch('cars', rows.length);
+  const found = query ? rows.filter(({ car }) => (car ? isCarFound(car, matches) : matches('Unassigned'))) : rows;
+  useEffect(() => {
+    if (query) viewport.showFirstRow();
+  }, [query, viewport]);
   return (
     <>
       <Toolbar viewport={viewport} />
-      <Grid rows={rows} viewport={viewport} />
-      <Legend />
+      {box}
+      <Grid rows={found} viewport={viewport} />
+      {found.length > 0 ? <Legend /> : noMatch}
     </>
   );
 }
@@ -43,7 +50,7 @@ function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
   const month = useSight(viewport, (sight) => sight.month);
   const { navigate } = useNavigation();
   const today = useToday();
-  const title = useFormat().month(month);
+  const format = useFormat();
   const [isChoosing, setChoosing] = useState(false);
 
   function jump(to: Month): void {
@@ -52,14 +59,15 @@ function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
   }
 
   return (
-    <Inline>
-      <Stack grow>
-        <Tappable aria-label={`${title}, choose another month`} onPress={() => setChoosing(true)}>
-          <Text variant="heading">{title}</Text>
-        </Tappable>
-      </Stack>
-      <Chip icon={Search} label="Free cars" onPress={() => navigate('FreeCars')} />
-      <Chip label="Today" onPress={() => startAt(addDays(today, -1))} />
+    <Inline spread wrap>
+      <Tappable aria-label={`${format.month(month)}, choose another month`} onPress={() => setChoosing(true)}>
+        {/* A long month's name could wrap the line, and make the grid jump in the middle of a scroll. */}
+        <Text variant="heading">{format.shortMonth(month)}</Text>
+      </Tappable>
+      <Inline>
+        <Chip label="Free cars" onPress={() => navigate('FreeCars')} />
+        <Chip label="Today" onPress={() => startAt(addDays(today, -1))} />
+      </Inline>
       {isChoosing && (
         <Sheet title="Month" onClose={() => setChoosing(false)}>
           <MonthGrid month={month} onChange={jump} />

@@ -21,11 +21,18 @@ interface Props {
 export function Grid({ rows, viewport }: Props): ReactNode {
   const theme = useTheme();
   const now = positionOf(toLocal(useNow(), useAccount().timezone));
-  const height = rows.length * ROW_HEIGHT;
+  // A search that finds no car must leave the days something to hold their place with.
+  const height = Math.max(1, rows.length) * ROW_HEIGHT;
   return (
     <View style={[styles.card, fillOf(theme.card)]}>
       <DateStrip viewport={viewport} />
-      <ScrollView role="group" aria-label="Cars" scrollEventThrottle={1} {...viewport.down}>
+      <ScrollView
+        role="group"
+        aria-label="Cars"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={1}
+        {...viewport.down}
+      >
         <View style={{ height }}>
           <DrawnRows part={RowName} rows={rows} viewport={viewport} />
           <Animated.ScrollView
@@ -33,6 +40,7 @@ export function Grid({ rows, viewport }: Props): ReactNode {
             role="group"
             aria-label="Days"
             tabIndex={0}
+            keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={1}
             style={styles.days}

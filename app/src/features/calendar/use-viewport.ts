@@ -31,8 +31,9 @@ export interface Viewport {
   sight: StoreApi<Sight>;
   scrollX: Animated.Value;
   across: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  down: ScrollViewProps;
+  down: Viewport['across'];
   startAt(day: Day): void;
+  showFirstRow(): void;
 }
 
 type Area = Record<'x' | 'y' | 'width' | 'height' | 'spareDays' | 'spareRows', number>;
@@ -59,7 +60,7 @@ function createViewport(firstDay: Day): Viewport {
   const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, spareDays: 0, spareRows: 0 };
   const sight = createStore<Sight>(() => ({ ...sightOf(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);
-  const ref = createRef<ScrollView>();
+  const [days, cars] = [createRef<ScrollView>(), createRef<ScrollView>()];
   let resting: ReturnType<typeof setTimeout> | undefined;
 
   function change(to: Partial<Area>): void {
@@ -81,17 +82,19 @@ function createViewport(firstDay: Day): Viewport {
     sight,
     scrollX,
     across: {
-      ref,
+      ref: days,
       contentOffset: { x: view.x, y: 0 },
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { listener, useNativeDriver }),
       onLayout: ({ nativeEvent: { layout } }) => change({ width: layout.width }),
     },
     down: {
+      ref: cars,
       onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
       // The first frame draws only what is in sight.
       onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height, ...TO_SPARE }),
     },
-    startAt: (day) => ref.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
+    startAt: (day) => days.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
+    showFirstRow: () => cars.current?.scrollTo({ y: 0, animated: false }),
   };
 }
 

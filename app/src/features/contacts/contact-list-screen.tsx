@@ -1,6 +1,6 @@
 import { sortBy } from '@fleet/core/collections';
 import type { Contact } from '@fleet/core/contacts/contact';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { AddButton, Button } from '../../ui/buttons';
 import { dotted } from '../../ui/format';
 import type { Glyph } from '../../ui/icon';
@@ -8,7 +8,7 @@ import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { WaitingMark } from '../offline/waiting-mark';
 
 interface Props<Person> {
@@ -25,11 +25,9 @@ interface Props<Person> {
 
 export function ContactListScreen<Person extends Contact>(props: Props<Person>): ReactNode {
   const { title, noun, icon, purpose, people, roleOf, onOpen, onAdd } = props;
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const { query, matches, box, noMatch } = useSearch(`${noun}s`, people.size, 1);
   const inOrder = useMemo(() => sortBy(people.values(), ({ name }) => name.toLowerCase()), [people]);
   const sections = useMemo(() => {
-    const matches = matcherFor(query);
     const isFound = (person: Person): boolean =>
       matches(
         person.name,
@@ -40,11 +38,11 @@ export function ContactListScreen<Person extends Contact>(props: Props<Person>):
         person.notes,
       );
     return [{ items: query ? inOrder.filter(isFound) : inOrder }];
-  }, [inOrder, query, roleOf]);
+  }, [inOrder, query, matches, roleOf]);
 
   return (
     <Screen fixed title={title} action={<AddButton label={`Add ${noun}`} onPress={onAdd} />}>
-      {(people.size > 0 || typed !== '') && <SearchBox label={`Search ${noun}s`} value={typed} onChange={setTyped} />}
+      {box}
       <List
         sections={sections}
         inSight={13}
@@ -59,9 +57,11 @@ export function ContactListScreen<Person extends Contact>(props: Props<Person>):
           />
         )}
         empty={
-          <EmptyState icon={icon} title={query ? `No ${noun}s match` : `No ${noun}s yet`} text={purpose}>
-            <Button label={`Add a ${noun}`} onPress={onAdd} />
-          </EmptyState>
+          noMatch ?? (
+            <EmptyState icon={icon} title={`No ${noun}s yet`} text={purpose}>
+              <Button label={`Add a ${noun}`} onPress={onAdd} />
+            </EmptyState>
+          )
         }
       />
     </Screen>

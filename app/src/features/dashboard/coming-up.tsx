@@ -1,9 +1,9 @@
-import { type AgendaItem, agendaOf } from '@fleet/core/agenda/agenda';
-import { groupBy, memoized } from '@fleet/core/collections';
+import { type AgendaGroup, type AgendaItem, agendaGroups, agendaOf } from '@fleet/core/agenda/agenda';
+import { memoized } from '@fleet/core/collections';
 import type { Books } from '@fleet/core/records/books';
 import type { Reminder } from '@fleet/core/reminders/reminders';
 import type { Day } from '@fleet/core/time/days';
-import { dayOf, type Instant } from '@fleet/core/time/zones';
+import type { Instant } from '@fleet/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useMemo } from 'react';
@@ -18,6 +18,8 @@ import { useReminders } from '../reminders/use-reminders';
 import { AgendaRow } from './agenda-row';
 
 const SHOWN = 5;
+
+const groupTitles: Record<AgendaGroup, string> = { overdue: 'Overdue', soon: 'Due soon', undated: 'No date' };
 
 const sharedAgenda = memoized(
   (trips: Books['trips'], tasks: Books['tasks'], reminders: Reminder[], now: Instant, today: Day) =>
@@ -48,14 +50,15 @@ export function ComingUp(): ReactNode {
 export function ComingUpScreen(): ReactNode {
   const format = useFormat();
   const agenda = useAgenda();
-  const sections = useMemo(() => {
-    const ahead = agenda.filter(({ isOverdue }) => !isOverdue);
-    const days = [...groupBy(ahead, ({ at }) => at && dayOf(at))];
-    return [
-      { title: 'Overdue', items: agenda.filter(({ isOverdue }) => isOverdue) },
-      ...days.map(([day, items]) => ({ title: day ? format.nearDay(day) : 'No date', items })),
-    ];
-  }, [agenda, format]);
+  const today = useToday();
+  const sections = useMemo(
+    () =>
+      agendaGroups(agenda, today).map(([group, items]) => ({
+        title: format.titleWithCount(groupTitles[group] ?? format.nearDay(group), items.length),
+        items,
+      })),
+    [agenda, today, format],
+  );
   return (
     <Screen fixed title="Coming up">
       <List

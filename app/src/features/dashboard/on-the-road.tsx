@@ -1,10 +1,9 @@
-import { tripsEndingAfter } from '@fleet/core/records/indexes';
-import { liveTrips, progressOf } from '@fleet/core/trips/schedule';
+import { progressOf } from '@fleet/core/trips/schedule';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNow, useRecords, useToday } from '../../data/hooks';
+import { useNow, useToday } from '../../data/hooks';
 import { Tappable, TextButton } from '../../ui/buttons';
 import { Meter } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
@@ -12,14 +11,13 @@ import { Inline, Rows, SectionTitle } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useShowTrips } from '../trips/trip-filters';
 import { useTripNames } from '../trips/trip-names';
+import { useLiveTrips } from '../trips/use-live-trips';
 
 const SHOWN = 4;
 
 export function OnTheRoad(): ReactNode {
-  const trips = useRecords('trips');
-  const now = useNow();
   const showTrips = useShowTrips();
-  const live = useMemo(() => liveTrips(tripsEndingAfter(trips, now), now), [trips, now]);
+  const live = useLiveTrips();
   if (live.length === 0) return null;
   const seeAll = live.length > SHOWN && (
     <TextButton label={`See all ${live.length}`} onPress={() => showTrips({ state: 'in_progress' })} />

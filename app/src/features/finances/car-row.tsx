@@ -1,4 +1,3 @@
-import type { CarTotals } from '@fleet/core/finances/fleet-totals';
 import type { Cents } from '@fleet/core/money/cents';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
@@ -9,18 +8,16 @@ import { useFormat } from '../../ui/format';
 import { Inline, Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import type { Measured } from '../performance/measures';
+import type { RankedCar } from '../performance/rank-cars';
 
-interface Props extends CarTotals {
-  /** The figure that the cars are ranked by, unless that is their net. */
-  measured: Measured | undefined;
+interface Props extends RankedCar {
   /** What a full bar stands for. */
   largest: Cents;
   isLosing: boolean;
   onPress(): void;
 }
 
-export function CarRow({ car, income, expenses, net, measured, largest, isLosing, onPress }: Props): ReactNode {
+export function CarRow({ car, income, expenses, net, measured, rank, largest, isLosing, onPress }: Props): ReactNode {
   const { money } = useFormat();
   const netWithBars = (
     <>
@@ -33,7 +30,7 @@ export function CarRow({ car, income, expenses, net, measured, largest, isLosing
   );
   return (
     <Row
-      title={car.name}
+      title={rank ? `${rank}. ${car.name}` : car.name}
       subtitle={
         measured && measured.score === undefined ? measured.sentence : `${money(income)} in · ${money(expenses)} out`
       }

@@ -15,7 +15,7 @@ import { useAttempt } from '../../ui/toast';
 export function GuestField<Values extends FieldValues>({
   trip,
   ...props
-}: FieldProps<Values> & { trip: Trip | undefined }): ReactNode {
+}: FieldProps<Values> & { trip: Partial<Pick<Trip, 'guestName' | 'platformName'>> | undefined }): ReactNode {
   const guests = useRecords('guests');
   const editor = useEditor();
   const attempt = useAttempt();

@@ -1,47 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
 import { dotted } from '../../ui/format';
 import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { useArrivalText, useWaitingMail } from './use-mailbox';
-
-const SEARCH_FROM = 9;
 
 export function ReviewScreen(): ReactNode {
   const { navigate } = useNavigation();
   const waiting = useWaitingMail();
   const arrival = useArrivalText();
-  const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
-  const empty =
-    waiting.length > 0 ? (
-      <Text color="muted" align="center">
-        No mail matches.
-      </Text>
-    ) : (
-      <EmptyState
-        icon={MailCheck}
-        title="Nothing to review"
-        text="A forwarded mail that cannot be read waits here, so no booking is lost."
-      >
-        <Button
-          kind="secondary"
-          label="Connect your bookings"
-          onPress={() => navigate('ConnectBookings', undefined, { pop: true })}
-        />
-      </EmptyState>
-    );
+  const { matches, box, noMatch } = useSearch('mails', waiting.length);
+  const empty = noMatch ?? (
+    <EmptyState
+      icon={MailCheck}
+      title="Nothing to review"
+      text="A forwarded mail that cannot be read waits here, so no booking is lost."
+    >
+      <Button
+        kind="secondary"
+        label="Connect your bookings"
+        onPress={() => navigate('ConnectBookings', undefined, { pop: true })}
+      />
+    </EmptyState>
+  );
   return (
     <Screen fixed title="Needs review">
-      {(waiting.length >= SEARCH_FROM || query !== '') && (
-        <SearchBox label="Search mail" value={query} onChange={setQuery} />
-      )}
+      {box}
       <List
         sections={[{ items: waiting.filter(({ subject, sender }) => matches(subject, sender)) }]}
         inSight={10}

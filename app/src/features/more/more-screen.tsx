@@ -12,7 +12,7 @@ import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { TabScreen } from '../../ui/screen';
 import { NotAffiliated } from '../account/not-affiliated';
-import { MailMoreRows } from '../mail/more-rows';
+import { BookingMailRows } from '../mail/booking-mail-rows';
 import { MessagesRow } from '../messages/messages-row';
 import { RecurringCostsRow } from '../recurring-expenses/recurring-costs-row';
 
@@ -45,7 +45,7 @@ export function MoreScreen(): ReactNode {
           onPress={() => navigate('TollsToClaim')}
         />
       </Rows>
-      <MailMoreRows />
+      <BookingMailRows />
       <Rows>
         <Row chevron icon={CircleUser} title="Profile" subtitle={email} onPress={() => navigate('Profile')} />
         <Row

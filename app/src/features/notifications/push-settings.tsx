@@ -13,14 +13,22 @@ export function PushSettings(): ReactNode {
   const { push } = useClient().device;
   const { status, setOn, askPermission } = usePush();
   if (!status) return null;
-  const isBlocked = status.isOn && !status.isAllowed;
+  const { isOn, isAllowed, hasAsked } = status;
+  const isBlocked = isOn && !isAllowed;
+
+  /** The switch shows whether anything would arrive, so turning it on also takes the phone's permission. */
+  async function turn(on: boolean): Promise<void> {
+    await setOn(on);
+    if (on && !isAllowed) await (hasAsked ? push.openSettings() : askPermission());
+  }
+
   return (
     <>
       <Rows>
-        <SwitchRow label="Push on this phone" value={status.isOn} onChange={setOn} />
+        <SwitchRow label="Push on this phone" value={isOn && isAllowed} onChange={turn} />
       </Rows>
-      {isBlocked && !status.hasAsked && <Button icon={Bell} label="Allow notifications" onPress={askPermission} />}
-      {isBlocked && status.hasAsked && (
+      {isBlocked && !hasAsked && <Button icon={Bell} label="Allow notifications" onPress={askPermission} />}
+      {isBlocked && hasAsked && (
         <Notice tone="warning" icon={BellOff} onPress={push.openSettings}>
           Your phone blocks notifications. Open its settings
         </Notice>

@@ -7,11 +7,19 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { type MeasureName, measures, useSetting } from './measures';
 
+interface Props {
+  name: MeasureName;
+  car: Vehicle;
+  period: Period;
+  /** Names the period, where the figures around it cover another. */
+  over?: string;
+}
+
 /** A figure that explains its sum when tapped. */
-export function MeasureFigure({ name, car, period }: { name: MeasureName; car: Vehicle; period: Period }): ReactNode {
+export function MeasureFigure({ name, car, period, over }: Props): ReactNode {
   const setting = useSetting();
   const [isOpen, setOpen] = useState(false);
-  const label = measures[name].label(setting.account);
+  const label = measures[name].label(setting.account) + (over ? `, ${over}` : '');
   const { text, sentence, score } = measures[name].of(car, period, setting);
   return (
     <>

@@ -109,7 +109,7 @@ const paidBackBy: Measure = {
         return { text: 'Not in sight', sentence: 'It has made too little lately to ever earn back its price.' };
       case 'expected':
         return {
-          text: format.date(outlook.on, { month: 'short', year: 'numeric' }),
+          text: format.shortMonth(outlook.on),
           sentence: `If it goes on making ${format.money(outlook.recent)} every ${outlook.days} days, as it just has, the rest of its price is back by ${format.month(outlook.on)}.`,
           score: -dayNumber(outlook.on),
         };

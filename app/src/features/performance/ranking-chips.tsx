@@ -1,15 +1,17 @@
 import { addMonths, type Month, monthPeriod, type Period } from '@fleet/core/time/days';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/hooks';
+import { Chip } from '../../ui/buttons';
 import { Inline } from '../../ui/layout';
 import { FilterChip } from '../../ui/pickers/filter-chip';
 import { type MeasureName, measures } from './measures';
 
-/** With neither set, the cars are ranked by one month's net. */
+/** With nothing set, the cars are ranked by one month's net, the best first. */
 export interface Ranking {
   measure?: MeasureName;
   /** How many months, up to the chosen one. */
   span?: number | 'year';
+  isWorstFirst?: boolean;
 }
 
 const spans = [
@@ -22,7 +24,14 @@ export function rankingPeriod(month: Month, span: Ranking['span'] = 1): Period {
   return { from: monthPeriod(first).from, to: monthPeriod(month).to };
 }
 
-export function RankingChips({ ranking, onChange }: { ranking: Ranking; onChange(ranking: Ranking): void }): ReactNode {
+interface Props {
+  ranking: Ranking;
+  /** The last cars are a long way down. */
+  isLong: boolean;
+  onChange(ranking: Ranking): void;
+}
+
+export function RankingChips({ ranking, isLong, onChange }: Props): ReactNode {
   const account = useAccount();
   const options = Object.entries(measures).map(([name, { label }]) => ({
     value: name as MeasureName,
@@ -46,6 +55,14 @@ export function RankingChips({ ranking, onChange }: { ranking: Ranking; onChange
         value={ranking.span}
         onChange={(span) => onChange({ ...ranking, span })}
       />
+      {(isLong || ranking.isWorstFirst) && (
+        <Chip
+          role="checkbox"
+          label="Worst first"
+          selected={ranking.isWorstFirst}
+          onPress={() => onChange({ ...ranking, isWorstFirst: !ranking.isWorstFirst })}
+        />
+      )}
     </Inline>
   );
 }

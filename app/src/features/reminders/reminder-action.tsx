@@ -3,6 +3,7 @@ import type { Day } from '@fleet/core/time/days';
 import { monthsLater } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useEditor } from '../../data/hooks';
 import { TextButton } from '../../ui/buttons';
 import { DayField } from '../../ui/form/date-fields';
@@ -16,7 +17,7 @@ interface Renewal {
   nextDue: Day;
 }
 
-/** Puts "Log it" or "Renewed" beside a reminder's row. */
+/** Puts "Log it" or "Renew" beside a reminder's row, or under it when large text needs the room. */
 export function WithReminderAction({ reminder, children }: PropsWithChildren<{ reminder: Reminder }>): ReactNode {
   const { navigate } = useNavigation();
   const [renewal, setRenewal] = useState<Renewal>();
@@ -33,9 +34,11 @@ export function WithReminderAction({ reminder, children }: PropsWithChildren<{ r
   }
 
   return (
-    <Inline>
-      <Stack grow>{children}</Stack>
-      <TextButton label={action === 'renew' ? 'Renewed' : 'Log it'} hint={`(${title}, ${car.name})`} onPress={act} />
+    <Inline wrap gap={0} style={styles.line}>
+      <Stack grow style={styles.row}>
+        {children}
+      </Stack>
+      <TextButton label={action === 'renew' ? 'Renew' : 'Log it'} hint={`(${title}, ${car.name})`} onPress={act} />
       {renewal && <RenewalSheet {...renewal} onClose={() => setRenewal(undefined)} />}
     </Inline>
   );
@@ -57,3 +60,5 @@ function RenewalSheet({ reminder: { car, routine }, nextDue, onClose }: Renewal 
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ line: { justifyContent: 'flex-end', columnGap: 8 }, row: { minWidth: '77%' } });

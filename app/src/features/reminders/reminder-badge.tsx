@@ -3,16 +3,13 @@ import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { type ReactNode, useMemo } from 'react';
 import { Badge } from '../../ui/badge';
 import { reminderIcons } from './reminder-looks';
-import { useForecaster, useReminders } from './use-reminders';
+import { useIsPressing, useReminders } from './use-reminders';
 
-/** The most pressing thing that a car needs now, or else will need while a guest has it. */
+/** The most pressing thing that a car needs. */
 export function ReminderBadge({ car }: { car: Vehicle }): ReactNode {
   const reminders = useReminders(car);
-  const forecastOf = useForecaster();
-  const first = useMemo(
-    () => reminders.find((reminder) => needsAction(reminder) || forecastOf(reminder)?.trip),
-    [reminders, forecastOf],
-  );
+  const isPressing = useIsPressing();
+  const first = useMemo(() => reminders.find(isPressing), [reminders, isPressing]);
   if (!first) return null;
 
   const { routine, state } = first;

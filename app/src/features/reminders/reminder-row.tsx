@@ -24,7 +24,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       : navigate('VehicleForm', { id: car.id });
   const row = { icon, title, onPress: edit, children: <ForecastNote reminder={reminder} /> };
 
-  // Beside a date far ahead, "Renewed" would read as its state.
+  // A date far ahead has nothing to renew yet.
   if (state === 'done' || (state === 'upcoming' && routine.action === 'renew'))
     return <Row {...row} subtitle={when} trailing={<Badge {...badge} />} />;
 

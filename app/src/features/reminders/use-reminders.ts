@@ -2,7 +2,7 @@ import type { Account } from '@fleet/core/account/account';
 import { memoized } from '@fleet/core/collections';
 import type { Books } from '@fleet/core/records/books';
 import { type Forecast, forecastOf } from '@fleet/core/reminders/forecast';
-import { type Reminder, remindersOf } from '@fleet/core/reminders/reminders';
+import { needsAction, type Reminder, remindersOf } from '@fleet/core/reminders/reminders';
 import type { Day } from '@fleet/core/time/days';
 import { toLocal } from '@fleet/core/time/zones';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
@@ -31,4 +31,10 @@ export function useForecaster(): (reminder: Reminder) => Forecast | undefined {
   const books = useMileageBooks();
   const now = toLocal(useNow(), useAccount().timezone);
   return useCallback((reminder) => forecastOf(reminder, books, now), [books, now]);
+}
+
+/** Whether a reminder needs the host now, or will while a guest has the car. */
+export function useIsPressing(): (reminder: Reminder) => boolean {
+  const forecast = useForecaster();
+  return useCallback((reminder) => needsAction(reminder) || Boolean(forecast(reminder)?.trip), [forecast]);
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useEditor, useRecord, useToday } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
@@ -11,8 +12,11 @@ import { Icon } from '../../ui/icon';
 import { Inline, Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { size } from '../../ui/theme';
 import { useAttempt } from '../../ui/toast';
 import { WaitingMark } from '../offline/waiting-mark';
+
+const TICK = 26;
 
 export function TaskRow({ task }: { task: Task }): ReactNode {
   const { id, title, dueDate, done } = task;
@@ -40,8 +44,9 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
         aria-label={title}
         aria-checked={done}
         onPress={() => attempt(mark(!done), done ? 'Task reopened' : 'Task done', () => mark(done))}
+        style={styles.tick}
       >
-        <Icon glyph={done ? CircleCheck : Circle} color={done ? 'accent' : 'muted'} size={26} />
+        <Icon glyph={done ? CircleCheck : Circle} color={done ? 'accent' : 'muted'} size={TICK} />
       </Tappable>
       <Stack grow>
         <Row title={title} subtitle={car?.name} trailing={trailing} onPress={() => navigate('TaskForm', { id })} />
@@ -49,3 +54,6 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
     </Inline>
   );
 }
+
+// It takes the place of another row's icon, so that the titles line up.
+const styles = StyleSheet.create({ tick: { width: size.tile + size.gap, paddingLeft: (size.tile - TICK) / 2 } });

@@ -12,6 +12,7 @@ import { dotted } from '../../ui/format';
 import { Rows, SectionTitle } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { useAttempt } from '../../ui/toast';
+import { unlessIn } from '../vehicles/car-options';
 
 const OFFERED = 3;
 
@@ -44,7 +45,7 @@ export function PickCar({ trip }: { trip: Trip }): ReactNode {
             key={car.id}
             icon={CarFront}
             title={car.name}
-            subtitle={car.plate}
+            subtitle={unlessIn(car.name, car.plate)}
             trailing={<Badge label={isFree ? 'Free' : 'Booked then'} tone={isFree ? 'accent' : 'muted'} />}
             onPress={() => choose(car.id)}
           />
@@ -57,7 +58,7 @@ export function PickCar({ trip }: { trip: Trip }): ReactNode {
             options={candidates.map(({ car, isFree }) => ({
               value: car.id,
               label: car.name,
-              detail: dotted(car.plate, isFree ? 'Free' : 'Booked then'),
+              detail: dotted(unlessIn(car.name, car.plate), isFree ? 'Free' : 'Booked then'),
             }))}
           />
         )}

@@ -1,3 +1,4 @@
+import { freeAndTaken } from '@fleet/core/availability/free-cars';
 import { addDays, type Day, earlierOf } from '@fleet/core/time/days';
 import { dayIn, toInstant } from '@fleet/core/time/zones';
 import { holdsCarOn } from '@fleet/core/trips/schedule';
@@ -19,15 +20,16 @@ import { HoldNotices } from '../availability/hold-notices';
 import { useHoldsByCar, useHoldText, usualTimesFrom } from '../availability/use-holds';
 import { SplitNotice } from '../finances/split-notice';
 import { GuestField } from '../guests/guest-field';
-import { CarField, useOnlyCar } from '../vehicles/car-options';
+import { CarField, useCars, useOnlyCar } from '../vehicles/car-options';
 import { type TripFields, TripTimes } from './trip-times';
 import { useTripsOfCar } from './use-clashes';
 
 export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactNode {
   const record = useRecord('trips', params.id);
   const onlyCar = useOnlyCar();
+  const { timezone } = useAccount();
   const defaults = {
-    ...usualTimesFrom(addDays(useToday(), 1), useAccount().timezone),
+    ...usualTimesFrom(addDays(useToday(), 1), timezone),
     ...params.defaults,
     vehicleId: params.defaults?.vehicleId ?? onlyCar,
   };
@@ -38,8 +40,10 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   const holds = useHoldsByCar(wanted);
   const textOf = useHoldText(wanted);
   const isTaken = useTakenDays(vehicleId, params.id);
+  const freeIds = new Set(freeAndTaken(useCars(), holds, dayIn(returnAt, timezone)).free.map(({ id }) => id));
 
-  function whyBusy(carId: string): string | undefined {
+  function availabilityOf(carId: string): string | undefined {
+    if (freeIds.has(carId)) return 'Free';
     const hold = holds.get(carId)?.[0];
     return hold && `Busy: ${textOf(hold)}`;
   }
@@ -47,7 +51,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   return (
     <FormScreen title={params.id ? 'Edit trip' : 'New private trip'} form={form}>
       <Rows>
-        <CarField control={control} name="vehicleId" label="Car" noteOn={whyBusy} />
+        <CarField control={control} name="vehicleId" label="Car" offerFirst={freeIds} noteOn={availabilityOf} />
         <GuestField control={control} name="guestId" label="Guest" trip={record} />
       </Rows>
       {record?.source === 'platform' ? (
@@ -55,7 +59,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
           The times and amounts come from {record.platformName}, and change only with the next import.
         </Notice>
       ) : (
-        <TripTimes form={form} isBooked={isTaken} />
+        <TripTimes form={form} isReturnKnown={Boolean(record ?? params.defaults?.id)} isBooked={isTaken} />
       )}
       {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} wanted={wanted} />}
       {record?.source !== 'platform' && <MoneyFields form={form} />}

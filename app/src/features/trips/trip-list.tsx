@@ -2,28 +2,45 @@ import { groupBy, memoized, sortBy } from '@fleet/core/collections';
 import { tripsEndingAfter } from '@fleet/core/records/indexes';
 import { monthFromNumber, monthNumber } from '@fleet/core/time/days';
 import type { Instant } from '@fleet/core/time/zones';
+import { isPast, liveTrips, tripsAhead } from '@fleet/core/trips/schedule';
 import { type Trip, tripState } from '@fleet/core/trips/trip';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useNow, useRecords } from '../../data/hooks';
 import { TextButton } from '../../ui/buttons';
 import { type Format, useFormat } from '../../ui/format';
 import { idOf, List, type Section } from '../../ui/list';
-import { matcherFor } from '../../ui/search';
-import { sourceOf, type TripFilters } from './trip-filters';
+import { LONG_LIST, matcherFor } from '../../ui/search';
+import { sourceOf, type TripFilters, useShowTrips } from './trip-filters';
+import { wordsOfTrip } from './trip-names';
 import { TripRow } from './trip-row';
 
-const byPickup = ({ pickupAt }: Trip): string => pickupAt;
-const latestFirst = memoized((trips: Trip[]) => sortBy(trips, byPickup, 'descending'));
+/** Ends a "Now" that was cut short, so that "Next" stays in sight. */
+interface SeeAll {
+  id: 'see all';
+  count: number;
+}
 
-function placeOf(trip: Trip, now: Instant): 'Now' | 'Next' | 'Earlier' {
-  if (trip.pickupAt > now) return 'Next';
-  return tripState(trip, now) === 'in_progress' ? 'Now' : 'Earlier';
+const LIVE_SHOWN = 4;
+
+const latestFirst = memoized((trips: Trip[]) => sortBy(trips, ({ pickupAt }) => pickupAt, 'descending'));
+
+function currentSections(trips: Trip[], now: Instant, isWhole: boolean, format: Format): Section<Trip | SeeAll>[] {
+  const live = liveTrips(trips, now);
+  const { booked, cancelled } = tripsAhead(trips, now);
+  const isCut = !isWhole && live.length >= LONG_LIST && booked.length > 0;
+  const seeAll: SeeAll = { id: 'see all', count: live.length };
+  return Object.entries({ Now: live, Next: booked, Cancelled: cancelled })
+    .filter(([, items]) => items.length > 0)
+    .map(([title, items]) => ({
+      title: format.titleWithCount(title, items.length),
+      items: items === live && isCut ? [...live.slice(0, LIVE_SHOWN), seeAll] : items,
+    }));
 }
 
 function monthSections(trips: Trip[], format: Format): Section<Trip>[] {
   const months = groupBy(trips, ({ pickupLocal }) => monthNumber(pickupLocal));
   return sortBy(months, ([month]) => month, 'descending').map(([month, ofMonth]) => ({
-    title: format.month(monthFromNumber(month)),
+    title: format.titleWithCount(format.month(monthFromNumber(month)), ofMonth.length),
     // A month is sorted only once the list reaches it.
     get items() {
       return latestFirst(ofMonth);
@@ -42,14 +59,7 @@ function useTripTest({ vehicleId, source, state, search }: TripFilters): (trip: 
       (vehicleId === undefined || trip.vehicleId === vehicleId) &&
       (!source || sourceOf(trip) === source) &&
       (!state || tripState(trip, now) === state) &&
-      (!query ||
-        matches(
-          trip.guestName,
-          guests.get(trip.guestId ?? '')?.name,
-          vehicles.get(trip.vehicleId ?? '')?.name,
-          trip.externalRef,
-          trip.notes,
-        ));
+      (!query || matches(vehicles.get(trip.vehicleId ?? '')?.name, ...wordsOfTrip(trip, guests)));
   }, [vehicles, guests, now, vehicleId, source, state, query]);
 }
 
@@ -59,19 +69,17 @@ export function TripList({ empty, ...filters }: TripFilters & { empty: ReactNode
   const isWanted = useTripTest(filters);
   const now = useNow();
   const format = useFormat();
+  const showTrips = useShowTrips();
   const [wantsEarlier, setWantsEarlier] = useState(false);
   // Someone looking for particular trips expects all of them.
   const showsBoth = Boolean(filters.search || filters.state) || filters.vehicleId === null;
 
-  const sections = useMemo((): Section<Trip>[] => {
-    const groups = groupBy(tripsEndingAfter(trips, now).filter(isWanted), (trip) => placeOf(trip, now));
-    const current = (['Now', 'Next'] as const).flatMap((title) =>
-      groups.has(title) ? [{ title, items: sortBy(groups.get(title) ?? [], byPickup) }] : [],
-    );
+  const sections = useMemo((): Section<Trip | SeeAll>[] => {
+    const current = currentSections(tripsEndingAfter(trips, now).filter(isWanted), now, showsBoth, format);
     const all = [...trips.values()];
-    const isPast = (trip: Trip): boolean => isWanted(trip) && placeOf(trip, now) === 'Earlier';
-    const earlier = (): Section<Trip>[] => monthSections(all.filter(isPast), format);
-    if (showsBoth || current.length === 0 || !all.some(isPast)) return [...current, ...earlier()];
+    const isEarlier = (trip: Trip): boolean => isWanted(trip) && isPast(trip, now);
+    const earlier = (): Section<Trip>[] => monthSections(all.filter(isEarlier), format);
+    if (showsBoth || current.length === 0 || !all.some(isEarlier)) return [...current, ...earlier()];
 
     const action = (
       <TextButton
@@ -82,7 +90,14 @@ export function TripList({ empty, ...filters }: TripFilters & { empty: ReactNode
     return (wantsEarlier ? earlier() : current).map((section, at) => (at === 0 ? { ...section, action } : section));
   }, [trips, isWanted, now, format, showsBoth, wantsEarlier]);
 
-  return (
-    <List sections={sections} inSight={10} keyOf={idOf} renderItem={(trip) => <TripRow trip={trip} />} empty={empty} />
-  );
+  const renderLine = (line: Trip | SeeAll): ReactNode =>
+    'count' in line ? (
+      <TextButton
+        label={`See all ${format.number(line.count)} on the road`}
+        onPress={() => showTrips({ ...filters, state: 'in_progress' })}
+      />
+    ) : (
+      <TripRow trip={line} />
+    );
+  return <List sections={sections} inSight={10} keyOf={idOf} renderItem={renderLine} empty={empty} />;
 }

@@ -1,3 +1,4 @@
+import type { Books } from '@fleet/core/records/books';
 import type { Trip, TripState } from '@fleet/core/trips/trip';
 import { useRecord } from '../../data/hooks';
 import type { BadgeProps } from '../../ui/badge';
@@ -16,4 +17,9 @@ export function useTripNames(trip: Trip): { car: string; guest: string; source: 
     car: useRecord('vehicles', trip.vehicleId)?.name ?? 'Unassigned',
     guest: useRecord('guests', trip.guestId)?.name ?? trip.guestName ?? `${source} trip`,
   };
+}
+
+/** What a search finds a trip by, besides its car. */
+export function wordsOfTrip(trip: Trip, guests: Books['guests']): (string | null | undefined)[] {
+  return [trip.guestName, guests.get(trip.guestId ?? '')?.name, trip.externalRef, trip.notes];
 }

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useNow } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Money } from '../../ui/figures';
-import { useFormat } from '../../ui/format';
+import { unbroken, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { WaitingMark } from '../offline/waiting-mark';
@@ -20,7 +20,7 @@ export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactNod
   const state = tripState(trip, useNow());
   const isOverlapping = useClashes(trip).length > 0;
   const when = (local: string): string =>
-    `${format.date(local, { day: 'numeric', month: 'short' })} ${format.time(local)}`.replace(/\s/g, '\u00a0');
+    unbroken(`${format.date(local, { day: 'numeric', month: 'short' })} ${format.time(local)}`);
   const trailing = (
     <>
       <Money amount={useTripEarnings(trip).total} />

@@ -1,7 +1,8 @@
+import { daysLater } from '@fleet/core/availability/spans';
 import type { FieldsOf } from '@fleet/core/records/kinds';
-import { addDays, type Day, daysBetween } from '@fleet/core/time/days';
+import { type Day, daysBetween } from '@fleet/core/time/days';
 import { type LocalTime, toInstant, toLocal } from '@fleet/core/time/zones';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../data/hooks';
 import { InstantField } from '../../ui/form/date-fields';
@@ -11,22 +12,32 @@ export type TripFields = FieldsOf<'trips'>;
 
 interface Props {
   form: UseFormReturn<TripFields>;
+  /** The return that the form opened with is a fact, not a suggestion. */
+  isReturnKnown?: boolean;
   isBooked?(day: Day): boolean;
 }
 
-export function TripTimes({ form: { control, getValues, setValue }, isBooked }: Props): ReactNode {
+export function TripTimes({ form: { control, getValues, setValue }, isReturnKnown, isBooked }: Props): ReactNode {
   const { timezone } = useAccount();
+  const [isReturnChosen, setReturnChosen] = useState(isReturnKnown);
 
-  /** A pickup moved past the return takes the return along, keeping the trip's length. */
-  function keepReturnAfter(from: LocalTime, to: LocalTime): void {
+  /** The pickup takes the return along, keeping the trip's length. A chosen return stays until the pickup passes it. */
+  function takeReturnAlong(from: LocalTime, to: LocalTime): void {
     const back = toLocal(getValues('returnAt'), timezone);
-    if (to >= back) setValue('returnAt', toInstant(addDays(back, daysBetween(from, to)) + back.slice(10), timezone));
+    if (isReturnChosen && to < back) return;
+    setValue('returnAt', toInstant(daysLater(back, daysBetween(from, to)), timezone));
   }
 
   return (
     <Rows>
-      <InstantField control={control} name="pickupAt" label="Pickup" isBooked={isBooked} onMove={keepReturnAfter} />
-      <InstantField control={control} name="returnAt" label="Return" isBooked={isBooked} />
+      <InstantField control={control} name="pickupAt" label="Pickup" isBooked={isBooked} onMove={takeReturnAlong} />
+      <InstantField
+        control={control}
+        name="returnAt"
+        label="Return"
+        isBooked={isBooked}
+        onMove={() => setReturnChosen(true)}
+      />
     </Rows>
   );
 }

@@ -1,6 +1,7 @@
 import { memoized, sortBy } from '@fleet/core/collections';
+import { comparable } from '@fleet/core/imports/car-reference';
 import type { Books } from '@fleet/core/records/books';
-import type { Vehicle, VehicleStatus } from '@fleet/core/vehicles/vehicle';
+import { modelName, type Vehicle, type VehicleStatus } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -11,6 +12,7 @@ import type { FieldProps } from '../../ui/form/field';
 import { dotted } from '../../ui/format';
 import type { Option } from '../../ui/pickers/option-sheet';
 import { ValueRow } from '../../ui/row';
+import type { Matcher } from '../../ui/search';
 
 export const statusBadges: Record<VehicleStatus, BadgeProps> = {
   active: { label: 'Active', tone: 'accent' },
@@ -29,11 +31,18 @@ const inOrder = memoized((vehicles: Books['vehicles']) =>
 /** The cars by name, with the archived ones last. */
 export const useCars = (): Vehicle[] => inOrder(useRecords('vehicles'));
 
+export const isCarFound = (car: Vehicle, matches: Matcher): boolean => matches(car.name, car.plate, modelName(car));
+
+/** A plate or a year to show under a car's name, unless the name already says it. */
+export function unlessIn(name: string, detail: string | number | null): string | undefined {
+  return detail && !comparable(name).includes(comparable(String(detail))) ? String(detail) : undefined;
+}
+
 export function useCarOptions(): Option<string>[] {
   return useCars().map(({ id, name, plate, status }) => ({
     value: id,
     label: name,
-    detail: dotted(plate, status !== 'active' && statusBadges[status].label),
+    detail: dotted(unlessIn(name, plate), status !== 'active' && statusBadges[status].label),
   }));
 }
 
@@ -46,17 +55,21 @@ export function useOnlyCar(): string | undefined {
 interface CarFieldProps {
   /** Names the choice of no car, where there is one. */
   noCar?: string;
+  /** The ids of the cars that head the picker. */
+  offerFirst?: ReadonlySet<string>;
   /** What else the picker says under a car. */
   noteOn?(vehicleId: string): string | undefined;
 }
 
 export function CarField<Values extends FieldValues>({
   noCar,
+  offerFirst,
   noteOn,
   ...field
 }: FieldProps<Values> & CarFieldProps): ReactNode {
   const { navigate } = useNavigation();
-  const cars = useCarOptions().map(({ value, label, detail }) => ({
+  const offered = sortBy(useCarOptions(), ({ value }) => (offerFirst?.has(value) ? 0 : 1));
+  const cars = offered.map(({ value, label, detail }) => ({
     value,
     label,
     // Only the cars in sight of an open picker need their note.
@@ -66,6 +79,8 @@ export function CarField<Values extends FieldValues>({
   }));
   const options = [...(noCar ? [{ value: null, label: noCar }] : []), ...cars];
   if (options.length === 0)
-    return <ValueRow label={field.label} value="Add your first car" onPress={() => navigate('VehicleForm', {})} />;
+    return (
+      <ValueRow label={field.label} value="Add your first car" isUnset onPress={() => navigate('VehicleForm', {})} />
+    );
   return <PickerField {...field} options={options} />;
 }

@@ -5,6 +5,7 @@ import { addDays, addMonths, type Month, monthOf, monthPeriod, monthsOf } from '
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { BarChart } from '../../ui/bar-chart';
 import { Figure } from '../../ui/figures';
@@ -41,10 +42,9 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
           <WaitingMark id={car.id} />
         </Stack>
       </Inline>
-      <Inline spread wrap>
+      <Inline wrap style={styles.figures}>
         <MeasureFigure name="bookedNights" car={car} period={period} />
         <MeasureFigure name="perNight" car={car} period={period} />
-        <MeasureFigure name="runningCost" car={car} period={{ from: addDays(today, -364), to: today }} />
       </Inline>
       {rows.length > 0 && (
         <BarChart
@@ -53,10 +53,18 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
         />
       )}
       <Divider />
-      <Inline gap={32} wrap>
+      <Inline spread wrap>
         <MeasureFigure name="paidBack" car={car} period={period} />
         <MeasureFigure name="paidBackBy" car={car} period={period} />
+        <MeasureFigure
+          name="runningCost"
+          car={car}
+          period={{ from: addDays(today, -364), to: today }}
+          over="12 months"
+        />
       </Inline>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ figures: { columnGap: 32 } });

@@ -19,7 +19,7 @@ export function PickerRow<Value>({
   const chosen = picker.options.find(({ value }) => value === picker.value);
   return (
     <>
-      <ValueRow label={label} value={chosen?.label ?? 'Choose'} onPress={() => setOpen(true)} />
+      <ValueRow label={label} value={chosen?.label ?? 'Choose'} isUnset={!chosen} onPress={() => setOpen(true)} />
       {isOpen && <OptionSheet title={label} onClose={() => setOpen(false)} {...picker} />}
     </>
   );

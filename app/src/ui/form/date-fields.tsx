@@ -24,7 +24,12 @@ export function DayRow({
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <ValueRow label={label} value={value ? format.nearDay(value) : 'Not set'} onPress={() => setOpen(true)} />
+      <ValueRow
+        label={label}
+        value={value ? format.nearDay(value) : 'Not set'}
+        isUnset={!value}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <DaySheet title={label} value={value} onClose={() => setOpen(false)} {...changes} />}
     </>
   );

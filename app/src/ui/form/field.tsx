@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Input, type InputProps } from '../input';
 import { Inline } from '../layout';
 import { Text } from '../text';
@@ -37,18 +37,32 @@ export function LabelledRow({ label, children }: PropsWithChildren<{ label: stri
   );
 }
 
-export function InputRow({ label, unit, ...input }: InputProps & { label: string; unit?: string }): ReactNode {
+/** The input asks for the width of its text, and moves under the label when the two do not fit side by side. */
+export function InputRow({ label, unit, ...props }: InputProps & { label: string; unit?: string }): ReactNode {
+  const input = <Input aria-label={label} style={[styles.input, props.multiline && styles.paragraph]} {...props} />;
+  if (!unit) return <LabelledRow label={label}>{input}</LabelledRow>;
+
+  const showsWords = /^\D+$/.test(props.value || props.placeholder || '');
   return (
     <LabelledRow label={label}>
-      <Input aria-label={label} style={input.multiline ? styles.paragraph : styles.line} {...input} />
-      {unit ? <Text color="muted">{unit}</Text> : null}
+      <Inline gap={6} style={styles.withUnit}>
+        {input}
+        {!showsWords && <Text color="muted">{unit}</Text>}
+      </Inline>
     </LabelledRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 4, alignContent: 'center' },
-  line: { textAlign: 'right' },
-  paragraph: { textAlign: 'right', paddingTop: 13, paddingBottom: 4 },
+  input: {
+    flexBasis: 'auto',
+    maxWidth: '100%',
+    textAlign: 'right',
+    // A phone measures an input's text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  paragraph: { paddingTop: 13, paddingBottom: 4 },
+  withUnit: { flexGrow: 1 },
   error: { paddingBottom: 10 },
 });

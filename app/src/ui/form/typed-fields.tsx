@@ -1,7 +1,7 @@
 import { DECIMAL, fromDecimal, smallestCoin, toDecimal } from '@fleet/core/money/cents';
 import { readAmount } from '@fleet/core/money/read-amount';
-import { type ReactNode, useRef, useState } from 'react';
-import { type FieldError, type FieldValues, useController } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../data/hooks';
 import { useFormat } from '../format';
@@ -9,6 +9,7 @@ import { Input, type InputProps } from '../input';
 import { Inline, Stack } from '../layout';
 import { Text, textStyles } from '../text';
 import { type FieldProps, InputRow, WithError } from './field';
+import { type NumberProps, useTypedNumber } from './use-typed-number';
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -23,60 +24,19 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
-interface NumberProps<Values extends FieldValues> extends FieldProps<Values> {
-  /** The value of an empty field. Without it, the field must be filled. */
-  whenEmpty?: 0 | null;
-  placeholder?: string;
-  autoFocus?: boolean;
-}
-
-interface Notation {
-  write(value: number): string;
-  /** The number, or what is wrong with the text. */
-  read(text: string): number | string;
-}
-
-/** The form holds the number, while the field keeps the text just as it was typed. */
-function useTypedNumber<Values extends FieldValues>(
-  { control, name, whenEmpty, placeholder, autoFocus }: NumberProps<Values>,
-  notation: Notation,
-): { input: InputProps & { value: string }; error: FieldError | undefined } {
-  const read = (text: string): number | string | null =>
-    text.trim() || whenEmpty === undefined ? notation.read(text) : whenEmpty;
-  const problem = useRef<string>(undefined);
-  const validate = (value: number | null): string | true => {
-    if (Number.isNaN(value)) return problem.current ?? true;
-    return value === null && whenEmpty === undefined ? String(read('')) : true;
-  };
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
-  const [typed, setTyped] = useState<{ text: string; value: number | null }>();
-
-  function onChangeText(text: string): void {
-    const reading = read(text);
-    const value = typeof reading === 'string' ? Number.NaN : reading;
-    problem.current = typeof reading === 'string' ? reading : undefined;
-    setTyped({ text, value });
-    field.onChange(value);
-  }
-
-  const written = field.value === null || field.value === whenEmpty ? '' : notation.write(field.value);
-  const value = typed && Object.is(typed.value, field.value) ? typed.text : written;
-  // Once the host moves on, the field shows how it understood them.
-  const onBlur = (): void => setTyped((last) => (Number.isNaN(last?.value) ? last : undefined));
-  return { input: { ref: field.ref, value, onChangeText, onBlur, placeholder, autoFocus }, error: fieldState.error };
-}
-
-const wholeNumbers: Notation = {
-  write: String,
-  read: (text) =>
-    /^(\d{1,15}|\d{1,3}([\s.,']\d{3})+)$/.test(text.trim()) ? Number(text.replace(/\D/g, '')) : 'Enter a whole number',
-};
+const readWhole = (text: string): number | string =>
+  /^(\d{1,15}|\d{1,3}([\s.,']\d{3})+)$/.test(text.trim()) ? Number(text.replace(/\D/g, '')) : 'Enter a whole number';
 
 export function NumberField<Values extends FieldValues>({
   unit,
   ...props
 }: NumberProps<Values> & { unit?: string }): ReactNode {
-  const { input, error } = useTypedNumber(props, wholeNumbers);
+  const { number } = useFormat();
+  const { input, error } = useTypedNumber(props, {
+    // Without a unit it may be a year, which takes no separator.
+    write: (value) => (unit && readWhole(number(value)) === value ? number(value) : String(value)),
+    read: readWhole,
+  });
   return (
     <WithError error={error}>
       <InputRow label={props.label} unit={unit} inputMode="numeric" selectTextOnFocus {...input} />
@@ -119,8 +79,9 @@ export function AmountField<Values extends FieldValues>({
 
   /** As money is shown elsewhere, provided that the host could edit that text and have it read back. */
   function write(amount: number): string {
-    const money = format.money(amount);
-    return hero || 'problem' in readAmount(money, format.decimalMark) ? format.typedAmount(amount) : money;
+    const money = hero ? format.money(amount).replace(format.currencySymbol, '').trim() : format.money(amount);
+    const reading = readAmount(money, format.decimalMark);
+    return 'amount' in reading && reading.amount === amount ? money : format.typedAmount(amount);
   }
 
   const { input, error } = useTypedNumber(

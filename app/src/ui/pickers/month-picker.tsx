@@ -1,6 +1,6 @@
 import { ALL_TIME, addMonths, type Month, monthOf, monthsOf } from '@fleet/core/time/days';
 import { type ReactNode, useState } from 'react';
-import { useFormat } from '../format';
+import { unbroken, useFormat } from '../format';
 import { Sheet } from '../sheet';
 import { ChoiceGrid, Stepper } from './grid';
 
@@ -31,9 +31,11 @@ export function MonthGrid({ month, onChange }: Props): ReactNode {
   );
 }
 
-/** Arrows for the next and previous month; the title jumps to any. */
-export function MonthPicker({ month, onChange }: Props): ReactNode {
+/** Arrows for the next and previous month; the title jumps to any. With `since`, the month ends a run of several. */
+export function MonthPicker({ month, since = month, onChange }: Props & { since?: Month }): ReactNode {
+  const format = useFormat();
   const [isOpen, setOpen] = useState(false);
+  const short = (end: Month): string => unbroken(format.shortMonth(end));
 
   function jump(to: Month): void {
     setOpen(false);
@@ -43,7 +45,7 @@ export function MonthPicker({ month, onChange }: Props): ReactNode {
   return (
     <>
       <Stepper
-        title={useFormat().month(month)}
+        title={since === month ? format.month(month) : `${short(since)} – ${short(month)}`}
         unit="month"
         onStep={(by) => onChange(stepped(month, by))}
         onPressTitle={() => setOpen(true)}

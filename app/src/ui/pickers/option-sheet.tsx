@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Icon } from '../icon';
 import { Rows } from '../layout';
 import { List } from '../list';
 import { Row } from '../row';
-import { matcherFor, SearchBox } from '../search';
+import { LONG_LIST, useSearch } from '../search';
 import { Sheet, type SheetProps } from '../sheet';
-import { Text } from '../text';
 
 export interface Option<Value> {
   value: Value;
@@ -22,10 +21,8 @@ export interface OptionSheetProps<Value> extends SheetProps {
   extra?(query: string, choose: (value: Value) => void): ReactNode;
 }
 
-const SEARCH_FROM = 9;
-
 export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }: OptionSheetProps<Value>): ReactNode {
-  const [query, setQuery] = useState('');
+  const { query, matches, box, noMatch } = useSearch(undefined, options.length, extra ? 0 : LONG_LIST);
 
   function choose(chosen: Value): void {
     sheet.onClose();
@@ -45,28 +42,23 @@ export function OptionSheet<Value>({ options, value, onChange, extra, ...sheet }
     />
   );
 
-  if (options.length < SEARCH_FROM && !extra) {
+  if (!box) {
     return (
       <Sheet {...sheet}>
         <Rows>{options.map(renderOption)}</Rows>
       </Sheet>
     );
   }
-  const matches = matcherFor(query);
   return (
     <Sheet tall {...sheet}>
-      <SearchBox label="Search" value={query} onChange={setQuery} />
-      {extra?.(query.trim(), choose)}
+      {box}
+      {extra?.(query, choose)}
       <List
         sections={[{ items: query ? options.filter(({ label, detail }) => matches(label, detail)) : options }]}
         inSight={12}
         keyOf={keyOf}
         renderItem={renderOption}
-        empty={
-          <Text color="muted" align="center">
-            Nothing matches.
-          </Text>
-        }
+        empty={!extra && noMatch}
       />
     </Sheet>
   );

@@ -9,7 +9,8 @@ import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { useArrivalText, useMailbox, useWaitingMail } from './use-mailbox';
 
-export function MailMoreRows(): ReactNode {
+/** The ways to forwarded mail and to what it brings. */
+export function BookingMailRows(): ReactNode {
   const { navigate } = useNavigation();
   const mailbox = useMailbox();
   const arrival = useArrivalText();

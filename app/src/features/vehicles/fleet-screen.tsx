@@ -54,7 +54,7 @@ export function FleetScreen(): ReactNode {
       )}
       <List
         sections={shown.map((car) => ({ items: [car] }))}
-        inSight={7}
+        inSight={box ? 6 : 7}
         keyOf={idOf}
         renderItem={(car) => <VehicleCard car={car} backAt={returns.get(car.id)} />}
         empty={noMatch ?? (onlyDue ? nothingDue : noCars)}

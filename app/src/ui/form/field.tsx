@@ -31,7 +31,7 @@ export function WithError({
 export function LabelledRow({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <Inline spread wrap style={styles.row}>
-      <Text>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
       {children}
     </Inline>
   );
@@ -54,7 +54,8 @@ export function InputRow({ label, unit, ...props }: InputProps & { label: string
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: 4, alignContent: 'center' },
+  row: { minHeight: 52, paddingVertical: 4, rowGap: 0, alignContent: 'center' },
+  label: { paddingVertical: 6 },
   input: {
     flexBasis: 'auto',
     maxWidth: '100%',

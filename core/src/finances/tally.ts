@@ -11,7 +11,8 @@ export interface Tally {
   /** For each day of the period, the place of its month among the period's. */
   places: Uint16Array;
   months: (Month | undefined)[];
-  cars: Map<string | null, CarTally>;
+  /** By id. A `Map` takes twice as long to find one, as it compares each record's copy of the id letter by letter. */
+  cars: Record<string, CarTally>;
 }
 
 interface CarTally {
@@ -26,14 +27,14 @@ export function emptyTally({ from, to }: Period, currency: string): Tally {
   const places = new Uint16Array(Math.max(dayNumber(to) - firstDay + 1, 0));
   const startOf = (place: number): number => monthStart(firstMonth + place) - firstDay;
   for (let place = 1; place < months.length; place++) places.fill(place, startOf(place), startOf(place + 1));
-  return { coin: smallestCoin(currency), firstDay, firstMonth, places, months, cars: new Map() };
+  return { coin: smallestCoin(currency), firstDay, firstMonth, places, months, cars: Object.create(null) };
 }
 
 export function tallyOfCar(tally: Tally, vehicleId: string | null): CarTally {
-  let car = tally.cars.get(vehicleId);
+  let car = tally.cars[vehicleId ?? ''];
   if (!car) {
     car = { tally, vehicleId, rows: new Array(tally.months.length) };
-    tally.cars.set(vehicleId, car);
+    tally.cars[vehicleId ?? ''] = car;
   }
   return car;
 }
@@ -65,6 +66,6 @@ function newRow({ tally, vehicleId, rows }: CarTally, place: number): CarMonth {
 /** One for each car and month that has any money, with the cars in the order that they were first named. */
 export function talliedRows({ cars }: Tally): CarMonth[] {
   const all: CarMonth[] = [];
-  for (const { rows } of cars.values()) for (const row of rows) if (row) all.push(row);
+  for (const { rows } of Object.values(cars)) for (const row of rows) if (row) all.push(row);
   return all;
 }

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   rows: { paddingVertical: 2 },
   sectionTitle: { minHeight: 28, alignContent: 'center' },
   // The action keeps its full touch target without making the title taller.
-  sectionAction: { marginVertical: -8 },
+  sectionAction: { marginVertical: -8, marginLeft: 'auto' },
 });

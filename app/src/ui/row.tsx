@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
+import { Dimensions, PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 import { Tappable } from './buttons';
 import { type Glyph, Icon, IconTile } from './icon';
 import { Text } from './text';
@@ -80,13 +80,13 @@ export function ValueRow({ label, value, isUnset, onPress }: ValueProps): ReactN
   );
 }
 
-const LONG_WORD = 120 * PixelRatio.getFontScale();
+const LONG_WORD = Math.min(120 * PixelRatio.getFontScale(), Dimensions.get('window').width / 2);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
   close: { gap: 8 },
   sideBySide: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   // The words keep most of the line, so that none of them has to break.
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: LONG_WORD, minWidth: '58%', maxWidth: '100%', gap: 2 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: '58%', minWidth: LONG_WORD, maxWidth: '100%', gap: 2 },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 4 },
 });

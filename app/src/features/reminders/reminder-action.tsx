@@ -35,9 +35,7 @@ export function WithReminderAction({ reminder, children }: PropsWithChildren<{ r
 
   return (
     <Inline wrap gap={0} style={styles.line}>
-      <Stack grow style={styles.row}>
-        {children}
-      </Stack>
+      <Stack style={styles.row}>{children}</Stack>
       <TextButton label={action === 'renew' ? 'Renew' : 'Log it'} hint={`(${title}, ${car.name})`} onPress={act} />
       {renewal && <RenewalSheet {...renewal} onClose={() => setRenewal(undefined)} />}
     </Inline>
@@ -61,4 +59,7 @@ function RenewalSheet({ reminder: { car, routine }, nextDue, onClose }: Renewal 
   );
 }
 
-const styles = StyleSheet.create({ line: { justifyContent: 'flex-end', columnGap: 8 }, row: { minWidth: '77%' } });
+const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end', columnGap: 8 },
+  row: { flexGrow: 1, flexBasis: '77%' },
+});

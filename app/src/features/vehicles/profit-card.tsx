@@ -53,7 +53,7 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
         />
       )}
       <Divider />
-      <Inline spread wrap>
+      <Inline wrap style={styles.figures}>
         <MeasureFigure name="paidBack" car={car} period={period} />
         <MeasureFigure name="paidBackBy" car={car} period={period} />
         <MeasureFigure
@@ -67,4 +67,4 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: 32 } });
+const styles = StyleSheet.create({ figures: { columnGap: 22 } });

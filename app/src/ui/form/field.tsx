@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   paragraph: { paddingTop: 13, paddingBottom: 4 },
-  withUnit: { flexGrow: 1 },
+  withUnit: { flexGrow: 1, flexShrink: 1 },
   error: { paddingBottom: 10 },
 });

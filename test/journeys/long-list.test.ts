@@ -60,7 +60,7 @@ test('the records behind a total are counted, and a search reaches a Fleet-wide 
   const phone = await openLargeFleet();
   await phone.tab('Finances');
   await phone.tap('Fleet net');
-  await phone.sees('Income · 10', 'heading');
+  await phone.sees('Income (10)', 'heading');
   await phone.type('Search records', 'fleet-wide cabinet');
   await phone.seesNo('Income', 'heading');
   await phone.tap(/Key cabinet/);
@@ -70,7 +70,7 @@ test('the records behind a total are counted, and a search reaches a Fleet-wide 
 test('many trips under way leave Next in sight, and all of them open soonest back first', async () => {
   const phone = await openLargeFleet();
   await phone.tab('Trips');
-  await expect.poll(() => textsOf(phone, 'heading', / · /)).toEqual(['Now · 10', 'Next · 1', 'Cancelled · 1']);
+  await expect.poll(() => textsOf(phone, 'heading', /\d/)).toEqual(['Now (10)', 'Next (1)', 'Cancelled (1)']);
   expect(await textsOf(phone, 'button', /^Private trip Box van/)).toHaveLength(4);
   await phone.tap('See all 10 on the road');
   await phone.sees(/^Private trip Box van B/, 'button');

@@ -43,7 +43,7 @@ test('the calendar opens a trip from its span, books a free day, and finds its w
 
   await phone.tap(/choose another month/);
   await phone.pickMonth('2025-06');
-  await phone.sees('June 2025', 'button');
+  await phone.sees('Jun 2025', 'button');
   await phone.seesNo('Jonah D.', 'button');
   await phone.tap('Today');
   await phone.tap('Jonah D.');
@@ -60,7 +60,7 @@ test('with 200 cars the calendar draws only those in sight, and keeps names and 
   await phone.page.mouse.wheel(0, 20_000);
   await phone.sees('Van 199', 'button');
   await phone.page.mouse.wheel(400 * 34, 0);
-  await phone.sees('February 2028', 'button');
+  await phone.sees('Feb 2028', 'button');
   expect(await phone.page.getByRole('button', { name: /^Van/ }).count()).toBeLessThan(20);
 
   await tapDay(phone, 'Van 199', 12);

@@ -19,7 +19,7 @@ export interface Format {
   number(value: number): string;
   /** `1 trip`, `1,200 trips` */
   count(value: number, noun: string, plural?: string): string;
-  /** `Next · 1,200`, for a list's heading. */
+  /** `Next (1,200)`, for a list's heading. */
   titleWithCount(title: string, count: number): string;
   distance(value: number): string;
   /** `7 Jan`, with the year unless it is this one. */
@@ -79,7 +79,7 @@ export function createFormat(
       ),
     number: (value) => numbers.format(value),
     count: (value, noun, plural = `${noun}s`) => `${numbers.format(value)} ${value === 1 ? noun : plural}`,
-    titleWithCount: (title, count) => dotted(title, numbers.format(count)),
+    titleWithCount: (title, count) => `${title} (${numbers.format(count)})`,
     distance: (value) => `${numbers.format(value)} ${distanceUnit}`,
     day,
     fullDay: (value) => date(value, { day: 'numeric', month: 'long', year: 'numeric' }),

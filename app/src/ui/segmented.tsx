@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
 import { Tappable } from './buttons';
 import { edgeOf, fillOf } from './style-for';
@@ -15,20 +15,20 @@ interface Props<Option extends string> {
 export function Segmented<Option extends string>({ options, value, onChange }: Props<Option>): ReactNode {
   const theme = useTheme();
   const track = useRef<ScrollView>(null);
+  const segments = useRef<Record<string, View | null>>({});
   const trackWidth = useWindowDimensions().width - 2 * size.margin;
   // Where not all fit, the chosen one moves to the middle, which also shows its neighbours.
-  const center = useCallback(
-    (segment: View | null) => {
-      requestAnimationFrame(() =>
-        segment?.measure((x, _y, width) => track.current?.scrollTo({ x: Math.max(0, x + (width - trackWidth) / 2) })),
-      );
-    },
-    [trackWidth],
-  );
+  const center = useCallback(() => {
+    segments.current[value]?.measure((x, _y, width) =>
+      track.current?.scrollTo({ x: Math.max(0, x + (width - trackWidth) / 2), animated: false }),
+    );
+  }, [value, trackWidth]);
+  useEffect(center, [center]);
   return (
     <ScrollView
       ref={track}
       horizontal
+      onContentSizeChange={center}
       role="tablist"
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
@@ -39,7 +39,9 @@ export function Segmented<Option extends string>({ options, value, onChange }: P
       {options.map((option) => (
         <Tappable
           key={option}
-          ref={option === value ? center : undefined}
+          ref={(segment) => {
+            segments.current[option] = segment;
+          }}
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}

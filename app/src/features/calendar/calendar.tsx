@@ -50,7 +50,8 @@ function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
   const month = useSight(viewport, (sight) => sight.month);
   const { navigate } = useNavigation();
   const today = useToday();
-  const format = useFormat();
+  // A month's full name could wrap the line, and make the grid jump in the middle of a scroll.
+  const title = useFormat().shortMonth(month);
   const [isChoosing, setChoosing] = useState(false);
 
   function jump(to: Month): void {
@@ -60,9 +61,8 @@ function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
 
   return (
     <Inline spread wrap>
-      <Tappable aria-label={`${format.month(month)}, choose another month`} onPress={() => setChoosing(true)}>
-        {/* A long month's name could wrap the line, and make the grid jump in the middle of a scroll. */}
-        <Text variant="heading">{format.shortMonth(month)}</Text>
+      <Tappable aria-label={`${title}, choose another month`} onPress={() => setChoosing(true)}>
+        <Text variant="heading">{title}</Text>
       </Tappable>
       <Inline>
         <Chip label="Free cars" onPress={() => navigate('FreeCars')} />

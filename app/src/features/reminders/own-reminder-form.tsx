@@ -24,7 +24,7 @@ export function OwnReminderForm({ route: { params } }: ScreenProps<'OwnReminderF
           control={control}
           name="title"
           label="Title"
-          placeholder="Tyres, inspection, insurance"
+          placeholder="Tyres, inspection…"
           autoFocus={!params.id}
         />
         {!params.id && <CarField control={control} name="vehicleId" label="Car" />}

@@ -104,7 +104,7 @@ export function AmountField<Values extends FieldValues>({
   }
 
   const text = input.value || (input.placeholder ?? '');
-  const fontSize = text.length > 8 ? 30 : 46;
+  const fontSize = text.length > 9 ? 30 : 46;
   // A separator is about half as wide as a digit.
   const width = ((text.length + text.replace(/[.,\s]/g, '').length) * 0.32 + 0.1) * fontSize;
   return (

@@ -111,7 +111,11 @@ test('the Dashboard shows the next five, overdue first, each with its action', a
   const { host, car } = await hostWithCar({ registrationDue: '2027-01-02' });
   for (const day of [10, 11, 12, 13, 14]) await host.post('/tasks', { title: `Job ${day}`, dueDate: `2027-01-${day}` });
   const phone = await openPhone(host);
-  const titles = () => phone.page.getByText(/^(Job \d+|Registration overdue)$/).allTextContents();
+  const titles = () =>
+    phone.page
+      .getByRole('button')
+      .getByText(/^(Job \d+|Registration overdue)$/)
+      .allTextContents();
   await expect.poll(titles).toEqual(['Registration overdue', 'Job 10', 'Job 11', 'Job 12', 'Job 13']);
   await phone.tap('Renew');
   await phone.save();

@@ -6,6 +6,11 @@ export interface DateStyle {
   month(month: Month): string;
 }
 
+/** Joins two written dates, naming a year that they share only once: `Oct 5 to Nov 2, 2026`. */
+export function between(from: string, to: string): string {
+  return from === to ? from : `${from.replace(/,? \d{4}$/, (year) => (to.endsWith(year) ? '' : year))} to ${to}`;
+}
+
 /** For a spreadsheet, which sorts them. */
 export const isoDates: DateStyle = { day: String, month: String };
 

@@ -1,6 +1,6 @@
 import type { Account } from '../account/account';
 import { type Cell, money, type Printout, type Table } from '../exports/printout';
-import { type DateStyle, datesInWords } from '../exports/written-dates';
+import { between, type DateStyle, datesInWords } from '../exports/written-dates';
 import {
   isCorrection,
   type PartnerStatement,
@@ -13,7 +13,6 @@ import { CARRIED_FORWARD, summaryOf, termsIn } from './statement-summary';
 
 const isCost = ({ kind }: StatementLine): boolean => kind === 'cost';
 const isIncome = (line: StatementLine): boolean => !isCost(line);
-const between = (from: string, to: string): string => (from === to ? from : `${from} to ${to}`);
 
 export function statementPrintout(
   statement: PartnerStatement,

@@ -111,7 +111,7 @@ test('a printed statement names its sender, writes its dates in words, and says 
   expect(Object.fromEntries(facts)).toMatchObject({ From: 'host@example.com', Period: 'October 2026' });
   expect(tables[2].rows[1].slice(2)).toEqual([
     'Private trip (17 of 21 nights)',
-    'Oct 15, 2026 to Nov 5, 2026',
+    'Oct 15 to Nov 5, 2026',
     { amount: 1700_00 },
   ]);
 });

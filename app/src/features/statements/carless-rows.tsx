@@ -15,8 +15,8 @@ function carlessAmong(rows: StatementRow[], kind: StatementKind): StatementRow[]
 
 function warningOf({ length }: StatementRow[], kind: StatementKind, format: Format): string {
   const noun = rowNouns[kind];
-  const missing = kind === 'toll_statement' ? 'no car’s profit and no guest’s claim' : 'no car’s profit';
-  return `${format.count(length, `${noun} is`, `${noun}s are`)} Fleet-wide, so in ${missing}.`;
+  const consequence = kind === 'toll_statement' ? 'cannot be claimed from a guest' : 'will be in no car’s profit';
+  return `${format.count(length, `${noun} is`, `${noun}s are`)} Fleet-wide, and ${consequence}.`;
 }
 
 /** In the preview: what would be added with no car. */

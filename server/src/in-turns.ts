@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** A request waits out one turn for each of its queries, and may make a dozen. */
-const TURN_MS = 1;
+/** A request may make a dozen queries, and at each it waits out a turn of every list that is being worked through. */
+const TURN_MS = 0.25;
 
 /** Works through a long list, letting other requests run in between. */
 export async function inTurns<Item, Result>(

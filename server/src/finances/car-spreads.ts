@@ -1,5 +1,5 @@
 import { adjustmentSpread, adjustments } from '@fleet/core/adjustments/adjustment';
-import { groupBy, sortBy } from '@fleet/core/collections';
+import { chunks, groupBy, sortBy } from '@fleet/core/collections';
 import { expenseSpread, expenses } from '@fleet/core/expenses/expense';
 import { addSpread, emptyTally, talliedRows, tallyOfCar } from '@fleet/core/finances/tally';
 import type { CarMonth } from '@fleet/core/finances/totals';
@@ -12,6 +12,9 @@ import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
 import { findParts, type PartSchema, selectFields } from '../records/store';
+
+/** The records of a whole fleet, arriving at once, would hold up other requests. */
+const CARS_AT_ONCE = 10;
 
 type MoneyKind = 'trips' | 'adjustments' | 'expenses';
 
@@ -74,7 +77,7 @@ async function refilled(scope: Scope, emptied: CarSpreads[]): Promise<CarSpreads
   const rows: CarSpreads[] = [];
   for (const [kind, ofKind] of groupBy(emptied, (row) => row.kind)) {
     const cars = ofKind.map(({ car }) => car);
-    rows.push(...(await packers[kind](scope, cars)));
+    for (const some of chunks(cars, CARS_AT_ONCE)) rows.push(...(await packers[kind](scope, some)));
   }
   return rows;
 }

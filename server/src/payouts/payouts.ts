@@ -1,12 +1,15 @@
+import type { Filter } from '@fleet/core/edits/lookup';
 import { fromDecimal, toDecimal } from '@fleet/core/money/cents';
 import { type Payout, payoutsSeen, type Sighting } from '@fleet/core/payouts/payout';
 import { USUAL_WAIT_DAYS } from '@fleet/core/payouts/unpaid';
 import { put, remove } from '@fleet/core/records/books';
 import { addDays, type Day, earlierOf, laterOf } from '@fleet/core/time/days';
-import { sql } from 'kysely';
+import { trips } from '@fleet/core/trips/trip';
+import { vehicles } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
-import { findRecords, saveChanges } from '../records/store';
+import { inTurns } from '../in-turns';
+import { findParts, findRecords, saveChanges } from '../records/store';
 import type { Write } from '../records/write';
 
 /** The days on which a platform paid out its whole balance, in order. */
@@ -65,27 +68,25 @@ function without(payouts: Payout[], others: Payout[]): Payout[] {
   return payouts.filter(({ id }) => !ids.has(id));
 }
 
+const tripPayments = trips.record.pick({ platformName: true, externalRef: true, payments: true });
+const carId = vehicles.record.pick({ id: true });
+
 /** The trips whose paid mark or day a payout on one of these days could change. */
-async function reservationsSettledAround(
-  { tx, accountId }: Scope,
-  platformName: string,
-  days: Day[],
-): Promise<string[]> {
+async function reservationsSettledAround(scope: Scope, platformName: string, days: Day[]): Promise<string[]> {
   const first = days.reduce(earlierOf);
-  const rows = await tx
-    .selectFrom('trips')
-    .select('externalRef')
-    .where('accountId', '=', accountId)
-    .where('platformName', '=', platformName)
-    .where('returnLocal', '<', days.reduce(laterOf))
-    .where((where) =>
-      where('payoutState', '=', 'pending')
-        .or('paidOn', '>=', first)
-        .or(where('returnLocal', '>=', addDays(first, -USUAL_WAIT_DAYS)).and('paidOn', 'is', null)),
-    )
-    // The host's word and a ledger's both outrank a payout's day.
-    .where('hostMarkedPayout', '=', false)
-    .where(sql<boolean>`payments = '[]'`)
-    .execute();
-  return rows.flatMap(({ externalRef }) => externalRef ?? []);
+  const cars = (await findParts(scope, 'vehicles', carId, {})).map(({ id }) => id);
+  // Two more days allow for any time zone.
+  const paidLately = { paidOn: null, returnAt: { after: addDays(first, -USUAL_WAIT_DAYS - 2) } };
+  // Asked one by one, each has an index. Naming the platform would lead PostgreSQL to a worse one.
+  const unsettled: Filter<'trips'>[] = [
+    { payoutState: 'pending' },
+    { paidOn: { after: addDays(first, -1) } },
+    { ...paidLately, vehicleId: { oneOf: cars } },
+    { ...paidLately, vehicleId: null },
+  ];
+  const ended = { hostMarkedPayout: false, returnLocal: { before: days.reduce(laterOf) } };
+  const found = await inTurns(unsettled, (filter) => findParts(scope, 'trips', tripPayments, { ...ended, ...filter }));
+  // A ledger's rows outrank a payout's day.
+  const open = found.flat().filter((trip) => trip.platformName === platformName && trip.payments.length === 0);
+  return open.flatMap(({ externalRef }) => externalRef ?? []);
 }

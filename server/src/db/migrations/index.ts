@@ -9,6 +9,7 @@ import { costs } from './008-costs';
 import { statements } from './009-statements';
 import { spreads } from './010-spreads';
 import { quickerImports } from './011-quicker-imports';
+import { paidMarks } from './012-paid-marks';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-statements': statements,
   '010-spreads': spreads,
   '011-quicker-imports': quickerImports,
+  '012-paid-marks': paidMarks,
 };

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Input, type InputProps } from '../input';
 import { Inline } from '../layout';
 import { Text } from '../text';
@@ -56,13 +56,7 @@ export function InputRow({ label, unit, ...props }: InputProps & { label: string
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 4, rowGap: 0, alignContent: 'center' },
   label: { paddingVertical: 6 },
-  input: {
-    flexBasis: 'auto',
-    maxWidth: '100%',
-    textAlign: 'right',
-    // A phone measures an input's text unasked.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
-  },
+  input: { flexBasis: 'auto', maxWidth: '100%', textAlign: 'right' },
   paragraph: { paddingTop: 13, paddingBottom: 4 },
   withUnit: { flexGrow: 1, flexShrink: 1 },
   error: { paddingBottom: 10 },

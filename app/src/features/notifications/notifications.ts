@@ -4,6 +4,7 @@ import { useAccount, useAccountData, useClient, useNow, useProvided } from '../.
 import { useReminders } from '../reminders/use-reminders';
 import { notifierOf } from './notifier';
 import { pushesAhead } from './pushes-ahead';
+import { usePush } from './use-push';
 
 /** Draws nothing. It keeps the phone's notifications in step with the account, and opens the one that is tapped. */
 export function Notifications(): null {
@@ -13,6 +14,8 @@ export function Notifications(): null {
   const reminders = useReminders();
   const account = useAccount();
   const now = useNow();
+  // Read from the start, so that Settings opens whole.
+  usePush();
 
   useEffect(() => {
     void notifierOf(client).plan(pushesAhead(reminders, account, now));

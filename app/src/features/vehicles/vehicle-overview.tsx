@@ -40,8 +40,8 @@ export function VehicleOverview({ car }: { car: Vehicle }): ReactNode {
         <Chip icon={CalendarPlus} label="Trip" onPress={() => navigate('TripForm', forCar)} />
       </Inline>
       <OpenReminders car={car} most={2} />
+      <CarLoans vehicleId={car.id} />
       <OutOfSight>
-        <CarLoans vehicleId={car.id} />
         <Rows>
           {Object.entries(facts).map(([label, value]) => value && <ValueRow key={label} label={label} value={value} />)}
         </Rows>

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { amountsIn, refusePartCoins } from '../money/whole-coins';
 import { type Change, put } from '../records/books';
 import { type DraftOf, type FieldsOf, type Kind, kinds, type RecordOf } from '../records/kinds';
 import { references } from '../records/references';
@@ -28,6 +29,7 @@ export function* effectsOf<K extends Kind>(edit: Edit & { kind: K }, context: Ed
 
   const schema: z.ZodType = kinds[kind][edit.action];
   const stated = validOrRefused(schema.safeParse(edit.fields)) as Partial<FieldsOf<K>>;
+  refusePartCoins(amountsIn(edit), context.account.currency);
   yield* checkReferences(kind, stated);
   const draft: unknown = { ...(previous ?? managed.parse({})), ...stated, id: edit.id };
   if (!rule.save) return [put(kind, draft as RecordOf<K>)];

@@ -3,7 +3,7 @@ import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import type { Period } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
-import { moneyIn, sumTotals, type Totals, totalsByCarAndMonth } from './totals';
+import { sumTotals, type Totals, totalsByCarAndMonth } from './totals';
 
 export interface CarTotals extends Totals {
   car: Vehicle;
@@ -19,7 +19,7 @@ export interface FleetTotals {
 }
 
 export function fleetTotals(books: Books, period: Period, currency: string): FleetTotals {
-  const rows = totalsByCarAndMonth(moneyIn(books, period), period, currency);
+  const rows = totalsByCarAndMonth(books, period, currency);
   const byCar = groupBy(rows, ({ vehicleId }) => vehicleId);
   const cars = sortBy(books.vehicles.values(), ({ name }) => name)
     .filter(({ id, status }) => status !== 'inactive' || byCar.has(id))

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyBooks, anyDay, anyPeriod, dayByDay } from '../../../test/any-books';
 import { sumOf } from '../collections';
+import { entriesBehind } from '../reports/entries-behind';
 import { ALL_TIME, addDays } from '../time/days';
 import { incomeBuckets } from './buckets';
 import { fleetTotals } from './fleet-totals';
-import { expenseShares, incomeShares, sumShares, totalsOfShares } from './shares';
+import { incomeShares, sumShares } from './shares';
 import { totalsByCarAndMonth } from './totals';
 
 const sum = (days, keep) => sumOf(days.filter(keep), ({ amount }) => amount);
@@ -56,9 +57,8 @@ test('invariant 3: cars, Unassigned and Fleet-wide add up to the total, however 
       const { cars, unassigned, fleetWide, total } = fleetTotals(books, period, currency);
       expect(total).toEqual(totalsOf(days));
       expect(sumOf(cars, ({ net }) => net) + unassigned - fleetWide).toBe(total.net);
-      expect(
-        totalsOfShares([...incomeShares(books, period, currency), ...expenseShares(books, period, currency)]),
-      ).toEqual(total);
+      expect(sumShares(incomeShares(books, period, currency))).toBe(total.income);
+      expect(sumShares(entriesBehind(books, { period, only: 'expenses' }, currency))).toBe(total.expenses);
       for (const { vehicleId, month, ...totals } of totalsByCarAndMonth(books, period, currency)) {
         expect(totals).toEqual(
           totalsOf(days.filter((each) => each.vehicleId === vehicleId && each.day.startsWith(month))),

@@ -1,14 +1,13 @@
 import { type Adjustment, adjustmentSpread } from '../adjustments/adjustment';
 import { sumOf } from '../collections';
-import { type Expense, expenseSpread } from '../expenses/expense';
+import type { Expense } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountWithin, daysWithin, type Spread } from '../money/spread';
 import type { Books } from '../records/books';
-import { expensesTouching, tripsTouching } from '../records/indexes';
+import { tripsTouching } from '../records/indexes';
 import type { Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripSpread } from '../trips/trip-days';
-import type { Totals } from './totals';
 
 export type IncomeBooks = Pick<Books, 'trips' | 'adjustments'>;
 
@@ -52,20 +51,6 @@ export function incomeShares(books: IncomeBooks, period: Period, currency: strin
   ];
 }
 
-/** The records behind a period's expenses. */
-export function expenseShares(books: Books, period: Period, currency: string): ExpenseShare[] {
-  return sharesOf('expenses', expensesTouching(books.expenses, period), expenseSpread, period, currency);
-}
-
 export function sumShares(shares: readonly Share[]): Cents {
   return sumOf(shares, ({ amount }) => amount);
-}
-
-export function totalsOfShares(shares: readonly Share[]): Totals {
-  let [income, expenses] = [0, 0];
-  for (const { kind, amount } of shares) {
-    if (kind === 'expenses') expenses += amount;
-    else income += amount;
-  }
-  return { income, expenses, net: income - expenses };
 }

@@ -1,13 +1,12 @@
 import { type AdjustmentMoney, adjustmentSpread } from '../adjustments/adjustment';
-import { sumOf } from '../collections';
+import { memoized, sumOf } from '../collections';
 import { type ExpenseMoney, expenseSpread } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Spread } from '../money/spread';
-import type { Books } from '../records/books';
-import { expensesTouching, tripsTouching } from '../records/indexes';
-import { dayNumber, type Month, type Period } from '../time/days';
+import { byCar } from '../records/indexes';
+import type { Month, Period } from '../time/days';
 import { type TripMoney, tripSpread } from '../trips/trip-days';
-import { addSpread, emptyTally, type Tally, talliedRows, tallyOfCar } from './tally';
+import { type CarSpreads, type PackedSpreads, pack, tally } from './tally';
 
 export interface Totals {
   income: Cents;
@@ -28,22 +27,30 @@ export interface MoneyRecords {
   expenses: { values(): Iterable<ExpenseMoney> };
 }
 
-/** Leaves out the trips and expenses that can add nothing to a period. */
-export function moneyIn({ trips, adjustments, expenses }: Books, period: Period): MoneyRecords {
-  return { trips: tripsTouching(trips, period), adjustments, expenses: expensesTouching(expenses, period) };
+function packer<Item extends { vehicleId: string | null }>(
+  isIncome: boolean,
+  spreadOf: (record: Item) => Spread,
+): (records: { values(): Iterable<Item> }) => CarSpreads[] {
+  const packed = memoized((ofCar: Item[]) => {
+    const spreads: PackedSpreads = [];
+    for (const record of ofCar) pack(spreads, spreadOf(record));
+    return spreads;
+  });
+  return (records) =>
+    Array.from(byCar(records), ([vehicleId, ofCar]) => ({ vehicleId, isIncome, spreads: packed(ofCar) }));
 }
+
+const ofTrips = packer<TripMoney>(true, tripSpread);
+const ofAdjustments = packer<AdjustmentMoney>(true, adjustmentSpread);
+const ofExpenses = packer<ExpenseMoney>(false, expenseSpread);
 
 /** One row for each car and month that has any money in the period. */
-export function totalsByCarAndMonth(records: MoneyRecords, period: Period, currency: string): CarMonth[] {
-  const tally = emptyTally(period, currency);
-  for (const trip of records.trips.values()) add(tally, trip.vehicleId, true, tripSpread(trip));
-  for (const each of records.adjustments.values()) add(tally, each.vehicleId, true, adjustmentSpread(each));
-  for (const expense of records.expenses.values()) add(tally, expense.vehicleId, false, expenseSpread(expense));
-  return talliedRows(tally);
-}
-
-function add(tally: Tally, vehicleId: string | null, isIncome: boolean, { firstDay, days, amount }: Spread): void {
-  addSpread(tallyOfCar(tally, vehicleId), isIncome, dayNumber(firstDay), days, amount);
+export function totalsByCarAndMonth(
+  { trips, adjustments, expenses }: MoneyRecords,
+  period: Period,
+  currency: string,
+): CarMonth[] {
+  return tally([...ofTrips(trips), ...ofAdjustments(adjustments), ...ofExpenses(expenses)], period, currency);
 }
 
 export function sumTotals(rows: readonly Totals[]): Totals {

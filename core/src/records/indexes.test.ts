@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { anyBooks } from '../../../test/any-books';
 import { someBooks } from '../../../test/books';
 import { instantOf } from '../time/zones';
-import { expensesTouching, ofCar, tripsEndingAfter } from './indexes';
+import { ofCar, tripsEndingAfter } from './indexes';
 
 test('a trip is due back until the moment of its return, in any zone', () => {
   fc.assert(
@@ -15,13 +15,16 @@ test('a trip is due back until the moment of its return, in any zone', () => {
   );
 });
 
-test('an index follows a change to the records', () => {
+test('an edit gives its own car a new list, and leaves the others theirs', () => {
   const host = someBooks();
-  const lastDay = { from: '2027-02-01', to: '2027-02-01' };
-  const found = () => [ofCar(host.books.expenses, host.car.id), expensesTouching(host.books.expenses, lastDay)];
-  expect(found()).toEqual([[], []]);
+  const van = host.create('vehicles', { name: 'Van' });
+  const spend = ({ id }) =>
+    host.create('expenses', { vehicleId: id, category: 'fuel', amount: '40', startDate: '2027-01-02' });
+  const [first, second] = [spend(host.car), spend(host.car), spend(van)];
+  const lists = () => [host.car, van].map(({ id }) => ofCar(host.books.expenses, id));
+  const before = lists();
 
-  const days = { startDate: '2027-01-02', endDate: '2027-02-01' };
-  const cover = host.create('expenses', { vehicleId: host.car.id, category: 'insurance', amount: '310', ...days });
-  expect(found()).toEqual([[cover], [cover]]);
+  host.update('expenses', second, { amount: '45' });
+  expect(lists()[0]).toEqual([first, { ...second, amount: 4500 }]);
+  expect(lists()[1]).toBe(before[1]);
 });

@@ -8,12 +8,13 @@ import type { Books } from './books';
 
 // Each index is built once for each version of a kind's records, however many ask, and keeps their order.
 
+type Items<Item> = { values(): Iterable<Item> };
 type OfCar = { vehicleId: string | null };
 const none: never[] = [];
 
 const groupsByFirstRecord = new WeakMap<OfCar, OfCar[]>();
 
-const byCar = memoized((records: ReadonlyMap<string, OfCar>) => {
+const groupsOf = memoized((records: Items<OfCar>) => {
   const groups = groupBy(records.values(), ({ vehicleId }) => vehicleId);
   for (const [vehicleId, group] of groups) {
     const first = group[0] as OfCar;
@@ -25,9 +26,12 @@ const byCar = memoized((records: ReadonlyMap<string, OfCar>) => {
   return groups;
 });
 
-/** It is the same array until one of its records changes, so an edit spares what is `memoized` for other cars. */
-export function ofCar<Item extends OfCar>(records: ReadonlyMap<string, Item>, vehicleId: string | null): Item[] {
-  return (byCar(records).get(vehicleId) ?? none) as Item[];
+/** A car's array is the same until one of its records changes, so an edit spares what is `memoized` for other cars. */
+export const byCar = <Item extends OfCar>(records: Items<Item>): ReadonlyMap<string | null, Item[]> =>
+  groupsOf(records) as Map<string | null, Item[]>;
+
+export function ofCar<Item extends OfCar>(records: Items<Item>, vehicleId: string | null): Item[] {
+  return byCar(records).get(vehicleId) ?? none;
 }
 
 export interface CarMoney {
@@ -50,8 +54,6 @@ export function ofTrip(adjustments: Books['adjustments'], tripId: string): Adjus
   return byTrip(adjustments).get(tripId) ?? none;
 }
 
-type Items<Item> = { values(): Iterable<Item> };
-
 /** Makes a search for the items with a day in a period, given the numbers of each one's first and last day. */
 export function indexByDays<Item>(
   firstDayOf: (item: Item) => number,
@@ -73,11 +75,6 @@ export const tripsTouching = indexByDays<Trip>(
   ({ pickupLocal, cancelledOn }) => Math.min(dayNumber(pickupLocal), cancelledOn ? dayNumber(cancelledOn) : Infinity),
   // When the clocks go back, a return can read earlier than its pickup.
   ({ pickupLocal, returnLocal }) => Math.max(dayNumber(pickupLocal), dayNumber(returnLocal)),
-);
-
-export const expensesTouching = indexByDays<Expense>(
-  ({ startDate }) => dayNumber(startDate),
-  ({ endDate }) => dayNumber(endDate),
 );
 
 /** The trips that are due back after a moment, the cancelled ones too. */

@@ -4,7 +4,7 @@ import { anyBooks, anyDay, anyPeriod, dayByDay } from '../../../test/any-books';
 import { tableIn } from '../../../test/exported-csv';
 import { sumOf } from '../collections';
 import { printoutCsv } from '../exports/csv';
-import { sumShares, totalsOfShares } from '../finances/shares';
+import { sumShares, totalsOf } from '../finances/shares';
 import { fromDecimal } from '../money/cents';
 import { put, withChanges } from '../records/books';
 import { ALL_TIME, addDays } from '../time/days';
@@ -85,7 +85,7 @@ test('the records behind any figure add up to it, and the tax lines leave nothin
     fc.property(anyReport, ({ books, report }) => {
       const { period, basis, vehicleIds, account, total } = report;
       const behind = (part) => entriesBehind(books, { period, basis, vehicleIds, ...part }, account.currency);
-      for (const car of report.cars) expect(car).toMatchObject(totalsOfShares(behind(car)));
+      for (const car of report.cars) expect(car).toMatchObject(totalsOf(behind(car)));
       for (const { key, amount } of [...report.income, ...report.expenses])
         expect(sumShares(behind({ line: key }))).toBe(amount);
 

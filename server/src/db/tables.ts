@@ -5,7 +5,7 @@ import type { EncodedOf, Kind } from '@fleet/core/records/kinds';
 import type { Instant } from '@fleet/core/time/zones';
 import type { Article } from '../assistant/articles';
 import type { Agent } from '../back-office/agents';
-import type { CarSpreads } from '../finances/car-spreads';
+import type { SpreadsRow } from '../finances/car-spreads';
 import type { ReceiptImagesTable } from '../receipts/images';
 import type { StatementMemoryRow } from '../statements/memory';
 
@@ -46,5 +46,5 @@ export interface Tables extends RecordTables {
   agentSessions: { tokenHash: string; agentId: string; expiresAt: Instant };
   statementMemory: Owned<StatementMemoryRow>;
   receiptImages: ReceiptImagesTable;
-  carSpreads: Owned<CarSpreads>;
+  carSpreads: Owned<SpreadsRow>;
 }

@@ -1,10 +1,10 @@
 import { adjustmentSpread, adjustments } from '@fleet/core/adjustments/adjustment';
 import { chunks, groupBy, sortBy } from '@fleet/core/collections';
 import { expenseSpread, expenses } from '@fleet/core/expenses/expense';
-import { addSpread, emptyTally, talliedRows, tallyOfCar } from '@fleet/core/finances/tally';
+import { type PackedSpreads, pack, tally } from '@fleet/core/finances/tally';
 import type { CarMonth } from '@fleet/core/finances/totals';
 import type { Spread } from '@fleet/core/money/spread';
-import { dayNumber, type Period } from '@fleet/core/time/days';
+import type { Period } from '@fleet/core/time/days';
 import { trips } from '@fleet/core/trips/trip';
 import { tripSpread } from '@fleet/core/trips/trip-days';
 import { sql } from 'kysely';
@@ -22,27 +22,26 @@ type MoneyKind = 'trips' | 'adjustments' | 'expenses';
  * The spreads of one car's records of one kind, in one row. PostgreSQL's cost is by the row, and merely to visit
  * a large fleet's records takes longer than all the rest of a report.
  */
-export interface CarSpreads {
+export interface SpreadsRow {
   kind: MoneyKind;
   /** The car's id, or empty for records with no car. */
   car: string;
-  /** Each record's first day, days and amount in turn. A trigger sets it to null when one of the records changes. */
-  spreads: number[] | null;
+  /** A trigger sets it to null when one of the records changes. */
+  spreads: PackedSpreads | null;
 }
 
 function packer<Money extends { vehicleId: string | null }>(
   kind: MoneyKind,
   part: PartSchema<Money>,
   spreadOf: (record: NoInfer<Money>) => Spread,
-): (scope: Scope, cars: string[]) => Promise<CarSpreads[]> {
+): (scope: Scope, cars: string[]) => Promise<SpreadsRow[]> {
   return async (scope, cars) => {
     const byCar = new Map(cars.map((car): [string, number[]] => [car, []]));
     const withCar = await findParts(scope, kind, part, { vehicleId: { oneOf: cars.filter(Boolean) } });
     const withNone = byCar.has('') ? await findParts(scope, kind, part, { vehicleId: null }) : [];
-    await inTurns([...withCar, ...withNone], (record) => {
-      const { firstDay, days, amount } = spreadOf(record);
-      if (amount !== 0) byCar.get(record.vehicleId ?? '')?.push(dayNumber(firstDay), days, amount);
-    });
+    await inTurns([...withCar, ...withNone], (record) =>
+      pack(byCar.get(record.vehicleId ?? '') ?? [], spreadOf(record)),
+    );
     return Array.from(byCar, ([car, spreads]) => ({ kind, car, spreads }));
   };
 }
@@ -65,7 +64,7 @@ const packers = {
   expenses: packer('expenses', expenseMoney, expenseSpread),
 };
 
-function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<CarSpreads[]> {
+function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<SpreadsRow[]> {
   return selectFields(
     tx,
     ['kind', 'car', 'spreads'],
@@ -73,8 +72,8 @@ function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<CarSpr
   );
 }
 
-async function refilled(scope: Scope, emptied: CarSpreads[]): Promise<CarSpreads[]> {
-  const rows: CarSpreads[] = [];
+async function refilled(scope: Scope, emptied: SpreadsRow[]): Promise<SpreadsRow[]> {
+  const rows: SpreadsRow[] = [];
   for (const [kind, ofKind] of groupBy(emptied, (row) => row.kind)) {
     const cars = ofKind.map(({ car }) => car);
     for (const some of chunks(cars, CARS_AT_ONCE)) rows.push(...(await packers[kind](scope, some)));
@@ -92,13 +91,11 @@ export async function refillSpreads(scope: Scope): Promise<void> {
 export async function findTotals(scope: Scope, period: Period, currency: string): Promise<CarMonth[]> {
   const stored = await rowsOf(scope);
   const emptied = stored.filter(({ spreads }) => !spreads);
-  const tally = emptyTally(period, currency);
-  for (const { kind, car, spreads } of sortBy([...stored, ...(await refilled(scope, emptied))], (row) => row.car)) {
-    if (!spreads) continue;
-    const ofCar = tallyOfCar(tally, car || null);
-    const isIncome = kind !== 'expenses';
-    for (let at = 0; at < spreads.length; at += 3)
-      addSpread(ofCar, isIncome, spreads[at] ?? 0, spreads[at + 1] ?? 0, spreads[at + 2] ?? 0);
-  }
-  return talliedRows(tally);
+  const rows = sortBy([...stored, ...(await refilled(scope, emptied))], ({ car }) => car);
+  const cars = rows.map(({ kind, car, spreads }) => ({
+    vehicleId: car || null,
+    isIncome: kind !== 'expenses',
+    spreads: spreads ?? [],
+  }));
+  return tally(cars, period, currency);
 }

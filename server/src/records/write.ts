@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '@fleet/core/account/account';
 import type { Edit, EditContext } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
-import { amountsIn, refusePartCoins } from '@fleet/core/money/whole-coins';
 import type { Change } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import { sql } from 'kysely';
@@ -102,7 +101,6 @@ async function earlierWrite<Reply>(
 }
 
 export async function applyEdit(write: Write, edit: Edit): Promise<Change[]> {
-  refusePartCoins(amountsIn(edit), write.account.currency);
   const changes = await answer(write, effectsOf(edit, write));
   await saveChanges(write, changes);
   return changes;

@@ -1,8 +1,9 @@
 import { categories } from '@fleet/core/expenses/expense';
-import { sumShares, totalsOfShares } from '@fleet/core/finances/shares';
+import { sumShares } from '@fleet/core/finances/shares';
 import { entriesBehind, type TotalQuery } from '@fleet/core/reports/entries-behind';
 import { lines } from '@fleet/core/reports/lines';
 import { bases } from '@fleet/core/reports/scope';
+import { totalsOf } from '@fleet/core/reports/sums';
 import { earlierOf, laterOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -44,7 +45,7 @@ export function SharesScreen({ route: { params } }: ScreenProps<'Shares'>): Reac
             {caption}
           </Card>
         ) : (
-          <TotalsCard label={`${when} net`} totals={totalsOfShares(shares)}>
+          <TotalsCard label={`${when} net`} totals={totalsOf(shares)}>
             {caption}
           </TotalsCard>
         )}

@@ -1,4 +1,3 @@
-import { moneyIn } from '@fleet/core/finances/totals';
 import { cashCalendar } from '@fleet/core/reports/cash-calendar';
 import { yearPeriod } from '@fleet/core/reports/periods';
 import type { Month } from '@fleet/core/time/days';
@@ -23,10 +22,7 @@ export function CashCalendar({ year, onChangeYear, onOpenMonth }: Props): ReactN
   const { navigate } = useNavigation();
   const books = useBooks();
   const { currency } = useAccount();
-  const { months, total } = useMemo(
-    () => cashCalendar(moneyIn(books, yearPeriod(year)), year, currency),
-    [books, year, currency],
-  );
+  const { months, total } = useMemo(() => cashCalendar(books, year, currency), [books, year, currency]);
   return (
     <>
       <YearStepper year={year} onChange={onChangeYear} />

@@ -13,6 +13,10 @@ const anyAmount = fc.nat(500_000).map(toDecimal);
 const anyCar = fc.nat(3);
 const several = (fields) => fc.array(fc.record(fields), { maxLength: 10 });
 
+/** Takes the decimals off every amount, where the currency has none. */
+export const payableIn = (currency, drawn) =>
+  currency === 'JPY' ? JSON.parse(JSON.stringify(drawn).replace(/(\d)\.\d\d"/g, '$1"')) : drawn;
+
 /** An account with three cars and any trips, adjustments and expenses around the start of 2027. */
 export const anyBooks = fc
   .record({
@@ -49,6 +53,7 @@ export const anyBooks = fc
       category: fc.constantFrom('fuel', 'insurance', 'loan', 'tolls'),
     }),
   })
+  .map((drawn) => payableIn(drawn.currency, drawn))
   .map(({ trips, adjustments, expenses, recurring, loans, ...settings }) => {
     const host = someBooks(settings);
     const cars = [host.car, host.create('vehicles', { name: 'Mégane' }), host.create('vehicles', { name: 'Van' })];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { anyBooks, anyDay, anyPeriod, dayByDay } from '../../../test/any-books';
+import { anyBooks, anyDay, anyPeriod, dayByDay, payableIn } from '../../../test/any-books';
 import { groupBy, sumOf } from '../collections';
 import { toDecimal } from '../money/cents';
 import { Refusal } from '../refusal';
@@ -74,7 +74,7 @@ test('whatever changes between them, all statements together equal the partnerâ€
       host.create('partnerStatements', { partnerId, month: '2026-11' });
 
       for (const [at, month] of months.entries()) {
-        for (const { deed, pick, ...values } of deedsByMonth[at]) {
+        for (const { deed, pick, ...values } of payableIn(host.account.currency, deedsByMonth[at])) {
           const any = (kind) => host.all(kind)[pick % host.all(kind).length] ?? { id: partnerId };
           try {
             deed({ host, any, partnerId, ...values });

@@ -2,14 +2,23 @@ import { groupBy, sumOf } from '../collections';
 import type { RowChoice, RowChoices, Standing, StatementReport, StatementRow } from './report';
 
 const adding: Standing[] = ['new', 'match', 'left_out', 'toll_payment'];
+const changing: Standing[] = ['counted_top_up', 'changed', 'refund'];
 
 export const canBeAdded = ({ standing }: StatementRow): boolean => adding.includes(standing);
-export const canBeTicked = (row: StatementRow): boolean =>
-  canBeAdded(row) || row.standing === 'counted_top_up' || row.standing === 'changed';
+export const canBeTicked = (row: StatementRow): boolean => canBeAdded(row) || changing.includes(row.standing);
 
 /** No choice makes an expense of a deposit or a repayment, or adds a row twice. */
 export function withChoices<Row extends StatementRow>(rows: readonly Row[], choices: RowChoices = {}): Row[] {
   return rows.map((row) => (choices[row.row] && canBeTicked(row) ? { ...row, ...choices[row.row] } : row));
+}
+
+/** The rows as an import takes them. The refund of a purchase that is left out is just money in. */
+export function asImported<Row extends StatementRow>(rows: readonly Row[], choices?: RowChoices): Row[] {
+  const chosen = withChoices(rows, choices);
+  const leftOut = new Set(chosen.filter(({ ticked }) => !ticked).map(({ row }) => row));
+  return chosen.map((row) =>
+    row.refundOf && leftOut.has(row.refundOf) ? { ...row, standing: 'money_in', ticked: false } : row,
+  );
 }
 
 export function choosingFor(
@@ -20,7 +29,10 @@ export function choosingFor(
   return { ...earlier, ...Object.fromEntries(rows.map(({ row }) => [row, { ...earlier[row], ...choice }])) };
 }
 
-export type Tally = Pick<StatementReport, 'created' | 'updated' | 'unchanged' | 'leftOut' | 'removed' | 'total'>;
+export type Tally = Pick<
+  StatementReport,
+  'created' | 'updated' | 'unchanged' | 'leftOut' | 'removed' | 'total' | 'refunded'
+>;
 
 export function tallyOf(rows: readonly StatementRow[]): Tally {
   const ticked = rows.filter((row) => row.ticked);
@@ -32,6 +44,7 @@ export function tallyOf(rows: readonly StatementRow[]): Tally {
     leftOut: rows.filter((row) => !row.ticked && row.standing !== 'imported').length,
     removed: ticked.filter(({ standing }) => standing === 'counted_top_up').length,
     total: sumOf(added, ({ amount }) => amount),
+    refunded: sumOf(ticked, ({ standing, amount }) => (standing === 'refund' ? amount : 0)),
   };
 }
 

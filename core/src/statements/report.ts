@@ -16,6 +16,8 @@ const standing = z.enum([
   'counted_top_up',
   /** Imported before, and the file now knows better. */
   'changed',
+  /** Money back for a purchase. Ticking it takes it off that expense. */
+  'refund',
   'imported',
   'money_in',
   'transfer',
@@ -40,6 +42,7 @@ const statementRow = rowChoice.extend({
   amount: field.sum.describe('Without its sign.'),
   standing,
   match: z.object({ date: field.day, label: z.string() }).optional(),
+  refundOf: z.int().optional().describe('The row of a refund’s purchase, without which it does nothing.'),
 });
 export type StatementRow = z.output<typeof statementRow>;
 
@@ -49,6 +52,7 @@ export const statementReport = reportCounts.extend({
   layoutIsRemembered: z.boolean(),
   header: z.array(z.object({ title: z.string(), example: z.string() })),
   total: field.sum.describe('Of the records created.'),
+  refunded: field.sum.describe('Taken off expenses, new or old.'),
   leftOut: z.int(),
   removed: z.int().describe('Top-ups that are no longer expenses.'),
   lastDay: field.day.nullable(),

@@ -20,7 +20,7 @@ test.each(Object.entries(JSON.parse(sample('bank/expected.json'))))(
     const preview = await host.preview(sample(`bank/${name}`));
     const { kind, layout, header, rows } = preview;
     const titleOf = (role) => header[layout.columns[role]].title;
-    const moneyIn = rows.filter(({ standing }) => standing === 'money_in');
+    const moneyIn = rows.filter(({ standing }) => standing === 'money_in' || standing === 'refund');
     const dates = rows.map(({ date }) => date).sort();
     const { moneyOut, moneyIn: allIn, ...rest } = expected;
     expect(kind).toBe('bank_statement');
@@ -49,13 +49,13 @@ test('deposits, refunds and repayments are never expenses, even when ticked', as
     total: '2422.48',
   });
   expect(await host.import(CARD, tickAll(await host.preview(CARD)))).toMatchObject({ created: 12, total: '1873.50' });
-  expect((await host.finances()).total).toEqual({ income: '0.00', expenses: '4295.98', net: '-4295.98' });
+  expect((await host.finances()).total).toEqual({ income: '0.00', expenses: '4277.49', net: '-4277.49' });
 });
 
 test('with no options, what reads as a car’s cost is added, twins included, and only once', async () => {
   const host = await newHost();
   expect(await host.upload('card.csv', CARD)).toMatchObject({ kind: 'bank_statement', created: 11, problems: [] });
-  expect(await host.upload('card.csv', CARD)).toMatchObject({ created: 0, updated: 0, unchanged: 11 });
+  expect(await host.upload('card.csv', CARD)).toMatchObject({ created: 0, updated: 0, unchanged: 12 });
   const expenses = await host.list('/expenses');
   expect(expenses.filter(({ startDate }) => startDate === '2026-12-16')).toHaveLength(2);
   expect(Object.fromEntries(expenses.map(({ note, category }) => [note.split(' ')[0], category]))).toEqual({
@@ -105,7 +105,7 @@ test('an imported expense that the host edits or deletes does not come back', as
   const [first, second] = await host.list('/expenses');
   await host.delete(`/expenses/${first.id}`);
   await host.patch(`/expenses/${second.id}`, { amount: '1.00', startDate: '2020-01-01' });
-  expect(await host.import(CARD)).toMatchObject({ created: 0, unchanged: 10 });
+  expect(await host.import(CARD)).toMatchObject({ created: 0, unchanged: 11 });
 });
 
 test('a merchant’s choice is remembered, in that account alone, and outlives its car', async () => {

@@ -1,6 +1,6 @@
 import type { EditContext } from '@fleet/core/edits/edit';
 import { put } from '@fleet/core/records/books';
-import { canBeAdded, merchantChoices, tallyOf, withChoices } from '@fleet/core/statements/choices';
+import { asImported, canBeAdded, merchantChoices, tallyOf, withChoices } from '@fleet/core/statements/choices';
 import type { Layout } from '@fleet/core/statements/layout';
 import type { StatementReport } from '@fleet/core/statements/report';
 import { laterOf } from '@fleet/core/time/days';
@@ -27,7 +27,7 @@ export async function importLines(
   const { kind } = layout;
   const cars = await linkCars(scope, kind, lines, options.cars);
   const plan = await (kind === 'trip_sheet' ? planTrips : planExpenses)(lines, { scope, layout, options, cars });
-  const rows = withChoices(plan.rows, choices.rows);
+  const rows = asImported(plan.rows, choices.rows);
   const ticked = rows.filter((row) => row.ticked);
   if (ticked.some(({ vehicleId }) => vehicleId && !cars.exists(vehicleId))) throw unknownCar();
 
@@ -41,7 +41,7 @@ export async function importLines(
     await remember(
       write,
       'row',
-      rows.filter(canBeAdded).map(({ key }) => [key, true] as const),
+      plan.rows.filter((row) => canBeAdded(row) || row.standing === 'refund').map(({ key }) => [key, true] as const),
     );
     if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
   }
@@ -51,6 +51,6 @@ export async function importLines(
     ...tallyOf(rows),
     lastDay: (ticked.length > 0 ? ticked : rows).map(({ date }) => date).reduce(laterOf, '') || null,
     cars: cars.inFile,
-    rows: write ? [] : rows,
+    rows: write ? [] : withChoices(plan.rows, choices.rows),
   };
 }

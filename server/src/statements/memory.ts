@@ -16,6 +16,8 @@ interface Memory {
   car: { vehicleId: string };
   /** The rows that the host has had the chance to tick. */
   row: true;
+  /** The rows that have been taken off an expense. */
+  refund: true;
 }
 
 export interface StatementMemoryRow {

@@ -1,4 +1,4 @@
-import { categoryNames } from '@fleet/core/expenses/expense';
+import { pairUp } from '@fleet/core/expenses/same-charge';
 import { comparable } from '@fleet/core/imports/car-reference';
 import { guessCategory, isOwnTransfer, merchantOf } from '@fleet/core/statements/descriptions';
 import type { StatementKind } from '@fleet/core/statements/layout';
@@ -6,10 +6,11 @@ import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
-import { expensesAround, type KnownExpense, pairUp } from './known-expenses';
+import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
+import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
@@ -35,8 +36,10 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
     return habit && (cars.exists(habit.vehicleId) ? habit : { ...habit, vehicleId: null });
   };
   const proposed = fresh.map((row) => ({ ...row, ...habitFor(row) }));
+  const known = await expensesAround(scope, proposed);
+  const rows = await besideTheBooks(proposed, known, planning);
   return {
-    rows: await besideTheBooks(proposed, planning),
+    rows: layout.kind === 'bank_statement' ? await withRefunds(rows, known, planning) : rows,
     save: (write, ticked) => saveExpenses(write, ticked, layout.kind),
   };
 }
@@ -61,10 +64,13 @@ function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
 }
 
 /** What each row is, given what the account already holds. */
-async function besideTheBooks(rows: PlannedRow[], { scope, layout: { kind } }: Planning): Promise<PlannedRow[]> {
+async function besideTheBooks(
+  rows: PlannedRow[],
+  known: KnownExpense[],
+  { scope, layout: { kind } }: Planning,
+): Promise<PlannedRow[]> {
   const keys = new Set(rows.map(({ key }) => key));
   const offered = await recall(scope, 'row', [...keys]);
-  const known = await expensesAround(scope, rows);
   const imported = new Map(known.map((expense) => [expense.statementKey, expense]));
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
   const open = (standing: Standing): PlannedRow[] =>
@@ -81,7 +87,8 @@ async function besideTheBooks(rows: PlannedRow[], { scope, layout: { kind } }: P
     const own = imported.get(row.key);
     if (own) {
       const findsItsCar = kind === 'toll_statement' && !own.vehicleId && row.vehicleId;
-      return findsItsCar ? { ...row, standing: 'changed', recordId: own.id } : unticked(row, 'imported');
+      const stored = { ...row, recordId: own.id };
+      return findsItsCar ? { ...stored, standing: 'changed' } : unticked(stored, 'imported');
     }
     const [match, topUp] = [matches.get(row), topUps.get(row)];
     // What the host typed is removed only if the host ticks it.
@@ -103,5 +110,5 @@ function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind
 }
 
 function pointingAt({ id, startDate, category }: KnownExpense, row: PlannedRow): PlannedRow {
-  return { ...row, recordId: id, match: { date: startDate, label: `${categoryNames[category]} expense` } };
+  return { ...row, recordId: id, match: { date: startDate, label: expenseLabel({ category }) } };
 }

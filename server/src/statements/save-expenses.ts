@@ -6,11 +6,12 @@ import type { StatementKind } from '@fleet/core/statements/layout';
 import { findRecords, saveChanges } from '../records/store';
 import { applyEdit, type Write } from '../records/write';
 import type { PlannedRow } from './plan';
+import { takeOff } from './refunds';
 
 const unmanaged = expenses.managed.parse({});
 
 export async function saveExpenses(write: Write, ticked: PlannedRow[], kind: StatementKind): Promise<void> {
-  const added = ticked.filter(canBeAdded).map((row) => expenseOf(row, kind));
+  const added = new Map(ticked.filter(canBeAdded).map((row) => [row.row, expenseOf(row, kind)]));
   const newCars = new Map(
     ticked.flatMap(({ standing, recordId, vehicleId }) =>
       standing === 'changed' && recordId ? [[recordId, vehicleId]] : [],
@@ -22,11 +23,12 @@ export async function saveExpenses(write: Write, ticked: PlannedRow[], kind: Sta
   }));
   await saveChanges(
     write,
-    [...added, ...moved].map((expense) => put('expenses', expense)),
+    [...added.values(), ...moved].map((expense) => put('expenses', expense)),
   );
-  for (const { standing, recordId } of ticked) {
-    if (standing === 'counted_top_up' && recordId)
-      await applyEdit(write, { action: 'delete', kind: 'expenses', id: recordId });
+  for (const row of ticked) {
+    const id = row.refundOf ? added.get(row.refundOf)?.id : row.recordId;
+    if (id && row.standing === 'refund') await takeOff(write, row, id);
+    if (id && row.standing === 'counted_top_up') await applyEdit(write, { action: 'delete', kind: 'expenses', id });
   }
 }
 

@@ -10,14 +10,14 @@ import { type Format, listed } from '../../ui/format';
 import { EmptyState } from '../../ui/notice';
 
 interface ImportedProps {
-  report: { created: number; updated: number };
+  report: { created: number; updated: number; refunded?: number };
   text: string;
   /** Where to go next. */
   children: ReactNode;
 }
 
 export function Imported({ report, text, children }: ImportedProps): ReactNode {
-  const title = report.created + report.updated > 0 ? 'Imported' : 'Already up to date';
+  const title = report.created + report.updated > 0 || report.refunded ? 'Imported' : 'Already up to date';
   return (
     <EmptyState icon={CircleCheck} title={title} text={text}>
       {children}

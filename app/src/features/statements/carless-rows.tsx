@@ -1,4 +1,4 @@
-import { canBeAdded, withChoices } from '@fleet/core/statements/choices';
+import { asImported, canBeAdded } from '@fleet/core/statements/choices';
 import type { StatementKind } from '@fleet/core/statements/layout';
 import type { StatementRow } from '@fleet/core/statements/report';
 import { earlierOf, laterOf } from '@fleet/core/time/days';
@@ -35,7 +35,7 @@ export function CarlessResult({ upload }: { upload: Upload }): ReactNode {
   // Only the preview lists the rows.
   const report = upload.preview.data;
   if (!report || !('layout' in report)) return null;
-  const carless = carlessAmong(withChoices(report.rows, upload.rowChoices), report.kind);
+  const carless = carlessAmong(asImported(report.rows, upload.rowChoices), report.kind);
   if (carless.length === 0) return null;
 
   function listThem(): void {

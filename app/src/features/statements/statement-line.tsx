@@ -31,7 +31,8 @@ export function StatementLine({ row, kind, onTick, onChange }: Props): ReactNode
   const title = row.description || `Row ${row.row}`;
   const days = format.period({ from: row.date, to: row.endDate });
   const remark = remarkOn(row, format);
-  const amount = <Money amount={row.amount} color={row.ticked ? undefined : 'muted'} />;
+  const signed = row.standing === 'refund' ? -row.amount : row.amount;
+  const amount = <Money amount={signed} color={row.ticked ? 'ink' : 'muted'} />;
   if (!canBeTicked(row)) return <Row title={title} subtitle={dotted(days, remark)} trailing={amount} />;
 
   const isAdded = row.ticked && canBeAdded(row);

@@ -1,5 +1,5 @@
 import { groupBy } from '@fleet/core/collections';
-import { canBeAdded, canBeTicked, choosingFor, withChoices } from '@fleet/core/statements/choices';
+import { asImported, canBeAdded, canBeTicked, choosingFor } from '@fleet/core/statements/choices';
 import type { RowChoice, StatementReport, StatementRow } from '@fleet/core/statements/report';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useToday } from '../../data/hooks';
@@ -23,7 +23,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   const today = useToday();
   const [query, setQuery] = useState('');
   const [openRow, setOpenRow] = useState<StatementRow>();
-  const rows = useMemo(() => withChoices(report.rows, rowChoices), [report.rows, rowChoices]);
+  const rows = useMemo(() => asImported(report.rows, rowChoices), [report.rows, rowChoices]);
   const found = useMemo(() => {
     const matches = matcherFor(query);
     return rows.filter(({ description }) => matches(description));

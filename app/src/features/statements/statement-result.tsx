@@ -11,7 +11,7 @@ import { rowNouns } from './statement-words';
 export function StatementResult({ report, upload }: ResultProps<StatementReport>): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { kind, created, updated, unchanged, leftOut, removed, total, lastDay } = report;
+  const { kind, created, updated, unchanged, leftOut, removed, total, refunded, lastDay } = report;
   const rest = Object.entries({ changed: updated, 'already here': unchanged, 'left out': leftOut })
     .filter(([, count]) => count > 0)
     .map(([fate, count]) => `${format.number(count)} ${fate}`);
@@ -19,6 +19,7 @@ export function StatementResult({ report, upload }: ResultProps<StatementReport>
     `${format.count(created, `new ${rowNouns[kind]}`)}, ${format.money(total)} in all.`,
     rest.length > 0 && `${listed(rest)}.`,
     removed > 0 && `${format.count(removed, 'top-up')} taken out of your expenses.`,
+    refunded > 0 && `${format.money(refunded)} of refunds taken off.`,
     carsAdded(report.cars, format),
   ];
   return (

@@ -23,7 +23,7 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
   const format = useFormat();
   const [isMapping, setMapping] = useState(false);
   const { kind, layout, header } = report;
-  const { created, updated, unchanged, leftOut, total } = tallyOf(rows);
+  const { created, updated, unchanged, leftOut, total, refunded } = tallyOf(rows);
   const readings = rolesOf(kind).map((role) => {
     const column = header[layout.columns[role] ?? -1];
     return column && `${roleNames[kind][role]}: “${column.title}”`;
@@ -41,6 +41,7 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
         <Figure variant="hero" label="Total to add" value={total} />
         <Inline spread wrap>
           <Figure label="Ticked" value={format.number(created + updated)} />
+          {refunded > 0 && <Figure label="Less refunds" value={refunded} />}
           <Figure label="Left out" value={format.number(leftOut)} />
           <Figure label="Already here" value={format.number(unchanged)} />
         </Inline>

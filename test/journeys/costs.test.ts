@@ -191,7 +191,9 @@ test('a loan, a premium and an oil change that a statement brought in count once
   await phone.save();
   await phone.tap('Add expense');
   await phone.type('Amount', '214.50');
-  await phone.sees('SAMPLE MUTUAL INSURANCE · Jan 4');
+  await phone.tap('Count it once', 'switch');
+  await phone.sees(/SAMPLE MUTUAL INSURANCE · Jan 4.*Both will count/);
+  await phone.tap('Count it once', 'switch');
   await phone.save();
   const work = await host.post('/maintenance', {
     vehicleId: car.id,

@@ -24,7 +24,10 @@ test('the host ticks a card statement’s business rows, and the next one follow
   await phone.seesNo(/Tick all.*Check these/, 'button');
   await phone.seesFigure('Total to add', '$1,477.89');
   await phone.sees('10 expenses are Fleet-wide');
+  await phone.sees('A refund. Ticked, it comes off your Maintenance expense of Nov 28');
 
+  await phone.type('Search the rows', 'ocotillo');
+  await phone.seesFigure('Less refunds', '$18.49');
   await phone.type('Search the rows', 'wash');
   await phone.choose(/^Car$/, 'Corolla');
   await phone.type('Search the rows', 'copper');
@@ -38,7 +41,7 @@ test('the host ticks a card statement’s business rows, and the next one follow
   await phone.tap('Import 9 expenses');
   await phone.sees('9 new expenses, $1,495.60 in all');
   await phone.tap('6 expenses are Fleet-wide');
-  await phone.sees(/PALO VERDE GROCER/, 'button');
+  await phone.sees(/OCOTILLO AUTO PARTS · 18\.49 refunded \$28\.39/, 'button');
   await phone.tap('Back');
   expect((await host.list('/expenses')).filter(({ vehicleId }) => vehicleId === car.id)).toHaveLength(3);
 
@@ -74,6 +77,27 @@ test('a toll statement leads to the tolls that are yet to be claimed', async () 
   await phone.tap(/\$6.50 · Jan 1 · 6 days old/);
   await phone.seesFigure('Tolls paid', '$13.00');
   await phone.seesFigure('Reimbursed', '$0.00');
+});
+
+test('a toll repayment settles its claim and is a reimbursement, whatever its note says', async () => {
+  const host = await server.newHost();
+  const car = await host.post('/vehicles', { name: 'Corolla', tollTag: '77' });
+  const times = { pickupAt: '2027-01-02T17:00Z', returnAt: '2027-01-04T17:00Z' };
+  await host.post('/trips', { vehicleId: car.id, ...times, grossAmount: '100' });
+  await host.upload('tolls.csv', csv('Date,Transponder,Plaza,Amount', '2027-01-03 09:00,77,North,6.50'));
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Tolls to claim');
+  await phone.tap(/\$6.50 · Jan 3/);
+  await phone.tap('Record repayment');
+  await phone.sees('New toll repayment', 'heading');
+  await phone.type('Note', 'Venmo from Rosa');
+  await phone.save();
+  await phone.seesFigure('To claim', '$0.00');
+  await phone.goHome();
+  await phone.tab('Finances');
+  await phone.tab('Reports');
+  await phone.sees('Reimbursements $6.50', 'button');
 });
 
 test('a spreadsheet with unclear dates asks, and its columns can be put right', async () => {

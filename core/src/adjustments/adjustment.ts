@@ -13,6 +13,8 @@ export const adjustments = defineKind({
     date: field.day,
     amount: field.signedAmount,
     note: field.note,
+    /** It is a reimbursement, and lowers what is left to claim on its trip. */
+    repaysTolls: z.boolean().default(false),
   },
   managed: { imported: z.boolean().default(false) },
   derived: {},
@@ -20,6 +22,9 @@ export const adjustments = defineKind({
 
 export type Adjustment = z.output<typeof adjustments.record>;
 export type AdjustmentMoney = Pick<Adjustment, 'vehicleId' | 'date' | 'amount'>;
+
+export const adjustmentName = ({ repaysTolls }: Pick<Adjustment, 'repaysTolls'>): string =>
+  repaysTolls ? 'Toll repayment' : 'Adjustment';
 
 export function adjustmentSpread({ date, amount }: AdjustmentMoney): Spread {
   return { firstDay: date, days: 1, amount };

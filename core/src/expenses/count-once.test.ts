@@ -71,6 +71,13 @@ test('maintenance keeps the receipts of the expense that it replaces', () => {
   expect(host.all('receipts')).toMatchObject([{ expenseId: null, maintenanceId: id }]);
 });
 
+test('both count if the host says that they differ', () => {
+  const host = someBooks();
+  imported(host, 'insurance', '214.50', '2026-12-04');
+  insure(host, host.car.id, { replacesImported: false });
+  expect(host.byMonth('expenses')['2026-12']).toBe('429.00');
+});
+
 test('the same amount is another cost if it is fuel, five days off, or typed by the host', () => {
   const host = someBooks();
   imported(host, 'fuel', '50', '2026-10-20');

@@ -43,12 +43,13 @@ export function replacedBy<Item extends Cost>(costs: Item[], before: Cost[], imp
 const asCost = (expense: Expense): Expense & Cost => ({ ...expense, date: expense.startDate });
 
 /** The same changes, with each expense among them taking the place, and the receipts, of its imported double. */
-export function* countedOnce(changes: Change[]): Lookup<Change[]> {
+export function* countedOnce(owner: { replacesImported: boolean }, changes: Change[]): Lookup<Change[]> {
   const costs = changes.flatMap(({ kind, record }) => (kind === 'expenses' && record ? asCost(record as Expense) : []));
-  if (costs.length === 0) return changes;
+  if (costs.length === 0 || !owner.replacesImported) return changes;
   const days = costs.map(({ date }) => date);
   const nearby = yield* find('expenses', {
     statementKey: { after: '' },
+    tollAt: null,
     endDate: { after: addDays(days.reduce(earlierOf), -POSTING_DAYS - 1) },
     startDate: { before: addDays(days.reduce(laterOf), POSTING_DAYS + 1) },
   });

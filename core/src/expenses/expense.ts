@@ -19,6 +19,9 @@ export const categoryNames = {
 export type Category = keyof typeof categoryNames;
 export const categories = Object.keys(categoryNames) as Category[];
 
+/** For a record that adds expenses: whether each takes the place of the same charge from a statement. */
+export const replacesImported = z.boolean().default(true);
+
 export const expenses = defineKind({
   noun: 'expense',
   path: '/expenses',

@@ -120,7 +120,7 @@ function adjustmentOf(entry: LedgerEntry, tripId: string | null, vehicleId: stri
   const { date, amount, label, externalRef } = entry;
   const ofKnownTrip = amount > 0 ? 'Paid beyond the trip’s total' : 'Refunded';
   const note = label ?? (tripId ? ofKnownTrip : `Reservation ${externalRef}`);
-  return { id: adjustmentIdOf(entry), tripId, vehicleId, date, amount, note, imported: true };
+  return { id: adjustmentIdOf(entry), tripId, vehicleId, date, amount, note, repaysTolls: false, imported: true };
 }
 
 function cancellationPay({ id, vehicleId, pickupLocal }: Trip, amount: number): Adjustment {
@@ -131,6 +131,7 @@ function cancellationPay({ id, vehicleId, pickupLocal }: Trip, amount: number): 
     date: dayOf(pickupLocal),
     amount,
     note: CANCELLATION_PAY,
+    repaysTolls: false,
     imported: true,
   };
 }

@@ -20,7 +20,7 @@ export const loanRule: Rule<'loans'> = {
     const { due, progress } = dueBy(dayIn(now, account.timezone), planOf(loan, coin), 1);
     const added = due.slice(loan.nextOccurrence - 1).map((payment) => put('expenses', payment));
     const corrections = previous ? yield* corrected(loan.id, planOf(previous, coin), due) : [];
-    return yield* countedOnce([put('loans', { ...loan, ...progress }), ...corrections, ...added]);
+    return yield* countedOnce(loan, [put('loans', { ...loan, ...progress }), ...corrections, ...added]);
   },
 };
 

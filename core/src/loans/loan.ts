@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { replacesImported } from '../expenses/expense';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
@@ -25,6 +26,7 @@ export const loans = defineKind({
     lender: field.optionalText,
     /** The day it was paid off early, or left the fleet with its car. */
     until: field.optionalDay,
+    replacesImported,
   },
   managed: { nextOccurrence: z.int().default(1) },
   derived: { nextDate: field.optionalDay },

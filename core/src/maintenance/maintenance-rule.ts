@@ -29,7 +29,7 @@ export const maintenanceRule: Rule<'maintenance'> = {
       const mileageOn = laterOf(earlierOf(record.date, dayIn(now, account.timezone)), car.mileageOn ?? '');
       changes.push(put('vehicles', { ...car, mileage: record.mileage, mileageOn }));
     }
-    return yield* countedOnce(changes);
+    return yield* countedOnce(record, changes);
   },
 };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Category } from '../expenses/expense';
+import { type Category, replacesImported } from '../expenses/expense';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
@@ -27,6 +27,7 @@ export const maintenance = defineKind({
     note: field.note,
     /** The host's own reminder that this work finishes. */
     ownReminderId: field.optionalId,
+    replacesImported,
   },
   managed: {},
   derived: { mileage: field.distance },

@@ -1,3 +1,4 @@
+import { adjustmentName } from '../adjustments/adjustment';
 import { categoryNames } from '../expenses/expense';
 import { smallestCoin } from '../money/cents';
 import { entriesByDayEarned } from '../reports/by-day-earned';
@@ -42,7 +43,7 @@ function lineOf(entry: Entry): StatementLine {
     before: 0,
   });
   if (kind === 'trips') return line('trip', tripLabel(record), dayOf(record.pickupLocal), dayOf(record.returnLocal));
-  if (kind === 'adjustments') return line('adjustment', 'Adjustment', record.date, record.date);
+  if (kind === 'adjustments') return line('adjustment', adjustmentName(record), record.date, record.date);
   return { ...line('cost', categoryNames[record.category], record.startDate, record.endDate), amount: 0 - amount };
 }
 

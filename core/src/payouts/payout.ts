@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sortBy } from '../collections';
-import type { Channel } from '../imports/trip-event';
+import { type Channel, TURO } from '../imports/trip-event';
 import { defineKind } from '../records/define-kind';
 import { derivedId } from '../records/derived-id';
 import * as field from '../records/fields';
@@ -23,6 +23,9 @@ export const payouts = defineKind({
 });
 
 export type Payout = z.output<typeof payouts.record>;
+
+/** Whether it takes the whole balance of a ledger, which only Turo has. */
+export const paysOutLedger = ({ platformName, externalRef }: Payout): boolean => platformName === TURO && !externalRef;
 
 /** One source's word that a payout was made. */
 export interface Sighting extends Pick<Payout, 'date' | 'amount' | 'externalRef'> {

@@ -1,13 +1,12 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import { groupBy, sortBy } from '../collections';
 import { CANCELLATION_PAY } from '../imports/fold';
-import { TURO } from '../imports/trip-event';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import { type Day, dayNumber } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripEarnings } from '../trips/trip-days';
-import type { Payout } from './payout';
+import { type Payout, paysOutLedger } from './payout';
 
 /** What one trip, or one ledger row with no trip, brought to a payout. */
 export interface SettledLine<Record> {
@@ -53,9 +52,9 @@ export function settlementsOf(books: Pick<Books, 'payouts' | 'trips' | 'adjustme
 
 const isCancellationPay = ({ note }: Adjustment): boolean => note === CANCELLATION_PAY;
 
-/** A ledger row is carried by the first payout of the whole balance after its day. Only Turo has a ledger. */
+/** A ledger row is carried by the first payout of the whole balance after its day. */
 function ledgerPayoutFinder(all: Settlement[]): (day: Day) => Settlement | undefined {
-  const ofBalance = all.filter(({ payout }) => payout.platformName === TURO && !payout.externalRef);
+  const ofBalance = all.filter(({ payout }) => paysOutLedger(payout));
   const found = new Map<number, Settlement | undefined>();
   return (day) => {
     const key = dayNumber(day);

@@ -35,7 +35,7 @@ export const recurringExpenseRule: Rule<'recurringExpenses'> = {
     const { series, changes } = yield* previous ? revised(checked, previous, stated, today) : started(checked);
     const { due, progress } = dueBy(today, planOfSeries(series), series.nextOccurrence);
     const added = due.map((expense) => put('expenses', expense));
-    return yield* countedOnce([put('recurringExpenses', { ...series, ...progress }), ...changes, ...added]);
+    return yield* countedOnce(series, [put('recurringExpenses', { ...series, ...progress }), ...changes, ...added]);
   },
 };
 
@@ -68,7 +68,7 @@ function* revised(draft: Series, previous: Series, stated: Stated, today: Day): 
 
 /** Takes only what the edit names, so that the host's other changes to one occurrence stay. */
 function restated(expense: Expense, dates: Pick<Expense, 'startDate' | 'endDate'>, stated: Stated): Expense {
-  const { startDate, every, spread, until, firstExpenseId, fromOccurrence, ...terms } = stated;
+  const { startDate, every, spread, until, firstExpenseId, fromOccurrence, replacesImported, ...terms } = stated;
   const movesDates = startDate || every || spread !== undefined;
   const changed = { ...expense, ...terms, ...(movesDates ? dates : {}) };
   return { ...changed, interest: checkedInterest(changed) };

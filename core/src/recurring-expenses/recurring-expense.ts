@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Expense, expenses } from '../expenses/expense';
+import { type Expense, expenses, replacesImported } from '../expenses/expense';
 import { blankOccurrence, type Plan } from '../expenses/occurrences';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
@@ -16,6 +16,7 @@ export const recurringExpenses = defineKind({
     spread: z.boolean().default(false),
     /** The last day on which one may start. */
     until: field.optionalDay,
+    replacesImported,
     /** On creating: an expense already there, which becomes the first occurrence. */
     firstExpenseId: field.optionalId,
     /** An edit that names an occurrence also changes that one and the later ones. Otherwise the past stays. */

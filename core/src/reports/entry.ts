@@ -100,7 +100,7 @@ export function tripParts({ breakdown, platformFee, cancelledAt }: Trip, earning
 
 function partsOf({ kind, record }: Source, amount: Cents): Parts {
   if (kind === 'trips') return tripParts(record, amount);
-  if (kind === 'adjustments') return { ...NO_PARTS, otherIncome: amount };
+  if (kind === 'adjustments') return { ...NO_PARTS, [record.repaysTolls ? 'reimbursements' : 'otherIncome']: amount };
   if (record.category !== 'loan') return NO_PARTS;
   return record.interest === null ? { ...NO_PARTS, unsplitLoan: amount } : { ...NO_PARTS, interest: record.interest };
 }

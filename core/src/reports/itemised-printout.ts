@@ -1,3 +1,4 @@
+import { adjustmentName } from '../adjustments/adjustment';
 import { sortBy, sumOf } from '../collections';
 import { categoryNames } from '../expenses/expense';
 import { type Cell, money, type Printout } from '../exports/printout';
@@ -25,7 +26,7 @@ function describe({ kind, record }: Entry, { trips, guests }: Books): Cell[] {
   const about = trip
     ? [trip.platformName ?? 'Private', guests.get(trip.guestId ?? '')?.name ?? trip.guestName, trip.externalRef]
     : [null, null, null];
-  if (kind === 'adjustments') return ['Adjustment', ...about, record.note];
+  if (kind === 'adjustments') return [adjustmentName(record), ...about, record.note];
   return [record.cancelledAt ? 'Cancelled trip' : 'Trip', ...about, record.notes];
 }
 

@@ -28,7 +28,7 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
   const caveats = caveatsOf(report, writtenMoney(account.currency));
   const turoNotes = [
     TURO_GROSS,
-    'Reimbursements are the tolls, tickets, fuel and charging that Turo’s trip export names. They are not netted against expenses. A trip with no such detail counts as rent.',
+    'Reimbursements are the tolls, tickets, fuel and charging that Turo’s trip export names, and toll repayments entered by hand. They are not netted against expenses. A trip with no such detail counts as rent.',
   ];
   return {
     title: `${title}, ${nameOf(period)}`,

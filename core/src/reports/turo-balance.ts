@@ -1,6 +1,6 @@
 import { memoized, sumOf } from '../collections';
-import { TURO } from '../imports/trip-event';
 import type { Cents } from '../money/cents';
+import { paysOutLedger } from '../payouts/payout';
 import type { Books } from '../records/books';
 import { ALL_TIME, addDays, type Day } from '../time/days';
 import { entriesBehind } from './entries-behind';
@@ -11,7 +11,7 @@ import type { ReportScope } from './scope';
 /** Each pays out all that Turo credited before that day. */
 const payoutDays = memoized((payouts: Books['payouts']) =>
   [...payouts.values()]
-    .filter(({ platformName, externalRef }) => platformName === TURO && !externalRef)
+    .filter(paysOutLedger)
     .map(({ date }) => date)
     .sort(),
 );

@@ -40,10 +40,12 @@ test('a claim follows its trip as that is extended, repaid in part and cancelled
     vehicleId: host.car.id,
     date: '2026-12-06',
     amount: '2',
-    note: 'Tolls repaid',
+    note: 'Venmo from Rosa',
+    repaysTolls: true,
   });
+  host.create('adjustments', { tripId: trip.id, date: '2026-12-06', amount: '1', note: 'Lost toll tag' });
   expect(tollsToClaim(host.books).total).toBe(300);
-  expect([host.byMonth('income'), host.byMonth('expenses')]).toEqual([{ '2026-12': '102.00' }, { '2026-12': '5.00' }]);
+  expect([host.byMonth('income'), host.byMonth('expenses')]).toEqual([{ '2026-12': '103.00' }, { '2026-12': '5.00' }]);
   host.update('trips', trip, { cancelledAt: host.now });
   expect(tollsToClaim(host.books).claims).toEqual([]);
 });

@@ -50,7 +50,7 @@ function tollsDuring(trip: Trip, ofItsCar: Toll[]): Toll[] {
 function reimbursedFor(trip: Trip, adjustments: Adjustment[], paid: Cents): Cents {
   const named = [
     ...trip.breakdown.filter(({ label }) => NAMES_TOLLS.test(label)),
-    ...adjustments.filter(({ note, imported }) => !imported && NAMES_TOLLS.test(note)),
+    ...adjustments.filter(({ repaysTolls }) => repaysTolls),
   ];
   if (named.length > 0) return sumOf(named, ({ amount }) => amount);
   // A ledger does not say what an extra payment is for, but one of the exact sum leaves little doubt.

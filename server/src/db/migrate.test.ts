@@ -25,8 +25,9 @@ const STORED_UNDER_009 = `
     values ('${accountId}', gen_random_uuid(), 1, '${carId}', '2027-01-30T10:00', '2027-02-03T10:00', '2027-01-30T10:00Z',
       '2027-02-03T10:00Z', 460, 60, 'pending', '', 'private', '[]', 0, '[]', false, false, false, now());
   insert into import_events values ('${accountId}', '1', 'Turo', 'a mail', 'payout', now(), now(), '{}', 'mail', false);
-  insert into adjustments (account_id, id, version, vehicle_id, date, amount, note, imported)
-    values ('${accountId}', gen_random_uuid(), 1, '${carId}', '2027-02-10', -25, '', false);
+  insert into adjustments (account_id, id, version, vehicle_id, trip_id, date, amount, note, imported)
+    values ('${accountId}', gen_random_uuid(), 1, '${carId}', null, '2027-02-10', -30, '', false),
+      ('${accountId}', gen_random_uuid(), 1, '${carId}', (select id from trips), '2027-02-10', 5, 'Tolls repaid', false);
   insert into expenses (account_id, id, version, start_date, end_date, amount, category, note)
     values ('${accountId}', gen_random_uuid(), 1, '2027-01-15', '2027-02-14', 310, 'insurance', '')`;
 
@@ -47,6 +48,7 @@ test('an account stored under migration 009 keeps its totals, takes writes and c
     { vehicleId: carId, month: '2027-01', income: 200_00 },
     { vehicleId: carId, month: '2027-02', income: 175_00 },
   ]);
+  expect((await run('select note from adjustments where repays_tolls')).rows).toEqual([{ note: 'Tolls repaid' }]);
 
   const fields = { vehicleId: carId, category: 'fuel', amount: '40.00', startDate: '2027-02-01' };
   await writeAccount(services, accountId, (write) =>

@@ -1,6 +1,8 @@
+import { adjustmentName } from '@fleet/core/adjustments/adjustment';
 import { type ReactNode, useState } from 'react';
 import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
+import { SwitchRow } from '../../ui/form/choice-fields';
 import { DayField } from '../../ui/form/date-fields';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -22,6 +24,8 @@ export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentFor
   });
   const [isTaken, setTaken] = useState((record?.amount ?? 0) < 0);
   const { control } = form;
+  const [tripId, repaysTolls] = form.watch(['tripId', 'repaysTolls']);
+  const title = `${params.id ? 'Edit' : 'New'} ${adjustmentName({ repaysTolls }).toLowerCase()}`;
 
   function turn(direction: (typeof directions)[number]): void {
     if ((direction === 'Taken from you') === isTaken) return;
@@ -31,16 +35,26 @@ export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentFor
   }
 
   return (
-    <FormScreen title={params.id ? 'Edit adjustment' : 'New adjustment'} form={form}>
+    <FormScreen title={title} form={form}>
       <AmountField hero negated={isTaken} autoFocus={!params.id} control={control} name="amount" label="Amount" />
       <Segmented options={directions} value={isTaken ? 'Taken from you' : 'Paid to you'} onChange={turn} />
       <Rows>
-        {!form.watch('tripId') && <CarField control={control} name="vehicleId" label="Car" noCar="Unassigned" />}
+        {tripId ? (
+          <SwitchRow
+            label="Repays tolls"
+            value={repaysTolls}
+            onChange={(value) => form.setValue('repaysTolls', value, { shouldDirty: true })}
+          />
+        ) : (
+          <CarField control={control} name="vehicleId" label="Car" noCar="Unassigned" />
+        )}
         <DayField control={control} name="date" label="Date" />
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       </Rows>
       <Text variant="caption">
-        For income that is not rent by the night, such as a damage payment or a platform’s fine. It counts on one day.
+        {repaysTolls
+          ? 'It lowers what is left to claim on this trip, and counts as a reimbursement.'
+          : 'For income that is not rent by the night, such as a damage payment or a platform’s fine. It counts on one day.'}
       </Text>
       {record && <DeleteButton kind="adjustments" id={record.id} />}
     </FormScreen>

@@ -58,6 +58,7 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
       </Rows>
       {interval && (
         <AlreadyImported
+          control={control}
           costs={costsDue({ amount, category, vehicleId, startDate, until, every: interval }, today)}
           before={record && costsDue({ ...record, every: interval, until: series ? until : record.startDate }, today)}
         />

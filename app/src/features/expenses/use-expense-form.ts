@@ -15,6 +15,7 @@ import { useOnlyCar } from '../vehicles/car-options';
 export interface ExpenseValues extends FieldsOf<'expenses'> {
   every: Interval | null;
   until: string | null;
+  replacesImported: boolean;
   /** For an occurrence of a recurring expense. */
   appliesTo: 'one' | 'later';
 }
@@ -38,6 +39,7 @@ export function useExpenseForm(
       ...startingValues('expenses', record ?? defaults),
       every: series?.every ?? null,
       until: series?.until ?? null,
+      replacesImported: series?.replacesImported ?? true,
       appliesTo: 'one',
     },
   });
@@ -60,7 +62,7 @@ export function useExpenseForm(
       await editor.update('recurringExpenses', series.id, { ...changed, ...schedule, fromOccurrence });
       return id;
     }
-    const { until, ...fields } = changed;
+    const { until, replacesImported, ...fields } = changed;
     if (Object.keys(fields).length > 0) await editor.update('expenses', id, fields);
     if (every && !series) await startSeries(values, every, id);
     return id;

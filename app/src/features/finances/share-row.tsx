@@ -1,3 +1,4 @@
+import { adjustmentName } from '@fleet/core/adjustments/adjustment';
 import type { Share } from '@fleet/core/finances/shares';
 import { partInWords } from '@fleet/core/reports/entry';
 import type { Day } from '@fleet/core/time/days';
@@ -42,7 +43,7 @@ export function ShareRow({ share, namesCar, paidOn }: { share: Share; namesCar: 
     <Row
       icon={Diff}
       tone="accent"
-      title={record.note || 'Adjustment'}
+      title={record.note || adjustmentName(record)}
       subtitle={car}
       trailing={trailing}
       onPress={open || undefined}

@@ -44,6 +44,7 @@ export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactN
         {record && <DayField control={control} name="until" label="Paid off early" optional />}
       </Rows>
       <AlreadyImported
+        control={control}
         costs={costsOf(values, payments)}
         before={record && costsOf(record, paymentsUntilEnd(record, coin))}
       />

@@ -73,7 +73,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
           day.
         </Notice>
       )}
-      <AlreadyImported costs={costsOf(values)} before={record && costsOf(record)} />
+      <AlreadyImported control={control} costs={costsOf(values)} before={record && costsOf(record)} />
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
       {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (
         <Notice tone="accent" icon={Gauge}>

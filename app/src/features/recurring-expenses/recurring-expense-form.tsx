@@ -49,7 +49,7 @@ export function RecurringExpenseForm({ route: { params } }: ScreenProps<'Recurri
         <DayField control={control} name="until" label="Ends" optional />
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       </Rows>
-      {!record && <AlreadyImported costs={costsDue(values, today)} />}
+      {!record && <AlreadyImported control={control} costs={costsDue(values, today)} />}
       {record ? <EndNotice series={record} until={values.until} /> : <StartNotice schedule={values} />}
       {record && record.nextOccurrence > 1 && (
         <Notice tone="info" icon={CalendarClock}>

@@ -21,7 +21,7 @@ export function TripTolls({ trip }: { trip: Trip }): ReactNode {
   const { shown, more } = useShortened(tolls, 5, 'toll');
   if (paid === 0 && reimbursed === 0) return null;
 
-  const defaults = { tripId: trip.id, vehicleId: trip.vehicleId, amount: toClaim, note: 'Tolls repaid' };
+  const defaults = { tripId: trip.id, vehicleId: trip.vehicleId, amount: toClaim, repaysTolls: true };
   // A platform's reimbursement arrives with its next export, so typing it in would count it twice.
   const action = trip.source === 'private' && toClaim > 0 && (
     <TextButton label="Record repayment" onPress={() => navigate('AdjustmentForm', { defaults })} />

@@ -1,3 +1,4 @@
+import { adjustmentName } from '@fleet/core/adjustments/adjustment';
 import { type Trip, tripState } from '@fleet/core/trips/trip';
 import { nightsOf, tripSpread } from '@fleet/core/trips/trip-days';
 import { useNavigation } from '@react-navigation/native';
@@ -87,10 +88,10 @@ export function TripBreakdown({ trip }: { trip: Trip }): ReactNode {
         ))}
       </Rows>
       <Rows>
-        {adjustments.map(({ id, note, date, amount, imported }) => (
+        {adjustments.map(({ id, note, date, amount, imported, repaysTolls }) => (
           <ValueRow
             key={id}
-            label={dotted(note || 'Adjustment', format.day(date))}
+            label={dotted(note || adjustmentName({ repaysTolls }), format.day(date))}
             value={format.money(amount)}
             onPress={imported ? undefined : () => navigate('AdjustmentForm', { id })}
           />

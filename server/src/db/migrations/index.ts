@@ -10,6 +10,7 @@ import { statements } from './009-statements';
 import { spreads } from './010-spreads';
 import { quickerImports } from './011-quicker-imports';
 import { paidMarks } from './012-paid-marks';
+import { repaymentsAndDoubles } from './013-repayments-and-doubles';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-spreads': spreads,
   '011-quicker-imports': quickerImports,
   '012-paid-marks': paidMarks,
+  '013-repayments-and-doubles': repaymentsAndDoubles,
 };

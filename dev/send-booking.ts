@@ -4,7 +4,7 @@ import { dayIn } from '@fleet/core/time/zones';
 import { readAccount, withPolicy } from '@fleet/server/db/scope';
 import { findRecords } from '@fleet/server/records/store';
 import { DEMO_EMAIL } from './demo/accounts';
-import { inventTripMail } from './demo/invent-mail';
+import { inventTripMail } from './invented/mail';
 import { developmentDatabase } from './postgres';
 import { sendMail } from './send-mail';
 import { developmentServices } from './services';

@@ -1,5 +1,5 @@
 import { simpleParser } from 'mailparser';
-import { inventMail } from '../dev/demo/invent-mail';
+import { inventMail } from '../dev/invented/mail';
 import { sendMail } from '../dev/send-mail';
 import { sample } from './server';
 

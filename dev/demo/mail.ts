@@ -8,8 +8,8 @@ import type { Write } from '@fleet/server/records/write';
 import { importLedger } from '@fleet/server/uploads/ledger/import';
 import { isLedgerHeader, readLedger } from '@fleet/server/uploads/ledger/read';
 import { findTable, type Table } from '@fleet/server/uploads/table';
-import { inventLedger } from './invent-ledger';
-import { inventMail, inventPayoutMail, inventTripMail } from './invent-mail';
+import { inventLedger } from '../invented/ledger';
+import { inventMail, inventPayoutMail, inventTripMail } from '../invented/mail';
 
 export async function addMail(write: Write, raw: Promise<Buffer>): Promise<void> {
   await deliver(write, await readMail(await raw, write.account));

@@ -2,9 +2,9 @@ import { addDays } from '@fleet/core/time/days';
 import { dayIn } from '@fleet/core/time/zones';
 import { findRecords } from '@fleet/server/records/store';
 import type { Write } from '@fleet/server/records/write';
+import { inventOilChanges } from '../invented/maintenance';
+import { seededRandom } from '../invented/random';
 import { create } from './create';
-import { inventOilChanges } from './invent-maintenance';
-import { seededRandom } from './random';
 
 /** Every car has a service history, and the White Corolla's oil is due. */
 export async function addDemoMaintenance(write: Write): Promise<void> {

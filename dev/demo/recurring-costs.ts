@@ -3,8 +3,8 @@ import { dayIn } from '@fleet/core/time/zones';
 import { storeImage } from '@fleet/server/receipts/images';
 import { findRecords } from '@fleet/server/records/store';
 import type { Write } from '@fleet/server/records/write';
+import { receiptPicture } from '../invented/receipt-picture';
 import { create } from './create';
-import { receiptPicture } from './receipt-picture';
 
 const loans = {
   'Grey Corolla': { principal: '20500.00', rate: '7.65', months: 60, lender: 'Saguaro Credit Union' },

@@ -3,8 +3,8 @@ import { dayIn } from '@fleet/core/time/zones';
 import { findRecords } from '@fleet/server/records/store';
 import type { Write } from '@fleet/server/records/write';
 import { recognise } from '@fleet/server/uploads/file-kinds';
-import { inventTollStatement } from './invent-statements';
-import { seededRandom } from './random';
+import { seededRandom } from '../invented/random';
+import { inventTollStatement } from '../invented/statements';
 
 /** Imports a toll statement for the account's trips. */
 export async function addDemoTolls(write: Write): Promise<void> {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { receiptPicture } from '../../dev/demo/receipt-picture';
+import { receiptPicture } from '../../dev/invented/receipt-picture';
 import { csv } from '../statements';
 import { testProduct } from './phone';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { inventPayoutMail, inventTripMail } from '../../dev/demo/invent-mail';
+import { inventPayoutMail, inventTripMail } from '../../dev/invented/mail';
 import { hostWithMail, rewrittenMail } from '../sample-mail';
 import { sample } from '../server';
 import { testProduct } from './phone';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { inventTripExport } from '../../dev/demo/invent-trips';
-import { seededRandom } from '../../dev/demo/random';
+import { seededRandom } from '../../dev/invented/random';
+import { inventTripExport } from '../../dev/invented/trips';
 import { someBooks } from '../books';
 import { testProduct } from './phone';
 

@@ -7,7 +7,7 @@ import { inAccount, readAccount } from '@fleet/server/db/scope';
 import { findEncoded } from '@fleet/server/records/store';
 import { discard } from '../../app/src/data/parking';
 import { StorageFailure } from '../../app/src/data/sync-status';
-import { seededRandom } from '../../dev/demo/random';
+import { seededRandom } from '../../dev/invented/random';
 import { flakyPhone, untilIdle } from './flaky-phone';
 import { newJournal } from './journal';
 import { randomEdits, randomExport } from './random-edits';

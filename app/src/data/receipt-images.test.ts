@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { receiptPicture } from '../../../dev/demo/receipt-picture';
+import { receiptPicture } from '../../../dev/invented/receipt-picture';
 import { memoryDevice } from '../../../test/memory-device';
 import { testServer } from '../../../test/server';
 import { folderIn } from './folder';

@@ -66,6 +66,7 @@ test('whatever changes between them, all statements together equal the partnerâ€
   const months = ['2026-12', '2027-01', '2027-03', '2027-04'];
   fc.assert(
     fc.property(anyBooks, anyTerms, fc.tuple(...months.map(() => anyDeeds)), (host, terms, deedsByMonth) => {
+      const [{ currency }] = host.all('accounts');
       host.now = '2027-09-01T12:00:00.000Z';
       const partnerId = host.create('partners', { name: 'Marta', role: 'co-host' }).id;
       for (const { id } of host.all('vehicles').slice(0, 2)) {

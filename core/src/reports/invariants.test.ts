@@ -4,7 +4,7 @@ import { anyBooks, anyDay, anyPeriod, dayByDay } from '../../../test/any-books';
 import { tableIn } from '../../../test/exported-csv';
 import { sumOf } from '../collections';
 import { printoutCsv } from '../exports/csv';
-import { sumShares, totalsOf } from '../finances/shares';
+import { sumShares } from '../finances/shares';
 import { fromDecimal } from '../money/cents';
 import { put, withChanges } from '../records/books';
 import { ALL_TIME, addDays } from '../time/days';
@@ -13,6 +13,7 @@ import { itemisedPrintout } from './itemised-printout';
 import { lines } from './lines';
 import { buildReport } from './report';
 import { summaryPrintout } from './summary-printout';
+import { totalsOf } from './sums';
 import { taxSummaryOf } from './tax-summary';
 
 const anyBasis = fc.constantFrom('earned', 'paid');

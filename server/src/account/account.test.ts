@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { fillDemoFleet } from '../../../dev/demo/fleet';
-import { receiptPicture } from '../../../dev/demo/receipt-picture';
+import { receiptPicture } from '../../../dev/invented/receipt-picture';
 import { hostWithMail, sampleMail } from '../../../test/sample-mail';
 import { testServer } from '../../../test/server';
 import { mailResetCode } from '../auth/reset-codes';

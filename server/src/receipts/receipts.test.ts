@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { itemReference } from '@fleet/core/reports/item-reference';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { receiptPicture } from '../../../dev/demo/receipt-picture';
+import { receiptPicture } from '../../../dev/invented/receipt-picture';
 import { testServer } from '../../../test/server';
 import { inAccount } from '../db/scope';
 

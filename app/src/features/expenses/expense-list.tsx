@@ -5,14 +5,14 @@ import { ofCar } from '@fleet/core/records/indexes';
 import { monthOf } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import Receipt from 'lucide-react-native/icons/receipt';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useRecords } from '../../data/hooks';
 import { AddButton, Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { Inline, Rows, Stack } from '../../ui/layout';
 import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { RecurringCostsRow } from '../recurring-expenses/recurring-costs-row';
 import { ExpenseRow } from './expense-row';
 
@@ -21,23 +21,20 @@ export function ExpenseList({ vehicleId }: { vehicleId: string }): ReactNode {
   const { navigate } = useNavigation();
   const expenses = useRecords('expenses');
   const format = useFormat();
-  const [query, setQuery] = useState('');
   const latestFirst = useMemo(
     () => sortBy(ofCar(expenses, vehicleId), ({ startDate }) => startDate, 'descending'),
     [expenses, vehicleId],
   );
-  const matches = matcherFor(query);
+  const { query, matches, box, noMatch } = useSearch('expenses', latestFirst.length, 1);
   const found = latestFirst.filter(({ category, note, amount }) =>
     matches(categoryNames[category], note, toDecimal(amount)),
   );
   const add = (): void => navigate('ExpenseForm', { defaults: { vehicleId } });
   return (
     <>
-      {latestFirst.length > 0 && (
+      {box && (
         <Inline>
-          <Stack grow>
-            <SearchBox label="Search expenses" value={query} onChange={setQuery} />
-          </Stack>
+          <Stack grow>{box}</Stack>
           <AddButton label="Add expense" onPress={add} />
         </Inline>
       )}
@@ -57,13 +54,11 @@ export function ExpenseList({ vehicleId }: { vehicleId: string }): ReactNode {
         }
         renderItem={(expense) => <ExpenseRow expense={expense} />}
         empty={
-          <EmptyState
-            icon={Receipt}
-            title={query ? 'No expenses match' : 'No expenses yet'}
-            text="Profit is only right when every cost is in."
-          >
-            <Button label="Add an expense" onPress={add} />
-          </EmptyState>
+          noMatch ?? (
+            <EmptyState icon={Receipt} title="No expenses yet" text="Profit is only right when every cost is in.">
+              <Button label="Add an expense" onPress={add} />
+            </EmptyState>
+          )
         }
       />
     </>

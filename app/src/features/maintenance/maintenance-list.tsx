@@ -6,7 +6,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useRecords } from '../../data/hooks';
 import { AddButton, Button } from '../../ui/buttons';
 import { Money } from '../../ui/figures';
@@ -16,7 +16,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { WaitingMark } from '../offline/waiting-mark';
 
@@ -32,16 +32,13 @@ const icons: Record<MaintenanceType, Glyph> = {
 export function MaintenanceList({ vehicleId }: { vehicleId: string }): ReactNode {
   const { navigate } = useNavigation();
   const history = servicesOf({ maintenance: useRecords('maintenance') }, vehicleId);
-  const [query, setQuery] = useState('');
-  const matches = matcherFor(query);
+  const { matches, box, noMatch } = useSearch('records', history.length, 1);
   const log = (): void => navigate('MaintenanceForm', { defaults: { vehicleId } });
   return (
     <>
-      {history.length > 0 && (
+      {box && (
         <Inline>
-          <Stack grow>
-            <SearchBox label="Search maintenance" value={query} onChange={setQuery} />
-          </Stack>
+          <Stack grow>{box}</Stack>
           <AddButton label="Log maintenance" onPress={log} />
         </Inline>
       )}
@@ -51,13 +48,15 @@ export function MaintenanceList({ vehicleId }: { vehicleId: string }): ReactNode
         keyOf={idOf}
         renderItem={(record) => <MaintenanceRow {...record} />}
         empty={
-          <EmptyState
-            icon={Wrench}
-            title={query ? 'No maintenance matches' : 'No maintenance yet'}
-            text="Logging work adds its cost to the expenses, and an oil change resets its reminder."
-          >
-            <Button label="Log maintenance" onPress={log} />
-          </EmptyState>
+          noMatch ?? (
+            <EmptyState
+              icon={Wrench}
+              title="No maintenance yet"
+              text="Logging work adds its cost to the expenses, and an oil change resets its reminder."
+            >
+              <Button label="Log maintenance" onPress={log} />
+            </EmptyState>
+          )
         }
       />
     </>

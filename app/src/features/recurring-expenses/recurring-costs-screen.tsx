@@ -8,7 +8,7 @@ import {
 } from '@fleet/core/recurring-expenses/recurring-costs';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useAccount, useRecord, useRecords } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
@@ -19,24 +19,21 @@ import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { categoryIcons } from '../expenses/expense-row';
 import { WaitingMark } from '../offline/waiting-mark';
 import { useRecurringCosts } from './use-recurring-costs';
 
-const SEARCH_FROM = 9;
-
 export function RecurringCostsScreen({ route: { params }, navigation }: ScreenProps<'RecurringCosts'>): ReactNode {
   const cars = useRecords('vehicles');
   const car = cars.get(params?.vehicleId ?? '');
-  const [query, setQuery] = useState('');
   const { running, ended, perMonth } = useRecurringCosts(params?.vehicleId);
   const forCar = car ? { defaults: { vehicleId: car.id } } : {};
   const addExpense = (): void => navigation.navigate('RecurringExpenseForm', forCar);
   const addLoan = (): void => navigation.navigate('LoanForm', forCar);
   const count = running.length + ended.length;
-  const matches = matcherFor(query);
+  const { query, matches, box, noMatch } = useSearch('recurring costs', count);
 
   function isFound(cost: RecurringCost): boolean {
     const { category, note } = subjectOf(cost);
@@ -54,9 +51,7 @@ export function RecurringCostsScreen({ route: { params }, navigation }: ScreenPr
   );
   return (
     <Screen fixed title="Recurring costs">
-      {(count >= SEARCH_FROM || query !== '') && (
-        <SearchBox label="Search recurring costs" value={query} onChange={setQuery} />
-      )}
+      {box}
       <List
         header={header}
         sections={[{ items: running.filter(isFound) }, { title: 'Ended', items: ended.filter(isFound) }]}
@@ -64,14 +59,16 @@ export function RecurringCostsScreen({ route: { params }, navigation }: ScreenPr
         keyOf={({ record }) => record.id}
         renderItem={(cost) => <CostRow cost={cost} />}
         empty={
-          <EmptyState
-            icon={Repeat}
-            title={query ? 'Nothing matches' : 'Nothing repeats yet'}
-            text="Enter insurance, parking or a loan once, and each payment adds itself on its day."
-          >
-            <Button label="Add a recurring expense" onPress={addExpense} />
-            <Button kind="secondary" label="Add a loan" onPress={addLoan} />
-          </EmptyState>
+          noMatch ?? (
+            <EmptyState
+              icon={Repeat}
+              title="Nothing repeats yet"
+              text="Enter insurance, parking or a loan once, and each payment adds itself on its day."
+            >
+              <Button label="Add a recurring expense" onPress={addExpense} />
+              <Button kind="secondary" label="Add a loan" onPress={addLoan} />
+            </EmptyState>
+          )
         }
       />
     </Screen>

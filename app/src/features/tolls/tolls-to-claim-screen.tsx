@@ -1,7 +1,7 @@
 import { type TripTolls, tollsToClaim } from '@fleet/core/tolls/trip-tolls';
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '../../data/hooks';
 import { Button } from '../../ui/buttons';
 import { Figure, Money } from '../../ui/figures';
@@ -11,28 +11,20 @@ import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { matcherFor, SearchBox } from '../../ui/search';
+import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
-import { useTripNames } from '../trips/trip-names';
+import { useTripNames, wordsOfTrip } from '../trips/trip-names';
 import { CarlessTolls } from './carless-tolls';
 import { useTollAge } from './toll-age';
-
-const SEARCH_FROM = 8;
 
 export function TollsToClaimScreen(): ReactNode {
   const { navigate } = useNavigation();
   const books = useBooks();
   const { vehicles, guests } = books;
-  const [query, setQuery] = useState('');
   const { claims, total } = useMemo(() => tollsToClaim(books), [books]);
-  const matches = matcherFor(query);
+  const { matches, box, noMatch } = useSearch('trips', claims.length);
   const found = claims.filter(({ trip }) =>
-    matches(
-      trip.guestName,
-      trip.externalRef,
-      guests.get(trip.guestId ?? '')?.name,
-      vehicles.get(trip.vehicleId ?? '')?.name,
-    ),
+    matches(vehicles.get(trip.vehicleId ?? '')?.name, ...wordsOfTrip(trip, guests)),
   );
 
   if (claims.length === 0)
@@ -57,9 +49,7 @@ export function TollsToClaimScreen(): ReactNode {
         </Text>
       </Card>
       <CarlessTolls />
-      {(claims.length >= SEARCH_FROM || query !== '') && (
-        <SearchBox label="Search guest, car or reservation" value={query} onChange={setQuery} />
-      )}
+      {box}
     </>
   );
   return (
@@ -70,11 +60,7 @@ export function TollsToClaimScreen(): ReactNode {
         inSight={7}
         keyOf={({ trip }) => trip.id}
         renderItem={(claim) => <ClaimRow {...claim} />}
-        empty={
-          <Text color="muted" align="center">
-            Nothing matches.
-          </Text>
-        }
+        empty={noMatch}
       />
     </Screen>
   );

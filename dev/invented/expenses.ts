@@ -4,7 +4,7 @@ import { type Cents, toDecimal } from '@fleet/core/money/cents';
 import { addDays, type Day, monthOf, monthPeriod, monthsOf, type Period } from '@fleet/core/time/days';
 import type { Random } from './random';
 
-export function anExpense(
+function anExpense(
   vehicleId: string | null,
   category: Category,
   amount: Cents,

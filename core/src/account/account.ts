@@ -3,7 +3,7 @@ import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 import { isTimeZone } from '../time/zones';
 
-export const currencyCode = z
+const currencyCode = z
   .string()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as USD');

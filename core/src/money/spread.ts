@@ -28,7 +28,7 @@ export function daysWithin(spread: Spread, period: Period): number {
   return Math.max(0, Math.min(first + spread.days, dayNumber(period.to) + 1) - Math.max(first, dayNumber(period.from)));
 }
 
-export function lastDayOf(spread: Spread): Day {
+function lastDayOf(spread: Spread): Day {
   return addDays(spread.firstDay, spread.days - 1);
 }
 

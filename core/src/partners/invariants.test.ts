@@ -66,7 +66,6 @@ test('whatever changes between them, all statements together equal the partnerâ€
   const months = ['2026-12', '2027-01', '2027-03', '2027-04'];
   fc.assert(
     fc.property(anyBooks, anyTerms, fc.tuple(...months.map(() => anyDeeds)), (host, terms, deedsByMonth) => {
-      const [{ currency }] = host.all('accounts');
       host.now = '2027-09-01T12:00:00.000Z';
       const partnerId = host.create('partners', { name: 'Marta', role: 'co-host' }).id;
       for (const { id } of host.all('vehicles').slice(0, 2)) {
@@ -75,10 +74,10 @@ test('whatever changes between them, all statements together equal the partnerâ€
       host.create('partnerStatements', { partnerId, month: '2026-11' });
 
       for (const [at, month] of months.entries()) {
-        for (const { deed, pick, ...values } of payableIn(host.account.currency, deedsByMonth[at])) {
+        for (const { deed, pick, ...values } of deedsByMonth[at]) {
           const any = (kind) => host.all(kind)[pick % host.all(kind).length] ?? { id: partnerId };
           try {
-            deed({ host, any, partnerId, ...values });
+            deed({ host, any, partnerId, ...payableIn(host.account.currency, values) });
           } catch (error) {
             if (!(error instanceof Refusal)) throw error;
           }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
 
-export const vehicleStatuses = ['active', 'in_maintenance', 'inactive'] as const;
+const vehicleStatuses = ['active', 'in_maintenance', 'inactive'] as const;
 export const usualOilInterval = { km: 8000, mi: 5000 } as const;
 
 const NOT_A_YEAR = 'Enter a year, such as 2021';

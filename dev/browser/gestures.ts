@@ -38,13 +38,12 @@ const inWords = (date: string, options: Intl.DateTimeFormatOptions): string =>
 // Sheets come last in the page, so the last match is the one on top.
 const onTop = (locator: Locator): Locator => locator.filter({ visible: true }).last();
 
-/** `pressMs` is how long the finger stays down. */
-export function gestures(page: Page, pressMs = 0): Phone {
+export function gestures(page: Page, press = (control: Locator): Promise<void> => control.click()): Phone {
   const phone: Phone = {
     page,
     find: (name, role) => onTop(role ? page.getByRole(role, { name: startingWith(name) }) : page.getByText(name)),
-    tap: (name, role = 'button') => phone.find(name, role).click({ delay: pressMs }),
-    tapFirst: (name) => page.getByRole('button', { name }).first().click({ delay: pressMs }),
+    tap: (name, role = 'button') => press(phone.find(name, role)),
+    tapFirst: (name) => press(page.getByRole('button', { name }).first()),
     tab: (name) => phone.tap(name, 'tab'),
     type: (label, text) =>
       onTop(page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'))).fill(text),

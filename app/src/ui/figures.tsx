@@ -69,7 +69,7 @@ export function Figure({ label, value, variant = 'amount', dot, onPress }: Figur
   );
 }
 
-const heightOf = styleFor([4, 8], (height) => ({ height }));
+const heightOf = styleFor([4, 6, 8], (height) => ({ height }));
 
 /** Coloured lengths in proportion. It is a picture only: the figures always stand beside it. */
 export function Meter({

@@ -7,7 +7,7 @@ import { edgeOf, fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DAY_WIDTH, GRID_WIDTH, NAME_WIDTH, xOf } from './geometry';
-import { useDrawnDayNumbers, type Viewport } from './use-viewport';
+import { useDrawnDays, type Viewport } from './use-viewport';
 
 export function DateStrip({ viewport }: { viewport: Viewport }): ReactNode {
   const { scrollX } = viewport;
@@ -25,7 +25,7 @@ export function DateStrip({ viewport }: { viewport: Viewport }): ReactNode {
 
 function DateLabels({ viewport }: { viewport: Viewport }): ReactNode {
   const today = dayNumber(useToday());
-  return useDrawnDayNumbers(viewport).map((day) => <DateLabel key={day} number={day} isToday={day === today} />);
+  return useDrawnDays(viewport).map(({ slot, day }) => <DateLabel key={slot} number={day} isToday={day === today} />);
 }
 
 const DateLabel = memo(function DateLabel({ number, isToday }: { number: number; isToday: boolean }): ReactNode {

@@ -10,7 +10,7 @@ import { GRID_WIDTH, NAME_WIDTH, ROW_HEIGHT, xOf } from './geometry';
 import { RowDays, type RowProps } from './row-days';
 import { RowName } from './row-name';
 import type { CalendarRow } from './use-calendar-rows';
-import { useDrawnDayNumbers, useSight, type Viewport } from './use-viewport';
+import { useDrawnDays, useSight, type Viewport } from './use-viewport';
 
 interface Props {
   rows: CalendarRow[];
@@ -66,7 +66,7 @@ function DrawnRows({ part: Part, rows, viewport }: Props & { part: ComponentType
 }
 
 function DayLines({ viewport }: { viewport: Viewport }): ReactNode {
-  return useDrawnDayNumbers(viewport).map((day) => <DayLine key={day} day={day} />);
+  return useDrawnDays(viewport).map(({ slot, day }) => <DayLine key={slot} day={day} />);
 }
 
 const DayLine = memo(function DayLine({ day }: { day: number }): ReactNode {

@@ -112,7 +112,12 @@ export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Pie
   return useStore(sight, useShallow(pick));
 }
 
-export function useDrawnDayNumbers(viewport: Viewport): number[] {
-  const { first, end } = useSight(viewport, ({ firstDay, endDay }) => ({ first: firstDay, end: endDay }));
-  return Array.from({ length: end - first }, (_, at) => first + at);
+/** A day that comes into sight gets the slot of the one that leaves, so its views are moved and not made anew. */
+export function useDrawnDays(viewport: Viewport): { slot: number; day: number }[] {
+  const first = useSight(viewport, ({ firstDay }) => firstDay);
+  const count = useSight(viewport, ({ firstDay, endDay }) => endDay - firstDay);
+  return Array.from({ length: count }, (_, slot) => ({
+    slot,
+    day: first + ((slot - (first % count) + count) % count),
+  }));
 }

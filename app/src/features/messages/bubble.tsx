@@ -30,7 +30,7 @@ export function Bubble({ message }: { message: Message }): ReactNode {
       </Inline>
       <Stack gap={8} style={[styles.bubble, fillOf(isOwn ? theme.accent : theme.card)]}>
         {topic ? <Text variant="strong">{topic}</Text> : null}
-        <Text selectable color={isOwn ? 'card' : 'ink'} style={styles.body}>
+        <Text selectable color={isOwn ? 'card' : 'ink'}>
           {body}
         </Text>
         {link && <AnswerLink {...link} />}
@@ -62,5 +62,4 @@ function Related({ titles }: { titles: string[] }): ReactNode {
 
 const styles = StyleSheet.create({
   bubble: { maxWidth: '88%', borderRadius: size.radius, paddingHorizontal: 14, paddingVertical: 11 },
-  body: { lineHeight: 21 },
 });

@@ -14,7 +14,7 @@ import { useFormat } from '../../ui/format';
 import { Inline, Rows, SectionTitle } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
-import { OutOfSight } from '../../ui/out-of-sight';
+import { useIsOnScreen } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { TotalsCard } from '../finances/totals-card';
@@ -43,7 +43,7 @@ export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(s
       <Overview report={report} />
       <Caveats report={report} />
       {!isEmpty && <Lines title="Income by kind" report={report} side="income" />}
-      <OutOfSight>{!isEmpty && <Lines title="Expenses by category" report={report} side="expenses" />}</OutOfSight>
+      {!isEmpty && <Lines title="Expenses by category" report={report} side="expenses" />}
     </>
   );
   return (
@@ -99,14 +99,17 @@ function Overview({ report }: { report: Report }): ReactNode {
   );
 }
 
+const LINES_IN_SIGHT = 3;
+
 function Lines({ title, report, side }: { title: string; report: Report; side: 'income' | 'expenses' }): ReactNode {
   const open = useOpenTotal(report);
-  if (report[side].length === 0) return null;
+  const shown = report[side].slice(0, useIsOnScreen() ? undefined : LINES_IN_SIGHT);
+  if (shown.length === 0) return null;
   return (
     <>
       <SectionTitle title={title} />
       <Rows>
-        {report[side].map(({ key, name, ...amounts }) => (
+        {shown.map(({ key, name, ...amounts }) => (
           <Row
             key={key}
             title={name}

@@ -86,6 +86,20 @@ test('a message written offline is marked Not sent, and is answered once there i
   await phone.sees('Fleet', 'heading');
 });
 
+test('a long thread opens at its end, with the rest one tap away', async () => {
+  const host = await server.newHost();
+  await host.post('/messages', { handTo: 'person' });
+  for (let number = 1; number <= 12; number++)
+    await host.post('/messages', { body: `Note ${number}.${'\nMore'.repeat(8)}` });
+  const phone = await openPhone(host);
+  await openMessages(phone);
+  await expect.poll(async () => (await phone.find('Note 12.').boundingBox()).y).toBeLessThan(700);
+  expect(await phone.find('Note 1.').count()).toBe(0);
+
+  await phone.tap('Earlier messages');
+  await phone.sees('Note 1.');
+});
+
 test('each screen that an article names opens from an answer', async () => {
   const host = await server.newHost();
   const phone = await openPhone(host);

@@ -76,4 +76,8 @@ export function ChoiceGrid({
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 }, grid: { padding: 6 }, cell: { flex: 1, borderRadius: 11 } });
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  grid: { padding: 6 },
+  cell: { flex: 1, borderRadius: 11, paddingHorizontal: 4 },
+});

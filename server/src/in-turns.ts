@@ -25,15 +25,3 @@ export async function groupInTurns<Item, Key>(items: Item[], keyOf: (item: Item)
   await inTurns(items, (item) => groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]));
   return groups;
 }
-
-/** Makes a queue, in which each piece of work starts when the one before it has ended. */
-export function oneAtATime(): <Result>(work: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
-    last = result.then(ignore, ignore);
-    return result;
-  };
-}
-
-const ignore = (): void => {};

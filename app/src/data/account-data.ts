@@ -1,4 +1,5 @@
 import type { Edit } from '@fleet/core/edits/edit';
+import { oneAtATime } from '@fleet/core/one-at-a-time';
 import type { Books } from '@fleet/core/records/books';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -9,7 +10,6 @@ import { enqueue } from './enqueue';
 import { exchange } from './exchange';
 import { folderIn } from './folder';
 import { NoAnswer, type Send } from './http';
-import { oneAtATime } from './one-at-a-time';
 import { type Outbox, openOutbox } from './outbox';
 import { sortOut } from './parking';
 import { openReceiptImages, type ReceiptImages } from './receipt-images';

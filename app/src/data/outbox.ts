@@ -1,8 +1,8 @@
 import type { Edit } from '@fleet/core/edits/edit';
+import { oneAtATime } from '@fleet/core/one-at-a-time';
 import type { Instant } from '@fleet/core/time/zones';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../device/device';
-import { oneAtATime } from './one-at-a-time';
 
 /** An edit that the phone's copy does not show yet. Every later release must be able to read these. */
 export interface OutboxEntry {

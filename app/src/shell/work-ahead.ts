@@ -20,8 +20,9 @@ const CARS_AT_A_TIME = 10;
 // All of this is `memoized`, so after an edit only what it touched takes any time.
 function workOut(cars: Vehicle[], books: Books, currency: string): void {
   for (const car of cars) {
-    occupancyOf(carBooks(books, car), period, currency);
-    entriesByDayPaid(carBooks(books, car), period);
+    const own = carBooks(books, car);
+    occupancyOf(own, period, currency);
+    entriesByDayPaid(own, period);
     mileageHistory(car, books);
     claimsOfCar(books, car.id);
     spansOfCar(books, car);

@@ -1,3 +1,5 @@
+import { cached } from '../collections';
+
 /** Hundredths of the account's currency, always whole. */
 export type Cents = number;
 
@@ -24,17 +26,10 @@ export function toDecimal(amount: Cents): string {
   return `${amount < 0 ? '-' : ''}${(Math.abs(amount) - cents) / 100}${cents < 10 ? '.0' : '.'}${cents}`;
 }
 
-const coins = new Map<string, Cents>();
-
 /** The smallest amount a currency can pay: a cent for dollars, a whole unit for yen. */
-export function smallestCoin(currency: string): Cents {
-  let coin = coins.get(currency);
-  if (coin === undefined) {
-    const { maximumFractionDigits } = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions();
-    coin = maximumFractionDigits === 0 ? 100 : 1;
-    coins.set(currency, coin);
-  }
-  return coin;
-}
+export const smallestCoin = cached((currency: string): Cents => {
+  const { maximumFractionDigits } = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions();
+  return maximumFractionDigits === 0 ? 100 : 1;
+});
 
 export const isInWholeCoins = (amount: Cents, currency: string): boolean => amount % smallestCoin(currency) === 0;

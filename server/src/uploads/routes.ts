@@ -7,11 +7,11 @@ import {
   uploadOptions,
 } from '@fleet/core/imports/upload';
 import { type UploadReport, uploadReport } from '@fleet/core/imports/upload-report';
+import { oneAtATime } from '@fleet/core/one-at-a-time';
 import { put } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import { createRoutes, describe, queryOf, type RequestContext, reading, writing } from '../http/routes';
 import { sizeLimit } from '../http/size-limit';
-import { oneAtATime } from '../in-turns';
 import { accountOf, saveChanges } from '../records/store';
 import { type Write, writeAccount } from '../records/write';
 import { cutOffRow } from './cut-off';

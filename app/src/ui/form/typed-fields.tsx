@@ -1,4 +1,4 @@
-import { DECIMAL, fromDecimal, smallestCoin, toDecimal } from '@fleet/core/money/cents';
+import { DECIMAL, fromDecimal, isInWholeCoins, toDecimal } from '@fleet/core/money/cents';
 import { readAmount } from '@fleet/core/money/read-amount';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
@@ -75,7 +75,7 @@ export function AmountField<Values extends FieldValues>({
 }: NumberProps<Values> & AmountProps): ReactNode {
   const signed = (amount: number): number => (negated ? 0 - amount : amount);
   const format = useFormat();
-  const coin = smallestCoin(useAccount().currency);
+  const { currency } = useAccount();
 
   /** As money is shown elsewhere, provided that the host could edit that text and have it read back. */
   function write(amount: number): string {
@@ -91,7 +91,7 @@ export function AmountField<Values extends FieldValues>({
       read(text) {
         const reading = readAmount(text, format.decimalMark);
         if ('problem' in reading) return reading.problem;
-        return reading.amount % coin === 0 ? signed(reading.amount) : 'Enter a whole amount';
+        return isInWholeCoins(reading.amount, currency) ? signed(reading.amount) : 'Enter a whole amount';
       },
     },
   );

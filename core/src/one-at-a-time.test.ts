@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { oneAtATime } from './in-turns';
+import { oneAtATime } from './one-at-a-time';
 
 test('queued work starts when the one before has ended, even if that failed', async () => {
   const queue = oneAtATime();

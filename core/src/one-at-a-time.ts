@@ -3,7 +3,10 @@ export function oneAtATime(): <Result>(work: () => Promise<Result>) => Promise<R
   let last: Promise<unknown> = Promise.resolve();
   return (work) => {
     const result = last.then(work);
-    last = result.catch(() => {});
+    // The queue must not keep a result, which can be large.
+    last = result.then(ignore, ignore);
     return result;
   };
 }
+
+const ignore = (): void => {};

@@ -12,8 +12,8 @@ export function* appended(message: DraftOf<'messages'>, { account, now }: EditCo
   const thread = (yield* findById('threads', id)) ?? threads.record.parse({ id });
   const position = thread.messageCount + 1;
   const escalated = message.handTo ? message.handTo === 'person' : thread.escalated;
-  // Writing again does not send a host to the back of the queue.
-  const waitingSince = escalated && message.sender === 'host' ? (thread.waitingSince ?? now) : null;
+  // A host's message preserves `waitingSince`. Only the server sets it, because `now` can come from the phone's clock.
+  const waitingSince = escalated && message.sender === 'host' ? thread.waitingSince : null;
   return [
     put('messages', { ...message, position, escalated, sentAt: now }),
     put('threads', { ...thread, hostEmail: account.email, messageCount: position, escalated, waitingSince }),

@@ -17,7 +17,7 @@ export const threads = defineKind({
     hostEmail: z.string().default(''),
     messageCount: z.int().default(0),
     escalated: z.boolean().default(false),
-    /** Since when the host has waited for a person's reply. */
+    /** When the server received the oldest escalated message that no agent has answered. Orders the support queue. */
     waitingSince: field.optionalInstant,
   },
   derived: {},

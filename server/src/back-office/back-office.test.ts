@@ -5,6 +5,7 @@ import { newAgent } from '../../../test/agent';
 import { testServer } from '../../../test/server';
 import { withPolicy } from '../db/scope';
 import { removeAgent } from './agents';
+import { queueOf } from './conversations';
 
 const server = testServer();
 
@@ -46,6 +47,28 @@ test('the queue holds only escalated threads, longest waiting first, and answere
 
   expect((await agent.read('')).match(/\w+@example\.com/g)).toEqual([first.email, second.email, answered.email]);
   expect((await agent.open(`/threads/${content.id}`)).status).toBe(404);
+});
+
+test('an earlier Made-At header does not move a thread up the queue', async () => {
+  const firstHost = await waitingHost();
+  const secondHost = await server.newHost();
+  await secondHost.send('POST', '/messages', { handTo: 'person' }, { 'Made-At': '2020-01-01T00:00:00.000Z' });
+  const agent = await signedInAgent();
+
+  const expectedEmails = [firstHost.email, secondHost.email];
+  const queuedEmails = (await agent.read('')).match(/\w+@example\.com/g);
+  expect(queuedEmails.filter((email) => expectedEmails.includes(email))).toEqual(expectedEmails);
+});
+
+test('a host’s message after an agent’s reply queues the thread again at the server’s time', async () => {
+  const host = await waitingHost();
+  const agent = await signedInAgent();
+  await agent.reply(host, { body: 'Yes' });
+  const timeBeforeRequest = Date.parse(server.now());
+  await host.send('POST', '/messages', { body: 'One more thing' }, { 'Made-At': '2020-01-01T00:00:00.000Z' });
+
+  const thread = (await queueOf(server.services, agent)).find(({ accountId }) => accountId === host.id);
+  expect(Date.parse(thread.waitingSince)).toBeGreaterThanOrEqual(timeBeforeRequest);
 });
 
 test('PostgreSQL shows an agent the escalated messages, and no car, figure or other row of any account', async () => {

@@ -13,6 +13,7 @@ import { findEncoded } from '../records/store';
 import { shown, shownSchema, type View } from '../records/view';
 import type { Write } from '../records/write';
 import { appendMessage } from './append';
+import { enqueueThread } from './enqueue-thread';
 
 const view: View<'messages'> = {
   shape: { status: z.literal('sent').describe('A message is queued or failed only while it is on the phone.') },
@@ -51,7 +52,8 @@ messageRoutes.post('/messages', async (c) => {
   const answer = body ? await answerOrApology(c, body) : undefined;
   async function afterwards(write: Write): Promise<void> {
     const [message] = await findEncoded(write, 'messages', { id });
-    if (answer && !message?.escalated) await appendMessage(write, { sender: 'assistant', ...answer });
+    if (message?.escalated) await enqueueThread(write);
+    else if (answer) await appendMessage(write, { sender: 'assistant', ...answer });
   }
   return c.json(await saveRecord(c, { action: 'create', kind: 'messages', id }, { view, afterwards }), 201);
 });

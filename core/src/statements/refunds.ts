@@ -4,7 +4,7 @@ import { daysBetween } from '../time/days';
 import { merchantOf } from './descriptions';
 
 const REFUND_WORDS = /\b(refund|return|reversal)\b/gi;
-const REFUND_DAYS = 60;
+export const REFUND_DAYS = 60;
 
 export const saysRefund = (description: string): boolean => description.search(REFUND_WORDS) >= 0;
 

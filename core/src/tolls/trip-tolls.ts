@@ -34,7 +34,7 @@ const tollsAmong = memoized((expenses: Expense[]) => {
   const tolls: Toll[] = [];
   for (const { id, vehicleId, category, startDate, tollAt, amount, note } of expenses) {
     // The day is the expense's own, which the host may have corrected.
-    if (tollAt && category === 'tolls')
+    if (tollAt && category === 'tolls' && amount > 0)
       tolls.push({ id, vehicleId, at: startDate + tollAt.slice(10), amount, place: note });
   }
   return sortBy(tolls, ({ at }) => at);

@@ -3,6 +3,7 @@ import type { Cents } from '@fleet/core/money/cents';
 import { readAmount } from '@fleet/core/money/read-amount';
 import { guessCategory, isOwnTransfer } from '@fleet/core/statements/descriptions';
 import { type Layout, type Role, rolesOf, type StatementKind } from '@fleet/core/statements/layout';
+import { describesReversal } from '@fleet/core/tolls/reversals';
 import { columnKey } from '../uploads/table';
 import { readWrittenTime } from '../uploads/written-time';
 import { guessKind, titlesOf } from './column-titles';
@@ -35,7 +36,7 @@ export function guessLayout(header: string[], sample: Sample, set: Partial<Layou
   const kind = set.kind ?? guessKind(keys);
   const known = Object.entries(set.columns ?? guessColumns(kind, keys, sample));
   const columns = Object.fromEntries(known.filter(([role]) => rolesOf(kind).includes(role as Role)));
-  const spending = set.spending ?? guessSpending(columns, sample, keys);
+  const spending = set.spending ?? guessSpending({ kind, columns }, sample, keys);
   return { kind, columns, spending, platformName: set.platformName ?? null };
 }
 
@@ -73,10 +74,15 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
 }
 
 /** Most rows are spending, and a row whose words say which way the money went counts for more. */
-function guessSpending(columns: Layout['columns'], sample: Sample, keys: string[]): Layout['spending'] {
+function guessSpending(
+  { kind, columns }: Pick<Layout, 'kind' | 'columns'>,
+  sample: Sample,
+  keys: string[],
+): Layout['spending'] {
   const votes = sample.map((cells) => {
     const description = cells[columns.description ?? -1] ?? '';
     const sign = Math.sign(amountIn(cells[columns.amount ?? -1]) ?? 0);
+    if (kind === 'toll_statement' && describesReversal(description)) return { sign: -sign, isSure: true };
     if (columns.moneyIn !== undefined || cells[columns.car ?? -1]) return { sign, isSure: true };
     if (COMES_IN.test(description)) return { sign: -sign, isSure: true };
     return { sign: isOwnTransfer(description) ? 0 : sign, isSure: Boolean(guessCategory(description)) };

@@ -12,6 +12,7 @@ import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
+import { classifyTollLine } from './toll-rows';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
@@ -39,7 +40,7 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   const known = await expensesAround(scope, proposed);
   const rows = await besideTheBooks(proposed, known, planning);
   return {
-    rows: layout.kind === 'bank_statement' ? await withRefunds(rows, known, planning) : rows,
+    rows: layout.kind === 'expense_sheet' ? rows : await withRefunds(rows, known, planning),
     save: (write, ticked) => saveExpenses(write, ticked, layout.kind),
   };
 }
@@ -48,11 +49,10 @@ const unticked = (row: PlannedRow, standing: Standing): PlannedRow => ({ ...row,
 
 /** What a row is, going by its own cells. */
 function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
-  const { amount, description, car, status, category: written } = row.line;
+  const { amount, description, status, category: written } = row.line;
   if (kind === 'toll_statement') {
-    const isTopUp = !car && (amount < 0 || /payment|replenish|top.?up|refill/i.test(description));
-    if (isTopUp) return unticked(row, 'top_up');
-    return amount > 0 ? { ...row, category: 'tolls' } : unticked(row, 'money_in');
+    const standing = classifyTollLine(row.line);
+    return standing === 'new' ? { ...row, category: 'tolls' } : unticked(row, standing);
   }
   if (isOwnTransfer(description)) return unticked(row, 'transfer');
   if (amount < 0) return unticked(row, 'money_in');

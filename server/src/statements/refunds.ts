@@ -1,3 +1,4 @@
+import type { Charge } from '@fleet/core/expenses/same-charge';
 import { toDecimal } from '@fleet/core/money/cents';
 import { NOTE_LIMIT } from '@fleet/core/records/fields';
 import { purchaseBehind, type Sale, saysRefund, sellerOf } from '@fleet/core/statements/refunds';
@@ -7,37 +8,56 @@ import { applyEdit, type Write } from '../records/write';
 import { expenseLabel, type KnownExpense } from './known-expenses';
 import { recall, remember } from './memory';
 import type { PlannedRow, Planning } from './plan';
+import { createTollMatcher } from './toll-rows';
 
-interface Purchase extends Sale, Pick<KnownExpense, 'category'> {
+/** An expense that a refund can reduce. */
+export interface Refundable extends Charge, Pick<KnownExpense, 'category'> {
   /** An expense that is already there, or the row of this file that adds it. */
   target: Pick<PlannedRow, 'recordId' | 'refundOf'>;
   isTyped: boolean;
 }
 
-/** Marks the money in that pays back a purchase, among these rows or the expenses already there. */
+/** Returns the purchase that `row` refunds, if any. Only a confident match is ticked by default. */
+export type RefundMatcher = (row: PlannedRow) => { purchase: Refundable; isConfident: boolean } | undefined;
+
+type Purchase = Refundable & Sale;
+
+const isCredit = ({ standing }: PlannedRow): boolean => standing === 'money_in' || standing === 'top_up';
+
+/** Marks each credit in `rows` that refunds a purchase or a toll, in `rows` or in the `known` expenses. */
 export async function withRefunds(
   rows: PlannedRow[],
   known: KnownExpense[],
-  { scope }: Planning,
+  { scope, layout }: Planning,
 ): Promise<PlannedRow[]> {
-  const keys = rows.flatMap(({ standing, key }) => (standing === 'money_in' ? key : []));
+  const keys = rows.filter(isCredit).map(({ key }) => key);
   if (keys.length === 0) return rows;
   const taken = await recall(scope, 'refund', keys);
   const offered = await recall(scope, 'row', keys);
-  const purchases = await groupInTurns(await purchasesAmong(rows, known), ({ seller }) => seller[0]);
+  const createMatcher = layout.kind === 'toll_statement' ? createTollMatcher : createPurchaseMatcher;
+  const matchRefund = await createMatcher(rows, known);
 
   return inTurns(rows, (row): PlannedRow => {
-    if (row.standing !== 'money_in') return row;
+    if (!isCredit(row)) return row;
     if (taken.has(row.key)) return { ...row, standing: 'imported' };
-    const seller = sellerOf(row.description);
-    const purchase = purchaseBehind({ ...row, seller }, purchases.get(seller[0]) ?? []);
-    if (!purchase) return row;
+    const refundMatch = matchRefund(row);
+    if (!refundMatch) return row;
+    const { purchase, isConfident } = refundMatch;
     // A second refund can only take what this one leaves.
     purchase.amount -= row.amount;
-    const ticked = saysRefund(row.description) && !purchase.isTyped && !offered.has(row.key);
+    const ticked = isConfident && !purchase.isTyped && !offered.has(row.key);
     const match = { date: purchase.date, label: expenseLabel(purchase) };
     return { ...row, ...purchase.target, standing: 'refund', ticked, match };
   });
+}
+
+async function createPurchaseMatcher(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundMatcher> {
+  const purchases = await groupInTurns(await purchasesAmong(rows, expenses), ({ seller }) => seller[0]);
+  return (row) => {
+    const seller = sellerOf(row.description);
+    const purchase = purchaseBehind({ ...row, seller }, purchases.get(seller[0]) ?? []);
+    return purchase && { purchase, isConfident: saysRefund(row.description) };
+  };
 }
 
 async function purchasesAmong(rows: PlannedRow[], known: KnownExpense[]): Promise<Purchase[]> {

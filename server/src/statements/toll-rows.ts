@@ -1,0 +1,88 @@
+import { comparable } from '@fleet/core/imports/car-reference';
+import type { Standing } from '@fleet/core/statements/report';
+import { describesReversal, findReversedToll, type TollTransaction } from '@fleet/core/tolls/reversals';
+import { inTurns } from '../in-turns';
+import type { KnownExpense } from './known-expenses';
+import type { PlannedRow } from './plan';
+import type { Line } from './read-line';
+import type { Refundable, RefundMatcher } from './refunds';
+
+const TOP_UP_PATTERN = /replenish|top.?up|refill|reload/i;
+/** Ambiguous: it also matches a toll that is described as “Toll payment”. */
+const PAYMENT_PATTERN = /payment/i;
+
+/** Classifies a line of a toll statement by its own cells. A `money_in` line may be a reversal. */
+export function classifyTollLine({ amount, description, car }: Line): Standing {
+  if (TOP_UP_PATTERN.test(description)) return 'top_up';
+  if (!car && PAYMENT_PATTERN.test(description)) return 'top_up';
+  if (amount > 0) return 'new';
+  if (amount === 0 || describesReversal(description)) return 'money_in';
+  return !car || PAYMENT_PATTERN.test(description) ? 'top_up' : 'money_in';
+}
+
+interface RefundableToll extends Refundable, TollTransaction {
+  vehicleId: string | null;
+  /** The normalized tag or plate, which identifies the car of a toll that has no `vehicleId`. */
+  carKey: string;
+}
+
+const getCarKey = (car: string): string => comparable(car).replace(/^0+/, '');
+
+/** Creates the matcher that links a credit to a toll among `rows` or `expenses`. */
+export async function createTollMatcher(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundMatcher> {
+  const tolls = await listRefundableTolls(rows, expenses);
+  const fileNamesCars = rows.some(({ line }) => line.car);
+
+  function listCandidates({ line, standing, vehicleId, amount }: PlannedRow): RefundableToll[] {
+    // If no row names a car, `classifyTollLine` cannot distinguish an unlabelled reversal from a top-up.
+    if (standing === 'top_up')
+      return fileNamesCars ? [] : tolls.filter((toll) => toll.description === line.description);
+    if (standing !== 'money_in' || amount === 0) return [];
+    if (!line.car) return fileNamesCars ? tolls.filter((toll) => toll.amount === amount) : tolls;
+    const carKey = getCarKey(line.car);
+    return tolls.filter((toll) => toll.carKey === carKey || (vehicleId !== null && toll.vehicleId === vehicleId));
+  }
+
+  return (row) => {
+    const match = findReversedToll({ ...row, time: row.line.start }, listCandidates(row));
+    if (!match) return undefined;
+    const { toll, isConfident } = match;
+    if (row.standing !== 'top_up') return { purchase: toll, isConfident };
+    // A top-up can have a toll's description and amount, so the row is ticked only if it also has the toll's time.
+    return isConfident ? { purchase: toll, isConfident: toll.time === row.line.start } : undefined;
+  };
+}
+
+async function listRefundableTolls(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundableToll[]> {
+  const linesByExpenseId = new Map(
+    rows.filter(({ category }) => category === 'tolls').map(({ recordId, line }) => [recordId, line]),
+  );
+  // A `tolls` expense with neither `tollAt` nor a matching toll row may be a top-up.
+  const tollExpenses = expenses.filter(({ id, tollAt }) => tollAt || linesByExpenseId.has(id));
+  const storedTolls = await inTurns(tollExpenses, (expense): RefundableToll => {
+    const line = linesByExpenseId.get(expense.id);
+    // The note of an imported toll holds its plaza and then, if it has no car, its tag or plate.
+    const [plaza = '', car = plaza] = expense.note.split(' · ');
+    return {
+      ...expense,
+      date: expense.startDate,
+      time: expense.tollAt ?? line?.start ?? expense.startDate,
+      description: line?.description ?? plaza,
+      carKey: getCarKey(line?.car ?? car),
+      target: { recordId: expense.id },
+      isTyped: !expense.statementKey,
+    };
+  });
+  const addableRows = rows.filter(({ standing }) => standing === 'new' || standing === 'left_out');
+  const newTolls = await inTurns(
+    addableRows,
+    (row): RefundableToll => ({
+      ...row,
+      time: row.line.start,
+      carKey: getCarKey(row.line.car),
+      target: { refundOf: row.row },
+      isTyped: false,
+    }),
+  );
+  return [...storedTolls, ...newTolls];
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AMOUNT_LIMIT, DECIMAL, fromDecimal, toDecimal } from '../money/cents';
 import { ALL_TIME } from '../time/days';
-import { instantOf } from '../time/zones';
+import { type Instant, instantOf } from '../time/zones';
 
 // Parsing turns the form used in JSON and PostgreSQL into the one used in code; encoding turns it back.
 
@@ -64,13 +64,18 @@ export const day = z.iso.date({ error: 'Choose a date' }).refine(isInRange, OUT_
 export const optionalDay = day.nullable().default(null);
 export const localTime = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/);
 
+/** Converts a valid ISO 8601 `dateTime` to UTC with milliseconds. Stored values already are, and skip the slow `Date`. */
+function normalizeInstant(dateTime: string): Instant {
+  return /\.\d{3}Z$/.test(dateTime) ? dateTime : instantOf(Date.parse(dateTime));
+}
+
 const NO_TIME = 'Choose a date and time';
 export const instant = z.codec(
   z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], {
     error: 'Write a date and time with an offset, such as "2027-01-30T10:00:00Z"',
   }),
   z.string({ error: NO_TIME }).refine(isInRange, OUT_OF_RANGE),
-  { decode: (value) => instantOf(Date.parse(value)), encode: (value) => value },
+  { decode: normalizeInstant, encode: (value) => value },
 );
 export const optionalInstant = instant.nullable().default(null);
 

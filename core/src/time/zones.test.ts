@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { instantOf, toInstant, toLocal } from './zones';
+import { instantOf, isTimeZone, toInstant, toLocal } from './zones';
 
 test('local times agree with Intl, also around clock changes', () => {
   const zones = fc.constantFrom(
@@ -28,4 +28,15 @@ test('local times agree with Intl, also around clock changes', () => {
 test('a skipped time moves forward, and a repeated time is the first', () => {
   expect(toInstant('2027-03-28T02:30', 'Europe/Paris')).toBe('2027-03-28T01:30:00.000Z');
   expect(toInstant('2027-10-31T02:30', 'Europe/Paris')).toBe('2027-10-31T00:30:00.000Z');
+});
+
+test.each([
+  ['America/Port-au-Prince', true],
+  ['america/new_york', true],
+  ['Etc/GMT+5', true],
+  ['Mars/Olympus', false],
+  ['+05:00', false],
+  ['', false],
+])('isTimeZone(%j) is %s on the first call and on the second', (name, expected) => {
+  expect([isTimeZone(name), isTimeZone(name)]).toEqual([expected, expected]);
 });

@@ -1,10 +1,13 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { DAY_MS, type Day } from './days';
+import { DAY_MS, type Day, dayFromNumber } from './days';
 
 /** A moment, always written as `toISOString` does, so instants compare as text. */
 export type Instant = string;
 /** What a clock in the account's zone shows: `2027-01-30T10:00`. */
 export type LocalTime = string;
+
+const MINUTE_MS = 60_000;
+const MINUTES_PER_DAY = 24 * 60;
 
 export const instantOf = (milliseconds: number): Instant => new Date(milliseconds).toISOString();
 export const dayOf = (local: LocalTime): Day => local.slice(0, 10);
@@ -12,42 +15,65 @@ export const dayIn = (instant: Instant, zone: string): Day => dayOf(toLocal(inst
 
 export function toLocal(instant: Instant, zone: string): LocalTime {
   const time = Date.parse(instant);
-  return instantOf(time + offsetAt(time, zone)).slice(0, 16);
+  return formatToMinute(time + getOffset(time, zone));
 }
 
 /** A time that the clocks show twice is the first; one that they skip moves forward. */
 export function toInstant(local: LocalTime, zone: string): Instant {
   const clock = Date.parse(`${local}:00Z`);
-  const before = offsetAt(clock - DAY_MS, zone);
-  const after = offsetAt(clock + DAY_MS, zone);
-  const fits = (offset: number): boolean => offsetAt(clock - offset, zone) === offset;
-  return instantOf(clock - (before === after || fits(before) || !fits(after) ? before : after));
+  const before = getOffset(clock - DAY_MS, zone);
+  const after = getOffset(clock + DAY_MS, zone);
+  const fits = (offset: number): boolean => getOffset(clock - offset, zone) === offset;
+  const offset = before === after || fits(before) || !fits(after) ? before : after;
+  return `${formatToMinute(clock - offset)}:00.000Z`;
 }
 
+const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
+const timeSuffixes = Array.from(
+  { length: MINUTES_PER_DAY },
+  (_, minute) => `T${padTwoDigits(Math.floor(minute / 60))}:${padTwoDigits(minute % 60)}`,
+);
+
+/** Formats `timestamp` as `YYYY-MM-DDTHH:mm` in UTC, several times as fast as `toISOString`. */
+function formatToMinute(timestamp: number): string {
+  const epochDay = Math.floor(timestamp / DAY_MS);
+  return dayFromNumber(epochDay) + timeSuffixes[Math.floor((timestamp - epochDay * DAY_MS) / MINUTE_MS)];
+}
+
+// Every read of an account validates its zone, and constructing a DateTimeFormat is slow.
+// Zone names are case-insensitive, so lower-case keys keep the set bounded.
+const validZoneNames = new Set<string>();
+
 export function isTimeZone(name: string): boolean {
+  if (!/^[A-Za-z][\w/+-]*$/.test(name)) return false;
+  if (validZoneNames.has(name.toLowerCase())) return true;
   try {
-    return /^[A-Za-z]/.test(name) && Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+    new Intl.DateTimeFormat('en', { timeZone: name });
   } catch {
     return false;
   }
+  validZoneNames.add(name.toLowerCase());
+  return true;
 }
 
-// A zone lookup is slow, so an exact one is made only on the days when the clocks change.
-const midnightOffsets = new Map<string, Map<number, number>>();
-let offsetsKept = 0;
-
-function offsetAt(time: number, zone: string): number {
-  const day = Math.floor(time / DAY_MS);
-  const offset = offsetAtMidnight(day, zone);
-  return offset === offsetAtMidnight(day + 1, zone) ? offset : lookUpOffset(time, zone);
+/** The UTC offset of `zone` at `timestamp`. Only a day with a clock change needs a lookup for the exact minute. */
+function getOffset(timestamp: number, zone: string): number {
+  const midnight = Math.floor(timestamp / DAY_MS) * MINUTES_PER_DAY;
+  const offset = getCachedOffset(midnight, zone);
+  const isConstantAllDay = offset === getCachedOffset(midnight + MINUTES_PER_DAY, zone);
+  return isConstantAllDay ? offset : getCachedOffset(Math.floor(timestamp / MINUTE_MS), zone);
 }
 
-function offsetAtMidnight(day: number, zone: string): number {
-  let offset = midnightOffsets.get(zone)?.get(day);
+const OFFSET_CACHE_LIMIT = 100_000;
+const offsetsByZone = new Map<string, Map<number, number>>();
+let lookupCount = 0;
+
+function getCachedOffset(epochMinute: number, zone: string): number {
+  let offset = offsetsByZone.get(zone)?.get(epochMinute);
   if (offset === undefined) {
-    if (++offsetsKept % 100_000 === 0) midnightOffsets.clear();
-    offset = lookUpOffset(day * DAY_MS, zone);
-    midnightOffsets.set(zone, (midnightOffsets.get(zone) ?? new Map()).set(day, offset));
+    if (++lookupCount % OFFSET_CACHE_LIMIT === 0) offsetsByZone.clear();
+    offset = lookUpOffset(epochMinute * MINUTE_MS, zone);
+    offsetsByZone.set(zone, (offsetsByZone.get(zone) ?? new Map()).set(epochMinute, offset));
   }
   return offset;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { inTurns } from '../in-turns';
 import { listFor } from './plans';
 import type { Scope } from './scope';
@@ -11,12 +11,25 @@ export interface Upserting {
   areNew?: boolean;
 }
 
-/** A list within a list would be taken for a second dimension. */
-const asCell = (value: unknown): unknown => (value && typeof value === 'object' ? JSON.stringify(value) : value);
+type Row = Record<string, unknown>;
+
+const isJsonValue = (value: unknown): value is object => typeof value === 'object' && value !== null;
+const serializeValue = (value: unknown): unknown => (isJsonValue(value) ? JSON.stringify(value) : value);
+
+/** A select-list expression that yields `field` for each of `rows`, in the form that PostgreSQL parses fastest. */
+function buildColumnExpression(table: keyof Tables, field: string, rows: Row[]): RawBuilder<unknown> {
+  const values = rows.map((row) => serializeValue(row[field]));
+  const [firstValue] = values;
+  if (values.every((value) => value === firstValue)) return sql`${firstValue ?? null}`;
+  // Serialized JSON contains no line break, so one value per line needs no escaping. An empty line is null.
+  if (rows.some((row) => isJsonValue(row[field])))
+    return sql`unnest(string_to_array(${values.join('\n')}, chr(10), '')::json[])`;
+  return sql`unnest(${listFor(table, field, values)})`;
+}
 
 /**
- * Inserts rows that all have the same fields, replacing those with the same key. They travel as one list for each
- * column, which is several times as fast as a parameter for each cell.
+ * Inserts `rows`, replacing stored rows with the same `key`. All rows must have the same fields and distinct keys.
+ * Each column is sent as one parameter, which is several times as fast as a parameter for each value.
  */
 export async function upsert(
   { tx, accountId }: Scope,
@@ -27,16 +40,14 @@ export async function upsert(
 ): Promise<void> {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  const cellsOf = (field: string): unknown[] => rows.map((row) => asCell(Reflect.get(row, field)));
-  const lists = await inTurns(fields, (field) => listFor(table, field, cellsOf(field)));
+  const expressions = await inTurns(fields, (field) => buildColumnExpression(table, field, rows as Row[]));
   const columns = [...Object.keys(shared), ...fields].map((field) => sql.id(field));
   const replacing = sql`
     on conflict (${sql.join(['accountId', ...key].map((field) => sql.id(field)))})
     do update set ${sql.join(columns.map((column) => sql`${column} = excluded.${column}`))}`;
   await sql`
     insert into ${sql.table(table)} (account_id, ${sql.join(columns)})
-    select ${sql.join([accountId, ...Object.values(shared)])}, *
-    from unnest(${sql.join(lists)})
+    select ${sql.join([accountId, ...Object.values(shared), ...expressions])}
     ${areNew ? sql`` : replacing}
   `.execute(tx);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Adjustment } from '@fleet/core/adjustments/adjustment';
-import { chunks, isSame } from '@fleet/core/collections';
+import { chunks, isSame, joined } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import { type CarFinder, carFinder } from '@fleet/core/imports/car-reference';
 import { type FoldContext, type Folded, foldReservation } from '@fleet/core/imports/fold';
@@ -8,6 +8,7 @@ import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type Change, put, remove } from '@fleet/core/records/books';
 import type { Trip } from '@fleet/core/trips/trip';
 import { type Job, overlapping } from '../db/overlapping';
+import { prefetchEach } from '../db/prefetch';
 import type { Scope } from '../db/scope';
 import { groupInTurns, inTurns } from '../in-turns';
 import { payoutDaysOf } from '../payouts/payouts';
@@ -38,7 +39,16 @@ export interface Outcome {
 
 interface Unsaved {
   news: TripEvent[];
+  /** One of `news` has the origin of a stored event, and overwrites it. */
+  overwritesEvent: boolean;
   changes: Change[];
+}
+
+interface Batch {
+  references: string[];
+  getStored(externalRef: string): Stored;
+  /** None of `references` has a stored trip or event. */
+  areNew: boolean;
 }
 
 /** The one path from events to trips, for mail, files and the API. It saves only when given a `write`. */
@@ -57,6 +67,7 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
     const arrived = arriving.get(externalRef) ?? [];
     const byOrigin = new Map(earlier.map((event) => [event.origin, event]));
     const news = arrived.filter((event) => !isSame(event, byOrigin.get(event.origin)));
+    const overwritesEvent = news.some(({ origin }) => byOrigin.has(origin));
     for (const event of news) byOrigin.set(event.origin, event);
     const folded = foldReservation(
       { tripId: stored?.id ?? randomUUID(), platformName, externalRef, stored, events: [...byOrigin.values()] },
@@ -69,28 +80,36 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
     const own = differences(folded, stored, owned, scope.now);
     const result = own.length === 0 ? 'unchanged' : stored ? 'updated' : 'created';
     onOutcome?.({ result, trip: folded.trip, before: stored, arrived, news });
-    return { news, changes: own };
+    return { news, overwritesEvent, changes: own };
   }
 
-  async function* saves(): AsyncGenerator<Job> {
-    const others = new Set(affected.filter((externalRef) => !arriving.has(externalRef)));
-    const batches = chunks([...arriving.keys(), ...others], BATCH_SIZE);
-    // Most of a long file can be new, and looking for each of those would hold up the saving.
-    const known = batches.length > 1 ? await knownReservations(scope, platformName) : undefined;
-    for (const references of batches) {
-      const mayBeStored = references.filter((externalRef) => known?.has(externalRef) ?? true);
-      const storedOf = await loadReservations(scope, platformName, mayBeStored);
-      const unsaved = await inTurns(references, (externalRef) => fold(externalRef, storedOf(externalRef)));
+  async function* generateSaveJobs(): AsyncGenerator<Job> {
+    const otherReferences = new Set(affected.filter((externalRef) => !arriving.has(externalRef)));
+    const batches = loadBatches(scope, platformName, [...arriving.keys(), ...otherReferences]);
+    for await (const { references, getStored, areNew } of batches) {
+      const unsaved = await inTurns(references, (externalRef) => fold(externalRef, getStored(externalRef)));
       if (!write) continue;
-      const news = unsaved.flatMap((each) => each.news);
-      const changes = unsaved.flatMap((each) => each.changes);
-      const areNew = mayBeStored.length === 0;
-      yield () => storeEvents(write, platformName, news, { areNew });
+      const newEvents = joined(unsaved.map(({ news }) => news));
+      const changes = joined(unsaved.map((reservation) => reservation.changes));
+      const overwritesEvent = unsaved.some((reservation) => reservation.overwritesEvent);
+      yield () => storeEvents(write, platformName, newEvents, { areNew: !overwritesEvent });
       yield () => saveChanges(write, changes, { areNew });
     }
   }
 
-  await overlapping(saves());
+  await overlapping(generateSaveJobs());
+}
+
+/** Batches share no rows, so the next one can be loaded before the current one is saved. */
+async function* loadBatches(scope: Scope, platformName: string, allReferences: string[]): AsyncGenerator<Batch> {
+  // Most of a large file can be new, and one query for the stored references is cheaper than a lookup for each.
+  const storedReferences = allReferences.length > BATCH_SIZE ? await knownReservations(scope, platformName) : undefined;
+  // Sorted references are adjacent in the indexes, so a batch touches fewer pages.
+  yield* prefetchEach(chunks(allReferences.toSorted(), BATCH_SIZE), async (references) => {
+    const referencesToLoad = references.filter((externalRef) => storedReferences?.has(externalRef) ?? true);
+    const getStored = await loadReservations(scope, platformName, referencesToLoad);
+    return { references, getStored, areNew: referencesToLoad.length === 0 };
+  });
 }
 
 /** Brings reservations up to date with something other than an event, such as a new car. */

@@ -47,6 +47,14 @@ test.each([
   expect([readAmount(text, '.'), readAmount(text, ',')]).toMatchObject([{ amount }, { amount }]);
 });
 
+test.each(['$5.00', '- $38.43', '-$0.00', 'US$999.99', '-CA$0.05'])(
+  'the fast path for %s gives the same result as the general parser',
+  (text) => {
+    // Only the general parser accepts a leading space.
+    expect(readAmount(text, '.')).toEqual(readAmount(` ${text}`, '.'));
+  },
+);
+
 test('1,234 follows the locale, and three decimals are never rounded', () => {
   expect(readAmount('1,234', '.')).toMatchObject({ amount: 123400 });
   for (const [text, mark] of [

@@ -6,8 +6,8 @@ export type AmountReading = { amount: Cents; symbol: string } | { problem: strin
 const SYMBOL = '[A-Z]{0,3}[$€£¥￥₹]|[A-Z]{3}';
 const WRITTEN = new RegExp(`^([-+]?)(${SYMBOL})?([-+]?)([\\d.,]*\\d[.,]?)(${SYMBOL})?(-?)$`);
 const GROUPED = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3}|[1-9]\d{0,2}(\.\d{3})+)$/;
-/** Most of a large export's amounts, which are worth a short cut. */
-const PLAIN_DOLLARS = /^\$\d{1,3}\.\d\d$/;
+/** Most amounts in an export or a ledger, which skip the general parser: `$38.43`, `- $38.43`, `US$38.43`. */
+const PLAIN_DOLLARS = /^(- ?)?([A-Z]{0,2}\$)(\d{1,3}\.\d\d)$/;
 const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 12.50' };
 
 /**
@@ -15,7 +15,8 @@ const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 12.50' };
  * `usualMark` decides only the case that could go either way, such as `1,234`.
  */
 export function readAmount(text: string, usualMark: DecimalMark): AmountReading {
-  if (PLAIN_DOLLARS.test(text)) return { amount: fromDecimal(text.slice(1)), symbol: '$' };
+  const plainAmount = parsePlainDollars(text);
+  if (plainAmount) return plainAmount;
   if (text.length > 40) return NOT_AN_AMOUNT;
   const compact = text
     .toUpperCase()
@@ -32,6 +33,12 @@ export function readAmount(text: string, usualMark: DecimalMark): AmountReading 
   const amount = fromDecimal(`${sign}0${whole.replace(/\D/g, '')}.${fraction}`);
   if (Math.abs(amount) >= AMOUNT_LIMIT) return { problem: 'Enter less than 1,000,000,000' };
   return { amount, symbol: prefix ?? suffix ?? '' };
+}
+
+function parsePlainDollars(text: string): AmountReading | undefined {
+  const [, minusSign, symbol, digits] = PLAIN_DOLLARS.exec(text) ?? [];
+  if (!symbol || !digits) return undefined;
+  return { amount: fromDecimal(minusSign ? `-${digits}` : digits), symbol };
 }
 
 function splitAtDecimalMark(digits: string, usualMark: DecimalMark): [whole: string, fraction: string] {

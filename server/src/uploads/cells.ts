@@ -22,6 +22,7 @@ export const quoted = (cell: string): string => `“${cell.length > 40 ? `${cell
 
 /** A cell as one line that fits a name, unless it stands for nothing. */
 export function tidy(cell: string): string | undefined {
+  if (!cell) return undefined;
   const line = storable(cell.normalize().replace(/\s+/g, ' ').trim(), NAME_LIMIT).trim();
   return /^(n\/a|null|-*)$/i.test(line) ? undefined : line;
 }

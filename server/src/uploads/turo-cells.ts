@@ -12,6 +12,7 @@ export function checkShape({ cells, brokenQuotes }: Row, width: number): void {
 
 /** Undoes a spreadsheet's number formatting: `90,010,114` and `90010114.0` are `90010114`. */
 export function plainId(cell: string): string {
+  if (/^\d+$/.test(cell)) return cell;
   const bare = cell.replace(/^['#]|^="|"$/g, '');
   return /^[\d\s.,']+$/.test(bare) ? bare.replace(/[.,]00?$/, '').replace(/\D/g, '') : bare;
 }

@@ -6,6 +6,7 @@ import type { Sighting } from '@fleet/core/payouts/payout';
 import { earlierOf, laterOf } from '@fleet/core/time/days';
 import type { Scope } from '../../db/scope';
 import { importEvents, type Outcome } from '../../imports/events';
+import { inTurns } from '../../in-turns';
 import { recordPayouts, sightingsOf, unseen } from '../../payouts/payouts';
 import type { Write } from '../../records/write';
 import type { Ledger, LedgerLine } from './read';
@@ -16,7 +17,7 @@ export async function importLedger(
   { lines, problems }: Ledger,
   write?: Write,
 ): Promise<LedgerReport> {
-  const { events, sightings } = sortOut(lines);
+  const { events, sightings } = await partitionLines(lines);
   const counts = { created: unseen(sightings, await sightingsOf(scope, TURO)).length, tripsPaid: 0, unknownTrips: 0 };
   const affected = write && (await recordPayouts(write, TURO, sightings)).affected;
 
@@ -28,7 +29,7 @@ export async function importLedger(
   }
   await importEvents(scope, { platformName: TURO, events, affected, onOutcome }, write);
 
-  const days = lines.map(({ date }) => date);
+  const days = lines.map(({ row }) => row.date);
   return {
     kind: 'ledger',
     ...counts,
@@ -36,25 +37,31 @@ export async function importLedger(
     unchanged: lines.length - counts.created,
     problems,
     period: { from: days.reduce(earlierOf), to: days.reduce(laterOf) },
-    total: sumOf(lines, ({ isPayout, amount }) => (isPayout ? 0 : amount)),
+    total: sumOf(lines, ({ isPayout, row }) => (isPayout ? 0 : row.amount)),
     paidOut: sumOf(sightings, ({ amount }) => amount),
     payouts: sightings.length,
   };
 }
 
-function sortOut(lines: LedgerLine[]): { events: TripEvent[]; sightings: Sighting[] } {
+/** Converts the earnings among `lines` to events, and the payouts to sightings. */
+async function partitionLines(lines: LedgerLine[]): Promise<{ events: TripEvent[]; sightings: Sighting[] }> {
   const events: TripEvent[] = [];
   const sightings: Sighting[] = [];
-  const seen = new Map<string, number>();
-  for (const { isPayout, externalRef, ...row } of lines) {
-    // Rows have no id. Numbering the identical ones makes two in one file two payments, and the same in a second file none.
+  const occurrenceCounts = new Map<string, number>();
+  await inTurns(lines, ({ isPayout, externalRef, row }) => {
+    // Rows have no id. Numbering identical rows keeps them distinct within a file, and idempotent across files.
     const content = `${isPayout ? 'payout' : row.label ? 'other' : 'trip'} ${row.date} ${row.amount}`;
-    const count = (seen.get(`${externalRef} ${content}`) ?? 0) + 1;
-    seen.set(`${externalRef} ${content}`, count);
-    const source = { via: 'ledger', origin: `${content} #${count}` } as const;
-    const occurredAt = `${row.date}T00:00:00.000Z`;
-    if (isPayout) sightings.push({ ...source, date: row.date, amount: row.amount, externalRef: null });
-    else events.push({ ...source, kind: 'ledger_row', externalRef, occurredAt, undated: false, payload: { row } });
-  }
+    const rowKey = `${externalRef} ${content}`;
+    const occurrence = (occurrenceCounts.get(rowKey) ?? 0) + 1;
+    occurrenceCounts.set(rowKey, occurrence);
+    const origin = `${content} #${occurrence}`;
+    if (isPayout) {
+      sightings.push({ via: 'ledger', origin, date: row.date, amount: row.amount, externalRef: null });
+    } else {
+      const occurredAt = `${row.date}T00:00:00.000Z`;
+      const payload = { row };
+      events.push({ kind: 'ledger_row', externalRef, via: 'ledger', origin, occurredAt, undated: false, payload });
+    }
+  });
   return { events, sightings };
 }

@@ -1,7 +1,8 @@
+import { cached } from '@fleet/core/collections';
 import type { LedgerRow } from '@fleet/core/imports/trip-event';
 import type { DateOrder, Problem } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
-import { dayOf } from '@fleet/core/time/zones';
+import { dayOf, type LocalTime } from '@fleet/core/time/zones';
 import { isTotalsLabel, problemOf, quoted, readCellAmount, tidy, UnreadableRow } from '../cells';
 import { dateOrderClues } from '../date-order';
 import { columnKey, type Row, type Table, unreadable } from '../table';
@@ -9,9 +10,10 @@ import { checkShape, plainId, withoutBlanks } from '../turo-cells';
 import { readWrittenTime } from '../written-time';
 
 /** Earnings for a reservation, or a payout. `externalRef` is empty where a row names no reservation. */
-export interface LedgerLine extends LedgerRow {
+export interface LedgerLine {
   isPayout: boolean;
   externalRef: string;
+  row: LedgerRow;
 }
 
 export interface Ledger {
@@ -34,9 +36,9 @@ export function isLedgerHeader(keys: string[]): boolean {
 export async function readLedger(table: Table, currency: string, dateOrder?: DateOrder): Promise<Ledger> {
   const cellsOf = columnsOf(table.header);
   const width = table.header.findLastIndex(Boolean) + 1;
-  const clues = dateOrderClues();
-  if (!dateOrder) await table.eachRow((row) => clues.notice(row.number, cellsOf(row)('Date')));
-  const order = dateOrder ?? clues.decide();
+  const order = dateOrder ?? (await detectDateOrder(table, (row) => cellsOf(row)('Date')));
+  // Many rows share a date.
+  const parseDate = cached((text: string) => readWrittenTime(text, order));
 
   const ledger: Ledger = { lines: [], problems: [] };
   await table.eachRow((row) => {
@@ -46,13 +48,24 @@ export async function readLedger(table: Table, currency: string, dateOrder?: Dat
     if (!cell('Date') && row.cells.some(isTotalsLabel)) return remark('It holds totals, and is not counted.');
     try {
       checkShape(row, width);
-      ledger.lines.push(...readLines(cell, order, currency));
+      ledger.lines.push(...readLines(cell, parseDate, currency));
       if (/[1-9]/.test(cell('Failed payment'))) remark('It shows a payment that failed, which is not counted.');
     } catch (error) {
       ledger.problems.push(problemOf(error, row.number));
     }
   });
   return ledger;
+}
+
+async function detectDateOrder(table: Table, getDateText: (row: Row) => string): Promise<DateOrder> {
+  const clues = dateOrderClues();
+  const seenTexts = new Set<string>();
+  await table.eachRow((row) => {
+    const text = getDateText(row);
+    if (!seenTexts.has(text)) clues.notice(row.number, text);
+    seenTexts.add(text);
+  });
+  return clues.decide();
 }
 
 function columnsOf(header: string[]): (row: Row) => Cells {
@@ -68,8 +81,8 @@ function columnsOf(header: string[]): (row: Row) => Cells {
   return (row) => (title) => row.cells[positions.get(title) ?? -1]?.trim() ?? '';
 }
 
-function readLines(cell: Cells, order: DateOrder, currency: string): LedgerLine[] {
-  const written = readWrittenTime(cell('Date'), order);
+function readLines(cell: Cells, parseDate: (text: string) => LocalTime | undefined, currency: string): LedgerLine[] {
+  const written = parseDate(cell('Date'));
   if (!written) throw new UnreadableRow(`Date ${quoted(cell('Date'))} is not a date from 1990 to 2100.`);
   if (!tidy(cell('Earnings')) && !tidy(cell('Payment')) && !tidy(cell('Failed payment')))
     throw new UnreadableRow('It has no amount.');
@@ -91,7 +104,7 @@ function readLines(cell: Cells, order: DateOrder, currency: string): LedgerLine[
     car: namesCar ? car : undefined,
   });
   return [
-    { isPayout: false, externalRef, date, amount: amountIn('Earnings'), ...details },
-    { isPayout: true, externalRef: '', date, amount: Math.abs(amountIn('Payment')) },
-  ].filter(({ amount }) => amount !== 0);
+    { isPayout: false, externalRef, row: { date, amount: amountIn('Earnings'), ...details } },
+    { isPayout: true, externalRef: '', row: { date, amount: Math.abs(amountIn('Payment')) } },
+  ].filter(({ row }) => row.amount !== 0);
 }

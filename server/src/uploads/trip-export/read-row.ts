@@ -123,10 +123,13 @@ function carOf(label: string | undefined, reference: CarReference): CarReference
   return withoutBlanks({ ...reference, name: reference.name ?? (words || label), plate: plate?.trim().toUpperCase() });
 }
 
+const ODOMETER_DIGITS = /^\d{1,7}$/;
+
 function readOdometer(cell: string): number | undefined {
+  if (ODOMETER_DIGITS.test(cell)) return Number(cell);
   const digits = cell
     .replace(/\s*(mi|km)\w*$/i, '')
     .replace(/[.,]\d\d?$/, '')
     .replace(/[\s.,'’]/g, '');
-  return /^\d{1,7}$/.test(digits) ? Number(digits) : undefined;
+  return ODOMETER_DIGITS.test(digits) ? Number(digits) : undefined;
 }

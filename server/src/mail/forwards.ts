@@ -5,8 +5,11 @@ import ForwardParser from 'email-forward-parser';
 import { readWrittenTime } from '../uploads/written-time';
 import type { Letter } from './letters';
 import { tidyLine, tidyText } from './plain-text';
+import { hasReader } from './readers';
 
 const FORWARDS_LIMIT = 3;
+/** UTC offsets in minutes for abbreviations that Apple Mail writes and chrono lacks. */
+const TIMEZONE_OFFSETS = { HST: -600, HDT: -540 };
 const parser = new ForwardParser();
 
 /** The parser's patterns are slow on long lines. */
@@ -16,7 +19,7 @@ const inShortLines = (text: string): string => text.replace(/^.{401,}/gm, (line)
 export function unwrapForward(outer: Letter, zone: string): Letter {
   let letter = outer;
   for (let count = 0; count < FORWARDS_LIMIT; count++) {
-    const { from, subject, date, body } = parser.read(inShortLines(letter.text), letter.subject).email;
+    const { from, subject, date, body } = parseForward(letter);
     if (!from.address || !body) break;
     const sentAt = readQuotedDate(tidyLine(date ?? ''), zone);
     letter = {
@@ -32,13 +35,26 @@ export function unwrapForward(outer: Letter, zone: string): Letter {
   return letter;
 }
 
+/** The parser ignores the body if `subject` has no forward prefix, but a host may have replaced the subject. */
+function parseForward({ sender, subject, text }: Letter): ReturnType<ForwardParser['read']>['email'] {
+  const body = inShortLines(text);
+  const { forwarded, email } = parser.read(body, subject);
+  // In a platform's own mail, a forward header can only be text that a guest typed.
+  if (forwarded || hasReader(sender)) return email;
+
+  const quotedEmail = parser.read(body).email;
+  return hasReader(quotedEmail.from.address?.toLowerCase() ?? '') ? quotedEmail : email;
+}
+
 /** Gmail and Outlook quote the date on the host's own clock; Apple Mail adds the zone. */
 function readQuotedDate(written: string, zone: string): Instant | undefined {
   const readings = new Set([readWrittenTime(written, 'day-first'), readWrittenTime(written, 'month-first')]);
   const [local, other] = [...readings].filter((reading) => reading !== undefined);
   if (local) return other ? undefined : toInstant(local, zone);
 
-  const parsed = /\d[/.]\d+[/.]\d/.test(written) ? undefined : chrono.parse(written)[0]?.start;
+  const parsed = /\d[/.]\d+[/.]\d/.test(written)
+    ? undefined
+    : chrono.parse(written, undefined, { timezones: TIMEZONE_OFFSETS })[0]?.start;
   const isCertain = (['year', 'day', 'hour', 'timezoneOffset'] as const).every((part) => parsed?.isCertain(part));
   return isCertain ? field.instant.safeParse(parsed?.date().toISOString()).data : undefined;
 }

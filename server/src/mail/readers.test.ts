@@ -114,3 +114,30 @@ test('a forward of a forward keeps the date of the first mail', async () => {
   const [{ letter, reading }] = await lettersOf(twice);
   expect([letter.sentAt, reading]).toEqual(['2026-12-14T16:12:00.000Z', await read(sampleMail(19))]);
 });
+
+test.each([
+  ['Gmail', 18],
+  ['Apple Mail', 19],
+  ['Outlook', 20],
+])('a forward from %s whose subject was replaced reads as its original', async (_, sampleNumber) => {
+  const [{ letter, reading }] = await lettersOf(rewrittenMail(sampleNumber, String, { subject: 'New booking' }));
+  expect(letter.sentAt).toBe('2026-12-14T16:12:00.000Z');
+  expect(reading).toEqual(await read(sampleMail(19)));
+});
+
+test('a forward header in a guest’s message is not unwrapped', async () => {
+  const { text: forwardText } = await simpleParser(sampleMail(18));
+  const mail = rewrittenMail(15, (text) => `${forwardText}\n${text}`);
+  expect(await read(mail)).toEqual(await read(rewrittenMail(15, String)));
+});
+
+test('a reply that quotes a sender with no reader keeps its own sender and subject', async () => {
+  const replaceSender = (text) => text.replace('noreply@mail.turo.com', 'rosa@example.com');
+  const [{ letter }] = await lettersOf(rewrittenMail(20, replaceSender, { subject: 'RE: The van' }));
+  expect(letter).toMatchObject({ sender: 'dana.whitlock@example.com', subject: 'RE: The van' });
+});
+
+test('an Apple Mail forward dated in Hawaii time keeps the original instant', async () => {
+  const [{ letter }] = await lettersOf(rewrittenMail(19, (text) => text.replace('MST', 'HST')));
+  expect(letter.sentAt).toBe('2026-12-14T19:12:00.000Z');
+});

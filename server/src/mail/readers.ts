@@ -6,6 +6,8 @@ import { turoReader } from './turo/reader';
 
 const readers: Reader[] = [turoReader, gmailReader];
 
+export const hasReader = (address: string): boolean => readers.some(({ sender }) => sender.test(address));
+
 export function readLetter(letter: Letter, account: Pick<Account, 'currency'>): Reading {
   if (letter.flaw) return { is: 'unreadable', reason: letter.flaw };
   const reader = readers.find(({ sender }) => sender.test(letter.sender));

@@ -91,3 +91,51 @@ test('a wrong or cut-off file is explained, and a part is imported only if the h
   await phone.tap('Import this part');
   await phone.sees('27 new trips');
 });
+
+const exportText = sample(`turo/${NEWER}`).toString();
+const euroExport = exportText.replaceAll('$', '€');
+
+test('an export in another currency goes to Needs review and adds no trips', async () => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  await phone.tap('Import');
+  await phone.pickFile('Choose file', NEWER, euroExport);
+  await phone.sees('This file is not in USD');
+  await phone.tap('Open Needs review');
+  await phone.sees(/28 rows were left out.*not in USD/, 'button');
+  expect(await host.list('/review')).toMatchObject([{ subject: NEWER }]);
+  expect(await host.list('/trips')).toEqual([]);
+});
+
+test('a statement in another currency goes to Needs review from its preview', async () => {
+  const host = await server.newHost();
+  const phone = await openPhone(host);
+  await phone.tap('Import');
+  await phone.pickFile('Choose file', 'card.csv', 'Date,Description,Amount,Currency\n2026-12-21,FUEL,-40.00,EUR\n');
+  await phone.tap('Send to Needs review');
+  await phone.tap('Open Needs review');
+  await phone.sees('card.csv', 'button');
+  expect(await host.list('/expenses')).toEqual([]);
+});
+
+test('the result of an import links to its rows in another currency', async () => {
+  const phone = await openPhone(await server.newHost());
+  await phone.tap('Import');
+  await phone.pickFile('Choose file', NEWER, exportText.replace('$120.55', '€120.55'));
+  await phone.tap('Import 27 trips');
+  await phone.tap('Import the rest');
+  await phone.tap('1 row in another currency went to Needs review');
+  await phone.sees(/One row was left out.*€120\.55/, 'button');
+});
+
+test('Needs review labels an uploaded file as a file, not as mail', async () => {
+  const host = await server.newHost();
+  await host.send('POST', `/uploads?name=${NEWER}`, euroExport);
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap(/^Needs review.*1 file/);
+  await phone.tap(NEWER);
+  await phone.sees('File', 'heading');
+  await phone.sees('Dismiss', 'button');
+  await phone.seesNo('Make a trip', 'button');
+});

@@ -38,3 +38,8 @@ export const reviewItems = defineKind({
 });
 
 export type ReviewItem = z.output<typeof reviewItems.record>;
+
+/** The `sender` of an item made from an uploaded file. A mail's `sender` is lower case, so it never equals this. */
+export const FILE_SENDER = 'Imported file';
+
+export const getReviewSource = ({ sender }: ReviewItem): 'file' | 'mail' => (sender === FILE_SENDER ? 'file' : 'mail');

@@ -1,5 +1,5 @@
 import type { Problem } from '@fleet/core/imports/upload';
-import type { ReviewItem } from '@fleet/core/mail/review-item';
+import { FILE_SENDER, type ReviewItem } from '@fleet/core/mail/review-item';
 import { derivedId } from '@fleet/core/records/derived-id';
 import { NOTE_LIMIT } from '@fleet/core/records/fields';
 import type { Instant } from '@fleet/core/time/zones';
@@ -29,7 +29,7 @@ export async function reviewItemFor(
   const counted = foreign.length === 1 ? 'One row was' : `${foreign.length.toLocaleString('en')} rows were`;
   return {
     id: derivedId('file', text),
-    sender: 'Imported file',
+    sender: FILE_SENDER,
     subject: tidy(fileName ?? '') ?? 'A file in another currency',
     text,
     reason: storable(`${counted} left out of the books. Row ${first.row}: ${first.message}`, NOTE_LIMIT),

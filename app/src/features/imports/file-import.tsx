@@ -12,9 +12,10 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { failureText } from '../../ui/toast';
 import { viewOf } from './file-views';
+import { OtherCurrencyNotice, OtherCurrencyResult } from './other-currency';
 import { IMPORT_TITLE, PreviewScreen } from './preview-screen';
 import { useDiscardGuard } from './use-discard-guard';
-import { type Upload, useUpload } from './use-upload';
+import { isCurrencyRefusal, type Upload, useUpload } from './use-upload';
 
 interface Props {
   file: PickedFile;
@@ -40,10 +41,17 @@ export function FileImport({ file, onPickFile }: Props): ReactNode {
     const { Result } = viewOf(commit.data);
     return (
       <Screen title={IMPORT_TITLE} footer={another}>
+        <OtherCurrencyNotice problems={commit.data.problems} />
         <Result report={commit.data} upload={upload} onPickAnother={onPickAnother} />
       </Screen>
     );
   }
+  if (isCurrencyRefusal(commit.error ?? preview.error))
+    return (
+      <Screen title={IMPORT_TITLE} footer={another}>
+        <OtherCurrencyResult fileName={file.name} />
+      </Screen>
+    );
   if (commit.isPending)
     return (
       <Screen title={IMPORT_TITLE}>

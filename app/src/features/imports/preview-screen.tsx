@@ -26,6 +26,8 @@ export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNo
   const count = view.count?.(report, upload) ?? report.created + report.updated;
   const leftOut = report.problems.filter(({ unreadable }) => unreadable);
   const cut = leftOut.find(({ cutOff }) => cutOff);
+  const isReviewOnly = count === 0 && leftOut.length > 0 && leftOut.every(({ otherCurrency }) => otherCurrency);
+  const emptyImportLabel = isReviewOnly ? 'Send to Needs review' : 'Finish';
 
   async function start(): Promise<void> {
     const lack = cut
@@ -36,7 +38,7 @@ export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNo
       text: `${lack} You can import a complete file later, and nothing will be added twice.`,
       yes: cut ? 'Import this part' : 'Import the rest',
     };
-    if (leftOut.length === 0 || (await confirm(question))) commit.mutate();
+    if (leftOut.length === 0 || isReviewOnly || (await confirm(question))) commit.mutate();
   }
 
   const another = <Button kind={cut ? 'primary' : 'neutral'} label="Choose another file" onPress={onPickAnother} />;
@@ -48,7 +50,7 @@ export function PreviewScreen({ report, upload, onPickAnother }: Props): ReactNo
       {cut && another}
       <Button
         kind={cut ? 'neutral' : 'primary'}
-        label={count > 0 ? `Import ${cut ? 'only ' : ''}${format.count(count, view.noun)}` : 'Finish'}
+        label={count > 0 ? `Import ${cut ? 'only ' : ''}${format.count(count, view.noun)}` : emptyImportLabel}
         busy={preview.isFetching}
         onPress={start}
       />

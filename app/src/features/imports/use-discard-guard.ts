@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '../../ui/sheet';
-import type { Upload } from './use-upload';
+import { isCurrencyRefusal, type Upload } from './use-upload';
 
 const DISCARD = {
   title: 'Discard your choices?',
@@ -14,7 +14,7 @@ export function useDiscardGuard({ choices, rowChoices, commit }: Upload): () => 
   const navigation = useNavigation();
   const confirm = useConfirm();
   const hasChosen = [choices, rowChoices].some((made) => Object.keys(made).length > 0);
-  const isAtStake = hasChosen && !commit.isPending && !commit.isSuccess;
+  const isAtStake = hasChosen && !commit.isPending && !commit.isSuccess && !isCurrencyRefusal(commit.error);
 
   usePreventRemove(isAtStake, async ({ data }) => {
     if (await confirm(DISCARD)) navigation.dispatch(data.action);

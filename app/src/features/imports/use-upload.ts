@@ -32,6 +32,11 @@ export interface Upload {
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 
+/** Whether the server refused a file because it has rows in another currency and no importable row. */
+export function isCurrencyRefusal(error: unknown): boolean {
+  return error instanceof Refusal && error.code === 'unreadable_file' && error.fields?.currency !== undefined;
+}
+
 /** The server reads the file, for the preview as for the import, so both need a connection. */
 export function useUpload(file: PickedFile): Upload {
   const { send, sync } = useAccountData();
@@ -56,18 +61,36 @@ export function useUpload(file: PickedFile): Upload {
     return uploadReport.parse(json);
   }
 
+  async function importFile(): Promise<UploadReport> {
+    try {
+      return await upload(false);
+    } catch (error) {
+      // The server stores a review item before it returns this refusal.
+      if (isCurrencyRefusal(error)) await sync();
+      throw error;
+    }
+  }
+
+  async function previewFile(): Promise<UploadReport> {
+    // A car added a moment ago must be on the server to be linked.
+    await sync();
+    try {
+      return await upload(true);
+    } catch (error) {
+      // A dry run stores nothing. The import is refused in the same way, and stores the review item.
+      if (isCurrencyRefusal(error)) await importFile();
+      throw error;
+    }
+  }
+
   const preview = useQuery({
     queryKey: ['upload', useId(), choices],
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,
-    async queryFn() {
-      // A car added a moment ago must be on the server to be linked.
-      await sync();
-      return upload(true);
-    },
+    queryFn: previewFile,
   });
-  const commit = useMutation({ mutationFn: () => upload(false), onSuccess: sync });
+  const commit = useMutation({ mutationFn: importFile, onSuccess: sync });
   const choose = (changed: Choices): void => setChoices({ ...choices, ...changed });
 
   function reopen(): void {

@@ -7,15 +7,15 @@ import { Badge } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
-import { useArrivalText, useMailbox, useWaitingMail } from './use-mailbox';
+import { getReviewNoun, useArrivalText, useMailbox, useWaitingMail } from './use-mailbox';
 
 /** The ways to forwarded mail and to what it brings. */
 export function BookingMailRows(): ReactNode {
   const { navigate } = useNavigation();
   const mailbox = useMailbox();
   const arrival = useArrivalText();
-  const { length } = useWaitingMail();
-  const count = useFormat().count(length, 'mail');
+  const items = useWaitingMail();
+  const count = useFormat().count(items.length, getReviewNoun(items));
   return (
     <Rows>
       <Row
@@ -29,7 +29,7 @@ export function BookingMailRows(): ReactNode {
         chevron
         icon={MailWarning}
         title="Needs review"
-        trailing={length > 0 && <Badge label={count} tone="warning" />}
+        trailing={items.length > 0 && <Badge label={count} tone="warning" />}
         onPress={() => navigate('Review')}
       />
       <Row chevron icon={Landmark} title="Payouts" onPress={() => navigate('Payouts')} />

@@ -1,8 +1,8 @@
-import type { ReviewItem } from '@fleet/core/mail/review-item';
+import { getReviewSource, type ReviewItem } from '@fleet/core/mail/review-item';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo } from 'react';
-import { useEditor, useRecord, useRecords } from '../../data/hooks';
+import { useAccount, useEditor, useRecord, useRecords } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
 import { dotted } from '../../ui/format';
@@ -17,15 +17,22 @@ import { useArrivalText } from './use-mailbox';
 export function ReviewItemScreen({ route }: ScreenProps<'ReviewItem'>): ReactNode {
   const item = useRecord('reviewItems', route.params.id);
   const arrival = useArrivalText();
+  const { currency } = useAccount();
   if (!item) return <GoneScreen kind="reviewItems" />;
+  const source = getReviewSource(item);
   return (
-    <Screen title="Mail" footer={<Choices item={item} />}>
+    <Screen title={source === 'file' ? 'File' : 'Mail'} footer={<Choices item={item} />}>
       {item.tripId ? (
         <Notice tone="accent" icon={CircleCheck}>
-          You made a trip of this mail.
+          You made a trip of this {source}.
         </Notice>
       ) : (
         <Notice tone="warning">{item.reason}</Notice>
+      )}
+      {source === 'file' && (
+        <Text color="muted">
+          To count these rows, enter them by hand in {currency}, or convert their amounts and import the file again.
+        </Text>
       )}
       <Card>
         <Stack gap={2}>
@@ -39,7 +46,8 @@ export function ReviewItemScreen({ route }: ScreenProps<'ReviewItem'>): ReactNod
   );
 }
 
-function Choices({ item: { id, tripId, dismissed, read } }: { item: ReviewItem }): ReactNode {
+function Choices({ item }: { item: ReviewItem }): ReactNode {
+  const { id, tripId, dismissed, read } = item;
   const { navigate, goBack } = useNavigation();
   const editor = useEditor();
   const attempt = useAttempt();
@@ -60,9 +68,8 @@ function Choices({ item: { id, tripId, dismissed, read } }: { item: ReviewItem }
 
   return (
     <>
-      {trip ? (
-        <Button label="Open its trip" onPress={() => navigate('Trip', { id: trip.id })} />
-      ) : (
+      {trip && <Button label="Open its trip" onPress={() => navigate('Trip', { id: trip.id })} />}
+      {!trip && getReviewSource(item) === 'mail' && (
         <Button label="Make a trip" onPress={() => navigate('TripFromMail', { id })} />
       )}
       {!dismissed && <Button kind="neutral" label="Dismiss" onPress={dismiss} />}

@@ -3,16 +3,17 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
-import { useWaitingMail } from './use-mailbox';
+import { getReviewNoun, useWaitingMail } from './use-mailbox';
 
 export function ReviewNotice(): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { length } = useWaitingMail();
-  if (length === 0) return null;
+  const items = useWaitingMail();
+  if (items.length === 0) return null;
+  const noun = getReviewNoun(items);
   return (
     <Notice tone="warning" icon={MailWarning} onPress={() => navigate('Review')}>
-      {format.count(length, 'mail needs', 'mails need')} review
+      {format.count(items.length, `${noun} needs`, `${noun}s need`)} review
     </Notice>
   );
 }

@@ -9,18 +9,18 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
-import { useArrivalText, useWaitingMail } from './use-mailbox';
+import { getReviewNoun, useArrivalText, useWaitingMail } from './use-mailbox';
 
 export function ReviewScreen(): ReactNode {
   const { navigate } = useNavigation();
   const waiting = useWaitingMail();
   const arrival = useArrivalText();
-  const { matches, box, noMatch } = useSearch('mails', waiting.length);
+  const { matches, box, noMatch } = useSearch(`${getReviewNoun(waiting)}s`, waiting.length);
   const empty = noMatch ?? (
     <EmptyState
       icon={MailCheck}
       title="Nothing to review"
-      text="A forwarded mail that cannot be read waits here, so no booking is lost."
+      text="A forwarded mail that cannot be read waits here, so no booking is lost. So does a file in another currency."
     >
       <Button
         kind="secondary"

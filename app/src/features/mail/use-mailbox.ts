@@ -1,6 +1,6 @@
 import { sortBy } from '@fleet/core/collections';
 import type { Mailbox } from '@fleet/core/mail/mailbox';
-import type { ReviewItem } from '@fleet/core/mail/review-item';
+import { getReviewSource, type ReviewItem } from '@fleet/core/mail/review-item';
 import { type Instant, toLocal } from '@fleet/core/time/zones';
 import { useMemo } from 'react';
 import { useAccount, useRecord, useRecords } from '../../data/hooks';
@@ -15,6 +15,12 @@ export function useWaitingMail(): ReviewItem[] {
     () => sortBy(items.values(), ({ receivedAt }) => receivedAt, 'descending').filter(({ dismissed }) => !dismissed),
     [items],
   );
+}
+
+/** The noun with which to count `items`: `item` if they include both mails and files. */
+export function getReviewNoun(items: ReviewItem[]): string {
+  const [source = 'mail', otherSource] = new Set(items.map(getReviewSource));
+  return otherSource ? 'item' : source;
 }
 
 /** `Today, 9:12 AM` */

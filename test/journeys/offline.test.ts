@@ -166,3 +166,37 @@ test('a session that expires offline returns to Sign in, and signing in sends wh
   await phone.signIn(host);
   await expect.poll(() => host.list('/expenses')).toMatchObject([{ amount: '42.50' }]);
 });
+
+test('an unsent reminder shows the waiting mark', async () => {
+  const { phone } = await offlinePhone();
+  await phone.tab('Fleet');
+  await phone.tap('White Corolla');
+  await phone.tab('Reminders');
+  await phone.tap('Add your own reminder');
+  await phone.type('Title', 'Tyres');
+  await phone.type('Distance between', '10000');
+  await phone.save();
+  await phone.sees(/^Tyres.*Waiting to send/, 'button');
+});
+
+test('an unsent mileage reading shows the waiting mark', async () => {
+  const { phone } = await offlinePhone();
+  await phone.tab('Fleet');
+  await phone.tap('White Corolla');
+  await phone.tap('Mileage:');
+  await phone.tap('Update mileage');
+  await phone.type('Mileage', '500');
+  await phone.save();
+  await phone.sees(/Entered by you\s*Waiting to send/);
+});
+
+test('an unsent guest shows the waiting mark on their contact card', async () => {
+  const { phone } = await offlinePhone();
+  await phone.tab('More');
+  await phone.tap('Guests');
+  await phone.tap('Add guest');
+  await phone.type('Name', 'Noor');
+  await phone.save();
+  await phone.tap(/Noor/);
+  await phone.sees(/No phone or email yet\s*Waiting to send/);
+});

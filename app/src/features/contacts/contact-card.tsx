@@ -9,6 +9,7 @@ import { dotted } from '../../ui/format';
 import { Card, Inline, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 
 export function ContactCard({ contact, caption }: { contact: Contact; caption: string }): ReactNode {
   const { openUrl } = useClient().device;
@@ -31,6 +32,7 @@ export function ContactCard({ contact, caption }: { contact: Contact; caption: s
             {contact.notes}
           </Text>
         ) : null}
+        <WaitingMarkLine id={contact.id} />
       </Stack>
       {ways.some(({ url }) => url) && (
         <Inline wrap>

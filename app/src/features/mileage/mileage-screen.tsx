@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { MileageCard } from './mileage-card';
 import { useMileageBooks } from './use-mileage-books';
 
@@ -56,6 +57,8 @@ function ReadingRow({ id, source, at, mileage }: DatedReading): ReactNode {
       subtitle={label}
       trailing={<Text variant="amount">{format.distance(mileage)}</Text>}
       onPress={screen && (() => navigate(screen, { id }))}
-    />
+    >
+      <WaitingMarkLine id={id} />
+    </Row>
   );
 }

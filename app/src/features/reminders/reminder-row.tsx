@@ -5,6 +5,7 @@ import { Badge } from '../../ui/badge';
 import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { ForecastNote } from './forecast-note';
 import { WithReminderAction } from './reminder-action';
 import { reminderBadges, reminderIcons, whenDue } from './reminder-looks';
@@ -22,7 +23,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
     routine.ownReminderId
       ? navigate('OwnReminderForm', { id: routine.ownReminderId })
       : navigate('VehicleForm', { id: car.id });
-  const row = { icon, title, onPress: edit, children: <ForecastNote reminder={reminder} /> };
+  const row = { icon, title, onPress: edit, children: <ReminderNotes reminder={reminder} /> };
 
   // A date far ahead has nothing to renew yet.
   if (state === 'done' || (state === 'upcoming' && routine.action === 'renew'))
@@ -56,8 +57,19 @@ export function DueReminderRow({ reminder }: { reminder: Reminder }): ReactNode 
         subtitle={dotted(car.name, whenDue(reminder, useFormat()))}
         onPress={() => navigate('CarReminders', { id: car.id })}
       >
-        <ForecastNote reminder={reminder} />
+        <ReminderNotes reminder={reminder} />
       </Row>
     </WithReminderAction>
+  );
+}
+
+/** Only a host's own reminder is a record that can be unsent. The others are derived from the vehicle. */
+function ReminderNotes({ reminder }: { reminder: Reminder }): ReactNode {
+  const { ownReminderId } = reminder.routine;
+  return (
+    <>
+      <ForecastNote reminder={reminder} />
+      {ownReminderId && <WaitingMarkLine id={ownReminderId} />}
+    </>
   );
 }

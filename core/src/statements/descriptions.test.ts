@@ -9,6 +9,11 @@ test.each([
   'CAPITAL ONE CRCARDPMT',
   'DISCOVER E-PAYMENT 4411',
   'Payment to Chase card ending in 0077',
+  'WF Credit Card AUTO PAY 261216',
+  'BK OF AMER VISA ONLINE PMT',
+  'SYNCHRONY BANK CC PYMT',
+  'WELLS FARGO CARD CCPYMT',
+  'BARCLAYCARD US CREDITCARD 1234',
   'Online Transfer to SAV ...1234',
 ])('%s is money between the host’s own accounts', (description) => expect(isOwnTransfer(description)).toBe(true));
 
@@ -17,6 +22,9 @@ test.each([
   'CAPITAL ONE AUTO FINANCE PMT',
   'ZELLE TRANSFER TO JOE MECHANIC',
   'GEICO AUTOPAY',
+  'GEICO CC PYMT',
+  'WELLS FARGO AUTO PAY',
+  'CHASE AUTO PAY',
 ])('%s can be an expense', (description) => expect(isOwnTransfer(description)).toBe(false));
 
 test('a merchant is known without its branch, date or the bank’s own words', () => {

@@ -15,13 +15,17 @@ export function merchantOf(description: string): string {
 }
 
 const ISSUER = '(amex|american express|discover|capital one|citi|chase|barclaycard|applecard|mastercard|cardmember)';
+/** These banks also issue car loans, so only a payment that names a card is a repayment. */
+const LENDER = '(wells fargo|wf|(bank|bk) of amer(ica)?|synchrony( bank)?|us bank|pnc|td( bank)?)';
 const PAYMENT = '(e ?payment|payment|pa?ymt|pmt|autopay|epay|repayment)';
 const OWN_MONEY = new RegExp(
   [
     `${PAYMENT} (received )?thank you`,
-    `credit (card|crd) (bill )?${PAYMENT}`,
+    `credit (card|crd) (bill )?(${PAYMENT}|auto pay)`,
     `${PAYMENT} to (credit card|crd|${ISSUER} card)`,
     `${ISSUER}( card| crd| gsbank| serv| online| mobile| ach)* (crcardpmt|${PAYMENT})`,
+    `${LENDER} (card|crd|cc|visa|mc)( online| mobile)? (cc)?${PAYMENT}`,
+    `^${ISSUER}( us)? creditcard`,
     // With a name after it, “card payment” is how British banks write a purchase.
     `^((card|cc|automatic) ${PAYMENT}|autopay payment)$`,
     '(transfer|xfer|trnsfr) (to|from) (\\w+ )?(savings|sav|checking|chk|share)',

@@ -4,7 +4,7 @@ import { dayIn, type Instant } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
 import { accountOf } from '../records/store';
 import { figures } from './figures';
-import { type Question, understand } from './question';
+import { type Question, replaceCategoryWords, understand } from './question';
 import { type Match, searchArticles } from './search';
 
 export type Answer = Pick<Message, 'body'> & Partial<Pick<Message, 'topic' | 'related' | 'link' | 'confidential'>>;
@@ -20,9 +20,24 @@ const FIGURE_BOOST = 1.4;
 /** An article with this share of the best one's score is offered too. */
 const CLOSE_SECOND = 0.75;
 
-async function bestMatches({ tx }: Scope, typed: string, { subject, cars, period }: Question): Promise<Match[]> {
+/**
+ * In a question with a period, a category is usually a parameter of the cost figure and not the topic, so that
+ * figure is scored with the category's words replaced.
+ */
+async function searchQuestion({ tx }: Scope, { subject, categories, period }: Question): Promise<Match[]> {
+  const matches = await searchArticles(tx, subject);
+  if (!period || categories.length === 0) return matches;
+  const costMatches = await searchArticles(tx, replaceCategoryWords(subject));
+  return [
+    ...matches.filter(({ figure }) => figure !== 'cost'),
+    ...costMatches.filter(({ figure }) => figure === 'cost'),
+  ];
+}
+
+async function bestMatches(scope: Scope, typed: string, question: Question): Promise<Match[]> {
+  const { cars, period } = question;
   const boost = cars.length > 0 || period ? FIGURE_BOOST : 1;
-  const scored = (await searchArticles(tx, subject)).map((match) => {
+  const scored = (await searchQuestion(scope, question)).map((match) => {
     // Tapping a related article asks for it by its title.
     if (match.title === typed) return { ...match, score: Infinity };
     return { ...match, score: match.score * (match.figure ? boost : 1) };

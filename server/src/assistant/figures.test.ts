@@ -34,12 +34,23 @@ test.each([
   ['How much did I make in 2026?', 'your whole fleet in 2026 is $1,554.50'],
   ['How much did I spend on gas last month?', 'Fuel expenses for your whole fleet in December 2026 come to $45.50'],
   ['What does insurance cost this year?', 'Insurance expenses for your whole fleet in 2027 come to $140.00'],
+  ['fuel costs in December', 'Fuel expenses for your whole fleet in December 2026 come to $45.50'],
+  ['insurance expenses last year', 'Insurance expenses for your whole fleet in 2026 come to $170.00'],
   ['What is unpaid?', '$1,570.00 is unpaid on 2 trips'],
   ['What is due?', 'White Corolla: Oil change is overdue (45,000 mi)\n• Grey Corolla: Registration is due'],
   ['When are the Sienna’s tags due?', 'nothing is due now.\n• Zoë 2025: Registration is upcoming (Jun 30, 2027)'],
 ])('“%s” is answered with the figure, and with what was understood', async (question, expected) => {
   expect(await answerTo(question)).toMatchObject({ body: expect.stringContaining(expected), confidential: true });
 });
+
+test.each([
+  'how do I add fuel for last month',
+  'tolls to claim from last month',
+  'fix a trip from last month',
+  'I washed the Sienna yesterday',
+])('“%s” is not answered with a figure', async (question) =>
+  expect(await answerTo(question)).toMatchObject({ confidential: false }),
+);
 
 test('a figure is the one that Finances gives, and links to the records behind it', async () => {
   const { body, link } = await answerTo('What was my profit last month?');

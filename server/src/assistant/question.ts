@@ -35,6 +35,18 @@ const categoryWords: Record<Category, RegExp> = {
   other: /\b(other|misc)/,
 };
 
+/** Words that match `categoryWords` but usually have another meaning, as in "fix a trip" or "I washed it". */
+const AMBIGUOUS_WORD_PATTERN = /^(fix|other|service$)|ed$/;
+
+function isCategoryWord(word: string): boolean {
+  return !AMBIGUOUS_WORD_PATTERN.test(word) && Object.values(categoryWords).some((pattern) => pattern.test(word));
+}
+
+/** Replaces each word of `subject` that names an expense category with "cost". */
+export function replaceCategoryWords(subject: string): string {
+  return subject.replace(/\S+/g, (word) => (isCategoryWord(word) ? 'cost' : word));
+}
+
 const monthWords = monthsOf('2000-01', '2000-12').flatMap((month) => wordsOf(monthName(month)));
 
 /** What a host may call a car: "White Corolla" is also "the Corolla". */

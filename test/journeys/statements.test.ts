@@ -129,3 +129,23 @@ test('a spreadsheet of trips brings its cars and its income', async () => {
   await phone.tap('See profit per car');
   await phone.seesFigure('Fleet net', '$200.00');
 });
+
+test('a reversed toll is shown in the preview and is subtracted from the tolls to claim', async () => {
+  const host = await server.newHost();
+  const car = await host.post('/vehicles', { name: 'Corolla', tollTag: '77' });
+  const times = { pickupAt: '2027-01-02T17:00Z', returnAt: '2027-01-04T17:00Z' };
+  await host.post('/trips', { vehicleId: car.id, ...times, grossAmount: '100' });
+  const phone = await openFile(
+    host,
+    csv(
+      'Date,Transponder,Plaza,Amount',
+      '2027-01-03 09:00,77,North,-6.50',
+      '2027-01-03 15:00,77,South,-2.75',
+      '2027-01-03 09:00,77,North,6.50',
+    ),
+  );
+  await phone.seesFigure('Less refunds', '$6.50');
+  await phone.tap('Import 2 tolls');
+  await phone.tap('See tolls to claim');
+  await phone.seesFigure('Not reimbursed yet', '$2.75');
+});

@@ -48,6 +48,7 @@ export const roleNames: Record<StatementKind, Partial<Record<Role, string>>> = {
     car: 'Tag or plate',
     plate: 'Plate, if no tag',
     description: 'Place',
+    category: 'Activity',
     amount: 'Amount',
     moneyIn: 'Money in',
     currency: 'Currency',

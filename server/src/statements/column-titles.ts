@@ -33,6 +33,7 @@ const ownTitles: Partial<Record<StatementKind, Titles>> = {
     car: [/^(toll)?tag(?!agency)|transponder/, /plate(?!state)|^(car|vehicle)$/],
     plate: [/plate(?!state)/],
     description: [/^exit(plaza|location)/, /location|descri/, /plaza|facility|road/, /agency/],
+    category: [/^(trans(action)?|txn|activity)(type|descri.*)$|^activity$/, /descri/, /^type$/],
     amount: [/^(debit|toll|fare)s?(amount)?$/, /amount|charge/],
   },
   trip_sheet: {

@@ -116,3 +116,25 @@ test('a file with no car column subtracts a reversal but not a top-up', async ()
   );
   expect(await getExpenseTotal(host)).toBe('20.00');
 });
+
+test.each([
+  [',Prepaid Payment,,25.00', '16.50'],
+  ['77,Replenishment,-,25.00', '16.50'],
+  [',Credit,,10.00', '16.50'],
+  [',Account balance refund,,10.00', '16.50'],
+  ['77,Toll Reversal,North,6.50', '10.00'],
+  ['77,Credit,North,6.50', '10.00'],
+  ['77,Toll payment,North,6.50', '23.00'],
+  ['77,Toll adjustment,North,1.00', '17.50'],
+])('with unsigned amounts, the activity of the row %s gives a total of %s', async (row, expectedTotal) => {
+  const host = await createHostWithCars();
+  await host.import(
+    csv(
+      'Date,Tag/Plate,Activity,Exit Plaza,Amount',
+      '2026-12-02 08:15,77,TOLL,North,6.50',
+      '2026-12-03 09:00,77,TOLL,South,10.00',
+      `2026-12-20 06:00,${row}`,
+    ),
+  );
+  expect(await getExpenseTotal(host)).toBe(expectedTotal);
+});

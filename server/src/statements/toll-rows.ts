@@ -6,18 +6,26 @@ import type { KnownExpense } from './known-expenses';
 import type { PlannedRow } from './plan';
 import type { Line } from './read-line';
 import type { Refundable, RefundMatcher } from './refunds';
+import { directionOf } from './row-cells';
 
 const TOP_UP_PATTERN = /replenish|top.?up|refill|reload/i;
-/** Ambiguous: it also matches a toll that is described as “Toll payment”. */
-const PAYMENT_PATTERN = /payment/i;
+const ACCOUNT_TRANSFER_PATTERN = /payment|deposit|balance|auto.?charge/i;
+const TOLL_ACTIVITY_PATTERN = /^toll( payment)?$/i;
+/** Marks a credit in a file whose amounts are unsigned. An adjustment is excluded, because it can be a charge. */
+const CREDIT_PATTERN = /\b(refund|reversal)\b/i;
+
+const getLineText = ({ description, category }: Line): string => `${description} ${category}`.trim();
 
 /** Classifies a line of a toll statement by its own cells. A `money_in` line may be a reversal. */
-export function classifyTollLine({ amount, description, car }: Line): Standing {
-  if (TOP_UP_PATTERN.test(description)) return 'top_up';
-  if (!car && PAYMENT_PATTERN.test(description)) return 'top_up';
-  if (amount > 0) return 'new';
-  if (amount === 0 || describesReversal(description)) return 'money_in';
-  return !car || PAYMENT_PATTERN.test(description) ? 'top_up' : 'money_in';
+export function classifyTollLine(line: Line): Standing {
+  const { amount, car, category } = line;
+  const text = getLineText(line);
+  const isAccountTransfer = ACCOUNT_TRANSFER_PATTERN.test(text);
+  if (TOP_UP_PATTERN.test(text) || (isAccountTransfer && !car && !TOLL_ACTIVITY_PATTERN.test(category)))
+    return 'top_up';
+  if (amount > 0 && !CREDIT_PATTERN.test(text) && directionOf(category) !== 'in') return 'new';
+  if (amount === 0 || describesReversal(text)) return 'money_in';
+  return !car || isAccountTransfer ? 'top_up' : 'money_in';
 }
 
 interface RefundableToll extends Refundable, TollTransaction {
@@ -44,7 +52,8 @@ export async function createTollMatcher(rows: PlannedRow[], expenses: KnownExpen
   }
 
   return (row) => {
-    const match = findReversedToll({ ...row, time: row.line.start }, listCandidates(row));
+    const credit = { time: row.line.start, amount: row.amount, description: getLineText(row.line) };
+    const match = findReversedToll(credit, listCandidates(row));
     if (!match) return undefined;
     const { toll, isConfident } = match;
     if (row.standing !== 'top_up') return { purchase: toll, isConfident };

@@ -1,4 +1,4 @@
-import { joined } from '../collections';
+import { groupBy } from '../collections';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountOfFirstDays, type Spread } from '../money/spread';
 import { dayNumber, type Month, monthNumber, monthOf, monthStart, monthsOf, type Period } from '../time/days';
@@ -11,47 +11,75 @@ export type PackedSpreads = number[];
 export interface CarSpreads {
   vehicleId: string | null;
   isIncome: boolean;
-  spreads: PackedSpreads;
+  /** In the layout of `PackedSpreads`. */
+  spreads: ArrayLike<number>;
 }
 
 export function pack(spreads: PackedSpreads, { firstDay, days, amount }: Spread): void {
   if (amount !== 0) spreads.push(dayNumber(firstDay), days, amount);
 }
 
-/** One row for each car and month that has any money, with the cars in the order that they are first named. */
-export function tally(cars: CarSpreads[], period: Period, currency: string): CarMonth[] {
-  const coin = smallestCoin(currency);
-  const [periodStart, periodEnd] = [dayNumber(period.from), dayNumber(period.to) + 1];
-  const months = monthsOf(monthOf(period.from), monthOf(period.to));
-  const monthEnds = months.map((month) => Math.min(monthStart(monthNumber(month) + 1), periodEnd));
-  // For each day of the period, the place of its month.
-  const places = new Uint16Array(Math.max(periodEnd - periodStart, 0));
-  for (const [place, end] of monthEnds.entries())
-    places.fill(place, (monthEnds[place - 1] ?? periodStart) - periodStart, end - periodStart);
-
-  const rowsByCar = new Map<string | null, (CarMonth | undefined)[]>();
-  for (const { vehicleId, isIncome, spreads } of cars) {
-    const rows = rowsByCar.get(vehicleId) ?? new Array(months.length);
-    rowsByCar.set(vehicleId, rows);
-    for (let at = 0; at < spreads.length; at += 3) {
-      const first = spreads[at] as number;
-      const spread = { days: spreads[at + 1] as number, amount: spreads[at + 2] as number };
-      const end = Math.min(first + spread.days, periodEnd);
-      for (let from = Math.max(first, periodStart); from < end;) {
-        const place = places[from - periodStart] as number;
-        const until = monthEnds[place] as number;
-        const share = amountOfFirstDays(spread, until - first, coin) - amountOfFirstDays(spread, from - first, coin);
-        rows[place] ??= { vehicleId, month: months[place] as Month, income: 0, expenses: 0, net: 0 };
-        add(rows[place], share, isIncome);
-        from = until;
-      }
-    }
-  }
-  return joined([...rowsByCar.values()].map((rows) => rows.filter((row) => row !== undefined)));
+/** The months of a period, with day numbers as `dayNumber` gives them. Ends are exclusive. */
+interface MonthIndex {
+  startDay: number;
+  endDay: number;
+  months: Month[];
+  monthEndDays: number[];
+  /** For each day from `startDay`, the index of its month in `months`. */
+  indexByDay: Uint16Array;
 }
 
-function add(row: CarMonth, share: Cents, isIncome: boolean): void {
-  if (isIncome) row.income += share;
-  else row.expenses += share;
-  row.net = row.income - row.expenses;
+/** The sum for each month of a period, or undefined for a month that no spread touches. */
+type MonthlySums = (Cents | undefined)[];
+
+/** One row for each car and month that has any money, with the cars in order of first appearance. */
+export function tallySpreads(carSpreads: CarSpreads[], period: Period, currency: string): CarMonth[] {
+  const coin = smallestCoin(currency);
+  const monthIndex = buildMonthIndex(period);
+  const rows: CarMonth[] = [];
+  for (const [vehicleId, groups] of groupBy(carSpreads, (group) => group.vehicleId)) {
+    const incomeSums: MonthlySums = new Array(monthIndex.months.length);
+    const expenseSums: MonthlySums = new Array(monthIndex.months.length);
+    for (const { isIncome, spreads } of groups)
+      addSpreads(isIncome ? incomeSums : expenseSums, spreads, monthIndex, coin);
+    monthIndex.months.forEach((month, index) => {
+      if (incomeSums[index] === undefined && expenseSums[index] === undefined) return;
+      const income = incomeSums[index] ?? 0;
+      const expenses = expenseSums[index] ?? 0;
+      rows.push({ vehicleId, month, income, expenses, net: income - expenses });
+    });
+  }
+  return rows;
+}
+
+function buildMonthIndex(period: Period): MonthIndex {
+  const startDay = dayNumber(period.from);
+  const endDay = dayNumber(period.to) + 1;
+  const months = monthsOf(monthOf(period.from), monthOf(period.to));
+  const monthEndDays = months.map((month) => Math.min(monthStart(monthNumber(month) + 1), endDay));
+  const indexByDay = new Uint16Array(Math.max(endDay - startDay, 0));
+  for (const [index, monthEndDay] of monthEndDays.entries())
+    indexByDay.fill(index, (monthEndDays[index - 1] ?? startDay) - startDay, monthEndDay - startDay);
+  return { startDay, endDay, months, monthEndDays, indexByDay };
+}
+
+function addSpreads(sums: MonthlySums, spreads: ArrayLike<number>, monthIndex: MonthIndex, coin: Cents): void {
+  const { startDay, endDay, monthEndDays, indexByDay } = monthIndex;
+  for (let offset = 0; offset < spreads.length; offset += 3) {
+    const firstDay = spreads[offset] as number;
+    const days = spreads[offset + 1] as number;
+    const amount = spreads[offset + 2] as number;
+    let day = firstDay < startDay ? startDay : firstDay;
+    while (day < firstDay + days && day < endDay) {
+      const index = indexByDay[day - startDay] as number;
+      const monthEndDay = monthEndDays[index] as number;
+      const isWithinMonth = day === firstDay && firstDay + days <= monthEndDay;
+      const share = isWithinMonth
+        ? amount
+        : amountOfFirstDays({ days, amount }, monthEndDay - firstDay, coin) -
+          amountOfFirstDays({ days, amount }, day - firstDay, coin);
+      sums[index] = (sums[index] ?? 0) + share;
+      day = monthEndDay;
+    }
+  }
 }

@@ -6,7 +6,7 @@ import type { Spread } from '../money/spread';
 import { byCar } from '../records/indexes';
 import type { Month, Period } from '../time/days';
 import { type TripMoney, tripSpread } from '../trips/trip-days';
-import { type CarSpreads, type PackedSpreads, pack, tally } from './tally';
+import { type CarSpreads, type PackedSpreads, pack, tallySpreads } from './tally';
 
 export interface Totals {
   income: Cents;
@@ -50,7 +50,7 @@ export function totalsByCarAndMonth(
   period: Period,
   currency: string,
 ): CarMonth[] {
-  return tally([...ofTrips(trips), ...ofAdjustments(adjustments), ...ofExpenses(expenses)], period, currency);
+  return tallySpreads([...ofTrips(trips), ...ofAdjustments(adjustments), ...ofExpenses(expenses)], period, currency);
 }
 
 export function sumTotals(rows: readonly Totals[]): Totals {

@@ -1,17 +1,19 @@
 import { adjustmentSpread, adjustments } from '@fleet/core/adjustments/adjustment';
 import { chunks, groupBy, sortBy } from '@fleet/core/collections';
 import { expenseSpread, expenses } from '@fleet/core/expenses/expense';
-import { type PackedSpreads, pack, tally } from '@fleet/core/finances/tally';
+import { pack, tallySpreads } from '@fleet/core/finances/tally';
 import type { CarMonth } from '@fleet/core/finances/totals';
 import type { Spread } from '@fleet/core/money/spread';
 import type { Period } from '@fleet/core/time/days';
 import { trips } from '@fleet/core/trips/trip';
 import { tripSpread } from '@fleet/core/trips/trip-days';
 import { sql } from 'kysely';
+import { prefetchEach } from '../db/prefetch';
 import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
 import { findParts, type PartSchema, selectFields } from '../records/store';
+import { decodeSpreads, encodeSpreads, type StoredSpreads } from './stored-spreads';
 
 /** The records of a whole fleet, arriving at once, would hold up other requests. */
 const CARS_AT_ONCE = 10;
@@ -27,22 +29,26 @@ export interface SpreadsRow {
   /** The car's id, or empty for records with no car. */
   car: string;
   /** A trigger sets it to null when one of the records changes. */
-  spreads: PackedSpreads | null;
+  spreads: StoredSpreads | null;
 }
 
-function packer<Money extends { vehicleId: string | null }>(
+/** Returns a function that computes the rows of `kind` for the given cars from their records. */
+function createPacker<Money extends { vehicleId: string | null }>(
   kind: MoneyKind,
-  part: PartSchema<Money>,
-  spreadOf: (record: NoInfer<Money>) => Spread,
-): (scope: Scope, cars: string[]) => Promise<SpreadsRow[]> {
-  return async (scope, cars) => {
-    const byCar = new Map(cars.map((car): [string, number[]] => [car, []]));
-    const withCar = await findParts(scope, kind, part, { vehicleId: { oneOf: cars.filter(Boolean) } });
-    const withNone = byCar.has('') ? await findParts(scope, kind, part, { vehicleId: null }) : [];
-    await inTurns([...withCar, ...withNone], (record) =>
-      pack(byCar.get(record.vehicleId ?? '') ?? [], spreadOf(record)),
-    );
-    return Array.from(byCar, ([car, spreads]) => ({ kind, car, spreads }));
+  schema: PartSchema<Money>,
+  getSpread: (record: NoInfer<Money>) => Spread,
+): (scope: Scope, carIds: string[]) => Promise<SpreadsRow[]> {
+  async function loadRecords(scope: Scope, carIds: string[]): Promise<Money[]> {
+    const assigned = await findParts(scope, kind, schema, { vehicleId: { oneOf: carIds.filter(Boolean) } });
+    const unassigned = carIds.includes('') ? await findParts(scope, kind, schema, { vehicleId: null }) : [];
+    return [...assigned, ...unassigned];
+  }
+
+  return async (scope, carIds) => {
+    const spreadsByCar = new Map(carIds.map((carId): [string, number[]] => [carId, []]));
+    for await (const records of prefetchEach(chunks(carIds, CARS_AT_ONCE), (batch) => loadRecords(scope, batch)))
+      await inTurns(records, (record) => pack(spreadsByCar.get(record.vehicleId ?? '') ?? [], getSpread(record)));
+    return Array.from(spreadsByCar, ([car, spreads]) => ({ kind, car, spreads: encodeSpreads(spreads) }));
   };
 }
 
@@ -59,9 +65,9 @@ const adjustmentMoney = adjustments.record.pick({ vehicleId: true, date: true, a
 const expenseMoney = expenses.record.pick({ vehicleId: true, startDate: true, endDate: true, amount: true });
 
 const packers = {
-  trips: packer('trips', tripMoney, tripSpread),
-  adjustments: packer('adjustments', adjustmentMoney, adjustmentSpread),
-  expenses: packer('expenses', expenseMoney, expenseSpread),
+  trips: createPacker('trips', tripMoney, tripSpread),
+  adjustments: createPacker('adjustments', adjustmentMoney, adjustmentSpread),
+  expenses: createPacker('expenses', expenseMoney, expenseSpread),
 };
 
 function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<SpreadsRow[]> {
@@ -72,11 +78,11 @@ function rowsOf({ tx, accountId }: Scope, condition = sql`true`): Promise<Spread
   );
 }
 
-async function refilled(scope: Scope, emptied: SpreadsRow[]): Promise<SpreadsRow[]> {
+async function recomputeRows(scope: Scope, staleRows: SpreadsRow[]): Promise<SpreadsRow[]> {
   const rows: SpreadsRow[] = [];
-  for (const [kind, ofKind] of groupBy(emptied, (row) => row.kind)) {
-    const cars = ofKind.map(({ car }) => car);
-    for (const some of chunks(cars, CARS_AT_ONCE)) rows.push(...(await packers[kind](scope, some)));
+  for (const [kind, rowsOfKind] of groupBy(staleRows, (row) => row.kind)) {
+    const carIds = rowsOfKind.map(({ car }) => car);
+    rows.push(...(await packers[kind](scope, carIds)));
   }
   return rows;
 }
@@ -84,18 +90,18 @@ async function refilled(scope: Scope, emptied: SpreadsRow[]): Promise<SpreadsRow
 /** Ends each write, so that no reader has to do it. */
 export async function refillSpreads(scope: Scope): Promise<void> {
   const emptied = await rowsOf(scope, sql`spreads is null`);
-  await upsert(scope, 'carSpreads', ['kind', 'car'], await refilled(scope, emptied));
+  await upsert(scope, 'carSpreads', ['kind', 'car'], await recomputeRows(scope, emptied));
 }
 
 /** In the order of the cars' ids, then by month. */
 export async function findTotals(scope: Scope, period: Period, currency: string): Promise<CarMonth[]> {
   const stored = await rowsOf(scope);
   const emptied = stored.filter(({ spreads }) => !spreads);
-  const rows = sortBy([...stored, ...(await refilled(scope, emptied))], ({ car }) => car);
+  const rows = sortBy([...stored, ...(await recomputeRows(scope, emptied))], ({ car }) => car);
   const cars = rows.map(({ kind, car, spreads }) => ({
     vehicleId: car || null,
     isIncome: kind !== 'expenses',
-    spreads: spreads ?? [],
+    spreads: decodeSpreads(spreads ?? []),
   }));
-  return tally(cars, period, currency);
+  return tallySpreads(cars, period, currency);
 }

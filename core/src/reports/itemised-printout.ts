@@ -1,5 +1,5 @@
 import { adjustmentName } from '../adjustments/adjustment';
-import { sortBy, sumOf } from '../collections';
+import { groupBy, joined, sortBy, sumOf } from '../collections';
 import { categoryNames } from '../expenses/expense';
 import { type Cell, money, type Printout } from '../exports/printout';
 import type { Cents } from '../money/cents';
@@ -30,19 +30,29 @@ function describe({ kind, record }: Entry, { trips, guests }: Books): Cell[] {
   return [record.cancelledAt ? 'Cancelled trip' : 'Trip', ...about, record.notes];
 }
 
+/** A stable sort that compares only the distinct days, of which a year has far fewer than entries. */
+function sortByFirstDay(entries: Entry[]): Entry[] {
+  const entriesByDay = groupBy(entries, ({ spread }) => spread.firstDay);
+  return joined(sortBy(entriesByDay, ([day]) => day).map(([, entriesOfDay]) => entriesOfDay));
+}
+
 /** A row for each entry, in date order. */
 export function itemisedPrintout(report: Report, books: Books): Printout {
-  function rowOf(entry: Entry): Cell[] {
+  function buildRow(entry: Entry): Cell[] {
     const { kind, record, spread } = entry;
     const car = books.vehicles.get(record.vehicleId ?? '');
-    return [
+    const row: Cell[] = [
       itemReference(kind, record.id),
       laterOf(spread.firstDay, report.period.from),
       car ? carLabel(car) : kind === 'expenses' ? 'Fleet-wide' : 'Unassigned',
       ...describe(entry, books),
       entry.isDayAssumed ? 'On the return date' : (partInWords(entry) ?? null),
-      ...amountColumns.map(({ amountOf }) => amountOf(entry)).map((amount) => (amount === 0 ? null : money(amount))),
     ];
+    for (const { amountOf } of amountColumns) {
+      const amount = amountOf(entry);
+      row.push(amount === 0 ? null : money(amount));
+    }
+    return row;
   }
 
   const textColumns = ['Date', 'Car', 'Type', 'Category', 'Guest', 'Reservation', 'Note', 'Counted'];
@@ -51,7 +61,7 @@ export function itemisedPrintout(report: Report, books: Books): Printout {
     {
       title: 'Items',
       columns: ['Reference', ...textColumns, ...amountColumns.map(({ name }) => name)],
-      rows: sortBy(report.entries, ({ spread }) => spread.firstDay).map(rowOf),
+      rows: sortByFirstDay(report.entries).map(buildRow),
       total: ['Total', ...textColumns.map(() => null), ...totals],
     },
   ]);

@@ -1,6 +1,7 @@
 export type Job = () => Promise<void>;
 
-const AT_ONCE = 4;
+/** High enough that PostgreSQL still has queued statements while Node prepares the next batch. */
+const MAX_RUNNING_JOBS = 8;
 
 /**
  * Starts each job while the next is being prepared, so that Node and PostgreSQL work at the same time.
@@ -11,7 +12,7 @@ export async function overlapping(jobs: AsyncIterable<Job>): Promise<void> {
   const failures: unknown[] = [];
   try {
     for await (const job of jobs) {
-      if (running.length === AT_ONCE) await running.shift();
+      if (running.length === MAX_RUNNING_JOBS) await running.shift();
       if (failures.length > 0) break;
       running.push(job().catch((error) => failures.push(error)));
     }

@@ -8,7 +8,7 @@ import {
 import { validOrRefused } from '@fleet/core/refusal';
 import Mail from 'lucide-react-native/icons/mail';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useForm } from 'react-hook-form';
 import { useClient } from '../../data/hooks';
 import { Button, TextButton } from '../../ui/buttons';
 import { TextField } from '../../ui/form/typed-fields';
@@ -76,7 +76,7 @@ function Step<Values extends FieldValues>({
   button,
   children,
 }: PropsWithChildren<{ form: SavingForm<Values>; text: string; button: string }>): ReactNode {
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = useForm({ formControl: form.formControl }).formState;
   const isBesideField = Object.keys(errors).length > 0;
   return (
     <>

@@ -1,5 +1,6 @@
 import { adjustmentName } from '@fleet/core/adjustments/adjustment';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { SwitchRow } from '../../ui/form/choice-fields';
@@ -24,7 +25,7 @@ export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentFor
   });
   const [isTaken, setTaken] = useState((record?.amount ?? 0) < 0);
   const { control } = form;
-  const [tripId, repaysTolls] = form.watch(['tripId', 'repaysTolls']);
+  const [tripId, repaysTolls] = useWatch({ control, name: ['tripId', 'repaysTolls'] });
   const title = `${params.id ? 'Edit' : 'New'} ${adjustmentName({ repaysTolls }).toLowerCase()}`;
 
   function turn(direction: (typeof directions)[number]): void {

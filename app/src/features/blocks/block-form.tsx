@@ -2,6 +2,7 @@ import type { Hold } from '@fleet/core/availability/spans';
 import { reasonNames } from '@fleet/core/blocks/block';
 import { isInTheWay } from '@fleet/core/blocks/blocked-days';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { ChipsField, optionsOf } from '../../ui/form/choice-fields';
@@ -27,7 +28,7 @@ export function BlockForm({ route: { params } }: ScreenProps<'BlockForm'>): Reac
     together: ['startDate', 'endDate'],
   });
   const { control } = form;
-  const [vehicleId, startDate, endDate] = form.watch(['vehicleId', 'startDate', 'endDate']);
+  const [vehicleId, startDate, endDate] = useWatch({ control, name: ['vehicleId', 'startDate', 'endDate'] });
   const covered = useTripsOfCar(vehicleId)
     .filter((trip) => trip.vehicleId && !trip.cancelledAt && isInTheWay({ startDate, endDate }, trip))
     .map((trip): Hold => ({ kind: 'trip', record: trip }));

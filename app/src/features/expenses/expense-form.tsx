@@ -8,6 +8,7 @@ import { DayField, PeriodField } from '../../ui/form/date-fields';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SplitNotice } from '../finances/split-notice';
@@ -30,7 +31,7 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
   const form = useExpenseForm(record, params.defaults, receipts);
   const today = useToday();
   const { control } = form;
-  const { amount, category, vehicleId, startDate, endDate, every, until, appliesTo } = form.watch();
+  const { amount, category, vehicleId, startDate, endDate, every, until, appliesTo } = useFormValues(control);
   const setsRepeat = series ? appliesTo === 'later' : !record?.loanId;
   const interval = setsRepeat ? every : null;
   return (

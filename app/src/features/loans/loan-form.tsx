@@ -12,6 +12,7 @@ import { DayField } from '../../ui/form/date-fields';
 import { InputRow, WithError } from '../../ui/form/field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, NumberField, TextField } from '../../ui/form/typed-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
@@ -27,7 +28,7 @@ export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactN
     defaults: { months: 60, startDate: today, vehicleId: useOnlyCar(), ...params.defaults },
   });
   const { control } = form;
-  const values = form.watch();
+  const values = useFormValues(control);
   const coin = smallestCoin(useAccount().currency);
   const payments = loanTerms.safeEncode(values).success ? paymentsUntilEnd(values, coin) : [];
   const costsOf = ({ vehicleId }: FieldsOf<'loans'>, all: Payment[]): Cost[] =>

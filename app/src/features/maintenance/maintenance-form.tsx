@@ -10,6 +10,7 @@ import { DayField } from '../../ui/form/date-fields';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, NumberField, TextField } from '../../ui/form/typed-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
@@ -37,7 +38,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
     defaults: { type: 'oil_change', date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
     onSaved: receipts.save,
   });
-  const values = unchecked.watch();
+  const values = useFormValues(unchecked.control);
   const { vehicleId, mileage } = values;
   const car = useRecord('vehicles', vehicleId);
   const carMileage = car?.mileage;

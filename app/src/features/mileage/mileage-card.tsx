@@ -1,5 +1,6 @@
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useAccount } from '../../data/hooks';
 import { Button } from '../../ui/buttons';
 import { Figure } from '../../ui/figures';
@@ -34,13 +35,19 @@ export function MileageCard({ car, onPress }: { car: Vehicle; onPress?(): void }
 function MileageForm({ car, onSaved }: { car: Vehicle; onSaved(): void }): ReactNode {
   const toast = useToast();
   const form = useMileageCheck(useRecordForm('vehicles', { record: car, onSaved }), car);
+  const { formState } = useForm({ formControl: form.formControl });
+
+  async function saveMileage(): Promise<void> {
+    if (await form.submit()) toast({ text: 'Saved' });
+  }
+
   return (
     <>
       <Rows>
         <NumberField autoFocus control={form.control} name="mileage" label="Mileage" unit={useAccount().distanceUnit} />
       </Rows>
       {form.failure ? <Notice tone="danger">{form.failure}</Notice> : null}
-      <Button label="Save" onPress={async () => (await form.submit()) && toast({ text: 'Saved' })} />
+      <Button label="Save" busy={formState.isSubmitting} onPress={saveMileage} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { isImplausibleJump } from '@fleet/core/vehicles/odometer';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import type { FieldPath } from 'react-hook-form';
 import { useToday } from '../../data/hooks';
 import type { SavingForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
@@ -17,7 +18,8 @@ export function useMileageCheck<Values extends { mileage: number | null }>(
 
   async function isMeant(): Promise<boolean> {
     const { mileage } = form.getValues();
-    if (!car || mileage === null || mileage === form.formState.defaultValues?.mileage) return true;
+    const { isDirty } = form.getFieldState('mileage' as FieldPath<Values>);
+    if (!car || mileage === null || !isDirty) return true;
     const standing = `${car.name} is at ${distance(car.mileage)}.`;
     if (isImplausibleJump(car, mileage, today)) {
       return confirm({

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { DayField } from '../../ui/form/date-fields';
@@ -13,7 +14,8 @@ export function PartnerPaymentForm({ route: { params } }: ScreenProps<'PartnerPa
   const record = useRecord('partnerPayments', params.id);
   const form = useRecordForm('partnerPayments', { record, defaults: { date: useToday(), ...params.defaults } });
   const { control } = form;
-  const partner = useRecord('partners', form.watch('partnerId'));
+  const partnerId = useWatch({ control, name: 'partnerId' });
+  const partner = useRecord('partners', partnerId);
   return (
     <FormScreen title={partner ? `Payment to ${partner.name}` : 'Payment'} form={form}>
       <AmountField hero autoFocus={!form.getValues('amount')} control={control} name="amount" label="Amount" />

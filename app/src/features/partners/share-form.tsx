@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRecord, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Chip } from '../../ui/buttons';
@@ -27,7 +28,7 @@ export function PartnerShareForm({ route: { params } }: ScreenProps<'PartnerShar
     defaults: { startDate: `${monthOf(useToday())}-01`, vehicleId: useOnlyCar(), ...params.defaults },
   });
   const { control } = form;
-  const [basis, counted] = form.watch(['basis', 'categories']);
+  const [basis, counted] = useWatch({ control, name: ['basis', 'categories'] });
 
   function toggle(category: Category): void {
     const chosen = categories.filter((each) => counted.includes(each) !== (each === category));

@@ -9,6 +9,7 @@ import { DayField } from '../../ui/form/date-fields';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -32,7 +33,7 @@ export function RecurringExpenseForm({ route: { params } }: ScreenProps<'Recurri
     },
   });
   const { control } = form;
-  const values = form.watch();
+  const values = useFormValues(control);
   return (
     <FormScreen title={params.id ? 'Edit recurring expense' : 'New recurring expense'} form={form}>
       <AmountField hero autoFocus={!params.id} control={control} name="amount" label="Amount" />

@@ -1,7 +1,9 @@
 import { endOfIntervals, type Interval, intervals } from '@fleet/core/recurring-expenses/intervals';
 import { isSpan } from '@fleet/core/recurring-expenses/repeating';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ChipsField, optionsOf, PickerRow, SwitchRow } from '../../ui/form/choice-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import type { SavingForm } from '../../ui/form/use-saving-form';
 import { Card } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -18,20 +20,23 @@ function setSpread(form: Form, every: Interval, spread: boolean): void {
 }
 
 export function RepeatField({ form, optional }: { form: Form; optional: boolean }): ReactNode {
+  const interval = useWatch({ control: form.control, name: 'every' });
+
   function change(every: Interval | null): void {
     form.setValue('every', every, { shouldDirty: true });
     if (every && isSpan(form.getValues())) setSpread(form, every, true);
   }
 
   const options = [...(optional ? [{ value: null, label: 'Never' }] : []), ...intervalOptions];
-  return <PickerRow label="Repeat" options={options} value={form.watch('every')} onChange={change} />;
+  return <PickerRow label="Repeat" options={options} value={interval} onChange={change} />;
 }
 
 export function SpreadField({ form, every }: { form: Form; every: Interval }): ReactNode {
+  const values = useFormValues(form.control);
   return (
     <SwitchRow
       label={`Spread over the ${every}`}
-      value={isSpan(form.watch())}
+      value={isSpan(values)}
       onChange={(spread) => setSpread(form, every, spread)}
     />
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRecord } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { SwitchRow } from '../../ui/form/choice-fields';
@@ -14,6 +15,7 @@ export function TaskForm({ route: { params } }: ScreenProps<'TaskForm'>): ReactN
   const record = useRecord('tasks', params.id);
   const form = useRecordForm('tasks', { record, defaults: params.defaults });
   const { control } = form;
+  const isDone = useWatch({ control, name: 'done' });
   const setDone = (done: boolean): void => form.setValue('done', done, { shouldDirty: true });
   return (
     <FormScreen title={params.id ? 'Edit task' : 'New task'} form={form}>
@@ -21,7 +23,7 @@ export function TaskForm({ route: { params } }: ScreenProps<'TaskForm'>): ReactN
         <TextField control={control} name="title" label="Task" placeholder="What needs doing" autoFocus={!params.id} />
         <CarField control={control} name="vehicleId" label="Car" noCar="No car" />
         <DayField optional control={control} name="dueDate" label="Due" />
-        {record && <SwitchRow label="Done" value={form.watch('done')} onChange={setDone} />}
+        {record && <SwitchRow label="Done" value={isDone} onChange={setDone} />}
       </Rows>
       {record && <DeleteButton kind="tasks" id={record.id} />}
     </FormScreen>

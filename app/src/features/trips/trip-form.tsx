@@ -5,12 +5,14 @@ import { holdsCarOn } from '@fleet/core/trips/schedule';
 import { localDaysOf, tripSpread } from '@fleet/core/trips/trip-days';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useAccount, useRecord, useRecords, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { SwitchRow } from '../../ui/form/choice-fields';
 import { DayRow } from '../../ui/form/date-fields';
 import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
+import { useFormValues } from '../../ui/form/use-form-values';
 import { type SavingForm, useRecordForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
@@ -35,7 +37,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   };
   const form = useRecordForm('trips', { record, defaults, together: ['pickupAt', 'returnAt'] });
   const { control } = form;
-  const [vehicleId, pickupAt, returnAt] = form.watch(['vehicleId', 'pickupAt', 'returnAt']);
+  const [vehicleId, pickupAt, returnAt] = useWatch({ control, name: ['vehicleId', 'pickupAt', 'returnAt'] });
   const wanted = { pickupAt, returnAt, tripId: params.id };
   const holds = useHoldsByCar(wanted);
   const textOf = useHoldText(wanted);
@@ -84,7 +86,7 @@ function MoneyFields({ form }: { form: SavingForm<TripFields> }): ReactNode {
   const { timezone } = useAccount();
   const today = useToday();
   const format = useFormat();
-  const values = form.watch();
+  const values = useFormValues(control);
   const spread = tripSpread({ ...values, ...localDaysOf(values, timezone) });
   const showsEarnings = values.platformFee > 0 && !Number.isNaN(spread.amount);
   const setPaidOn = (day: string): void =>

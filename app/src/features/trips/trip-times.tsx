@@ -11,7 +11,7 @@ import { Rows } from '../../ui/layout';
 export type TripFields = FieldsOf<'trips'>;
 
 interface Props {
-  form: UseFormReturn<TripFields>;
+  form: Pick<UseFormReturn<TripFields>, 'control' | 'getValues' | 'setValue'>;
   /** The return that the form opened with is a fact, not a suggestion. */
   isReturnKnown?: boolean;
   isBooked?(day: Day): boolean;

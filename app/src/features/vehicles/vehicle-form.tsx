@@ -1,6 +1,7 @@
 import { otherCarWithPlate } from '@fleet/core/vehicles/same-plate';
 import { usualOilInterval } from '@fleet/core/vehicles/vehicle';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAccount, useRecord } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
@@ -30,7 +31,8 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
   const { control } = form;
   // As they were on opening, or a new car would meet its own plate while the form closes.
   const [cars] = useState(useCars());
-  const twin = otherCarWithPlate(cars, form.watch('plate'), params.id);
+  const plate = useWatch({ control, name: 'plate' });
+  const twin = otherCarWithPlate(cars, plate, params.id);
   const code = { control, placeholder: 'Optional', autoCapitalize: 'characters', autoCorrect: false } as const;
   return (
     <FormScreen title={params.id ? 'Edit car' : 'New car'} form={form}>

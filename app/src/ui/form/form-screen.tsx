@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useForm } from 'react-hook-form';
 import { Button } from '../buttons';
 import { Notice } from '../notice';
 import { Screen } from '../screen';
@@ -33,11 +33,12 @@ export function FormScreen<Values extends FieldValues>({
   const confirm = useConfirm();
   const toast = useToast();
   const isSaved = useRef(false);
+  const { formState } = useForm({ formControl: form.formControl });
 
   // An earlier form's "Saved" must not seem to be about this one.
   useEffect(() => toast(undefined), [toast]);
 
-  usePreventRemove(form.formState.isDirty || unsaved, async ({ data }) => {
+  usePreventRemove(formState.isDirty || unsaved, async ({ data }) => {
     if (isSaved.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
   });
 

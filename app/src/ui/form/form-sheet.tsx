@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useForm } from 'react-hook-form';
 import { Button } from '../buttons';
 import { Notice } from '../notice';
 import { Sheet, type SheetProps } from '../sheet';
@@ -22,6 +22,7 @@ export function FormSheet<Values extends FieldValues>({
   ...sheet
 }: Props<Values>): ReactNode {
   const toast = useToast();
+  const { formState } = useForm({ formControl: form.formControl });
 
   async function save(): Promise<void> {
     if (!(await form.submit())) return;
@@ -33,7 +34,7 @@ export function FormSheet<Values extends FieldValues>({
     <Sheet {...sheet}>
       {children}
       {form.failure ? <Notice tone="danger">{form.failure}</Notice> : null}
-      <Button label={button} busy={form.formState.isSubmitting} onPress={save} />
+      <Button label={button} busy={formState.isSubmitting} onPress={save} />
     </Sheet>
   );
 }

@@ -2,12 +2,18 @@ import { isSame } from '@fleet/core/collections';
 import { type FieldsOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
 import { Refusal, schemaRefusal } from '@fleet/core/refusal';
 import { useRef, useState } from 'react';
-import { type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
+import { createFormControl, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useEditor } from '../../data/hooks';
 import { failureText } from '../toast';
 
-export interface SavingForm<Values extends FieldValues> extends UseFormReturn<Values> {
+type FormControl<Values extends FieldValues> = ReturnType<typeof createFormControl<Values>>;
+
+/**
+ * The form's container, such as `FormScreen`, passes `formControl` to `useForm`. That hook re-renders its caller on
+ * mount, so calling it beside the fields would render them twice. Read values with `useWatch` or `useFormValues`.
+ */
+export interface SavingForm<Values extends FieldValues> extends Omit<FormControl<Values>, 'watch'> {
   /** Resolves to whether it saved. If not, the form says why and keeps what was typed. */
   submit(): Promise<boolean>;
   /** Why the last try failed, for showing beside the button. */
@@ -22,7 +28,7 @@ export function useSavingForm<Values extends FieldValues>(
   save: (values: Values) => Promise<unknown>,
   schema?: z.ZodType,
 ): SavingForm<Values> {
-  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const [form] = useState(() => createFormControl<Values>({ defaultValues: initial as DefaultValues<Values> }));
   const [failure, setFailure] = useState<string>();
   const isSaving = useRef(false);
 
@@ -47,8 +53,9 @@ export function useSavingForm<Values extends FieldValues>(
     // A double tap must not save twice.
     if (isSaving.current) return false;
     isSaving.current = true;
+    // `clearErrors` re-renders every field, and only a failed submit sets errors.
+    if (failure) form.clearErrors();
     setFailure(undefined);
-    form.clearErrors();
     let saved = false;
     const trySaving = async (values: Values): Promise<void> => {
       await save(values);

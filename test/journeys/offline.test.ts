@@ -200,3 +200,24 @@ test('an unsent guest shows the waiting mark on their contact card', async () =>
   await phone.tap(/Noor/);
   await phone.sees(/No phone or email yet\s*Waiting to send/);
 });
+
+async function addOfflineTrip() {
+  const { phone } = await offlinePhone();
+  await phone.tab('Trips');
+  await phone.tap('Add trip');
+  await phone.type('Gross amount', '120');
+  await phone.save();
+  return phone;
+}
+
+test('an unsent trip shows the waiting mark on its Dashboard pickup row', async () => {
+  const phone = await addOfflineTrip();
+  await phone.tab('Dashboard');
+  await phone.sees(/^Pickup.*Waiting to send/, 'button');
+});
+
+test('an unsent trip shows the waiting mark on its calendar bar', async () => {
+  const phone = await addOfflineTrip();
+  await phone.tab('Calendar');
+  await phone.sees(/White Corolla.*Booked, Waiting to send$/, 'button');
+});

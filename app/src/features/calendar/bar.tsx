@@ -1,11 +1,14 @@
 import type { Span } from '@fleet/core/availability/spans';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsWaiting } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
+import { Icon } from '../../ui/icon';
 import { edgeOf, fillOf } from '../../ui/style-for';
 import { Text } from '../../ui/text';
 import { size, type Tone, useTheme } from '../../ui/theme';
 import { useOpenHold } from '../availability/use-holds';
+import { waitingBadge } from '../offline/waiting-mark';
 import { ROW_HEIGHT, TEXT_GROWTH, xOf } from './geometry';
 import { useSight, type Viewport } from './use-viewport';
 
@@ -48,6 +51,7 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
   const open = useOpenHold();
   const { left, width, hidden } = useExtent(place);
   const { span } = place;
+  const isWaiting = useIsWaiting(span.record.id);
   const laneHeight = ROW_HEIGHT / span.lanes;
   const height = Math.min(HEIGHT, laneHeight * 0.86);
   const margin = (laneHeight - height) / 2;
@@ -59,7 +63,7 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
   ];
   return (
     <Tappable
-      aria-label={`${text}, ${details}`}
+      aria-label={isWaiting ? `${text}, ${details}, ${waitingBadge.label}` : `${text}, ${details}`}
       hitSlop={{ left: reach, right: reach, top: margin, bottom: margin }}
       onPress={() => open(span)}
       style={[styles.bar, look]}
@@ -75,11 +79,22 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
           {text}
         </Text>
       )}
+      {isWaiting && <Icon glyph={waitingBadge.icon} color={tone} size={13} />}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   text: { paddingLeft: 6 },
-  bar: { position: 'absolute', minWidth: 0, minHeight: 0, borderRadius: 9, borderWidth: 1 },
+  bar: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 4,
+    minWidth: 0,
+    minHeight: 0,
+    borderRadius: 9,
+    borderWidth: 1,
+  },
 });

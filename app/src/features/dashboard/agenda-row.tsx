@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { DueReminderRow } from '../reminders/reminder-row';
 import { TaskRow } from '../tasks/task-row';
 import { useTripNames } from '../trips/trip-names';
@@ -33,6 +34,8 @@ function HandoverRow({ kind, at, trip }: Handover): ReactNode {
       subtitle={car}
       trailing={<Text variant="caption" align="right">{`${format.nearDay(at)}\n${format.time(at)}`}</Text>}
       onPress={() => navigate('Trip', { id: trip.id })}
-    />
+    >
+      <WaitingMarkLine id={trip.id} />
+    </Row>
   );
 }

@@ -9,6 +9,7 @@ import { Meter } from '../../ui/figures';
 import { useFormat } from '../../ui/format';
 import { Inline, Rows, SectionTitle } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { useShowTrips } from '../trips/trip-filters';
 import { useTripNames } from '../trips/trip-names';
 import { useLiveTrips } from '../trips/use-live-trips';
@@ -50,6 +51,7 @@ function LiveTrip({ trip }: { trip: Trip }): ReactNode {
         <Text variant="caption">Back {back.replace('Tomorrow', 'tomorrow')}</Text>
       </Inline>
       <Meter parts={[{ color: 'accent', value: progressOf(trip, useNow()) }]} outOf={1} />
+      <WaitingMarkLine id={trip.id} />
     </Tappable>
   );
 }

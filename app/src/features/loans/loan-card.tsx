@@ -9,6 +9,7 @@ import { Figure, Meter } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Card, Inline } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 
 export function useStanding(loan: Loan): Standing {
   const today = useToday();
@@ -34,6 +35,7 @@ export function LoanCard({ loan, onOpen }: { loan: Loan; onOpen?(): void }): Rea
           toCome.length > 0 && `${format.count(toCome.length, 'payment')} left`,
         )}
       </Text>
+      <WaitingMarkLine id={loan.id} />
     </Card>
   );
 }

@@ -4,9 +4,11 @@ import { useIsWaiting } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Inline } from '../../ui/layout';
 
+export const waitingBadge = { label: 'Waiting to send', tone: 'muted', icon: CloudOff } as const;
+
 /** Marks a record whose latest edit has not reached the server. */
 export function WaitingMark({ id }: { id: string }): ReactNode {
-  return useIsWaiting(id) ? <Badge label="Waiting to send" tone="muted" icon={CloudOff} /> : null;
+  return useIsWaiting(id) ? <Badge {...waitingBadge} /> : null;
 }
 
 /** `WaitingMark` for a column layout, which would otherwise stretch it to the full width. */

@@ -6,6 +6,7 @@ import { Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { useTripNames } from '../trips/trip-names';
 
 /** A trip beside what was paid for it, or what is still owed. */
@@ -21,6 +22,7 @@ export function TripAmountRow({ trip, amount }: { trip: Trip; amount: Cents }): 
       onPress={() => navigate('Trip', { id: trip.id })}
     >
       <Text variant="caption">{trip.cancelledAt ? 'Cancelled' : ended}</Text>
+      <WaitingMarkLine id={trip.id} />
     </Row>
   );
 }

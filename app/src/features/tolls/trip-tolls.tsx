@@ -9,6 +9,7 @@ import { dotted, useFormat } from '../../ui/format';
 import { Card, Inline, Rows, SectionTitle } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { useShortened } from '../../ui/use-shortened';
+import { WaitingMarkLine } from '../offline/waiting-mark';
 import { useTollAge } from './toll-age';
 
 /** The tolls that the host paid during a trip, beside what came back. Nothing if there are neither. */
@@ -44,7 +45,9 @@ export function TripTolls({ trip }: { trip: Trip }): ReactNode {
             subtitle={dotted(format.dayAndTime(toll.at), ageOf(toll))}
             trailing={<Money amount={toll.amount} />}
             onPress={() => navigate('ExpenseForm', { id: toll.id })}
-          />
+          >
+            <WaitingMarkLine id={toll.id} />
+          </Row>
         ))}
         {more}
       </Rows>

@@ -15,6 +15,14 @@ export interface Occupancy {
 
 const [UNAVAILABLE, FREE, BOOKED] = [0, 1, 2];
 
+function countNights(nights: Uint8Array, state: number): number {
+  let nightCount = 0;
+  for (let index = 0; index < nights.length; index++) {
+    if (nights[index] === state) nightCount++;
+  }
+  return nightCount;
+}
+
 export function occupancyOf(books: CarBooks, period: Period, currency: string): Occupancy {
   const nights = new Uint8Array(daysBetween(period.from, period.to) + 1);
   const firstNight = dayNumber(period.from);
@@ -26,15 +34,15 @@ export function occupancyOf(books: CarBooks, period: Period, currency: string): 
   mark(FREE, indexOf(ownedSince(books) ?? period.from), saleDate ? indexOf(saleDate) : nights.length);
   for (const block of books.blocks) mark(UNAVAILABLE, indexOf(block.startDate), indexOf(block.endDate) + 1);
   for (const trip of tripsTouching(books.trips, period)) {
-    if (!trip.cancelledAt) mark(BOOKED, indexOf(trip.pickupLocal), indexOf(trip.pickupLocal) + nightsOf(trip));
+    const pickupIndex = indexOf(trip.pickupLocal);
+    if (!trip.cancelledAt) mark(BOOKED, pickupIndex, pickupIndex + nightsOf(trip));
   }
 
-  const count = (state: number): number => nights.reduce((sum, night) => sum + Number(night === state), 0);
-  const booked = count(BOOKED);
+  const booked = countNights(nights, BOOKED);
   const { income } = totalsWithin(books, period, currency);
   return {
     booked,
-    available: booked + count(FREE),
+    available: booked + countNights(nights, FREE),
     income,
     perNight: booked > 0 ? Math.round(income / booked) : undefined,
   };

@@ -66,7 +66,12 @@ export function indexByDays<Item>(
   return (items, period) => {
     const { all, firstDays, lastDays } = indexOf(items);
     const [from, to] = [dayNumber(period.from), dayNumber(period.to)];
-    return all.filter((_, at) => (firstDays[at] as number) <= to && (lastDays[at] as number) >= from);
+    const matches: Item[] = [];
+    // Hermes has no JIT, so a `filter` callback would cost a function call for every record.
+    for (let index = 0; index < all.length; index++) {
+      if ((lastDays[index] as number) >= from && (firstDays[index] as number) <= to) matches.push(all[index] as Item);
+    }
+    return matches;
   };
 }
 

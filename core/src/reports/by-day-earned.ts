@@ -2,7 +2,7 @@ import { type Adjustment, adjustmentSpread } from '../adjustments/adjustment';
 import { memoized } from '../collections';
 import { type Expense, expenseSpread } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
-import { amountWithin, daysWithin } from '../money/spread';
+import { amountOfFirstDays } from '../money/spread';
 import type { CarMoney } from '../records/indexes';
 import { dayNumber, type Period } from '../time/days';
 import type { Trip } from '../trips/trip';
@@ -25,27 +25,38 @@ export function entriesByDayEarned(
   currency: string,
 ): Entry[] {
   const coin = smallestCoin(currency);
-  const [first, last] = [dayNumber(period.from), dayNumber(period.to)];
-  return entriesTouching([ofTrips(trips), ofAdjustments(adjustments), ofExpenses(expenses)], period).map((whole) =>
-    whole.start >= first && whole.start + whole.days - 1 <= last ? whole : partWithin(whole, period, coin),
+  const [startDay, endDay] = [dayNumber(period.from), dayNumber(period.to) + 1];
+  return entriesTouching([ofTrips(trips), ofAdjustments(adjustments), ofExpenses(expenses)], period).map((entry) =>
+    entry.start >= startDay && entry.start + entry.days <= endDay ? entry : clipEntry(entry, startDay, endDay, coin),
   );
 }
 
-/** Each part is split by day just as its record is, so the parts of adjoining periods add up too. */
-function partWithin(whole: Entry, period: Period, coin: Cents): Entry {
-  const { spread, parts } = whole;
-  const within = (amount: Cents): Cents => amount && amountWithin({ ...spread, amount }, period, coin);
+/**
+ * Restricts `entry` to the day numbers from `startDay` to `endDay`, exclusive. Each of its `parts` is split by day
+ * like its `amount`, so the parts of adjoining periods also add up.
+ */
+function clipEntry(entry: Entry, startDay: number, endDay: number, coin: Cents): Entry {
+  const { start, days, parts } = entry;
+  const startOffset = Math.max(startDay - start, 0);
+  const endOffset = Math.min(endDay - start, days);
+
+  function clipAmount(amount: Cents): Cents {
+    if (amount === 0) return 0;
+    const spread = { days, amount };
+    return amountOfFirstDays(spread, endOffset, coin) - amountOfFirstDays(spread, startOffset, coin);
+  }
+
   return {
-    ...whole,
-    days: daysWithin(spread, period),
-    amount: within(whole.amount),
+    ...entry,
+    days: endOffset - startOffset,
+    amount: clipAmount(entry.amount),
     parts: {
-      reimbursements: within(parts.reimbursements),
-      otherIncome: within(parts.otherIncome),
-      salesTax: within(parts.salesTax),
-      platformFee: within(parts.platformFee),
-      interest: within(parts.interest),
-      unsplitLoan: within(parts.unsplitLoan),
+      reimbursements: clipAmount(parts.reimbursements),
+      otherIncome: clipAmount(parts.otherIncome),
+      salesTax: clipAmount(parts.salesTax),
+      platformFee: clipAmount(parts.platformFee),
+      interest: clipAmount(parts.interest),
+      unsplitLoan: clipAmount(parts.unsplitLoan),
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Account } from '@fleet/core/account/account';
+import { cached, memoized } from '@fleet/core/collections';
 import { notificationId } from '@fleet/core/notifications/notification';
 import { reminderNews, turnsAhead } from '@fleet/core/reminders/reminder-news';
 import type { Reminder } from '@fleet/core/reminders/reminders';
@@ -8,11 +9,15 @@ import type { ScheduledPush } from '../../device/push-sender';
 /** iOS keeps no more than this. The rest move up each time the app is opened. */
 const MOST_SCHEDULED = 64;
 
+/** `notificationId` computes a hash, and every change to the reminders needs the same ids again. */
+const getIdCache = memoized((account: Account) => cached((key: string) => notificationId(account.id, key)));
+
 export function pushesAhead(reminders: Reminder[], account: Account, now: Instant): ScheduledPush[] {
+  const getNotificationId = getIdCache(account);
   return turnsAhead(reminders, toLocal(now, account.timezone))
     .slice(0, MOST_SCHEDULED)
     .map(({ reminder, state, at }) => {
       const { key, recordId = null, ...words } = reminderNews(reminder, state, account);
-      return { ...words, id: notificationId(account.id, key), recordId, at: toInstant(at, account.timezone) };
+      return { ...words, id: getNotificationId(key), recordId, at: toInstant(at, account.timezone) };
     });
 }

@@ -38,7 +38,7 @@ export function PayoutsScreen(): ReactNode {
     <Screen fixed title="Payouts">
       <List
         sections={useMemo(() => [{ title: 'Paid out', items }], [items])}
-        inSight={10}
+        inSight={9}
         keyOf={({ payout }) => payout.id}
         renderItem={(settlement) => <PayoutRow {...settlement} />}
         header={<Lead latest={items[0]?.payout} />}
@@ -89,11 +89,7 @@ function PayoutRow({ payout, trips, difference }: Settlement): ReactNode {
   const trailing = (
     <>
       <Money amount={payout.amount} />
-      {difference === 0 ? (
-        <Badge label="Adds up" tone="accent" icon={Check} />
-      ) : (
-        <Badge label={`${format.money(difference)} unexplained`} tone="warning" />
-      )}
+      {difference === 0 && <Badge label="Adds up" tone="accent" icon={Check} />}
     </>
   );
   return (
@@ -102,6 +98,12 @@ function PayoutRow({ payout, trips, difference }: Settlement): ReactNode {
       subtitle={dotted(payout.platformName, format.count(trips.length, 'trip'))}
       trailing={trailing}
       onPress={() => navigate('Payout', { id: payout.id })}
-    />
+    >
+      {difference !== 0 && (
+        <Text variant="label" color="warning">
+          {format.money(difference)} unexplained
+        </Text>
+      )}
+    </Row>
   );
 }

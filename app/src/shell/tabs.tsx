@@ -4,7 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { DashboardScreen } from '../features/dashboard/dashboard-screen';
 import { FinancesScreen } from '../features/finances/finances-screen';
@@ -57,31 +57,35 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       gap={0}
       style={[styles.bar, { backgroundColor: theme.card, borderColor: theme.line, paddingBottom: insets.bottom }]}
     >
-      {state.routes.map(({ name }, index) => {
-        const color = index === state.index ? 'accent' : 'muted';
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-selected={index === state.index}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon glyph={icons[name as keyof TabRoutes]} color={color} size={24} />
-            <Text
-              color={color}
-              maxFontSizeMultiplier={1.1}
-              style={[styles.label, index === state.index && styles.current]}
-            >
-              {name}
-            </Text>
-            {name === 'More' && <UnreadDot />}
-          </Tappable>
-        );
-      })}
+      {state.routes.map(({ name }, index) => (
+        <TabButton
+          key={name}
+          name={name as keyof TabRoutes}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </Inline>
   );
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ name, isSelected, navigation }: TabButtonProps): ReactNode {
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Tappable role="tab" aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+      <Icon glyph={icons[name]} color={color} size={24} />
+      <Text color={color} maxFontSizeMultiplier={1.1} style={[styles.label, isSelected && styles.current]}>
+        {name}
+      </Text>
+      {name === 'More' && <UnreadDot />}
+    </Tappable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },

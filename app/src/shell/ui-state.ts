@@ -34,7 +34,12 @@ export function createUiState(storage: Storage): StoreApi<UiState> {
 
 export const UiStateContext = createContext<StoreApi<UiState> | undefined>(undefined);
 
-export function useUiState<Key extends keyof UiState>(key: Key): [UiState[Key], (value: UiState[Key]) => void] {
+/** Unlike `useUiState`, this does not re-render the caller when the value of `key` changes. */
+export function useUiStateSetter<Key extends keyof UiState>(key: Key): (value: UiState[Key]) => void {
   const store = useProvided(UiStateContext);
-  return [useStore(store, (state) => state[key]), (value) => store.setState({ [key]: value })];
+  return (value) => store.setState({ [key]: value });
+}
+
+export function useUiState<Key extends keyof UiState>(key: Key): [UiState[Key], (value: UiState[Key]) => void] {
+  return [useStore(useProvided(UiStateContext), (state) => state[key]), useUiStateSetter(key)];
 }

@@ -86,6 +86,8 @@ function Plot({ bars, width }: { bars: Bar[]; width: number }): ReactNode {
         theme={{ background: 'transparent', plotBackground: 'transparent' }}
         legend={false}
         showHorizontalGridLines={false}
+        showXAxisLabels={false}
+        showYAxisLabels={false}
         // A hidden label would still widen the inset, but an empty one does not.
         formatXLabel={() => ''}
         formatYLabel={() => ''}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, SectionTitle, Stack } from './layout';
 import { useIsOnScreen } from './out-of-sight';
@@ -18,6 +18,7 @@ interface Props<Item> {
   /** How many rows and titles a phone shows before scrolling. */
   inSight: number;
   keyOf(item: NoInfer<Item>): string;
+  /** Rows past `inSight` re-render at low priority, so their handlers should use functional state updates. */
   renderItem(item: Item): ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
@@ -67,39 +68,57 @@ export function List<Item>({ sections, inSight, keyOf, renderItem, header, foote
       {lines.length === 0 && <View style={styles.spaced}>{empty}</View>}
     </>
   );
-  return <RecycledLines {...{ sections, inSight, top, footer, keyOfLine, renderLine }} />;
+  const hasOverflow = lines.length > inSight;
+  return <RecycledLines {...{ sections, inSight, hasOverflow, top, footer, keyOfLine, renderLine }} />;
 }
 
 interface RecycledProps<Item> extends Pick<Props<Item>, 'sections' | 'inSight' | 'footer'> {
+  /** Whether `sections` has more lines than `top` renders. */
+  hasOverflow: boolean;
   top: ReactElement;
   keyOfLine(line: Line<Item>): string;
   renderLine(line: Line<Item>): ReactElement;
 }
 
-/** FlashList lays out every line that it is given, so it gets more of them only as the end comes near. */
-const LINES_AT_FIRST = 100;
+/** FlashList computes a layout for every item in `data`, so the limit starts low and doubles on `onEndReached`. */
+const INITIAL_LINE_LIMIT = 100;
 
 function RecycledLines<Item>({
   sections,
   inSight,
+  hasOverflow,
   top,
   footer,
   keyOfLine,
   renderLine,
 }: RecycledProps<Item>): ReactNode {
-  const [wanted, setWanted] = useState(LINES_AT_FIRST);
-  const count = useIsOnScreen() ? wanted : inSight;
-  const lines = useMemo(() => firstLines(sections, count + 1), [sections, count]);
-  const isCut = lines.length > count;
+  const [lineLimit, setLineLimit] = useState(INITIAL_LINE_LIMIT);
+  const lineCount = useIsOnScreen() ? lineLimit : inSight;
+
+  // The recycled lines are usually off-screen, so they re-render after `top`, at low priority. Without overflow,
+  // `top` may be shorter than the viewport, so stale lines are removed immediately.
+  const deferredSections = useDeferredValue(sections);
+  const deferredRenderLine = useDeferredValue(renderLine);
+  const recycledSections = hasOverflow ? deferredSections : sections;
+
+  const lines = useMemo(() => firstLines(recycledSections, lineCount + 1), [recycledSections, lineCount]);
+  const recycledLines = useMemo(() => lines.slice(inSight, lineCount), [lines, inSight, lineCount]);
+  const renderItem = useCallback(({ item }: { item: Line<Item> }) => deferredRenderLine(item), [deferredRenderLine]);
+  const isTruncated = lines.length > lineCount;
+
+  function raiseLineLimit(): void {
+    if (isTruncated && lineCount === lineLimit) setLineLimit(lineLimit * 2);
+  }
+
   return (
     <FlashList
-      data={useMemo(() => lines.slice(inSight, count), [lines, inSight, count])}
+      data={recycledLines}
       keyExtractor={keyOfLine}
       getItemType={(line) => ('item' in line ? 'row' : 'title')}
-      renderItem={({ item }) => renderLine(item)}
+      renderItem={renderItem}
       ListHeaderComponent={top}
-      ListFooterComponent={footer && !isCut ? <Stack style={styles.spaced}>{footer}</Stack> : null}
-      onEndReached={() => isCut && count === wanted && setWanted(wanted * 2)}
+      ListFooterComponent={footer && !isTruncated ? <Stack style={styles.spaced}>{footer}</Stack> : null}
+      onEndReached={raiseLineLimit}
       onEndReachedThreshold={3}
       drawDistance={250}
       // A row added at the top must come into sight, not push the view down.

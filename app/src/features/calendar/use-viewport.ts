@@ -1,6 +1,6 @@
-import { isSame } from '@fleet/core/collections';
+import { isSame, sortBy } from '@fleet/core/collections';
 import { type Day, dayFromNumber, dayNumber, type Month, monthOf } from '@fleet/core/time/days';
-import { createRef, type RefObject, useLayoutEffect, useState } from 'react';
+import { createRef, type RefObject, useEffect, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Dimensions,
@@ -12,13 +12,16 @@ import {
 } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { whenIdle } from '../../shell/when-idle';
 import { size } from '../../ui/theme';
-import { NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
+import { DAY_WIDTH, NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
 
 /** What to draw: the days and rows in sight, and some to spare on each side. The ends are not included. */
 interface Sight {
   firstDay: number;
   endDay: number;
+  /** The number of days rendered once overscan is enabled. */
+  daySlotCount: number;
   firstRow: number;
   endRow: number;
   month: Month;
@@ -34,19 +37,23 @@ export interface Viewport {
   down: Viewport['across'];
   startAt(day: Day): void;
   showFirstRow(): void;
+  /** Starts rendering extra days and rows outside the visible area. */
+  enableOverscan(): void;
 }
 
 type Area = Record<'x' | 'y' | 'width' | 'height' | 'spareDays' | 'spareRows', number>;
 
-const TO_SPARE = { spareDays: 4, spareRows: 2 };
+const OVERSCAN = { spareDays: 4, spareRows: 2 };
 const REST_MS = 120;
 
 function sightOf({ x, y, width, height, spareDays, spareRows }: Area): Omit<Sight, 'restingX'> {
   const day = Math.floor(positionAt(x));
   const row = Math.max(0, Math.floor(y / ROW_HEIGHT));
+  const visibleDayCount = Math.ceil(width / DAY_WIDTH);
   return {
     firstDay: day - spareDays,
-    endDay: Math.ceil(positionAt(xOf(day) + width)) + spareDays,
+    endDay: day + visibleDayCount + spareDays,
+    daySlotCount: visibleDayCount + 2 * OVERSCAN.spareDays,
     firstRow: Math.max(0, row - spareRows),
     endRow: row + Math.ceil(height / ROW_HEIGHT) + spareRows,
     month: monthOf(dayFromNumber(Math.round(positionAt(x)) + 1)),
@@ -90,9 +97,9 @@ function createViewport(firstDay: Day): Viewport {
     down: {
       ref: cars,
       onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
-      // The first frame draws only what is in sight.
-      onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height, ...TO_SPARE }),
+      onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height }),
     },
+    enableOverscan: () => change(OVERSCAN),
     startAt: (day) => days.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
     showFirstRow: () => cars.current?.scrollTo({ y: 0, animated: false }),
   };
@@ -105,6 +112,8 @@ export function useViewport(firstDay: Day): Viewport {
     const { ref, contentOffset } = viewport.across;
     ref.current?.scrollTo({ ...contentOffset, animated: false });
   }, [viewport]);
+  // The first frame renders only the visible area.
+  useEffect(() => whenIdle([viewport.enableOverscan]), [viewport]);
   return viewport;
 }
 
@@ -112,12 +121,18 @@ export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Pie
   return useStore(sight, useShallow(pick));
 }
 
-/** A day that comes into sight gets the slot of the one that leaves, so its views are moved and not made anew. */
+/**
+ * The day numbers to render, ordered by `slot`. A day that scrolls in gets the `slot` of the day that scrolled out,
+ * so views keyed by `slot` are recycled.
+ */
 export function useDrawnDays(viewport: Viewport): { slot: number; day: number }[] {
-  const first = useSight(viewport, ({ firstDay }) => firstDay);
-  const count = useSight(viewport, ({ firstDay, endDay }) => endDay - firstDay);
-  return Array.from({ length: count }, (_, slot) => ({
-    slot,
-    day: first + ((slot - (first % count) + count) % count),
-  }));
+  const [firstDay, endDay, slotCount] = useSight(
+    viewport,
+    (sight) => [sight.firstDay, sight.endDay, sight.daySlotCount] as const,
+  );
+  const days = Array.from({ length: endDay - firstDay }, (_, index) => firstDay + index);
+  return sortBy(
+    days.map((day) => ({ slot: day % slotCount, day })),
+    ({ slot }) => slot,
+  );
 }

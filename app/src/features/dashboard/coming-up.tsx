@@ -63,7 +63,7 @@ export function ComingUpScreen(): ReactNode {
     <Screen fixed title="Coming up">
       <List
         sections={sections}
-        inSight={13}
+        inSight={14}
         keyOf={({ key }) => key}
         renderItem={(item) => <AgendaRow item={item} />}
         empty={<NothingAhead />}

@@ -3,7 +3,7 @@ import type { ReportScope } from '@fleet/core/reports/scope';
 import { type Month, monthOf, monthPeriod } from '@fleet/core/time/days';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../data/hooks';
-import { useUiState } from '../../shell/ui-state';
+import { useUiStateSetter } from '../../shell/ui-state';
 import { TabScreen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { CashCalendar } from '../reports/cash-calendar';
@@ -15,7 +15,7 @@ const views = ['By car', 'Cash calendar', 'Reports'] as const;
 export function FinancesScreen(): ReactNode {
   const today = useToday();
   const [view, setView] = useState<(typeof views)[number]>('By car');
-  const [, setMonth] = useUiState('financesMonth');
+  const setMonth = useUiStateSetter('financesMonth');
   const [year, setYear] = useState(yearOf(today));
   const [scope, setScope] = useState<ReportScope>({
     period: monthPeriod(monthOf(today)),

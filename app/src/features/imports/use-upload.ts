@@ -10,7 +10,7 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useId, useMemo, useState } from 'react';
+import { type Dispatch, type SetStateAction, useId, useMemo, useState } from 'react';
 import { useAccountData, useClient } from '../../data/hooks';
 import type { PickedFile } from '../../device/device';
 import { formBody } from './form-body';
@@ -23,7 +23,7 @@ export interface Upload {
   choose(choices: Choices): void;
   /** Ticks, categories and cars. They stay on the phone until the import. */
   rowChoices: RowChoices;
-  chooseRows(choices: RowChoices): void;
+  chooseRows: Dispatch<SetStateAction<RowChoices>>;
   preview: UseQueryResult<UploadReport>;
   commit: UseMutationResult<UploadReport, Error, void>;
   /** Goes from the result back to a fresh preview of the same file. */

@@ -25,8 +25,8 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
   const [query, setQuery] = useState('');
   const matches = matcherFor(query);
   const cars = useCarOptions().filter(({ label, detail }) => matches(label, detail));
-  const toggle = (id: string): void =>
-    setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
+  const toggleCar = (id: string): void =>
+    setTicked((ids) => (ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
   const found = cars.map((car) => car.value);
   const others = ticked.filter((id) => !found.includes(id));
   const ofSearch = {
@@ -59,7 +59,7 @@ function CarOptions({ value, onChange, onClose }: OpenChoice<string[]>): ReactNo
             title={label}
             subtitle={detail}
             trailing={isTicked ? <Icon glyph={SquareCheck} color="accent" /> : <Icon glyph={Square} />}
-            onPress={() => toggle(id)}
+            onPress={() => toggleCar(id)}
           />
         )}
         empty={

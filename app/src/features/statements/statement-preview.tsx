@@ -31,7 +31,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   const hasCategories = kind === 'bank_statement' || kind === 'expense_sheet';
 
   const choose = (some: StatementRow[], choice: Partial<RowChoice>): void =>
-    chooseRows(choosingFor(some, choice, rowChoices));
+    chooseRows((currentChoices) => choosingFor(some, choice, currentChoices));
   const bySection = groupBy(found, ({ standing }) => sectionOf[standing]);
   const sections = sectionTitles.map((title) => {
     const items = bySection.get(title) ?? [];

@@ -3,7 +3,7 @@ import { urgencyOf } from '@fleet/core/tasks/urgency';
 import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEditor, useRecord, useToday } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
@@ -18,7 +18,7 @@ import { WaitingMark } from '../offline/waiting-mark';
 
 const TICK = 26;
 
-export function TaskRow({ task }: { task: Task }): ReactNode {
+export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNode {
   const { id, title, dueDate, done } = task;
   const { navigate } = useNavigation();
   const format = useFormat();
@@ -53,7 +53,7 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
       </Stack>
     </Inline>
   );
-}
+});
 
 // It takes the place of another row's icon, so that the titles line up.
 const styles = StyleSheet.create({ tick: { width: size.tile + size.gap, paddingLeft: (size.tile - TICK) / 2 } });

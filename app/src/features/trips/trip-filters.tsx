@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRecords } from '../../data/hooks';
-import { useUiState } from '../../shell/ui-state';
+import { useUiState, useUiStateSetter } from '../../shell/ui-state';
 import { Chip } from '../../ui/buttons';
 import { optionsOf } from '../../ui/form/choice-fields';
 import { FilterChip } from '../../ui/pickers/filter-chip';
@@ -38,7 +38,7 @@ const states = optionsOf(stateBadges);
 /** Opens the Trips tab with these filters. */
 export function useShowTrips(): (filters: TripFilters) => void {
   const { navigate } = useNavigation();
-  const [, setFilters] = useUiState('tripFilters');
+  const setFilters = useUiStateSetter('tripFilters');
   return (filters) => {
     setFilters(filters);
     navigate('Tabs', { screen: 'Trips' }, { pop: true });

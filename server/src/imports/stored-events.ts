@@ -1,13 +1,13 @@
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type RawBuilder, sql } from 'kysely';
-import { rowsWithAny } from '../db/plans';
+import { matchAccount, rowsWithAny } from '../db/plans';
 import type { Scope } from '../db/scope';
 import { type Upserting, upsert } from '../db/upsert';
 import { selectFields } from '../records/store';
 import type { Write } from '../records/write';
 
 const ofPlatform = (accountId: string, platformName: string): RawBuilder<boolean> =>
-  sql`account_id = ${accountId} and platform_name = ${platformName}`;
+  sql`${matchAccount(accountId)} and platform_name = ${platformName}`;
 
 export async function storeEvents(
   write: Write,

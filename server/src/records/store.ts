@@ -7,7 +7,7 @@ import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/rec
 import { Refusal } from '@fleet/core/refusal';
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
-import { rowsWithAny } from '../db/plans';
+import { matchAccount, rowsWithAny } from '../db/plans';
 import type { Scope, Tx } from '../db/scope';
 import { type Upserting, upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
@@ -40,16 +40,16 @@ function conditionOn(field: string, condition: Condition): RawBuilder<boolean> {
   return sql`${column} = any(${condition.oneOf})`;
 }
 
-function rowsMeeting<K extends Kind>(accountId: string, kind: K, filter: Filter<K>): RawBuilder<unknown> {
-  const conditions: [field: string, Condition][] = Object.entries({ ...filter, accountId });
-  const allBut = (omitted?: string): RawBuilder<unknown> =>
-    sql.join(
-      conditions.filter(([field]) => field !== omitted).map((each) => conditionOn(...each)),
-      sql` and `,
-    );
+/** The `from` and `where` clauses that select an account's rows of `kind` that match `filter`. */
+function buildRowSource<K extends Kind>(accountId: string, kind: K, filter: Filter<K>): RawBuilder<unknown> {
+  const conditions = Object.entries(filter) as [field: string, Condition][];
+  function buildWhere(omittedField?: string): RawBuilder<unknown> {
+    const predicates = conditions.filter(([field]) => field !== omittedField).map((entry) => conditionOn(...entry));
+    return sql.join([matchAccount(accountId), ...predicates], sql` and `);
+  }
   for (const [field, condition] of conditions)
-    if (isList(condition)) return rowsWithAny(kind, field, condition.oneOf, allBut(field));
-  return sql`${sql.table(kind)} where ${allBut()}`;
+    if (isList(condition)) return rowsWithAny(kind, field, condition.oneOf, buildWhere(field));
+  return sql`${sql.table(kind)} where ${buildWhere()}`;
 }
 
 export function findEncoded<K extends Kind>(
@@ -58,7 +58,7 @@ export function findEncoded<K extends Kind>(
   filter: Filter<K>,
   ending: RawBuilder<unknown> = sql``,
 ): Promise<EncodedOf<K>[]> {
-  return selectFields(tx, fieldsOf(kind), sql`${rowsMeeting(accountId, kind, filter)} ${ending}`);
+  return selectFields(tx, fieldsOf(kind), sql`${buildRowSource(accountId, kind, filter)} ${ending}`);
 }
 
 export async function findParts<K extends Kind, Part>(
@@ -68,7 +68,7 @@ export async function findParts<K extends Kind, Part>(
   filter: Filter<K>,
 ): Promise<Part[]> {
   if (Object.values(filter).some((each) => isList(each) && each.oneOf.length === 0)) return [];
-  const rows = await selectFields(tx, Object.keys(part.shape), rowsMeeting(accountId, kind, filter));
+  const rows = await selectFields(tx, Object.keys(part.shape), buildRowSource(accountId, kind, filter));
   return inTurns(rows, (row) => fromRow(part, row));
 }
 

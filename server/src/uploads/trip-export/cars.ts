@@ -17,7 +17,7 @@ import type { Instant } from '@fleet/core/time/zones';
 import { sortOutReadings, withReading } from '@fleet/core/vehicles/odometer';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { sql } from 'kysely';
-import { rowsWithAny } from '../../db/plans';
+import { matchAccount, rowsWithAny } from '../../db/plans';
 import type { Scope } from '../../db/scope';
 import { groupInTurns } from '../../in-turns';
 import { findRecords } from '../../records/store';
@@ -126,7 +126,7 @@ function readingsOf({ number, facts }: ExportRow): { row: number; at: string; mi
 /** Where these trips went last time, if they all went to one car. */
 async function carOfStoredTrips({ tx, accountId }: Scope, { rows }: FileCar): Promise<string | undefined> {
   const references = rows.map(({ externalRef }) => externalRef);
-  const trips = rowsWithAny('trips', 'externalRef', references, sql`account_id = ${accountId}`);
+  const trips = rowsWithAny('trips', 'externalRef', references, matchAccount(accountId));
   const cars = await sql<{ vehicleId: string | null }>`select distinct vehicle_id from ${trips}`.execute(tx);
   const [first, second] = cars.rows;
   return second ? undefined : (first?.vehicleId ?? undefined);

@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import { toDecimal } from '../money/cents';
 import type { Cell, Printout, Table } from './printout';
 
@@ -5,21 +6,15 @@ import type { Cell, Printout, Table } from './printout';
 const BYTE_ORDER_MARK = '\ufeff';
 /** A spreadsheet runs text that starts so, even in quotes. */
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
-const NEEDS_QUOTES = /[",\r\n\ufeff]|^ | $/;
 
-// Papa.unparse appends each cell to one string, which makes a year's rows slow to garbage-collect.
-function formatCell(cell: Cell): string {
-  if (cell === null) return '';
-  if (typeof cell === 'number') return String(cell);
-  if (typeof cell === 'object') return toDecimal(cell.amount);
-  const text = FORMULA.test(cell) ? `'${cell}` : cell;
-  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+function written(cell: Cell): string | number | null {
+  if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
+  return cell === null || typeof cell === 'number' ? cell : toDecimal(cell.amount);
 }
 
 /** Opens in Excel and Sheets with accents intact, amounts as numbers, and text as text. */
 export function toCsv(rows: Cell[][]): string {
-  const lines = rows.map((row) => row.map(formatCell).join(','));
-  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows.map((row) => row.map(written)))}\r\n`;
 }
 
 function tableRows({ title, columns, rows, total, note }: Table): Cell[][] {

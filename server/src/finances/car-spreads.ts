@@ -1,7 +1,7 @@
 import { adjustmentSpread, adjustments } from '@fleet/core/adjustments/adjustment';
 import { chunks, groupBy, sortBy } from '@fleet/core/collections';
 import { expenseSpread, expenses } from '@fleet/core/expenses/expense';
-import { pack, tallySpreads } from '@fleet/core/finances/tally';
+import { type PackedSpreads, pack, tallySpreads } from '@fleet/core/finances/tally';
 import type { CarMonth } from '@fleet/core/finances/totals';
 import type { Spread } from '@fleet/core/money/spread';
 import type { Period } from '@fleet/core/time/days';
@@ -13,7 +13,6 @@ import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
 import { findParts, type PartSchema, selectFields } from '../records/store';
-import { decodeSpreads, encodeSpreads, type StoredSpreads } from './stored-spreads';
 
 /** The records of a whole fleet, arriving at once, would hold up other requests. */
 const CARS_AT_ONCE = 10;
@@ -29,7 +28,7 @@ export interface SpreadsRow {
   /** The car's id, or empty for records with no car. */
   car: string;
   /** A trigger sets it to null when one of the records changes. */
-  spreads: StoredSpreads | null;
+  spreads: PackedSpreads | null;
 }
 
 /** Returns a function that computes the rows of `kind` for the given cars from their records. */
@@ -48,7 +47,7 @@ function createPacker<Money extends { vehicleId: string | null }>(
     const spreadsByCar = new Map(carIds.map((carId): [string, number[]] => [carId, []]));
     for await (const records of prefetchEach(chunks(carIds, CARS_AT_ONCE), (batch) => loadRecords(scope, batch)))
       await inTurns(records, (record) => pack(spreadsByCar.get(record.vehicleId ?? '') ?? [], getSpread(record)));
-    return Array.from(spreadsByCar, ([car, spreads]) => ({ kind, car, spreads: encodeSpreads(spreads) }));
+    return Array.from(spreadsByCar, ([car, spreads]) => ({ kind, car, spreads }));
   };
 }
 
@@ -101,7 +100,7 @@ export async function findTotals(scope: Scope, period: Period, currency: string)
   const cars = rows.map(({ kind, car, spreads }) => ({
     vehicleId: car || null,
     isIncome: kind !== 'expenses',
-    spreads: decodeSpreads(spreads ?? []),
+    spreads: spreads ?? [],
   }));
   return tallySpreads(cars, period, currency);
 }

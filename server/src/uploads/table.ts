@@ -3,8 +3,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sortBy } from '@fleet/core/collections';
 import { Refusal } from '@fleet/core/refusal';
 import Papa from 'papaparse';
-import { inTurns } from '../in-turns';
-import { splitQuotedLines } from './quoted-lines';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -90,40 +88,32 @@ function withoutPadding(text: string): string {
   return text.replace(/(?<=^|[,;\t|]) {0,200}((?:"[^"]*")+) {0,200}/gm, '$1');
 }
 
-async function parseRows(text: string, delimiter: string, visit: (row: Row) => void): Promise<void> {
-  // Files edited on two systems mix their line endings; the stray return is trimmed with the last cell.
-  const newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n';
-  let rowNumber = 0;
-  let parsedLength = 0;
+function parseRows(text: string, delimiter: string, visit: (row: Row) => void): Promise<void> {
+  let number = 0;
+  let parsedUpTo = 0;
 
-  function visitRow(cells: string[], endIndex: number, brokenQuotes: boolean): void {
-    rowNumber += 1;
-    if (rowNumber > ROW_LIMIT) throw new Refusal('too_large', 'The file has more than 200,000 rows.');
-    if (endIndex - parsedLength > ROW_LENGTH_LIMIT) throw tooLong(rowNumber);
-    parsedLength = endIndex;
-    cells.push((cells.pop() ?? '').trimEnd());
-    visit({ number: rowNumber, cells, brokenQuotes });
-  }
-
-  // Papa Parse takes three times as long on fully quoted lines, so it starts at the first line of another form.
-  const quotedLines = splitQuotedLines(text, { delimiter, newline }, ROW_LENGTH_LIMIT);
-  await inTurns(quotedLines, ({ cells, endIndex }) => visitRow(cells, endIndex, false));
-  const startIndex = parsedLength;
-
-  async function* generateSlices(): AsyncGenerator<string> {
-    for (let index = startIndex; index < text.length; index += SLICE_LENGTH) {
-      if (index - parsedLength > ROW_LENGTH_LIMIT + 4 * SLICE_LENGTH) throw tooLong(rowNumber + 1);
-      yield text.slice(index, index + SLICE_LENGTH);
+  async function* slices(): AsyncGenerator<string> {
+    for (let at = 0; at < text.length; at += SLICE_LENGTH) {
+      if (at - parsedUpTo > ROW_LENGTH_LIMIT + 4 * SLICE_LENGTH) throw tooLong(number + 1);
+      yield text.slice(at, at + SLICE_LENGTH);
       await nextTurn();
     }
   }
 
-  const source = Readable.from(generateSlices(), { highWaterMark: 1 });
-  await new Promise<void>((resolve, reject) => {
+  const source = Readable.from(slices(), { highWaterMark: 1 });
+  return new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(source, {
       delimiter,
-      newline,
-      step: ({ data, errors, meta }) => visitRow(data, startIndex + meta.cursor, errors.length > 0),
+      // Files edited on two systems mix their line endings; the stray return is trimmed with the last cell.
+      newline: /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n',
+      step({ data, errors, meta }) {
+        number += 1;
+        if (number > ROW_LIMIT) throw new Refusal('too_large', 'The file has more than 200,000 rows.');
+        if (meta.cursor - parsedUpTo > ROW_LENGTH_LIMIT) throw tooLong(number);
+        parsedUpTo = meta.cursor;
+        data.push((data.pop() ?? '').trimEnd());
+        visit({ number, cells: data, brokenQuotes: errors.length > 0 });
+      },
       complete: () => resolve(),
       error: reject,
     });

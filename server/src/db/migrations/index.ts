@@ -11,7 +11,7 @@ import { spreads } from './010-spreads';
 import { quickerImports } from './011-quicker-imports';
 import { paidMarks } from './012-paid-marks';
 import { repaymentsAndDoubles } from './013-repayments-and-doubles';
-import { vehicleLookups } from './015-vehicle-lookups';
+import { vehicleLookups } from './014-vehicle-lookups';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -28,5 +28,5 @@ export const migrations: Record<string, string> = {
   '011-quicker-imports': quickerImports,
   '012-paid-marks': paidMarks,
   '013-repayments-and-doubles': repaymentsAndDoubles,
-  '015-vehicle-lookups': vehicleLookups,
+  '014-vehicle-lookups': vehicleLookups,
 };

@@ -36,6 +36,12 @@ test.each([
   ['What does insurance cost this year?', 'Insurance expenses for your whole fleet in 2027 come to $140.00'],
   ['fuel costs in December', 'Fuel expenses for your whole fleet in December 2026 come to $45.50'],
   ['insurance expenses last year', 'Insurance expenses for your whole fleet in 2026 come to $170.00'],
+  ['How much did I make in Q3 2026?', 'from July 2026 to September 2026 is $0.00'],
+  ['How much did I make in Q4?', 'from October 2026 to December 2026 is $1,554.50'],
+  ['profit in Q1', 'from January 2027 to March 2027 is $60.00'],
+  ['profit in Q1 last year', 'from January 2026 to March 2026 is $0.00'],
+  ['profit last quarter', 'from October 2026 to December 2026 is $1,554.50'],
+  ['profit this quarter', 'from January 2027 to March 2027 is $60.00'],
   ['What is unpaid?', '$1,570.00 is unpaid on 2 trips'],
   ['What is due?', 'White Corolla: Oil change is overdue (45,000 mi)\n• Grey Corolla: Registration is due'],
   ['When are the Sienna’s tags due?', 'nothing is due now.\n• Zoë 2025: Registration is upcoming (Jun 30, 2027)'],
@@ -56,4 +62,12 @@ test('a figure is the one that Finances gives, and links to the records behind i
   const { body, link } = await answerTo('What was my profit last month?');
   const { from, to } = link.params.period;
   expect(body).toContain(`$${(await host.finances(from, to)).total.net}`);
+});
+
+test('“year to date” runs from January to the current month', async () => {
+  server.setNow('2027-02-02T19:00:00.000Z');
+  const februaryHost = await server.newHost();
+  await februaryHost.post('/messages', { body: 'profit year to date' });
+  const answer = (await februaryHost.list('/messages')).at(-1);
+  expect(answer.body).toContain('from January 2027 to February 2027');
 });

@@ -6,6 +6,7 @@ import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
 import { withoutFiller } from './filler';
 import { findPeriod } from './period';
+import { expandPeriodAliases } from './period-aliases';
 import { respelled, wordsOf } from './spelling';
 import { monthName } from './wording';
 
@@ -72,6 +73,7 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
     mentioned.push(name);
     rest = rest.replace(` ${name} `, ' car ');
   }
+  rest = expandPeriodAliases(rest, today);
   const { period, phrases } = findPeriod(rest, today);
   return {
     subject: phrases.reduce((left, phrase) => left.replace(phrase, ''), rest),

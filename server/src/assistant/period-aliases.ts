@@ -1,0 +1,29 @@
+import { yearOf } from '@fleet/core/reports/periods';
+import { addMonths, type Day, type Month, monthNumber, monthOf } from '@fleet/core/time/days';
+import { monthName } from './wording';
+
+const formatMonthRange = (first: Month, last: Month): string => `${monthName(first)} to ${monthName(last)}`;
+const formatQuarter = (firstMonth: Month): string => formatMonthRange(firstMonth, addMonths(firstMonth, 2));
+
+/** The first month of `quarter` (1 to 4). Without `yearText`, it is the latest such quarter that has started. */
+function getQuarterStart(quarter: number, yearText: string | undefined, today: Day): Month {
+  const startInThisYear = addMonths(`${yearOf(today)}-01`, 3 * (quarter - 1));
+  const startInLastYear = addMonths(startInThisYear, -12);
+  if (yearText === undefined) return startInThisYear > today ? startInLastYear : startInThisYear;
+  if (yearText === 'this year') return startInThisYear;
+  if (yearText === 'last year') return startInLastYear;
+  return yearText + startInThisYear.slice(4);
+}
+
+/** Replaces quarters and "year to date" in `question` with month ranges, because chrono does not parse them as ranges. */
+export function expandPeriodAliases(question: string, today: Day): string {
+  const currentMonth = monthOf(today);
+  const currentQuarterStart = addMonths(currentMonth, -(monthNumber(currentMonth) % 3));
+  return question
+    .replace(/\b(year to date|ytd)\b/g, formatMonthRange(`${yearOf(today)}-01`, currentMonth))
+    .replace(/\bthis quarter\b/g, formatQuarter(currentQuarterStart))
+    .replace(/\blast quarter\b/g, formatQuarter(addMonths(currentQuarterStart, -3)))
+    .replace(/\bq([1-4])(?: (?:of )?(20\d\d|this year|last year))?\b/g, (_match, quarter, yearText) =>
+      formatQuarter(getQuarterStart(Number(quarter), yearText, today)),
+    );
+}

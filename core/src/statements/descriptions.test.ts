@@ -14,6 +14,7 @@ test.each([
   'SYNCHRONY BANK CC PYMT',
   'WELLS FARGO CARD CCPYMT',
   'BARCLAYCARD US CREDITCARD 1234',
+  'SHELL CARD ONLINE PMT 261216',
   'Online Transfer to SAV ...1234',
 ])('%s is money between the host’s own accounts', (description) => expect(isOwnTransfer(description)).toBe(true));
 
@@ -23,6 +24,7 @@ test.each([
   'ZELLE TRANSFER TO JOE MECHANIC',
   'GEICO AUTOPAY',
   'GEICO CC PYMT',
+  'GEICO DEBIT CARD ONLINE PMT',
   'WELLS FARGO AUTO PAY',
   'CHASE AUTO PAY',
 ])('%s can be an expense', (description) => expect(isOwnTransfer(description)).toBe(false));

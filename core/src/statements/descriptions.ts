@@ -26,6 +26,8 @@ const OWN_MONEY = new RegExp(
     `${ISSUER}( card| crd| gsbank| serv| online| mobile| ach)* (crcardpmt|${PAYMENT})`,
     `${LENDER} (card|crd|cc|visa|mc)( online| mobile)? (cc)?${PAYMENT}`,
     `^${ISSUER}( us)? creditcard`,
+    // A fuel or store card is named after its merchant.
+    `(?<!debit )card (online|mobile|ach) ${PAYMENT}$`,
     // With a name after it, “card payment” is how British banks write a purchase.
     `^((card|cc|automatic) ${PAYMENT}|autopay payment)$`,
     '(transfer|xfer|trnsfr) (to|from) (\\w+ )?(savings|sav|checking|chk|share)',

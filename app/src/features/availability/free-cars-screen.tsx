@@ -1,12 +1,12 @@
 import { freeAndTaken, nextFriday } from '@fleet/core/availability/free-cars';
 import { dayIn } from '@fleet/core/time/zones';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
+import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import Inbox from 'lucide-react-native/icons/inbox';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
 import { useAccount, useToday } from '../../data/hooks';
-import type { ScreenProps } from '../../shell/routes';
 import { useFormat } from '../../ui/format';
 import { idOf, List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
@@ -18,13 +18,24 @@ import { type TripFields, TripTimes } from '../trips/trip-times';
 import { statusBadges, unlessIn, useCars } from '../vehicles/car-options';
 import { useHoldsByCar, useHoldText, useOpenHold, usualTimesFrom } from './use-holds';
 
-export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCars'>): ReactNode {
+export function FreeCarsScreen(): ReactNode {
+  const { timezone } = useAccount();
+  const form = useForm<TripFields>({ defaultValues: usualTimesFrom(nextFriday(useToday()), timezone) });
+  return (
+    <Screen fixed title="Free cars">
+      <FreeCarList form={form} />
+    </Screen>
+  );
+}
+
+// Memoized because `useForm` re-renders the parent after mounting.
+const FreeCarList = memo(function FreeCarList({ form }: { form: UseFormReturn<TripFields> }): ReactNode {
+  const { navigate } = useNavigation();
   const { timezone } = useAccount();
   const format = useFormat();
   const open = useOpenHold();
   const showTrips = useShowTrips();
-  const form = useForm<TripFields>({ defaultValues: usualTimesFrom(nextFriday(useToday()), timezone) });
-  const [pickupAt, returnAt] = form.watch(['pickupAt', 'returnAt']);
+  const [pickupAt, returnAt] = useWatch({ control: form.control, name: ['pickupAt', 'returnAt'] });
   const holds = useHoldsByCar({ pickupAt, returnAt });
   const textOf = useHoldText({ pickupAt, returnAt });
   const { free, taken } = freeAndTaken(useCars(), holds, dayIn(returnAt, timezone));
@@ -73,15 +84,13 @@ export function FreeCarsScreen({ navigation: { navigate } }: ScreenProps<'FreeCa
     { title: 'Not free', items: taken },
   ];
   return (
-    <Screen fixed title="Free cars">
-      <List
-        header={header}
-        sections={isBackwards ? [] : sections}
-        inSight={12}
-        keyOf={idOf}
-        renderItem={renderCar}
-        empty={null}
-      />
-    </Screen>
+    <List
+      header={header}
+      sections={isBackwards ? [] : sections}
+      inSight={12}
+      keyOf={idOf}
+      renderItem={renderCar}
+      empty={null}
+    />
   );
-}
+});

@@ -1,6 +1,6 @@
-import { draftStatement, nextMonthOf } from '@fleet/core/partners/draft-statement';
+import { nextMonthOf } from '@fleet/core/partners/draft-statement';
 import { earlierOf, laterOf, monthOf } from '@fleet/core/time/days';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useEditor, useToday } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { useConfirm } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
+import { getDraftStatement } from './draft-cache';
 import { StatementList } from './statement-list';
 import { useDealings } from './use-dealings';
 
@@ -25,7 +26,7 @@ export function NextPartnerStatementScreen({ route, navigation }: ScreenProps<'N
   const attempt = useAttempt();
   const [chosen, setChosen] = useState(route.params.month);
   const month = laterOf(earlierOf(chosen, thisMonth), (dealings && nextMonthOf(dealings)) ?? chosen);
-  const draft = useMemo(() => dealings && draftStatement(dealings, month, today), [dealings, month, today]);
+  const draft = dealings && getDraftStatement(dealings, month, today);
   if (!draft) return <GoneScreen kind="partners" />;
 
   async function issue(): Promise<void> {

@@ -10,11 +10,13 @@ import { Screen } from '../../ui/screen';
 import { ContactCard } from '../contacts/contact-card';
 import { BalanceCard } from './balance-card';
 import { PaymentRows, ShareRows, StatementRows } from './dealings-rows';
+import { usePrefetchDraft } from './draft-cache';
 import { useDealings } from './use-dealings';
 
 export function PartnerScreen({ route, navigation: { navigate } }: ScreenProps<'Partner'>): ReactNode {
   const { id } = route.params;
   const dealings = useDealings(id);
+  usePrefetchDraft(dealings);
   if (!dealings) return <GoneScreen kind="partners" />;
 
   const { partner, cars, statements, payments } = dealings;

@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirm } from '../../ui/sheet';
+import { useConfirmLeave } from '../../ui/use-confirm-leave';
 import { isCurrencyRefusal, type Upload } from './use-upload';
 
 const DISCARD = {
@@ -11,13 +11,10 @@ const DISCARD = {
 
 /** Asks before leaving loses the host's choices. Returns the same question, for other ways of losing them. */
 export function useDiscardGuard({ choices, rowChoices, commit }: Upload): () => Promise<boolean> {
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const hasChosen = [choices, rowChoices].some((made) => Object.keys(made).length > 0);
   const isAtStake = hasChosen && !commit.isPending && !commit.isSuccess && !isCurrencyRefusal(commit.error);
 
-  usePreventRemove(isAtStake, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
+  useConfirmLeave(isAtStake, DISCARD);
   return async () => !isAtStake || confirm(DISCARD);
 }

@@ -1,5 +1,4 @@
 import { NOTE_LIMIT } from '@fleet/core/records/fields';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,24 +6,19 @@ import { Tappable } from '../../ui/buttons';
 import { Icon } from '../../ui/icon';
 import { Input } from '../../ui/input';
 import { Inline } from '../../ui/layout';
-import { useConfirm } from '../../ui/sheet';
 import { edgeOf, fillOf } from '../../ui/style-for';
 import { size, useTheme } from '../../ui/theme';
+import { useConfirmLeave } from '../../ui/use-confirm-leave';
 import { useSend } from './use-send';
 
 const DISCARD = { title: 'Discard your message?', text: 'It has not been sent.', yes: 'Discard', no: 'Keep writing' };
 
 export function Composer({ placeholder }: { placeholder: string }): ReactNode {
-  const navigation = useNavigation();
   const theme = useTheme();
-  const confirm = useConfirm();
   const send = useSend();
   const [text, setText] = useState('');
   const body = text.trim();
-
-  usePreventRemove(body !== '', async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
+  useConfirmLeave(body !== '', DISCARD);
 
   async function submit(): Promise<void> {
     // Emptied first, so a double tap sends once.

@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { type FieldValues, useForm } from 'react-hook-form';
 import { Button } from '../buttons';
 import { Notice } from '../notice';
 import { Screen } from '../screen';
-import { useConfirm } from '../sheet';
 import { useToast } from '../toast';
+import { useConfirmLeave } from '../use-confirm-leave';
 import type { SavingForm } from './use-saving-form';
 
 const DISCARD = {
@@ -29,24 +28,19 @@ export function FormScreen<Values extends FieldValues>({
   unsaved = false,
   children,
 }: Props<Values>): ReactNode {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const isSaved = useRef(false);
   const { formState } = useForm({ formControl: form.formControl });
+  const leaveWithoutConfirming = useConfirmLeave(formState.isDirty || unsaved, DISCARD);
 
   // An earlier form's "Saved" must not seem to be about this one.
   useEffect(() => toast(undefined), [toast]);
-
-  usePreventRemove(formState.isDirty || unsaved, async ({ data }) => {
-    if (isSaved.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
-  });
 
   async function save(): Promise<void> {
     if (isSaved.current || !(await form.submit())) return;
     isSaved.current = true;
     toast({ text: 'Saved' });
-    navigation.goBack();
+    leaveWithoutConfirming();
   }
 
   const footer = (

@@ -56,6 +56,24 @@ test('a large fleet’s ranking can start with the worst, and a car that is sear
   await expect.poll(() => textsOf(phone, 'button', /^\d+\. /)).toEqual([expect.stringMatching(/^2\. Box van I/)]);
 });
 
+test('reversing the ranking also updates the rows outside the initial viewport', async () => {
+  const phone = await openLargeFleet();
+  await phone.tab('Finances');
+  await phone.sees('11. Corolla', 'button');
+  await phone.tap('Worst first', 'checkbox');
+
+  // Recycled rows are positioned absolutely, so their DOM order is arbitrary.
+  const getRanksFromTop = () =>
+    phone.page
+      .getByRole('button', { name: /^\d+\. / })
+      .evaluateAll((rows) =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((row) => Number.parseInt(row.textContent, 10)),
+      );
+  await expect.poll(getRanksFromTop).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1]);
+});
+
 test('the records behind a total are counted, and a search reaches a Fleet-wide expense', async () => {
   const phone = await openLargeFleet();
   await phone.tab('Finances');

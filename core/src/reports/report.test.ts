@@ -104,6 +104,21 @@ test('a report on chosen cars says what it leaves out', () => {
   expect(reportOf(host, 2027).cars.map(({ name }) => name)).toEqual(['Corolla', 'Van', 'Unassigned', 'Fleet-wide']);
 });
 
+test.each([
+  ['2028-01-15', []],
+  ['2028-01-16', ['Includes amounts on days that are still to come.']],
+])('a report prepared on 2028-01-15 for an expense that ends on %s has the caveats %j', (endDate, expected) => {
+  const host = someBooks();
+  spend(host, 'insurance', '100', { startDate: '2027-12-20', endDate });
+  expect(caveatsOf(reportOf(host, '2028-01'), String)).toEqual(expected);
+});
+
+test('a report for a past period has no future-amounts caveat for an expense that is still running', () => {
+  const host = someBooks();
+  spend(host, 'insurance', '100', { startDate: '2027-12-20', endDate: '2028-02-20' });
+  expect(caveatsOf(reportOf(host, '2027-12'), String)).toEqual([]);
+});
+
 test('an itemised row has its record’s reference and its share, and a formula in a note stays text', () => {
   const host = someBooks();
   const trip = addTrip(host, '440', { platformFee: '40', notes: '=1+1' });

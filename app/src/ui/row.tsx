@@ -29,7 +29,6 @@ export function Row({
   children,
   ...choice
 }: Props): ReactNode {
-  const Line = onPress ? Tappable : View;
   const main = (
     <View style={styles.main}>
       <Text variant="strong">{title}</Text>
@@ -37,8 +36,8 @@ export function Row({
       {children}
     </View>
   );
-  return (
-    <Line onPress={() => onPress?.()} style={styles.row} {...choice}>
+  const content = (
+    <>
       {icon && <IconTile glyph={icon} tone={tone} />}
       {trailing ? (
         <View style={styles.sideBySide}>
@@ -49,7 +48,18 @@ export function Row({
         main
       )}
       {chevron && <Icon glyph={ChevronRight} size={18} />}
-    </Line>
+    </>
+  );
+  if (!onPress)
+    return (
+      <View style={styles.row} {...choice}>
+        {content}
+      </View>
+    );
+  return (
+    <Tappable onPress={() => onPress()} style={styles.row} {...choice}>
+      {content}
+    </Tappable>
   );
 }
 

@@ -7,7 +7,7 @@ export interface DateStyle {
 }
 
 /** Joins two written dates, naming a year that they share only once: `Oct 5 to Nov 2, 2026`. */
-export function between(from: string, to: string): string {
+export function formatDateRange(from: string, to: string): string {
   return from === to ? from : `${from.replace(/,? \d{4}$/, (year) => (to.endsWith(year) ? '' : year))} to ${to}`;
 }
 

@@ -1,6 +1,6 @@
 import type { Account } from '../account/account';
 import { type Cell, money, type Printout, type Table } from '../exports/printout';
-import { between, type DateStyle, datesInWords } from '../exports/written-dates';
+import { type DateStyle, datesInWords, formatDateRange } from '../exports/written-dates';
 import {
   isCorrection,
   type PartnerStatement,
@@ -41,7 +41,7 @@ export function statementPrintout(
     title: `Statement for ${partnerName}`,
     facts: [
       ['From', email],
-      ['Period', between(dates.month(firstMonth), dates.month(month))],
+      ['Period', formatDateRange(dates.month(firstMonth), dates.month(month))],
       ['Issued', dates.day(issuedOn)],
       ['Currency', currency],
     ],
@@ -72,7 +72,12 @@ const lineCells = (
   { month, car }: StatementSection,
   { label, from, to, part }: StatementLine,
   dates: DateStyle,
-): Cell[] => [dates.month(month), car, part ? `${label} (${part})` : label, between(dates.day(from), dates.day(to))];
+): Cell[] => [
+  dates.month(month),
+  car,
+  part ? `${label} (${part})` : label,
+  formatDateRange(dates.day(from), dates.day(to)),
+];
 
 function linesTable(
   title: string,

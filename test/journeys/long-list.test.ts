@@ -20,6 +20,32 @@ test('a long list draws few rows at a time, and scrolls to its very last', async
   expect(await phone.page.getByRole('button', { name: /^Guest \d/ }).count()).toBeLessThan(50);
 });
 
+test('a long list stays consistent when keystrokes interrupt its deferred search', async () => {
+  const fleet = someBooks();
+  for (let index = 10; index < 70; index++) fleet.create('guests', { name: `${index < 24 ? 'Zed' : 'Ann'} ${index}` });
+  const phone = await openPhone(await server.hostWithBooks(fleet.books));
+  await phone.tab('More');
+  await phone.tap('Guests');
+  await phone.tap('Search guests', 'searchbox');
+
+  // Throttling makes a render long enough for the next keystroke to interrupt it.
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  for (const delay of [10, 20, 40, 80]) {
+    await phone.page.keyboard.press('z', { delay });
+    await phone.page.keyboard.press('Backspace', { delay });
+    await phone.page.keyboard.press('z');
+    await phone.sees('Zed 23', 'button');
+    await phone.page.keyboard.press('Backspace', { delay });
+    await phone.page.keyboard.press('z', { delay });
+    await phone.page.keyboard.press('Backspace');
+    await phone.sees('Ann 40', 'button');
+  }
+  await phone.page.keyboard.press('z');
+
+  await expect.poll(() => phone.page.getByRole('button', { name: /^(Zed|Ann) / }).count()).toBe(14);
+});
+
 /** Vans A to J are out. Each earns more than the one before, left later and is back sooner. The Corolla is parked. */
 async function openLargeFleet() {
   const fleet = someBooks();

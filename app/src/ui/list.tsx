@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { Fragment, type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, SectionTitle, Stack } from './layout';
-import { useIsOnScreen } from './out-of-sight';
 import { fillOf } from './style-for';
 import { size, useTheme } from './theme';
 
@@ -18,7 +17,7 @@ interface Props<Item> {
   /** How many rows and titles a phone shows before scrolling. */
   inSight: number;
   keyOf(item: NoInfer<Item>): string;
-  /** Rows past `inSight` re-render at low priority, so their handlers should use functional state updates. */
+  /** Rows past `inSight` re-render one frame late, so their handlers should use functional state updates. */
   renderItem(item: Item): ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
@@ -80,6 +79,15 @@ interface RecycledProps<Item> extends Pick<Props<Item>, 'sections' | 'inSight' |
   renderLine(line: Line<Item>): ReactElement;
 }
 
+/** The lines after the first `inSight`, which FlashList recycles. */
+interface Overflow<Item> {
+  lines: Line<Item>[];
+  isTruncated: boolean;
+  renderItem: ListRenderItem<Line<Item>>;
+}
+
+const NO_LINES: never[] = [];
+
 /** FlashList computes a layout for every item in `data`, so the limit starts low and doubles on `onEndReached`. */
 const INITIAL_LINE_LIMIT = 100;
 
@@ -93,31 +101,39 @@ function RecycledLines<Item>({
   renderLine,
 }: RecycledProps<Item>): ReactNode {
   const [lineLimit, setLineLimit] = useState(INITIAL_LINE_LIMIT);
-  const lineCount = useIsOnScreen() ? lineLimit : inSight;
+  const [overflow, setOverflow] = useState<Overflow<Item>>();
 
-  // The recycled lines are usually off-screen, so they re-render after `top`, at low priority. Without overflow,
-  // `top` may be shorter than the viewport, so stale lines are removed immediately.
-  const deferredSections = useDeferredValue(sections);
-  const deferredRenderLine = useDeferredValue(renderLine);
-  const recycledSections = hasOverflow ? deferredSections : sections;
-
-  const lines = useMemo(() => firstLines(recycledSections, lineCount + 1), [recycledSections, lineCount]);
-  const recycledLines = useMemo(() => lines.slice(inSight, lineCount), [lines, inSight, lineCount]);
-  const renderItem = useCallback(({ item }: { item: Line<Item> }) => deferredRenderLine(item), [deferredRenderLine]);
-  const isTruncated = lines.length > lineCount;
+  // The overflow lines are usually off-screen, so they update one frame after `top`. They must come from state:
+  // FlashList mutates its layout while rendering, so new `data` in an interruptible render can crash it.
+  useLayoutEffect(() => {
+    if (!hasOverflow) {
+      setOverflow(undefined);
+      return;
+    }
+    const frameId = requestAnimationFrame(() => {
+      const lines = firstLines(sections, lineLimit + 1);
+      setOverflow({
+        lines: lines.slice(inSight, lineLimit),
+        isTruncated: lines.length > lineLimit,
+        renderItem: ({ item }) => renderLine(item),
+      });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [sections, inSight, hasOverflow, lineLimit, renderLine]);
 
   function raiseLineLimit(): void {
-    if (isTruncated && lineCount === lineLimit) setLineLimit(lineLimit * 2);
+    if (overflow?.isTruncated) setLineLimit(2 * (inSight + overflow.lines.length));
   }
 
+  const hasAllLines = overflow ? !overflow.isTruncated : !hasOverflow;
   return (
     <FlashList
-      data={recycledLines}
+      data={overflow?.lines ?? NO_LINES}
       keyExtractor={keyOfLine}
       getItemType={(line) => ('item' in line ? 'row' : 'title')}
-      renderItem={renderItem}
+      renderItem={overflow?.renderItem}
       ListHeaderComponent={top}
-      ListFooterComponent={footer && !isTruncated ? <Stack style={styles.spaced}>{footer}</Stack> : null}
+      ListFooterComponent={footer && hasAllLines ? <Stack style={styles.spaced}>{footer}</Stack> : null}
       onEndReached={raiseLineLimit}
       onEndReachedThreshold={3}
       drawDistance={250}

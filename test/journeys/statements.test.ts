@@ -130,12 +130,12 @@ test('a spreadsheet of trips brings its cars and its income', async () => {
   await phone.seesFigure('Fleet net', '$200.00');
 });
 
-test('a reversed toll is shown in the preview and is subtracted from the tolls to claim', async () => {
+async function previewReversedToll() {
   const host = await server.newHost();
   const car = await host.post('/vehicles', { name: 'Corolla', tollTag: '77' });
   const times = { pickupAt: '2027-01-02T17:00Z', returnAt: '2027-01-04T17:00Z' };
   await host.post('/trips', { vehicleId: car.id, ...times, grossAmount: '100' });
-  const phone = await openFile(
+  return openFile(
     host,
     csv(
       'Date,Transponder,Plaza,Amount',
@@ -144,7 +144,15 @@ test('a reversed toll is shown in the preview and is subtracted from the tolls t
       '2027-01-03 09:00,77,North,6.50',
     ),
   );
+}
+
+test('the preview shows the amount of a reversed toll', async () => {
+  const phone = await previewReversedToll();
   await phone.seesFigure('Less refunds', '$6.50');
+});
+
+test('a reversed toll is subtracted from the tolls to claim', async () => {
+  const phone = await previewReversedToll();
   await phone.tap('Import 2 tolls');
   await phone.tap('See tolls to claim');
   await phone.seesFigure('Not reimbursed yet', '$2.75');

@@ -24,7 +24,7 @@ test.each([
   'ZELLE TRANSFER TO JOE MECHANIC',
   'GEICO AUTOPAY',
   'GEICO CC PYMT',
-  'GEICO DEBIT CARD ONLINE PMT',
+  'GEICO CHECK CARD ONLINE PMT',
   'WELLS FARGO AUTO PAY',
   'CHASE AUTO PAY',
 ])('%s can be an expense', (description) => expect(isOwnTransfer(description)).toBe(false));

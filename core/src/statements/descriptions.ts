@@ -17,6 +17,7 @@ export function merchantOf(description: string): string {
 const ISSUER = '(amex|american express|discover|capital one|citi|chase|barclaycard|applecard|mastercard|cardmember)';
 /** These banks also issue car loans, so only a payment that names a card is a repayment. */
 const LENDER = '(wells fargo|wf|(bank|bk) of amer(ica)?|synchrony( bank)?|us bank|pnc|td( bank)?)';
+const FUEL_CARD_BRAND = '(shell|chevron|texaco|exxon|exxonmobil|mobil|bp|sunoco|valero|citgo|marathon|fuel|gas)';
 const PAYMENT = '(e ?payment|payment|pa?ymt|pmt|autopay|epay|repayment)';
 const OWN_MONEY = new RegExp(
   [
@@ -26,8 +27,7 @@ const OWN_MONEY = new RegExp(
     `${ISSUER}( card| crd| gsbank| serv| online| mobile| ach)* (crcardpmt|${PAYMENT})`,
     `${LENDER} (card|crd|cc|visa|mc)( online| mobile)? (cc)?${PAYMENT}`,
     `^${ISSUER}( us)? creditcard`,
-    // A fuel or store card is named after its merchant.
-    `(?<!debit )card (online|mobile|ach) ${PAYMENT}$`,
+    `${FUEL_CARD_BRAND} card (online|mobile|ach) ${PAYMENT}`,
     // With a name after it, “card payment” is how British banks write a purchase.
     `^((card|cc|automatic) ${PAYMENT}|autopay payment)$`,
     '(transfer|xfer|trnsfr) (to|from) (\\w+ )?(savings|sav|checking|chk|share)',

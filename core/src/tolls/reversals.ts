@@ -47,10 +47,9 @@ export function findReversedToll<Toll extends TollTransaction>(
   const isConfident = describesReversal(credit.description);
   const eligibleTolls = isConfident ? candidates : candidates.filter(hasSameAmount);
   const toll =
-    eligibleTolls.find((each) => hasSameTime(each) && hasSameAmount(each)) ??
+    eligibleTolls.find((candidate) => hasSameTime(candidate) && hasSameAmount(candidate)) ??
     eligibleTolls.find(hasSameAmount) ??
     eligibleTolls.find(hasSameTime) ??
-    eligibleTolls.find(hasSamePlaza) ??
-    eligibleTolls[0];
+    eligibleTolls.find(hasSamePlaza);
   return toll && { toll, isConfident };
 }

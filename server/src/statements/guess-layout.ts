@@ -51,10 +51,12 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
     if (position !== undefined) columns[role] ??= position;
   }
 
-  for (const role of rolesOf(kind)) {
-    const titled = titlesOf(kind, role).flatMap((title) => free().filter((at) => title.test(keys[at] ?? '')));
-    offer(role, titled);
-  }
+  const findColumnsByTitle = (role: Role): number[] =>
+    titlesOf(kind, role).flatMap((title) => free().filter((index) => title.test(keys[index] ?? '')));
+
+  for (const role of rolesOf(kind)) offer(role, findColumnsByTitle(role));
+  // A toll statement's activity column may be its only description, so `category` is assigned last.
+  if (kind === 'toll_statement') delete columns.category;
 
   // Where the titles say nothing, the cells do.
   offer('date', holding(isDate));
@@ -68,6 +70,7 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
       sortBy(worded, (at) => [...new Set(filled(at))].join('').length, 'descending'),
     );
   }
+  if (kind === 'toll_statement') offer('category', findColumnsByTitle('category'));
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
   return columns;
@@ -82,7 +85,10 @@ function guessSpending(
   const votes = sample.map((cells) => {
     const description = cells[columns.description ?? -1] ?? '';
     const sign = Math.sign(amountIn(cells[columns.amount ?? -1]) ?? 0);
-    if (kind === 'toll_statement' && describesReversal(description)) return { sign: -sign, isSure: true };
+    const activity = cells[columns.category ?? -1] ?? '';
+    // In a file with unsigned amounts, a reversal has the same `sign` as a toll.
+    if (kind === 'toll_statement' && describesReversal(`${description} ${activity}`))
+      return { sign: -sign, isSure: false };
     if (columns.moneyIn !== undefined || cells[columns.car ?? -1]) return { sign, isSure: true };
     if (COMES_IN.test(description)) return { sign: -sign, isSure: true };
     return { sign: isOwnTransfer(description) ? 0 : sign, isSure: Boolean(guessCategory(description)) };

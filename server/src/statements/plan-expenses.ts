@@ -12,14 +12,15 @@ import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
-import { classifyTollLine } from './toll-rows';
+import { classifyTollLine, negateUnsignedCredits } from './toll-rows';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
 /** For a bank or card statement, a toll statement or a spreadsheet of expenses. */
 export async function planExpenses(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout, cars } = planning;
-  const keyed = await newRows(lines, planning, ({ start, amount, description, car }) => [
+  const signedLines = layout.kind === 'toll_statement' ? negateUnsignedCredits(lines) : lines;
+  const keyed = await newRows(signedLines, planning, ({ start, amount, description, car }) => [
     start,
     amount,
     columnKey(description),

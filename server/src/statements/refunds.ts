@@ -14,7 +14,7 @@ import { createTollMatcher } from './toll-rows';
 export interface Refundable extends Charge, Pick<KnownExpense, 'category'> {
   /** An expense that is already there, or the row of this file that adds it. */
   target: Pick<PlannedRow, 'recordId' | 'refundOf'>;
-  isTyped: boolean;
+  isManuallyEntered: boolean;
 }
 
 /** Returns the purchase that `row` refunds, if any. Only a confident match is ticked by default. */
@@ -45,7 +45,7 @@ export async function withRefunds(
     const { purchase, isConfident } = refundMatch;
     // A second refund can only take what this one leaves.
     purchase.amount -= row.amount;
-    const ticked = isConfident && !purchase.isTyped && !offered.has(row.key);
+    const ticked = isConfident && !purchase.isManuallyEntered && !offered.has(row.key);
     const match = { date: purchase.date, label: expenseLabel(purchase) };
     return { ...row, ...purchase.target, standing: 'refund', ticked, match };
   });
@@ -69,7 +69,7 @@ async function purchasesAmong(rows: PlannedRow[], known: KnownExpense[]): Promis
     date: startDate,
     category,
     target: { recordId: id },
-    isTyped: !statementKey,
+    isManuallyEntered: !statementKey,
   }));
   const addable = rows.filter(({ standing }) => standing === 'new' || standing === 'left_out');
   const inFile = await inTurns(addable, ({ row, description, amount, date, category }) => ({
@@ -78,7 +78,7 @@ async function purchasesAmong(rows: PlannedRow[], known: KnownExpense[]): Promis
     date,
     category,
     target: { refundOf: row },
-    isTyped: false,
+    isManuallyEntered: false,
   }));
   // A loan's payments follow its schedule.
   return [...stored, ...inFile].filter(({ category }) => category !== 'loan');

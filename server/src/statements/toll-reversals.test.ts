@@ -71,6 +71,8 @@ test.each([
   '2026-12-20 06:00,77,Auto replenishment,10.00',
   '2026-12-20 06:00,77,Auto replenishment,-10.00',
   '2026-12-20 06:00,,Payment reversal,-10.00',
+  '2026-12-20 06:00,77,Payment reversal,-10.00',
+  '2026-12-20 06:00,77,Tag deposit refund,10.00',
 ])('the top-up row %s does not change the expenses, even when ticked', async (topUp) => {
   const host = await createHostWithCars();
   await host.import(buildStatement(TOLL, LATER_TOLL, topUp), { rows: { 4: { ticked: true } } });
@@ -102,19 +104,40 @@ test('a reversal for an unknown tag is subtracted from that tag’s stored toll'
   expect(await getAmountsByTime(host)).toEqual({ '2026-12-02T08:15': '0.00', '2026-12-05T08:15': '6.50' });
 });
 
-test('a file with no car column subtracts a reversal but not a top-up', async () => {
+test.each([
+  ['a reversal', '2026-12-02 08:15,North,-6.50', '20.00'],
+  ['a top-up', '2026-12-20 06:00,South,-10.00', '26.50'],
+])('with no car column, %s in the row %s gives a total of %s', async (_, credit, expectedTotal) => {
   const host = await createHost();
-  await host.import(
-    csv(
-      'Date,Plaza,Toll',
-      '2026-12-02 08:15,North,6.50',
-      '2026-12-03 09:00,South,10.00',
-      '2026-12-04 09:00,South,10.00',
-      '2026-12-02 08:15,North,-6.50',
-      '2026-12-20 06:00,South,-10.00',
-    ),
-  );
-  expect(await getExpenseTotal(host)).toBe('20.00');
+  const tolls = ['2026-12-02 08:15,North,6.50', '2026-12-03 09:00,South,10.00', '2026-12-04 09:00,South,10.00'];
+  await host.import(csv('Date,Plaza,Toll', ...tolls, credit));
+  expect(await getExpenseTotal(host)).toBe(expectedTotal);
+});
+
+test('a refund that shares no time, plaza or amount with a toll is not subtracted', async () => {
+  const host = await createHostWithCars();
+  await host.import(buildStatement(TOLL, LATER_TOLL, '2026-12-20 06:00,77,West refund,3.00'));
+  expect(await getExpenseTotal(host)).toBe('16.50');
+});
+
+test.each(['-6.50', '6.50'])(
+  'with tolls of %s, a reversal imported alone and again with the tolls is subtracted once',
+  async (tollAmount) => {
+    const host = await createHostWithCars();
+    const header = 'Date,Tag/Plate,Activity,Exit Plaza,Amount';
+    const tolls = ['02', '03', '04'].map((day) => `2026-12-${day} 08:15,77,TOLL,North,${tollAmount}`);
+    const reversal = '2026-12-20 06:00,77,Toll Reversal,North,6.50';
+    await host.import(csv(header, ...tolls));
+    await host.import(csv(header, reversal));
+    await host.import(csv(header, ...tolls, reversal));
+    expect(await getExpenseTotal(host)).toBe('13.00');
+  },
+);
+
+test('an Activity column is the description when the file has no plaza column', async () => {
+  const host = await createHostWithCars();
+  await host.import(csv('Date,Transponder,Activity,Amount', TOLL));
+  expect(await host.list('/expenses')).toMatchObject([{ note: 'North' }]);
 });
 
 test.each([
@@ -123,6 +146,8 @@ test.each([
   [',Credit,,10.00', '16.50'],
   [',Account balance refund,,10.00', '16.50'],
   ['77,Toll Reversal,North,6.50', '10.00'],
+  ['77,Toll refunded,North,6.50', '10.00'],
+  ['77,Toll credit,North,6.50', '10.00'],
   ['77,Credit,North,6.50', '10.00'],
   ['77,Toll payment,North,6.50', '23.00'],
   ['77,Toll adjustment,North,1.00', '17.50'],

@@ -12,19 +12,31 @@ const TOP_UP_PATTERN = /replenish|top.?up|refill|reload/i;
 const ACCOUNT_TRANSFER_PATTERN = /payment|deposit|balance|auto.?charge/i;
 const TOLL_ACTIVITY_PATTERN = /^toll( payment)?$/i;
 /** Marks a credit in a file whose amounts are unsigned. An adjustment is excluded, because it can be a charge. */
-const CREDIT_PATTERN = /\b(refund|reversal)\b/i;
+const CREDIT_PATTERN = /\b(refund(ed)?|revers(al|ed)|toll credit)\b/i;
 
 const getLineText = ({ description, category }: Line): string => `${description} ${category}`.trim();
 
-/** Classifies a line of a toll statement by its own cells. A `money_in` line may be a reversal. */
+function isLabelledCredit(line: Line): boolean {
+  return CREDIT_PATTERN.test(getLineText(line)) || directionOf(line.category || line.description) === 'in';
+}
+
+/** If all `lines` have the same sign, negates the labelled credits. A credit then has the same key in every file. */
+export function negateUnsignedCredits(lines: Line[]): Line[] {
+  if (lines.some(({ amount }) => amount < 0)) return lines;
+  return lines.map((line) => (isLabelledCredit(line) ? { ...line, amount: 0 - line.amount } : line));
+}
+
+/** Classifies a `line` of a toll statement by its own cells. A `money_in` line may be a reversal. */
 export function classifyTollLine(line: Line): Standing {
   const { amount, car, category } = line;
   const text = getLineText(line);
   const isAccountTransfer = ACCOUNT_TRANSFER_PATTERN.test(text);
-  if (TOP_UP_PATTERN.test(text) || (isAccountTransfer && !car && !TOLL_ACTIVITY_PATTERN.test(category)))
-    return 'top_up';
-  if (amount > 0 && !CREDIT_PATTERN.test(text) && directionOf(category) !== 'in') return 'new';
-  if (amount === 0 || describesReversal(text)) return 'money_in';
+  const isReversal = describesReversal(text);
+  if (TOP_UP_PATTERN.test(text)) return 'top_up';
+  if (isAccountTransfer && !car && !TOLL_ACTIVITY_PATTERN.test(category)) return 'top_up';
+  if (isAccountTransfer && isReversal && !/toll/i.test(text)) return 'top_up';
+  if (amount > 0) return 'new';
+  if (amount === 0 || isReversal) return 'money_in';
   return !car || isAccountTransfer ? 'top_up' : 'money_in';
 }
 
@@ -39,14 +51,14 @@ const getCarKey = (car: string): string => comparable(car).replace(/^0+/, '');
 /** Creates the matcher that links a credit to a toll among `rows` or `expenses`. */
 export async function createTollMatcher(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundMatcher> {
   const tolls = await listRefundableTolls(rows, expenses);
-  const fileNamesCars = rows.some(({ line }) => line.car);
+  const hasCarIdentifiers = rows.some(({ line }) => line.car);
 
   function listCandidates({ line, standing, vehicleId, amount }: PlannedRow): RefundableToll[] {
     // If no row names a car, `classifyTollLine` cannot distinguish an unlabelled reversal from a top-up.
     if (standing === 'top_up')
-      return fileNamesCars ? [] : tolls.filter((toll) => toll.description === line.description);
+      return hasCarIdentifiers ? [] : tolls.filter((toll) => toll.description === line.description);
     if (standing !== 'money_in' || amount === 0) return [];
-    if (!line.car) return fileNamesCars ? tolls.filter((toll) => toll.amount === amount) : tolls;
+    if (!line.car) return hasCarIdentifiers ? tolls.filter((toll) => toll.amount === amount) : tolls;
     const carKey = getCarKey(line.car);
     return tolls.filter((toll) => toll.carKey === carKey || (vehicleId !== null && toll.vehicleId === vehicleId));
   }
@@ -70,8 +82,10 @@ async function listRefundableTolls(rows: PlannedRow[], expenses: KnownExpense[])
   const tollExpenses = expenses.filter(({ id, tollAt }) => tollAt || linesByExpenseId.has(id));
   const storedTolls = await inTurns(tollExpenses, (expense): RefundableToll => {
     const line = linesByExpenseId.get(expense.id);
-    // The note of an imported toll holds its plaza and then, if it has no car, its tag or plate.
-    const [plaza = '', car = plaza] = expense.note.split(' · ');
+    // An imported toll's `note` is `<plaza> · <tag or plate>`, and either part can be missing.
+    const noteParts = expense.note.split(' · ');
+    const plaza = noteParts[0] ?? '';
+    const car = noteParts[1] ?? plaza;
     return {
       ...expense,
       date: expense.startDate,
@@ -79,7 +93,7 @@ async function listRefundableTolls(rows: PlannedRow[], expenses: KnownExpense[])
       description: line?.description ?? plaza,
       carKey: getCarKey(line?.car ?? car),
       target: { recordId: expense.id },
-      isTyped: !expense.statementKey,
+      isManuallyEntered: !expense.statementKey,
     };
   });
   const addableRows = rows.filter(({ standing }) => standing === 'new' || standing === 'left_out');
@@ -90,7 +104,7 @@ async function listRefundableTolls(rows: PlannedRow[], expenses: KnownExpense[])
       time: row.line.start,
       carKey: getCarKey(row.line.car),
       target: { refundOf: row.row },
-      isTyped: false,
+      isManuallyEntered: false,
     }),
   );
   return [...storedTolls, ...newTolls];

@@ -21,8 +21,8 @@ const FIGURE_BOOST = 1.4;
 const CLOSE_SECOND = 0.75;
 
 /**
- * In a question with a period, a category is usually a parameter of the cost figure and not the topic, so that
- * figure is scored with the category's words replaced.
+ * With a `period`, the `categories` are usually parameters of the cost figure and not the topic, so that figure is
+ * scored against `subject` with the category words replaced.
  */
 async function searchQuestion({ tx }: Scope, { subject, categories, period }: Question): Promise<Match[]> {
   const matches = await searchArticles(tx, subject);
@@ -34,12 +34,12 @@ async function searchQuestion({ tx }: Scope, { subject, categories, period }: Qu
   ];
 }
 
-async function bestMatches(scope: Scope, typed: string, question: Question): Promise<Match[]> {
+async function findBestMatches(scope: Scope, questionText: string, question: Question): Promise<Match[]> {
   const { cars, period } = question;
   const boost = cars.length > 0 || period ? FIGURE_BOOST : 1;
   const scored = (await searchQuestion(scope, question)).map((match) => {
     // Tapping a related article asks for it by its title.
-    if (match.title === typed) return { ...match, score: Infinity };
+    if (match.title === questionText) return { ...match, score: Infinity };
     return { ...match, score: match.score * (match.figure ? boost : 1) };
   });
   return sortBy(scored, ({ score }) => score, 'descending').filter(({ score }) => score >= GOOD_SCORE);
@@ -49,7 +49,7 @@ export async function answerTo(scope: Scope, typed: string, now: Instant): Promi
   const account = await accountOf(scope);
   const today = dayIn(now, account.timezone);
   const question = await understand(scope, typed, today);
-  const [best, ...others] = await bestMatches(scope, typed, question);
+  const [best, ...others] = await findBestMatches(scope, typed, question);
   if (!best) return NO_ANSWER;
 
   const figure = best.figure && (await figures[best.figure](question, { ...scope, account, now, today }));

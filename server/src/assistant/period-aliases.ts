@@ -2,6 +2,8 @@ import { yearOf } from '@fleet/core/reports/periods';
 import { addMonths, type Day, type Month, monthNumber, monthOf } from '@fleet/core/time/days';
 import { monthName } from './wording';
 
+const YEAR_PATTERN = /\b(20\d\d|this year|last year)\b/;
+
 const formatMonthRange = (first: Month, last: Month): string => `${monthName(first)} to ${monthName(last)}`;
 const formatQuarter = (firstMonth: Month): string => formatMonthRange(firstMonth, addMonths(firstMonth, 2));
 
@@ -19,11 +21,13 @@ function getQuarterStart(quarter: number, yearText: string | undefined, today: D
 export function expandPeriodAliases(question: string, today: Day): string {
   const currentMonth = monthOf(today);
   const currentQuarterStart = addMonths(currentMonth, -(monthNumber(currentMonth) % 3));
+  const yearText = YEAR_PATTERN.exec(question)?.[0];
+  const lastQuarterStart = yearText ? getQuarterStart(4, yearText, today) : addMonths(currentQuarterStart, -3);
   return question
     .replace(/\b(year to date|ytd)\b/g, formatMonthRange(`${yearOf(today)}-01`, currentMonth))
     .replace(/\bthis quarter\b/g, formatQuarter(currentQuarterStart))
-    .replace(/\blast quarter\b/g, formatQuarter(addMonths(currentQuarterStart, -3)))
-    .replace(/\bq([1-4])(?: (?:of )?(20\d\d|this year|last year))?\b/g, (_match, quarter, yearText) =>
-      formatQuarter(getQuarterStart(Number(quarter), yearText, today)),
+    .replace(/\blast quarter\b/g, formatQuarter(lastQuarterStart))
+    .replace(/\bq([1-4])(?: (20\d\d))?\b/g, (_match, quarter, quarterYear) =>
+      formatQuarter(getQuarterStart(Number(quarter), quarterYear ?? yearText, today)),
     );
 }

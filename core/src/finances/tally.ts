@@ -34,14 +34,14 @@ type MonthlySums = (Cents | undefined)[];
 
 /** One row for each car and month that has any money, with the cars in order of first appearance. */
 export function tallySpreads(carSpreads: CarSpreads[], period: Period, currency: string): CarMonth[] {
-  const coin = smallestCoin(currency);
+  const minorUnit = smallestCoin(currency);
   const monthIndex = buildMonthIndex(period);
   const rows: CarMonth[] = [];
   for (const [vehicleId, groups] of groupBy(carSpreads, (group) => group.vehicleId)) {
     const incomeSums: MonthlySums = new Array(monthIndex.months.length);
     const expenseSums: MonthlySums = new Array(monthIndex.months.length);
     for (const { isIncome, spreads } of groups)
-      addSpreads(isIncome ? incomeSums : expenseSums, spreads, monthIndex, coin);
+      addSpreads(isIncome ? incomeSums : expenseSums, spreads, monthIndex, minorUnit);
     monthIndex.months.forEach((month, index) => {
       if (incomeSums[index] === undefined && expenseSums[index] === undefined) return;
       const income = incomeSums[index] ?? 0;
@@ -63,7 +63,7 @@ function buildMonthIndex(period: Period): MonthIndex {
   return { startDay, endDay, months, monthEndDays, indexByDay };
 }
 
-function addSpreads(sums: MonthlySums, spreads: ArrayLike<number>, monthIndex: MonthIndex, coin: Cents): void {
+function addSpreads(sums: MonthlySums, spreads: ArrayLike<number>, monthIndex: MonthIndex, minorUnit: Cents): void {
   const { startDay, endDay, monthEndDays, indexByDay } = monthIndex;
   for (let offset = 0; offset < spreads.length; offset += 3) {
     const firstDay = spreads[offset] as number;
@@ -76,8 +76,8 @@ function addSpreads(sums: MonthlySums, spreads: ArrayLike<number>, monthIndex: M
       const isWithinMonth = day === firstDay && firstDay + days <= monthEndDay;
       const share = isWithinMonth
         ? amount
-        : amountOfFirstDays({ days, amount }, monthEndDay - firstDay, coin) -
-          amountOfFirstDays({ days, amount }, day - firstDay, coin);
+        : amountOfFirstDays({ days, amount }, monthEndDay - firstDay, minorUnit) -
+          amountOfFirstDays({ days, amount }, day - firstDay, minorUnit);
       sums[index] = (sums[index] ?? 0) + share;
       day = monthEndDay;
     }

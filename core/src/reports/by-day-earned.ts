@@ -24,10 +24,12 @@ export function entriesByDayEarned(
   period: Period,
   currency: string,
 ): Entry[] {
-  const coin = smallestCoin(currency);
+  const minorUnit = smallestCoin(currency);
   const [startDay, endDay] = [dayNumber(period.from), dayNumber(period.to) + 1];
   return entriesTouching([ofTrips(trips), ofAdjustments(adjustments), ofExpenses(expenses)], period).map((entry) =>
-    entry.start >= startDay && entry.start + entry.days <= endDay ? entry : clipEntry(entry, startDay, endDay, coin),
+    entry.start >= startDay && entry.start + entry.days <= endDay
+      ? entry
+      : clipEntry(entry, startDay, endDay, minorUnit),
   );
 }
 
@@ -35,7 +37,7 @@ export function entriesByDayEarned(
  * Restricts `entry` to the day numbers from `startDay` to `endDay`, exclusive. Each of its `parts` is split by day
  * like its `amount`, so the parts of adjoining periods also add up.
  */
-function clipEntry(entry: Entry, startDay: number, endDay: number, coin: Cents): Entry {
+function clipEntry(entry: Entry, startDay: number, endDay: number, minorUnit: Cents): Entry {
   const { start, days, parts } = entry;
   const startOffset = Math.max(startDay - start, 0);
   const endOffset = Math.min(endDay - start, days);
@@ -43,7 +45,7 @@ function clipEntry(entry: Entry, startDay: number, endDay: number, coin: Cents):
   function clipAmount(amount: Cents): Cents {
     if (amount === 0) return 0;
     const spread = { days, amount };
-    return amountOfFirstDays(spread, endOffset, coin) - amountOfFirstDays(spread, startOffset, coin);
+    return amountOfFirstDays(spread, endOffset, minorUnit) - amountOfFirstDays(spread, startOffset, minorUnit);
   }
 
   return {

@@ -30,7 +30,7 @@ function describe({ kind, record }: Entry, { trips, guests }: Books): Cell[] {
   return [record.cancelledAt ? 'Cancelled trip' : 'Trip', ...about, record.notes];
 }
 
-/** A stable sort that compares only the distinct days, of which a year has far fewer than entries. */
+/** Stable sort of `entries` by `spread.firstDay`. It compares only the distinct days, which are far fewer. */
 function sortByFirstDay(entries: Entry[]): Entry[] {
   const entriesByDay = groupBy(entries, ({ spread }) => spread.firstDay);
   return joined(sortBy(entriesByDay, ([day]) => day).map(([, entriesOfDay]) => entriesOfDay));

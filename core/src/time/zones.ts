@@ -21,10 +21,11 @@ export function toLocal(instant: Instant, zone: string): LocalTime {
 /** A time that the clocks show twice is the first; one that they skip moves forward. */
 export function toInstant(local: LocalTime, zone: string): Instant {
   const clock = Date.parse(`${local}:00Z`);
-  const before = getOffset(clock - DAY_MS, zone);
-  const after = getOffset(clock + DAY_MS, zone);
-  const fits = (offset: number): boolean => getOffset(clock - offset, zone) === offset;
-  const offset = before === after || fits(before) || !fits(after) ? before : after;
+  const offsetBefore = getOffset(clock - DAY_MS, zone);
+  const offsetAfter = getOffset(clock + DAY_MS, zone);
+  const isValidOffset = (offset: number): boolean => getOffset(clock - offset, zone) === offset;
+  const isAfterTransition = offsetBefore !== offsetAfter && !isValidOffset(offsetBefore) && isValidOffset(offsetAfter);
+  const offset = isAfterTransition ? offsetAfter : offsetBefore;
   return `${formatToMinute(clock - offset)}:00.000Z`;
 }
 
@@ -58,9 +59,9 @@ export function isTimeZone(name: string): boolean {
 
 /** The UTC offset of `zone` at `timestamp`. Only a day with a clock change needs a lookup for the exact minute. */
 function getOffset(timestamp: number, zone: string): number {
-  const midnight = Math.floor(timestamp / DAY_MS) * MINUTES_PER_DAY;
-  const offset = getCachedOffset(midnight, zone);
-  const isConstantAllDay = offset === getCachedOffset(midnight + MINUTES_PER_DAY, zone);
+  const midnightEpochMinute = Math.floor(timestamp / DAY_MS) * MINUTES_PER_DAY;
+  const offset = getCachedOffset(midnightEpochMinute, zone);
+  const isConstantAllDay = offset === getCachedOffset(midnightEpochMinute + MINUTES_PER_DAY, zone);
   return isConstantAllDay ? offset : getCachedOffset(Math.floor(timestamp / MINUTE_MS), zone);
 }
 

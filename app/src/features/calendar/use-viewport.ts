@@ -41,21 +41,21 @@ export interface Viewport {
   enableOverscan(): void;
 }
 
-type Area = Record<'x' | 'y' | 'width' | 'height' | 'spareDays' | 'spareRows', number>;
+type Area = Record<'x' | 'y' | 'width' | 'height' | 'overscanDays' | 'overscanRows', number>;
 
-const OVERSCAN = { spareDays: 4, spareRows: 2 };
+const OVERSCAN = { overscanDays: 4, overscanRows: 2 };
 const REST_MS = 120;
 
-function sightOf({ x, y, width, height, spareDays, spareRows }: Area): Omit<Sight, 'restingX'> {
+function sightOf({ x, y, width, height, overscanDays, overscanRows }: Area): Omit<Sight, 'restingX'> {
   const day = Math.floor(positionAt(x));
   const row = Math.max(0, Math.floor(y / ROW_HEIGHT));
   const visibleDayCount = Math.ceil(width / DAY_WIDTH);
   return {
-    firstDay: day - spareDays,
-    endDay: day + visibleDayCount + spareDays,
-    daySlotCount: visibleDayCount + 2 * OVERSCAN.spareDays,
-    firstRow: Math.max(0, row - spareRows),
-    endRow: row + Math.ceil(height / ROW_HEIGHT) + spareRows,
+    firstDay: day - overscanDays,
+    endDay: day + visibleDayCount + overscanDays,
+    daySlotCount: visibleDayCount + 2 * OVERSCAN.overscanDays,
+    firstRow: Math.max(0, row - overscanRows),
+    endRow: row + Math.ceil(height / ROW_HEIGHT) + overscanRows,
     month: monthOf(dayFromNumber(Math.round(positionAt(x)) + 1)),
   };
 }
@@ -64,7 +64,7 @@ function createViewport(firstDay: Day): Viewport {
   const screen = Dimensions.get('window');
   // The size is a guess until the grid has been laid out.
   const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height * 0.6 };
-  const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, spareDays: 0, spareRows: 0 };
+  const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, overscanDays: 0, overscanRows: 0 };
   const sight = createStore<Sight>(() => ({ ...sightOf(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);
   const [days, cars] = [createRef<ScrollView>(), createRef<ScrollView>()];

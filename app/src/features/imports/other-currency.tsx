@@ -7,7 +7,7 @@ import { Button } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { EmptyState, Notice } from '../../ui/notice';
 
-/** The result for a file with no row in the account's currency. */
+/** Shown when the file `fileName` has no row in the account's currency. */
 export function OtherCurrencyResult({ fileName }: { fileName: string }): ReactNode {
   const { navigate } = useNavigation();
   const { currency } = useAccount();
@@ -22,7 +22,7 @@ export function OtherCurrencyResult({ fileName }: { fileName: string }): ReactNo
   );
 }
 
-/** Links from an import's result to the rows that it sent to Needs review. Renders nothing if there are none. */
+/** Links to Needs review if any of an import's `problems` is a row in another currency. */
 export function OtherCurrencyNotice({ problems }: { problems: Problem[] }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();

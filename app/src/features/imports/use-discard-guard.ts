@@ -13,8 +13,8 @@ const DISCARD = {
 export function useDiscardGuard({ choices, rowChoices, commit }: Upload): () => Promise<boolean> {
   const confirm = useConfirm();
   const hasChosen = [choices, rowChoices].some((made) => Object.keys(made).length > 0);
-  const isAtStake = hasChosen && !commit.isPending && !commit.isSuccess && !isCurrencyRefusal(commit.error);
+  const hasUnsavedChoices = hasChosen && !commit.isPending && !commit.isSuccess && !isCurrencyRefusal(commit.error);
 
-  useConfirmLeave(isAtStake, DISCARD);
-  return async () => !isAtStake || confirm(DISCARD);
+  useConfirmLeave(hasUnsavedChoices, DISCARD);
+  return async () => !hasUnsavedChoices || confirm(DISCARD);
 }

@@ -19,8 +19,9 @@ export function useWaitingMail(): ReviewItem[] {
 
 /** The noun with which to count `items`: `item` if they include both mails and files. */
 export function getReviewNoun(items: ReviewItem[]): string {
-  const [source = 'mail', otherSource] = new Set(items.map(getReviewSource));
-  return otherSource ? 'item' : source;
+  const sources = items.map(getReviewSource);
+  if (!sources.includes('file')) return 'mail';
+  return sources.includes('mail') ? 'item' : 'file';
 }
 
 /** `Today, 9:12 AM` */

@@ -10,10 +10,14 @@ import type { ScheduledPush } from '../../device/push-sender';
 const MOST_SCHEDULED = 64;
 
 /** `notificationId` computes a hash, and every change to the reminders needs the same ids again. */
-const getIdCache = memoized((account: Account) => cached((key: string) => notificationId(account.id, key)));
+function createIdLookup(account: Account): (key: string) => string {
+  return cached((key) => notificationId(account.id, key));
+}
+
+const getIdLookup = memoized(createIdLookup);
 
 export function pushesAhead(reminders: Reminder[], account: Account, now: Instant): ScheduledPush[] {
-  const getNotificationId = getIdCache(account);
+  const getNotificationId = getIdLookup(account);
   return turnsAhead(reminders, toLocal(now, account.timezone))
     .slice(0, MOST_SCHEDULED)
     .map(({ reminder, state, at }) => {

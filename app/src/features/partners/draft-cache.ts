@@ -7,7 +7,7 @@ import { whenIdle } from '../../shell/when-idle';
 
 export const getDraftStatement = memoized(draftStatement);
 
-/** A draft recomputes every month of every share, so the next one is cached while the app is idle. */
+/** Caches the next draft statement for `dealings` while the app is idle, because a draft recomputes every month. */
 export function usePrefetchDraft(dealings: Dealings | undefined): void {
   const today = useToday();
   useEffect(() => {

@@ -30,8 +30,8 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
   }, [rows, query]);
   const hasCategories = kind === 'bank_statement' || kind === 'expense_sheet';
 
-  const choose = (some: StatementRow[], choice: Partial<RowChoice>): void =>
-    chooseRows((currentChoices) => choosingFor(some, choice, currentChoices));
+  const applyChoice = (targetRows: StatementRow[], choice: Partial<RowChoice>): void =>
+    chooseRows((currentChoices) => choosingFor(targetRows, choice, currentChoices));
   const bySection = groupBy(found, ({ standing }) => sectionOf[standing]);
   const sections = sectionTitles.map((title) => {
     const items = bySection.get(title) ?? [];
@@ -41,7 +41,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
       <TextButton
         label={ticked ? 'Tick all' : 'Untick all'}
         hint={`under ${title}`}
-        onPress={() => choose(items, { ticked })}
+        onPress={() => applyChoice(items, { ticked })}
       />
     );
     return { title, items, action };
@@ -60,7 +60,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
         <BulkChoices
           hasCategories={hasCategories}
           rows={found.filter((row) => row.ticked && canBeAdded(row))}
-          onChoose={choose}
+          onChoose={applyChoice}
         />
       )}
     </>
@@ -77,7 +77,7 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
           <StatementLine
             row={row}
             kind={kind}
-            onTick={() => choose([row], { ticked: !row.ticked })}
+            onTick={() => applyChoice([row], { ticked: !row.ticked })}
             onChange={hasCategories ? () => setOpenRow(row) : undefined}
           />
         )}
@@ -87,7 +87,9 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
           </Text>
         }
       />
-      {openRow && <RowChoiceSheet row={openRow} rows={rows} onChoose={choose} onClose={() => setOpenRow(undefined)} />}
+      {openRow && (
+        <RowChoiceSheet row={openRow} rows={rows} onChoose={applyChoice} onClose={() => setOpenRow(undefined)} />
+      )}
     </>
   );
 }

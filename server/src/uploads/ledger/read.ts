@@ -58,14 +58,14 @@ export async function readLedger(table: Table, currency: string, dateOrder?: Dat
 }
 
 async function detectDateOrder(table: Table, getDateText: (row: Row) => string): Promise<DateOrder> {
-  const clues = dateOrderClues();
+  const detector = dateOrderClues();
   const seenTexts = new Set<string>();
   await table.eachRow((row) => {
     const text = getDateText(row);
-    if (!seenTexts.has(text)) clues.notice(row.number, text);
+    if (!seenTexts.has(text)) detector.notice(row.number, text);
     seenTexts.add(text);
   });
-  return clues.decide();
+  return detector.decide();
 }
 
 function columnsOf(header: string[]): (row: Row) => Cells {
@@ -82,11 +82,11 @@ function columnsOf(header: string[]): (row: Row) => Cells {
 }
 
 function readLines(cell: Cells, parseDate: (text: string) => LocalTime | undefined, currency: string): LedgerLine[] {
-  const written = parseDate(cell('Date'));
-  if (!written) throw new UnreadableRow(`Date ${quoted(cell('Date'))} is not a date from 1990 to 2100.`);
+  const localTime = parseDate(cell('Date'));
+  if (!localTime) throw new UnreadableRow(`Date ${quoted(cell('Date'))} is not a date from 1990 to 2100.`);
   if (!tidy(cell('Earnings')) && !tidy(cell('Payment')) && !tidy(cell('Failed payment')))
     throw new UnreadableRow('It has no amount.');
-  const date = dayOf(written);
+  const date = dayOf(localTime);
   const amountIn = (title: Title): Cents => readCellAmount(tidy(cell(title)) ?? '', title, currency);
 
   const link = tidy(cell('Reservation URL'));

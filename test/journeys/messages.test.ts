@@ -126,12 +126,13 @@ test('a crashed screen is reported with the account’s id, and can be tried aga
   const host = await server.newHost();
   const phone = await openPhone(host);
   const reported = phone.page.waitForEvent('console', (line) => line.text().startsWith('Crash report'));
-  // One step, or a sync could redraw the Dashboard in between and take the tabs down with it.
-  await phone.find('Finances', 'tab').evaluate((tab) => {
+  // Breaks the formatter and clicks in one task, so that no sync can re-render the Dashboard in between.
+  // The target is a stack screen, because a tab may already be preloaded and would not render again.
+  await phone.find('Earned:', 'button').evaluate((button) => {
     const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
     window.mend = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', format);
     delete Intl.NumberFormat.prototype.format;
-    tab.click();
+    button.click();
   });
   await phone.sees('This screen stopped working');
   expect((await reported).text()).toContain(host.id);
@@ -139,6 +140,5 @@ test('a crashed screen is reported with the account’s id, and can be tried aga
   await phone.page.evaluate(() => window.mend());
   await inspect(phone, 'crashed');
   await phone.tap('Try again');
-  await phone.tab('Finances');
-  await phone.sees('Finances', 'heading');
+  await phone.sees('Earned', 'heading');
 });

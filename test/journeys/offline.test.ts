@@ -21,6 +21,10 @@ async function restartOffline({ page }) {
         .fulfill({ path: join(inject('pageFolder'), new URL(route.request().url()).pathname.slice(1) || 'index.html') })
         .catch(() => route.abort()),
   );
+  // A request from an unloading document can bypass `page.route`, so that document loses `fetch` first.
+  await page.evaluate(() => {
+    window.fetch = () => Promise.reject(new TypeError('fetch is disabled in the unloading document'));
+  });
   await page.reload();
 }
 

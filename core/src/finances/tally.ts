@@ -11,8 +11,7 @@ export type PackedSpreads = number[];
 export interface CarSpreads {
   vehicleId: string | null;
   isIncome: boolean;
-  /** In the layout of `PackedSpreads`. */
-  spreads: ArrayLike<number>;
+  spreads: PackedSpreads;
 }
 
 export function pack(spreads: PackedSpreads, { firstDay, days, amount }: Spread): void {
@@ -63,7 +62,7 @@ function buildMonthIndex(period: Period): MonthIndex {
   return { startDay, endDay, months, monthEndDays, indexByDay };
 }
 
-function addSpreads(sums: MonthlySums, spreads: ArrayLike<number>, monthIndex: MonthIndex, minorUnit: Cents): void {
+function addSpreads(sums: MonthlySums, spreads: PackedSpreads, monthIndex: MonthIndex, minorUnit: Cents): void {
   const { startDay, endDay, monthEndDays, indexByDay } = monthIndex;
   for (let offset = 0; offset < spreads.length; offset += 3) {
     const firstDay = spreads[offset] as number;

@@ -1,5 +1,4 @@
 import { pairUp } from '@fleet/core/expenses/same-charge';
-import { comparable } from '@fleet/core/imports/car-reference';
 import { guessCategory, isOwnTransfer, merchantOf } from '@fleet/core/statements/descriptions';
 import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
@@ -12,7 +11,7 @@ import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
-import { classifyTollLine, negateUnsignedCredits } from './toll-rows';
+import { classifyTollLine, getCarKey, negateUnsignedCredits } from './toll-rows';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
@@ -24,7 +23,7 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
     start,
     amount,
     columnKey(description),
-    comparable(car).replace(/^0+/, ''),
+    getCarKey(car),
   ]);
   const fresh = await inTurns(keyed, (row) => byItself(row, layout.kind));
 

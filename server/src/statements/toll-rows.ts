@@ -46,7 +46,7 @@ interface RefundableToll extends Refundable, TollTransaction {
   carKey: string;
 }
 
-const getCarKey = (car: string): string => comparable(car).replace(/^0+/, '');
+export const getCarKey = (car: string): string => comparable(car).replace(/^0+/, '');
 
 /** Creates the matcher that links a credit to a toll among `rows` or `expenses`. */
 export async function createTollMatcher(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundMatcher> {

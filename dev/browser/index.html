@@ -10,6 +10,8 @@
       html, body, main { height: 100%; margin: 0; }
       main { display: flex; flex-direction: column; }
       * { scrollbar-width: none; }
+      /* On a phone, only inputs and `selectable` text can be selected. */
+      body { user-select: none; }
       /* On a phone, an input is as wide and as tall as its text. */
       input, textarea { field-sizing: content; }
       /* A covered screen keeps its size, as on a phone. With no height, every row of a list would count as in sight. */

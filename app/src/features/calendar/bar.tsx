@@ -14,8 +14,6 @@ import { useSight, type Viewport } from './use-viewport';
 
 export interface Place {
   span: Span;
-  /** Of its row. */
-  top: number;
   viewport: Viewport;
 }
 
@@ -59,7 +57,7 @@ export function Bar({ text, details, tone, isPast, ...place }: Place & Look): Re
   const look = [
     fillOf(theme.tint[isPast ? 'info' : tone]),
     edgeOf(isPast ? theme.card : theme[tone]),
-    { left, top: place.top + span.lane * laneHeight + margin, width, height },
+    { left, top: span.lane * laneHeight + margin, width, height },
   ];
   return (
     <Tappable

@@ -1,7 +1,7 @@
 import { type Day, dayFromNumber } from '@fleet/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useRef } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, type View } from 'react-native';
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../data/hooks';
 import { usualTimesFrom } from '../availability/use-holds';
 import { GRID_WIDTH, positionAt, ROW_HEIGHT } from './geometry';
@@ -20,17 +20,17 @@ export const RowDays = memo(function RowDays({ row, top, viewport }: RowProps): 
     row.spans().filter(({ from, to }) => to > firstDay && from < endDay),
   );
   return (
-    <>
-      {row.car && <FreeDays row={row} top={top} />}
+    <View style={[styles.row, { top }]}>
+      {row.car && <FreeDays row={row} />}
       {spans.map((span) => (
-        <SpanBar key={span.record.id} span={span} top={top} viewport={viewport} />
+        <SpanBar key={span.record.id} span={span} viewport={viewport} />
       ))}
-    </>
+    </View>
   );
 });
 
 /** One target under the whole row, rather than one a day. A screen reader reaches free days through Free cars. */
-const FreeDays = memo(function FreeDays({ row, top }: Omit<RowProps, 'viewport'>): ReactNode {
+const FreeDays = memo(function FreeDays({ row }: Pick<RowProps, 'row'>): ReactNode {
   const { navigate } = useNavigation();
   const { timezone } = useAccount();
   const ref = useRef<View>(null);
@@ -51,7 +51,7 @@ const FreeDays = memo(function FreeDays({ row, top }: Omit<RowProps, 'viewport'>
       tabIndex={-1}
       onPress={withDay(book)}
       onLongPress={withDay(block)}
-      style={[styles.row, { top }]}
+      style={StyleSheet.absoluteFill}
     />
   );
 });

@@ -44,10 +44,13 @@ export interface Viewport {
 type Area = Record<'x' | 'y' | 'width' | 'height' | 'overscanDays' | 'overscanRows', number>;
 
 const OVERSCAN = { overscanDays: 4, overscanRows: 2 };
+/** With overscan, the rendered range moves this many days at a time, which halves the renders during a scroll. */
+const DAY_STEP = 2;
 const REST_MS = 120;
 
 function sightOf({ x, y, width, height, overscanDays, overscanRows }: Area): Omit<Sight, 'restingX'> {
-  const day = Math.floor(positionAt(x));
+  const dayStep = overscanDays > 0 ? DAY_STEP : 1;
+  const day = Math.floor(positionAt(x) / dayStep) * dayStep;
   const row = Math.max(0, Math.floor(y / ROW_HEIGHT));
   const visibleDayCount = Math.ceil(width / DAY_WIDTH);
   return {

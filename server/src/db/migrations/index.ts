@@ -12,6 +12,7 @@ import { quickerImports } from './011-quicker-imports';
 import { paidMarks } from './012-paid-marks';
 import { repaymentsAndDoubles } from './013-repayments-and-doubles';
 import { vehicleLookups } from './014-vehicle-lookups';
+import { importedExpenses } from './015-imported-expenses';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, string> = {
   '012-paid-marks': paidMarks,
   '013-repayments-and-doubles': repaymentsAndDoubles,
   '014-vehicle-lookups': vehicleLookups,
+  '015-imported-expenses': importedExpenses,
 };

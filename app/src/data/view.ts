@@ -1,3 +1,4 @@
+import { memoized } from '@fleet/core/collections';
 import type { Edit } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
 import { answerFrom } from '@fleet/core/edits/lookup';
@@ -14,12 +15,15 @@ export interface View {
   madeFrom: { copy: Books; entries: OutboxEntry[] };
 }
 
-/** What an edit would change in these books. Throws the `Refusal` that the server would give. */
-export function tryEdit(books: Books, edit: Edit, now: Instant): Change[] {
+/**
+ * What `edit` would change in `books`. Throws the `Refusal` that the server would give.
+ * Memoized because a save calls it twice: to validate `edit`, and to update the view.
+ */
+export const tryEdit = memoized((books: Books, edit: Edit, now: Instant): Change[] => {
   const [account] = books.accounts.values();
   if (!account) throw new Refusal('busy', 'The account is still being fetched');
   return answerFrom(books, effectsOf(edit, { account, now }));
-}
+});
 
 function leadsTo({ madeFrom }: View, copy: Books, entries: OutboxEntry[]): boolean {
   return madeFrom.copy === copy && madeFrom.entries.every((entry, at) => entry === entries[at]);

@@ -1,11 +1,11 @@
 import { type Adjustment, adjustmentSpread } from '../adjustments/adjustment';
-import { sumOf } from '../collections';
+import { groupBy, joined, sortBy, sumOf } from '../collections';
 import type { Expense } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountWithin, daysWithin, type Spread } from '../money/spread';
 import type { Books } from '../records/books';
 import { tripsTouching } from '../records/indexes';
-import type { Period } from '../time/days';
+import { dayNumber, type Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripSpread } from '../trips/trip-days';
 
@@ -49,6 +49,12 @@ export function incomeShares(books: IncomeBooks, period: Period, currency: strin
     ...sharesOf('trips', tripsTouching(books.trips, period), tripSpread, period, currency),
     ...sharesOf('adjustments', books.adjustments.values(), adjustmentSpread, period, currency),
   ];
+}
+
+/** Stable sort of `shares` by `spread.firstDay`. It compares only the distinct days, which are far fewer. */
+export function sortByFirstDay<Item extends Share>(shares: Item[]): Item[] {
+  const sharesByDay = groupBy(shares, ({ spread }) => dayNumber(spread.firstDay));
+  return joined(sortBy(sharesByDay, ([day]) => day).map(([, sharesOfDay]) => sharesOfDay));
 }
 
 export function sumShares(shares: readonly Share[]): Cents {

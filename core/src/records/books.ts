@@ -16,29 +16,30 @@ export const remove = (kind: Kind, id: string): Change => ({ kind, id, record: n
 export const emptyBooks = Object.fromEntries(kindNames.map((kind) => [kind, new Map()])) as unknown as Books;
 
 export interface Revision {
+  /** The original until the first `apply`. Each `apply` replaces it, and can modify the maps of the last value. */
   books: Books;
   apply(changes: Iterable<Change>): void;
 }
 
 /** New books that take changes in several steps, copying each changed kind only once. */
 export function revise(original: Books): Revision {
-  const books = { ...original };
   const copies = new Map<Kind, Map<string, unknown>>();
-  return {
-    books,
+  const revision: Revision = {
+    books: original,
     apply(changes) {
       for (const { kind, id, record } of changes) {
         let records = copies.get(kind);
         if (!records) {
           records = new Map<string, unknown>(original[kind]);
           copies.set(kind, records);
-          Object.assign(books, { [kind]: records });
         }
         if (record) records.set(id, record);
         else records.delete(id);
       }
+      revision.books = { ...original, ...Object.fromEntries(copies) };
     },
   };
+  return revision;
 }
 
 export function withChanges(books: Books, changes: Iterable<Change>): Books {

@@ -1,7 +1,7 @@
 import { joined } from '../collections';
 import type { Books } from '../records/books';
 import type { Period } from '../time/days';
-import { type Entry, onSide } from './entry';
+import { type Entry, filterBySide } from './entry';
 import { type LineKey, lines } from './lines';
 import { carsCovered, entriesOfCar, type ReportScope } from './scope';
 
@@ -18,7 +18,7 @@ export interface TotalQuery extends Partial<ReportScope> {
 export function entriesBehind(books: Books, query: TotalQuery, currency: string): Entry[] {
   const { period, basis = 'earned', vehicleIds = [], vehicleId, only, line } = query;
   const cars = carsCovered(books, vehicleIds).filter((id) => vehicleId === undefined || id === vehicleId);
-  const entries = onSide(joined(cars.map((id) => entriesOfCar(books, id, { period, basis }, currency))), only);
+  const entries = filterBySide(joined(cars.map((id) => entriesOfCar(books, id, { period, basis }, currency))), only);
   if (!line) return entries;
   const { amountOf } = lines[line];
   return entries

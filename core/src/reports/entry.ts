@@ -73,8 +73,8 @@ export function entriesTouching(lists: Entry[][], period: Period): Entry[] {
   return joined(lists.map((entries) => touching(entries, period)));
 }
 
-export function onSide(entries: Entry[], only: 'income' | 'expenses' | undefined): Entry[] {
-  return only ? entries.filter(({ kind }) => (kind === 'expenses') === (only === 'expenses')) : entries;
+export function filterBySide<Item extends Sum>(sums: Item[], only: 'income' | 'expenses' | undefined): Item[] {
+  return only ? sums.filter(({ category }) => (category ? 'expenses' : 'income') === only) : sums;
 }
 
 // These are column titles of Turo's trip export.

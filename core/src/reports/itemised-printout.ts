@@ -1,7 +1,8 @@
 import { adjustmentName } from '../adjustments/adjustment';
-import { groupBy, joined, sortBy, sumOf } from '../collections';
+import { sumOf } from '../collections';
 import { categoryNames } from '../expenses/expense';
 import { type Cell, money, type Printout } from '../exports/printout';
+import { sortByFirstDay } from '../finances/shares';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import { laterOf } from '../time/days';
@@ -28,12 +29,6 @@ function describe({ kind, record }: Entry, { trips, guests }: Books): Cell[] {
     : [null, null, null];
   if (kind === 'adjustments') return [adjustmentName(record), ...about, record.note];
   return [record.cancelledAt ? 'Cancelled trip' : 'Trip', ...about, record.notes];
-}
-
-/** Stable sort of `entries` by `spread.firstDay`. It compares only the distinct days, which are far fewer. */
-function sortByFirstDay(entries: Entry[]): Entry[] {
-  const entriesByDay = groupBy(entries, ({ spread }) => spread.firstDay);
-  return joined(sortBy(entriesByDay, ([day]) => day).map(([, entriesOfDay]) => entriesOfDay));
 }
 
 /** A row for each entry, in date order. */

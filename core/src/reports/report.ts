@@ -8,14 +8,20 @@ import { moneyOfCar } from '../records/indexes';
 import { type Day, earlierOf, type Period } from '../time/days';
 import type { Vehicle } from '../vehicles/vehicle';
 import { unpaidAmounts } from './by-day-paid';
-import { type Entry, onSide, type Sum } from './entry';
+import { type Entry, filterBySide, type Sum } from './entry';
 import { incomeLines, type LineKey, lines } from './lines';
 import { periodBefore } from './periods';
 import { carsCovered, entriesOfCar, type ReportScope } from './scope';
 import { sumsByCategory, totalsOf } from './sums';
 import { type Held, heldByTuro } from './turo-balance';
 
-type ByCar = Map<string | null, Entry[]>;
+/** One car's entries in a period, and their sums by category. */
+interface CarSummary {
+  entries: Entry[];
+  sums: Sum[];
+}
+
+type ByCar = Map<string | null, CarSummary>;
 
 export interface LineTotal {
   key: LineKey;
@@ -58,17 +64,13 @@ export interface Report extends ReportScope {
 export function buildReport(books: Books, scope: ReportScope, account: Account, today: Day): Report {
   const { period, basis, vehicleIds } = scope;
   const covered = carsCovered(books, vehicleIds);
-  const entriesOf = (cars: (string | null)[], within: Period): ByCar =>
-    new Map(cars.map((id) => [id, entriesOfCar(books, id, { period: within, basis }, account.currency)]));
-  const now = entriesOf(covered, period);
-  const before = entriesOf(covered, periodBefore(period));
-  const others = entriesOf(
-    carsCovered(books).filter((id) => !now.has(id)),
-    period,
-  );
-  const entries = joined([...now.values()]);
-  const sums = sumsByCategory(entries);
-  const sumsBefore = sumsByCategory(joined([...before.values()]));
+  const now = summarizeCars(books, covered, scope, account.currency);
+  const before = summarizeCars(books, covered, { ...scope, period: periodBefore(period) }, account.currency);
+  const otherIds = carsCovered(books).filter((id) => !now.has(id));
+  const others = summarizeCars(books, otherIds, scope, account.currency);
+  const entries = joined(Array.from(now.values(), (summary) => summary.entries));
+  const sums = combineSums(now);
+  const sumsBefore = combineSums(before);
   const soFar = { from: period.from, to: earlierOf(period.to, today) };
   const unpaid = basis === 'paid' ? covered.flatMap((id) => unpaidAmounts(moneyOfCar(books, id), soFar)) : [];
 
@@ -91,15 +93,28 @@ export function buildReport(books: Books, scope: ReportScope, account: Account, 
       .map(lineTotal),
     cars: carRows(carsIn(books, scope), now, before, vehicleIds.length > 0),
     leftOut: leftOut(others),
-    assumedTrips: entries.filter(({ isDayAssumed }) => isDayAssumed).length,
+    assumedTrips: basis === 'paid' ? entries.filter(({ isDayAssumed }) => isDayAssumed).length : 0,
     unpaid: { trips: unpaid.length, amount: sumOf(unpaid, (amount) => amount) },
     held: heldByTuro(books, scope, account.currency),
   };
 }
 
+function summarizeCars(books: Books, vehicleIds: (string | null)[], scope: ReportScope, currency: string): ByCar {
+  const summaries: ByCar = new Map();
+  for (const vehicleId of vehicleIds) {
+    const entries = entriesOfCar(books, vehicleId, scope, currency);
+    summaries.set(vehicleId, { entries, sums: sumsByCategory(entries) });
+  }
+  return summaries;
+}
+
+function combineSums(summaries: ByCar): Sum[] {
+  return sumsByCategory(joined(Array.from(summaries.values(), ({ sums }) => sums)));
+}
+
 function leftOut(others: ByCar): Report['leftOut'] {
-  const ofCars = [...others].filter(([id]) => id).map(([, entries]) => totalsOf(entries));
-  const { income: unassigned, expenses: fleetWide } = totalsOf(others.get(null) ?? []);
+  const ofCars = [...others].filter(([id]) => id).map(([, { sums }]) => totalsOf(sums));
+  const { income: unassigned, expenses: fleetWide } = totalsOf(others.get(null)?.sums ?? []);
   return { otherCars: { ...sumTotals(ofCars), count: ofCars.length }, unassigned, fleetWide };
 }
 
@@ -120,12 +135,13 @@ export function carLabel({ name, plate }: Pick<Vehicle, 'name' | 'plate'>): stri
 
 function carRows(cars: Vehicle[], now: ByCar, before: ByCar, areChosen: boolean): CarRow[] {
   function rowOf(row: Omit<CarRow, keyof Totals | 'netBefore'>): CarRow {
-    const totalsIn = (byCar: ByCar): Totals => totalsOf(onSide(byCar.get(row.vehicleId) ?? [], row.only));
+    const totalsIn = (byCar: ByCar): Totals => totalsOf(filterBySide(byCar.get(row.vehicleId)?.sums ?? [], row.only));
     return { ...row, ...totalsIn(now), netBefore: totalsIn(before).net };
   }
 
+  const hasEntries = (id: string): boolean => [now, before].some((byCar) => byCar.get(id)?.entries.length);
   const ofCars = cars
-    .filter(({ id, status }) => areChosen || status !== 'inactive' || now.get(id)?.length || before.get(id)?.length)
+    .filter(({ id, status }) => areChosen || status !== 'inactive' || hasEntries(id))
     .map(({ id, name, plate }) => rowOf({ vehicleId: id, name, plate }));
   const ofNoCar = [
     rowOf({ vehicleId: null, only: 'income', name: 'Unassigned', plate: null }),

@@ -1,9 +1,7 @@
-import { sortBy } from '@fleet/core/collections';
 import { categoryNames } from '@fleet/core/expenses/expense';
-import { type Share, sumShares } from '@fleet/core/finances/shares';
+import { type Share, sortByFirstDay, sumShares } from '@fleet/core/finances/shares';
 import { toDecimal } from '@fleet/core/money/cents';
 import type { Books } from '@fleet/core/records/books';
-import { dayNumber } from '@fleet/core/time/days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useRecords } from '../../data/hooks';
@@ -37,10 +35,10 @@ export function ShareList({ shares, namesCars = true, namesPaidDays, empty = not
   const format = useFormat();
   const vehicles = useRecords('vehicles');
   const guests = useRecords('guests');
-  const inOrder = useMemo(() => {
-    const counting = shares.filter(({ spread, amount }) => spread.amount !== 0 || amount !== 0);
-    return sortBy(counting, ({ spread }) => dayNumber(spread.firstDay));
-  }, [shares]);
+  const inOrder = useMemo(
+    () => sortByFirstDay(shares.filter(({ spread, amount }) => amount !== 0 || spread.amount !== 0)),
+    [shares],
+  );
   const { query, matches, box, noMatch } = useSearch('records', inOrder.length);
   const sections = useMemo(() => {
     const found = query ? inOrder.filter((share) => isFound(share, { vehicles, guests }, matches)) : inOrder;

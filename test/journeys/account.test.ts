@@ -35,6 +35,15 @@ test('acceptance 12: deleting the account returns to Sign in, and leaves nothing
   expect(await onPhone()).not.toMatch(new RegExp(`Sienna|${host.id}`));
 });
 
+test('the signed-in phones, opened offline, load when the connection returns', async () => {
+  const { phone } = await atProfile();
+  await phone.page.context().setOffline(true);
+  await phone.tap('Signed-in phones');
+  await phone.sees('Only the server knows which phones are signed in');
+  await phone.page.context().setOffline(false);
+  await phone.sees(/^This phone$/);
+});
+
 test('a host downloads their data, signs another phone out and changes their password', async () => {
   const { host, phone } = await atProfile();
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Download your data')]);

@@ -5,7 +5,8 @@ import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { useAccount, useAccountData } from '../../data/hooks';
+import { useAccount, useAccountData, useOnline } from '../../data/hooks';
+import { NoAnswer } from '../../data/http';
 import { Badge } from '../../ui/badge';
 import { Button, TextButton } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
@@ -19,16 +20,23 @@ import { failureText, useAttempt } from '../../ui/toast';
 
 export function PhonesScreen(): ReactNode {
   const { send } = useAccountData();
+  const isOnline = useOnline();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['phones'],
+    enabled: isOnline,
     queryFn: async () => signedInPhones.parse((await send({ method: 'GET', path: '/sessions' })).json).items,
   });
+  const failure = isOnline ? error : new NoAnswer('network');
 
   return (
     <Screen title="Signed-in phones">
-      {error ? (
-        <EmptyState icon={CloudOff} title={failureText(error)} text="Only the server knows which phones are signed in.">
-          <Button label="Try again" busy={isFetching} onPress={refetch} />
+      {failure ? (
+        <EmptyState
+          icon={CloudOff}
+          title={failureText(failure)}
+          text="Only the server knows which phones are signed in."
+        >
+          {isOnline && <Button label="Try again" busy={isFetching} onPress={refetch} />}
         </EmptyState>
       ) : data ? (
         <Rows>

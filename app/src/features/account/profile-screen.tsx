@@ -15,9 +15,6 @@ import { SignOutButton } from './sign-out';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const account = useAccount();
-  const [sheet, setSheet] = useState<'password' | 'deletion'>();
-  const close = (): void => setSheet(undefined);
-
   return (
     <Screen title="Profile">
       <Rows>
@@ -26,15 +23,33 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         <ValueRow label="Time zone" value={account.timezone.replaceAll('_', ' ')} />
       </Rows>
       <Rows>
-        <Row chevron icon={KeyRound} title="Change password" onPress={() => setSheet('password')} />
+        <ChangePasswordRow />
         <Row chevron icon={Smartphone} title="Signed-in phones" onPress={() => navigation.navigate('Phones')} />
         <UnsentChangesRow />
         <DownloadRow />
       </Rows>
       <SignOutButton />
-      <Button kind="danger" label="Delete Account" onPress={() => setSheet('deletion')} />
-      {sheet === 'password' && <ChangePasswordSheet onClose={close} />}
-      {sheet === 'deletion' && <DeleteAccountSheet onClose={close} />}
+      <DeleteAccountButton />
     </Screen>
+  );
+}
+
+function ChangePasswordRow(): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Row chevron icon={KeyRound} title="Change password" onPress={() => setOpen(true)} />
+      {isOpen && <ChangePasswordSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function DeleteAccountButton(): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="danger" label="Delete Account" onPress={() => setOpen(true)} />
+      {isOpen && <DeleteAccountSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }

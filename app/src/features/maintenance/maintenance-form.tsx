@@ -21,7 +21,7 @@ import { useMileageCheck } from '../mileage/use-mileage-check';
 import { ReceiptRow } from '../receipts/receipt-row';
 import { useReceiptDraft } from '../receipts/use-receipt-draft';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
-import { useOfferedMileage } from './use-offered-mileage';
+import { OfferedMileage } from './offered-mileage';
 
 const types = optionsOf(maintenanceTypeNames);
 
@@ -33,9 +33,17 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
   const record = useRecord('maintenance', params.id);
   const format = useFormat();
   const receipts = useReceiptDraft('maintenanceId', params.id);
+  const onlyCarId = useOnlyCar();
+  const initialCar = useRecord('vehicles', params.defaults?.vehicleId ?? onlyCarId);
   const unchecked = useRecordForm('maintenance', {
     record,
-    defaults: { type: 'oil_change', date: useToday(), vehicleId: useOnlyCar(), ...params.defaults },
+    defaults: {
+      type: 'oil_change',
+      date: useToday(),
+      vehicleId: initialCar?.id,
+      mileage: initialCar?.mileage || null,
+      ...params.defaults,
+    },
     onSaved: receipts.save,
   });
   const values = useFormValues(unchecked.control);
@@ -44,7 +52,6 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
   const carMileage = car?.mileage;
   const form = useMileageCheck(unchecked, car, { mayBeOld: true });
   const { control } = form;
-  const offered = useOfferedMileage(form, params.id ? undefined : car);
   const reminders = [...useRecords('ownReminders').values()]
     .filter((reminder) => reminder.vehicleId === vehicleId)
     .map(({ id, title }) => ({ value: id, label: title }));
@@ -68,12 +75,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         <ReceiptRow draft={receipts} />
       </Rows>
-      {offered && (
-        <Notice tone="info" icon={Gauge}>
-          That mileage is the nearest reading, from {format.day(offered.at)}. Change it if you know the figure of the
-          day.
-        </Notice>
-      )}
+      {car && !params.id && <OfferedMileage form={form} car={car} />}
       <AlreadyImported control={control} costs={costsOf(values)} before={record && costsOf(record)} />
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
       {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (

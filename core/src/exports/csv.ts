@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { chunks } from '../collections';
 import { toDecimal } from '../money/cents';
 import type { Cell, Printout, Table } from './printout';
 
@@ -6,15 +7,23 @@ import type { Cell, Printout, Table } from './printout';
 const BYTE_ORDER_MARK = '\ufeff';
 /** A spreadsheet runs text that starts so, even in quotes. */
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
+/** Bounds the temporary strings that are alive at once. */
+const ROWS_PER_BATCH = 200;
 
 function written(cell: Cell): string | number | null {
   if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
   return cell === null || typeof cell === 'number' ? cell : toDecimal(cell.amount);
 }
 
+function formatRows(rows: Cell[][]): string {
+  const text = Papa.unparse(rows.map((row) => row.map(written)));
+  // Unlike `+`, `join` copies `text` into a flat string, so the strings of its cells can be freed.
+  return [text, '\r\n'].join('');
+}
+
 /** Opens in Excel and Sheets with accents intact, amounts as numbers, and text as text. */
 export function toCsv(rows: Cell[][]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows.map((row) => row.map(written)))}\r\n`;
+  return BYTE_ORDER_MARK + chunks(rows, ROWS_PER_BATCH).map(formatRows).join('');
 }
 
 function tableRows({ title, columns, rows, total, note }: Table): Cell[][] {

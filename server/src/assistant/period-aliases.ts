@@ -31,3 +31,11 @@ export function expandPeriodAliases(question: string, today: Day): string {
       formatQuarter(getQuarterStart(Number(quarter), quarterYear ?? yearText, today)),
     );
 }
+
+/** Replaces `12/2026` and `2026-12` in `text` with `December 2026`. Full dates are left unchanged. */
+export function expandNumericMonths(text: string): string {
+  const formatMonth = (year: string, month: string): string => monthName(`${year}-${month.padStart(2, '0')}`);
+  return text
+    .replace(/(?<![\w/.-])(0?[1-9]|1[0-2])[/.-](20\d\d)\b/g, (_match, month, year) => formatMonth(year, month))
+    .replace(/(?<![\w/.-])(20\d\d)[/-](0[1-9]|1[0-2])(?![\w/-])/g, (_match, year, month) => formatMonth(year, month));
+}

@@ -26,6 +26,11 @@ test('commas, quotes and line breaks stay inside their cell', () => {
   );
 });
 
+test('a long file keeps every row, in order', () => {
+  const rows = Array.from({ length: 1001 }, (_, index) => [`row ${index}`]);
+  expect(read(toCsv(rows))).toEqual(rows);
+});
+
 test('a printout is its facts, then its tables, then its notes', () => {
   const table = { title: 'By car', columns: ['Car', 'Net'], rows: [['Clio', money(100)]], total: ['All', money(100)] };
   expect(printoutCsv({ title: 'Report', facts: [['Currency', 'EUR']], tables: [table], notes: ['None.'] })).toBe(

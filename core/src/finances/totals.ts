@@ -3,7 +3,7 @@ import { memoized, sumOf } from '../collections';
 import { type ExpenseMoney, expenseSpread } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Spread } from '../money/spread';
-import { byCar } from '../records/indexes';
+import { getCarIndex } from '../records/car-index';
 import type { Month, Period } from '../time/days';
 import { type TripMoney, tripSpread } from '../trips/trip-days';
 import { type CarSpreads, type PackedSpreads, pack, tallySpreads } from './tally';
@@ -37,7 +37,7 @@ function packer<Item extends { vehicleId: string | null }>(
     return spreads;
   });
   return (records) =>
-    Array.from(byCar(records), ([vehicleId, ofCar]) => ({ vehicleId, isIncome, spreads: packed(ofCar) }));
+    Array.from(getCarIndex(records), ([vehicleId, ofCar]) => ({ vehicleId, isIncome, spreads: packed(ofCar) }));
 }
 
 const ofTrips = packer<TripMoney>(true, tripSpread);

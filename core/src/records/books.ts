@@ -1,3 +1,4 @@
+import { type CarRecord, copyCarIndex, updateCarIndex } from './car-index';
 import { type Kind, kindNames, type RecordOf } from './kinds';
 
 /** All of one account's records, by kind and id. A kind's map is replaced when it changes, never altered. */
@@ -31,8 +32,11 @@ export function revise(original: Books): Revision {
         let records = copies.get(kind);
         if (!records) {
           records = new Map<string, unknown>(original[kind]);
+          copyCarIndex(original[kind], records);
           copies.set(kind, records);
         }
+        // Only kinds with a `vehicleId` have a car index.
+        updateCarIndex(records, records.get(id) as CarRecord | undefined, record as CarRecord | null);
         if (record) records.set(id, record);
         else records.delete(id);
       }

@@ -5,33 +5,14 @@ import { ALL_TIME, addDays, dayNumber, type Period } from '../time/days';
 import type { Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import type { Books } from './books';
+import { type CarRecord, getCarIndex, type Items } from './car-index';
 
 // Each index is built once for each version of a kind's records, however many ask, and keeps their order.
 
-type Items<Item> = { values(): Iterable<Item> };
-type OfCar = { vehicleId: string | null };
 const none: never[] = [];
 
-const groupsByFirstRecord = new WeakMap<OfCar, OfCar[]>();
-
-const groupsOf = memoized((records: Items<OfCar>) => {
-  const groups = groupBy(records.values(), ({ vehicleId }) => vehicleId);
-  for (const [vehicleId, group] of groups) {
-    const first = group[0] as OfCar;
-    const known = groupsByFirstRecord.get(first);
-    if (known?.length === group.length && known.every((record, at) => record === group[at]))
-      groups.set(vehicleId, known);
-    else groupsByFirstRecord.set(first, group);
-  }
-  return groups;
-});
-
-/** A car's array is the same until one of its records changes, so an edit spares what is `memoized` for other cars. */
-export const byCar = <Item extends OfCar>(records: Items<Item>): ReadonlyMap<string | null, Item[]> =>
-  groupsOf(records) as Map<string | null, Item[]>;
-
-export function ofCar<Item extends OfCar>(records: Items<Item>, vehicleId: string | null): Item[] {
-  return byCar(records).get(vehicleId) ?? none;
+export function ofCar<Item extends CarRecord>(records: Items<Item>, vehicleId: string | null): Item[] {
+  return getCarIndex(records).get(vehicleId) ?? none;
 }
 
 export interface CarMoney {

@@ -85,6 +85,24 @@ test('after a cold start with no connection, tabs that were never opened are fil
   }
 });
 
+test('fixing a refused maintenance record keeps its mileage', async () => {
+  const { host, car, phone } = await offlinePhone();
+  await phone.tap(/^Add$/);
+  await phone.tap('Maintenance');
+  await phone.type('Mileage', '450');
+  await phone.save();
+  await host.post('/vehicles', { name: 'Sienna', mileage: 300 });
+  await host.delete(`/vehicles/${car.id}`);
+
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('Fix it');
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.save();
+  await phone.sees('Everything is sent');
+  expect(await host.list('/maintenance')).toMatchObject([{ mileage: 450 }]);
+});
+
 test('refused edits are listed with their reasons, to fix or discard', async () => {
   const { host, car, phone } = await offlinePhone();
   await phone.tab('Trips');

@@ -52,6 +52,8 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
   const carMileage = car?.mileage;
   const form = useMileageCheck(unchecked, car, { mayBeOld: true });
   const { control } = form;
+  // A record that the server refused arrives as `defaults` with an `id`, and keeps the mileage that the host entered.
+  const isNewRecord = !params.id && !params.defaults?.id;
   const reminders = [...useRecords('ownReminders').values()]
     .filter((reminder) => reminder.vehicleId === vehicleId)
     .map(({ id, title }) => ({ value: id, label: title }));
@@ -75,7 +77,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
         <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         <ReceiptRow draft={receipts} />
       </Rows>
-      {car && !params.id && <OfferedMileage form={form} car={car} />}
+      {car && isNewRecord && <OfferedMileage form={form} car={car} />}
       <AlreadyImported control={control} costs={costsOf(values)} before={record && costsOf(record)} />
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
       {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (

@@ -47,6 +47,8 @@ test.each([
   ['profit this quarter', 'from January 2027 to March 2027 is $60.00'],
   ['profit in 12/2026', 'your whole fleet in December 2026 is $54.50'],
   ['How much did I make in 2026-11?', 'your whole fleet in November 2026 is $1,500.00'],
+  ['profit 1/2026-3/2026', 'from January 2026 to March 2026 is $0.00'],
+  ['profit on November 3, 2026', 'your whole fleet in November 2026 is $1,500.00'],
   ['What is unpaid?', '$1,570.00 is unpaid on 2 trips'],
   ['What is due?', 'White Corolla: Oil change is overdue (45,000 mi)\n• Grey Corolla: Registration is due'],
   ['When are the Sienna’s tags due?', 'nothing is due now.\n• Zoë 2025: Registration is upcoming (Jun 30, 2027)'],

@@ -3,9 +3,20 @@ import { addMonths, type Day, type Month, monthNumber, monthOf } from '@fleet/co
 import { monthName } from './wording';
 
 const YEAR_PATTERN = /\b(20\d\d|this year|last year)\b/;
+// `12/2026` and `2026-12` have lost their punctuation. The lookarounds exclude the parts of a full date.
+const MONTH_YEAR_PATTERN =
+  /(?<!\b(?:\d\d?|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w*) )\b(?:0?[1-9]|1[0-2]) 20\d\d\b/;
+const YEAR_MONTH_PATTERN = /\b20\d\d (?:0?[1-9]|1[0-2])\b(?! \d\d?\b)/;
+const NUMERIC_MONTH_PATTERN = new RegExp(`${MONTH_YEAR_PATTERN.source}|${YEAR_MONTH_PATTERN.source}`, 'g');
 
 const formatMonthRange = (first: Month, last: Month): string => `${monthName(first)} to ${monthName(last)}`;
 const formatQuarter = (firstMonth: Month): string => formatMonthRange(firstMonth, addMonths(firstMonth, 2));
+
+function formatNumericMonth(text: string): string {
+  const [first = '', second = ''] = text.split(' ');
+  const [year, month] = first.length === 4 ? [first, second] : [second, first];
+  return monthName(`${year}-${month.padStart(2, '0')}`);
+}
 
 /** The first month of `quarter` (1 to 4). Without `yearText`, it is the latest such quarter that has started. */
 function getQuarterStart(quarter: number, yearText: string | undefined, today: Day): Month {
@@ -17,25 +28,18 @@ function getQuarterStart(quarter: number, yearText: string | undefined, today: D
   return yearText + startInThisYear.slice(4);
 }
 
-/** Replaces quarters and "year to date" in `question` with month ranges, because chrono does not parse them as ranges. */
+/** Replaces numeric months, quarters and "year to date" in `question` with month names, which chrono can parse. */
 export function expandPeriodAliases(question: string, today: Day): string {
   const currentMonth = monthOf(today);
   const currentQuarterStart = addMonths(currentMonth, -(monthNumber(currentMonth) % 3));
   const yearText = YEAR_PATTERN.exec(question)?.[0];
   const lastQuarterStart = yearText ? getQuarterStart(4, yearText, today) : addMonths(currentQuarterStart, -3);
   return question
+    .replace(NUMERIC_MONTH_PATTERN, formatNumericMonth)
     .replace(/\b(year to date|ytd)\b/g, formatMonthRange(`${yearOf(today)}-01`, currentMonth))
     .replace(/\bthis quarter\b/g, formatQuarter(currentQuarterStart))
     .replace(/\blast quarter\b/g, formatQuarter(lastQuarterStart))
     .replace(/\bq([1-4])(?: (20\d\d))?\b/g, (_match, quarter, quarterYear) =>
       formatQuarter(getQuarterStart(Number(quarter), quarterYear ?? yearText, today)),
     );
-}
-
-/** Replaces `12/2026` and `2026-12` in `text` with `December 2026`. Full dates are left unchanged. */
-export function expandNumericMonths(text: string): string {
-  const formatMonth = (year: string, month: string): string => monthName(`${year}-${month.padStart(2, '0')}`);
-  return text
-    .replace(/(?<![\w/.-])(0?[1-9]|1[0-2])[/.-](20\d\d)\b/g, (_match, month, year) => formatMonth(year, month))
-    .replace(/(?<![\w/.-])(20\d\d)[/-](0[1-9]|1[0-2])(?![\w/-])/g, (_match, year, month) => formatMonth(year, month));
 }

@@ -6,7 +6,7 @@ import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
 import { withoutFiller } from './filler';
 import { findPeriod } from './period';
-import { expandNumericMonths, expandPeriodAliases } from './period-aliases';
+import { expandPeriodAliases } from './period-aliases';
 import { respelled, wordsOf } from './spelling';
 import { monthName } from './wording';
 
@@ -60,8 +60,10 @@ function namesOf({ name, plate, make, model }: Vehicle): string[] {
 export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
   const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
   const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
-  const words = withoutFiller(wordsOf(expandNumericMonths(typed))).slice(0, WORD_LIMIT);
-  const text = await respelled(scope.tx, words, [...names.flatMap(wordsOf), ...monthWords]);
+  const text = await respelled(scope.tx, withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT), [
+    ...names.flatMap(wordsOf),
+    ...monthWords,
+  ]);
 
   // Cars come out first, as a name can hold a year or a month.
   let rest = ` ${text} `;

@@ -17,7 +17,7 @@ export interface View {
 
 /**
  * What `edit` would change in `books`. Throws the `Refusal` that the server would give.
- * Memoized because a save calls it twice: to validate `edit`, and to update the view.
+ * Memoized because saving a create or an update passes the same `edit` twice: to validate it, and to update the view.
  */
 export const tryEdit = memoized((books: Books, edit: Edit, now: Instant): Change[] => {
   const [account] = books.accounts.values();

@@ -17,7 +17,7 @@ export const remove = (kind: Kind, id: string): Change => ({ kind, id, record: n
 export const emptyBooks = Object.fromEntries(kindNames.map((kind) => [kind, new Map()])) as unknown as Books;
 
 export interface Revision {
-  /** The original until the first `apply`. Each `apply` replaces it, and can modify the maps of the last value. */
+  /** Each `apply` replaces it. Do not keep an intermediate value, whose maps the next `apply` can modify. */
   books: Books;
   apply(changes: Iterable<Change>): void;
 }

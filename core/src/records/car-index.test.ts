@@ -30,6 +30,12 @@ test('after any changes, the index of each version of the books equals a regroup
   );
 });
 
+test('a batch of 1,000 inserts is fully indexed', () => {
+  const expenses = Array.from({ length: 1000 }, (_, index) => ({ id: String(index), vehicleId: 'van' }));
+  const [, books] = applyBatches([expenses.map((expense) => put('expenses', expense))]);
+  expect(getCarIndex(books.expenses).get('van')).toEqual(expenses);
+});
+
 test('moving a record between two cars keeps the array of a third car', () => {
   const [, before, after] = applyBatches([
     [put('expenses', { id: 'a', vehicleId: 'van' }), put('expenses', { id: 'b', vehicleId: 'coupe' })],

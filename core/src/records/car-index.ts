@@ -4,10 +4,11 @@ export type Items<Item> = { values(): Iterable<Item> };
 export type CarRecord = { vehicleId: string | null };
 type CarIndex<Item = CarRecord> = Map<string | null, Item[]>;
 
-/** An update copies its group, so many updates to a longer one would cost more than rebuilding the index. */
-const UPDATABLE_GROUP_LIMIT = 1000;
+/** Each update copies a group, so more updates than this can cost more than rebuilding the index. */
+const UPDATE_LIMIT = 100;
 
 const indexes = new WeakMap<object, CarIndex>();
+const updateCounts = new WeakMap<CarIndex, number>();
 const groupsByFirstRecord = new WeakMap<CarRecord, CarRecord[]>();
 
 /**
@@ -47,14 +48,16 @@ export function updateCarIndex(records: object, before: CarRecord | undefined, a
   const changed = before ?? after;
   if (!index || !changed) return;
 
-  const group = [...(index.get(changed.vehicleId) ?? [])];
+  const updateCount = (updateCounts.get(index) ?? 0) + 1;
+  updateCounts.set(index, updateCount);
   // A moved record's position in its new group is unknown, so `getCarIndex` has to rebuild the index.
   const hasMoved = after !== null && after.vehicleId !== changed.vehicleId;
-  if (hasMoved || group.length > UPDATABLE_GROUP_LIMIT) {
+  if (hasMoved || updateCount > UPDATE_LIMIT) {
     indexes.delete(records);
     return;
   }
 
+  const group = [...(index.get(changed.vehicleId) ?? [])];
   const position = before ? group.indexOf(before) : group.length;
   if (after) group[position] = after;
   else group.splice(position, 1);

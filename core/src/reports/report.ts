@@ -134,18 +134,18 @@ export function carLabel({ name, plate }: Pick<Vehicle, 'name' | 'plate'>): stri
 }
 
 function carRows(cars: Vehicle[], now: ByCar, before: ByCar, areChosen: boolean): CarRow[] {
-  function rowOf(row: Omit<CarRow, keyof Totals | 'netBefore'>): CarRow {
-    const totalsIn = (byCar: ByCar): Totals => totalsOf(filterBySide(byCar.get(row.vehicleId)?.sums ?? [], row.only));
-    return { ...row, ...totalsIn(now), netBefore: totalsIn(before).net };
+  function buildRow(row: Omit<CarRow, keyof Totals | 'netBefore'>): CarRow {
+    const getTotals = (byCar: ByCar): Totals => totalsOf(filterBySide(byCar.get(row.vehicleId)?.sums ?? [], row.only));
+    return { ...row, ...getTotals(now), netBefore: getTotals(before).net };
   }
 
   const hasEntries = (id: string): boolean => [now, before].some((byCar) => byCar.get(id)?.entries.length);
   const ofCars = cars
     .filter(({ id, status }) => areChosen || status !== 'inactive' || hasEntries(id))
-    .map(({ id, name, plate }) => rowOf({ vehicleId: id, name, plate }));
+    .map(({ id, name, plate }) => buildRow({ vehicleId: id, name, plate }));
   const ofNoCar = [
-    rowOf({ vehicleId: null, only: 'income', name: 'Unassigned', plate: null }),
-    rowOf({ vehicleId: null, only: 'expenses', name: 'Fleet-wide', plate: null }),
+    buildRow({ vehicleId: null, only: 'income', name: 'Unassigned', plate: null }),
+    buildRow({ vehicleId: null, only: 'expenses', name: 'Fleet-wide', plate: null }),
   ];
   return [...ofCars, ...ofNoCar.filter(({ net, netBefore }) => net !== 0 || netBefore !== 0)];
 }

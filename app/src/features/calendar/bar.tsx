@@ -10,9 +10,9 @@ import { size, type Tone, useTheme } from '../../ui/theme';
 import { useOpenHold } from '../availability/use-holds';
 import { waitingBadge } from '../offline/waiting-mark';
 import { ROW_HEIGHT, TEXT_GROWTH, xOf } from './geometry';
-import { useSight, type Viewport } from './use-viewport';
+import { useRenderRange, type Viewport } from './use-viewport';
 
-export interface Place {
+export interface SpanProps {
   span: Span;
   viewport: Viewport;
 }
@@ -33,10 +33,10 @@ const WIDEST = 1000;
 const ROOM_FOR_TEXT = 28;
 
 /** `hidden` is how much of the bar lies under the names. Its text starts after that. */
-function useExtent({ span, viewport }: Place): { left: number; width: number; hidden: number } {
+function useExtent({ span, viewport }: SpanProps): { left: number; width: number; hidden: number } {
   const [start, end] = [xOf(span.from), xOf(span.to)];
   const isCut = end - start > WIDEST;
-  return useSight(viewport, ({ firstDay, endDay, restingX }) => {
+  return useRenderRange(viewport, ({ firstDay, endDay, restingX }) => {
     const left = isCut ? Math.max(start, xOf(firstDay)) : start;
     const right = isCut ? Math.min(end, xOf(endDay)) : end;
     const hidden = left < restingX && restingX < right ? restingX - left : 0;
@@ -44,11 +44,11 @@ function useExtent({ span, viewport }: Place): { left: number; width: number; hi
   });
 }
 
-export function Bar({ text, details, tone, isPast, ...place }: Place & Look): ReactNode {
+export function Bar({ text, details, tone, isPast, ...spanProps }: SpanProps & Look): ReactNode {
   const theme = useTheme();
   const open = useOpenHold();
-  const { left, width, hidden } = useExtent(place);
-  const { span } = place;
+  const { left, width, hidden } = useExtent(spanProps);
+  const { span } = spanProps;
   const isWaiting = useIsWaiting(span.record.id);
   const laneHeight = ROW_HEIGHT / span.lanes;
   const height = Math.min(HEIGHT, laneHeight * 0.86);

@@ -15,7 +15,7 @@ import { isCarFound } from '../vehicles/car-options';
 import { Grid } from './grid';
 import { Legend } from './legend';
 import { type CalendarRow, useCalendarRows } from './use-calendar-rows';
-import { useSight, useViewport, type Viewport } from './use-viewport';
+import { useRenderRange, useViewport, type Viewport } from './use-viewport';
 
 export function Calendar(): ReactNode {
   const { navigate } = useNavigation();
@@ -47,7 +47,7 @@ function FilledCalendar({ rows }: { rows: CalendarRow[] }): ReactNode {
 
 function Toolbar({ viewport }: { viewport: Viewport }): ReactNode {
   const { startAt } = viewport;
-  const month = useSight(viewport, (sight) => sight.month);
+  const month = useRenderRange(viewport, (range) => range.month);
   const { navigate } = useNavigation();
   const today = useToday();
   // A month's full name could wrap the line, and make the grid jump in the middle of a scroll.

@@ -10,7 +10,7 @@ import { GRID_WIDTH, NAME_WIDTH, ROW_HEIGHT, xOf } from './geometry';
 import { RowDays, type RowProps } from './row-days';
 import { RowName } from './row-name';
 import type { CalendarRow } from './use-calendar-rows';
-import { useDrawnDays, useSight, type Viewport } from './use-viewport';
+import { useDrawnDays, useRenderRange, type Viewport } from './use-viewport';
 
 interface Props {
   rows: CalendarRow[];
@@ -59,7 +59,7 @@ export function Grid({ rows, viewport }: Props): ReactNode {
 }
 
 function DrawnRows({ part: Part, rows, viewport }: Props & { part: ComponentType<RowProps> }): ReactNode {
-  const { first, end } = useSight(viewport, ({ firstRow, endRow }) => ({ first: firstRow, end: endRow }));
+  const { first, end } = useRenderRange(viewport, ({ firstRow, endRow }) => ({ first: firstRow, end: endRow }));
   return rows
     .slice(first, end)
     .map((row, at) => <Part key={row.key} row={row} top={(first + at) * ROW_HEIGHT} viewport={viewport} />);

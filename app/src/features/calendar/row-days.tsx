@@ -7,7 +7,7 @@ import { usualTimesFrom } from '../availability/use-holds';
 import { GRID_WIDTH, positionAt, ROW_HEIGHT } from './geometry';
 import { SpanBar } from './span-bar';
 import type { CalendarRow } from './use-calendar-rows';
-import { useSight, type Viewport } from './use-viewport';
+import { useRenderRange, type Viewport } from './use-viewport';
 
 export interface RowProps {
   row: CalendarRow;
@@ -16,7 +16,7 @@ export interface RowProps {
 }
 
 export const RowDays = memo(function RowDays({ row, top, viewport }: RowProps): ReactNode {
-  const spans = useSight(viewport, ({ firstDay, endDay }) =>
+  const spans = useRenderRange(viewport, ({ firstDay, endDay }) =>
     row.spans().filter(({ from, to }) => to > firstDay && from < endDay),
   );
   return (

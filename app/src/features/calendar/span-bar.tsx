@@ -4,14 +4,14 @@ import { memo, type ReactNode } from 'react';
 import { useNow, useRecord } from '../../data/hooks';
 import { dotted, useFormat } from '../../ui/format';
 import { stateBadges, useTripNames } from '../trips/trip-names';
-import { Bar, type Place } from './bar';
+import { Bar, type SpanProps } from './bar';
 
-export const SpanBar = memo(function SpanBar(place: Place): ReactNode {
-  const { kind, record } = place.span;
-  return kind === 'trip' ? <TripBar trip={record} {...place} /> : <BlockBar block={record} {...place} />;
+export const SpanBar = memo(function SpanBar(spanProps: SpanProps): ReactNode {
+  const { kind, record } = spanProps.span;
+  return kind === 'trip' ? <TripBar trip={record} {...spanProps} /> : <BlockBar block={record} {...spanProps} />;
 });
 
-function TripBar({ trip, ...place }: Place & { trip: Trip }): ReactNode {
+function TripBar({ trip, ...spanProps }: SpanProps & { trip: Trip }): ReactNode {
   const format = useFormat();
   const { car, guest, source } = useTripNames(trip);
   const state = tripState(trip, useNow());
@@ -23,14 +23,14 @@ function TripBar({ trip, ...place }: Place & { trip: Trip }): ReactNode {
       details={`${car}, ${times}, ${label}`}
       tone={trip.vehicleId ? tone : 'warning'}
       isPast={state === 'completed' && trip.vehicleId !== null}
-      {...place}
+      {...spanProps}
     />
   );
 }
 
-function BlockBar({ block, ...place }: Place & { block: Block }): ReactNode {
+function BlockBar({ block, ...spanProps }: SpanProps & { block: Block }): ReactNode {
   const reason = reasonNames[block.reason];
   const days = useFormat().period({ from: block.startDate, to: block.endDate });
   const car = useRecord('vehicles', block.vehicleId)?.name;
-  return <Bar text={reason} details={`${car}, ${days}, Blocked`} tone="muted" {...place} />;
+  return <Bar text={reason} details={`${car}, ${days}, Blocked`} tone="muted" {...spanProps} />;
 }

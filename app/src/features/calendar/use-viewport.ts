@@ -17,7 +17,7 @@ import { size } from '../../ui/theme';
 import { DAY_WIDTH, NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
 
 /** What to draw: the days and rows in sight, and some to spare on each side. The ends are not included. */
-interface Sight {
+interface RenderRange {
   firstDay: number;
   endDay: number;
   /** The number of days rendered once overscan is enabled. */
@@ -29,9 +29,9 @@ interface Sight {
   restingX: number;
 }
 
-/** It never changes. Each part of the calendar watches only its own piece of `sight`, so a scroll renders little. */
+/** It never changes. Each part of the calendar watches only its own piece of `range`, so a scroll renders little. */
 export interface Viewport {
-  sight: StoreApi<Sight>;
+  range: StoreApi<RenderRange>;
   scrollX: Animated.Value;
   across: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   down: Viewport['across'];
@@ -48,7 +48,7 @@ const OVERSCAN = { overscanDays: 4, overscanRows: 2 };
 const DAY_STEP = 2;
 const REST_MS = 120;
 
-function sightOf({ x, y, width, height, overscanDays, overscanRows }: Area): Omit<Sight, 'restingX'> {
+function getRenderRange({ x, y, width, height, overscanDays, overscanRows }: Area): Omit<RenderRange, 'restingX'> {
   const dayStep = overscanDays > 0 ? DAY_STEP : 1;
   const day = Math.floor(positionAt(x) / dayStep) * dayStep;
   const row = Math.max(0, Math.floor(y / ROW_HEIGHT));
@@ -68,28 +68,28 @@ function createViewport(firstDay: Day): Viewport {
   // The size is a guess until the grid has been laid out.
   const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height * 0.6 };
   const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, overscanDays: 0, overscanRows: 0 };
-  const sight = createStore<Sight>(() => ({ ...sightOf(view), restingX: view.x }));
+  const range = createStore<RenderRange>(() => ({ ...getRenderRange(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);
   const [days, cars] = [createRef<ScrollView>(), createRef<ScrollView>()];
   let resting: ReturnType<typeof setTimeout> | undefined;
 
   function change(to: Partial<Area>): void {
     Object.assign(view, to);
-    const next = { ...sight.getState(), ...sightOf(view) };
+    const next = { ...range.getState(), ...getRenderRange(view) };
     // Most frames of a scroll bring no new day or row into sight.
-    if (!isSame(next, sight.getState())) sight.setState(next);
+    if (!isSame(next, range.getState())) range.setState(next);
   }
 
   function listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     change({ x: nativeEvent.contentOffset.x });
     clearTimeout(resting);
-    resting = setTimeout(() => sight.setState({ restingX: view.x }), REST_MS);
+    resting = setTimeout(() => range.setState({ restingX: view.x }), REST_MS);
   }
 
   // On a phone the dates follow the grid without waiting for JavaScript.
   const useNativeDriver = Platform.OS !== 'web';
   return {
-    sight,
+    range,
     scrollX,
     across: {
       ref: days,
@@ -120,8 +120,8 @@ export function useViewport(firstDay: Day): Viewport {
   return viewport;
 }
 
-export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Piece): Piece {
-  return useStore(sight, useShallow(pick));
+export function useRenderRange<Piece>({ range }: Viewport, pick: (range: RenderRange) => Piece): Piece {
+  return useStore(range, useShallow(pick));
 }
 
 /**
@@ -129,9 +129,9 @@ export function useSight<Piece>({ sight }: Viewport, pick: (sight: Sight) => Pie
  * so views keyed by `slot` are recycled.
  */
 export function useDrawnDays(viewport: Viewport): { slot: number; day: number }[] {
-  const [firstDay, endDay, slotCount] = useSight(
+  const [firstDay, endDay, slotCount] = useRenderRange(
     viewport,
-    (sight) => [sight.firstDay, sight.endDay, sight.daySlotCount] as const,
+    (range) => [range.firstDay, range.endDay, range.daySlotCount] as const,
   );
   const days = Array.from({ length: endDay - firstDay }, (_, index) => firstDay + index);
   return sortBy(

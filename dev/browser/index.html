@@ -19,6 +19,8 @@
       [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; }
       /* Nor does a phone draw the tabs behind the current one. */
       [style*="z-index: -1"] { content-visibility: hidden; }
+      /* The native animation driver moves a view without redrawing it. */
+      [style*="translateX"] { will-change: transform; }
       @media (min-width: 600px) {
         html { display: flex; align-items: center; justify-content: center; overflow: hidden; background: light-dark(#c9d0cc, #2b3330); }
         /* The transform keeps sheets, which are fixed, inside the frame. */

@@ -40,6 +40,22 @@ export function guessLayout(header: string[], sample: Sample, set: Partial<Layou
   return { kind, columns, spending, platformName: set.platformName ?? null };
 }
 
+/** Assigns each of `roles` the unused column whose title names it, if `header` has one. */
+export function addColumnsByTitle(layout: Layout, header: string[], roles: Role[] = []): Layout {
+  const columns = { ...layout.columns };
+  for (const role of roles) {
+    const [index] = findColumnsByTitle({ kind: layout.kind, columns }, header.map(columnKey), role);
+    if (index !== undefined) columns[role] = index;
+  }
+  return { ...layout, columns };
+}
+
+/** Returns the indexes of the `keys` that name `role` and are not in `columns`, likeliest first. */
+function findColumnsByTitle({ kind, columns }: Pick<Layout, 'kind' | 'columns'>, keys: string[], role: Role): number[] {
+  const unusedIndexes = [...keys.keys()].filter((index) => !Object.values(columns).includes(index));
+  return titlesOf(kind, role).flatMap((title) => unusedIndexes.filter((index) => title.test(keys[index] ?? '')));
+}
+
 function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layout['columns'] {
   const columns: Layout['columns'] = {};
   const free = (): number[] => [...keys.keys()].filter((at) => !Object.values(columns).includes(at));
@@ -51,10 +67,7 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
     if (position !== undefined) columns[role] ??= position;
   }
 
-  const findColumnsByTitle = (role: Role): number[] =>
-    titlesOf(kind, role).flatMap((title) => free().filter((index) => title.test(keys[index] ?? '')));
-
-  for (const role of rolesOf(kind)) offer(role, findColumnsByTitle(role));
+  for (const role of rolesOf(kind)) offer(role, findColumnsByTitle({ kind, columns }, keys, role));
   // A toll statement's activity column may be its only description, so `category` is assigned last.
   if (kind === 'toll_statement') delete columns.category;
 
@@ -70,7 +83,7 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
       sortBy(worded, (at) => [...new Set(filled(at))].join('').length, 'descending'),
     );
   }
-  if (kind === 'toll_statement') offer('category', findColumnsByTitle('category'));
+  if (kind === 'toll_statement') offer('category', findColumnsByTitle({ kind, columns }, keys, 'category'));
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
   return columns;

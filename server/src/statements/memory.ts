@@ -1,5 +1,5 @@
 import { chunks } from '@fleet/core/collections';
-import type { Layout } from '@fleet/core/statements/layout';
+import type { Layout, Role } from '@fleet/core/statements/layout';
 import type { RowChoice } from '@fleet/core/statements/report';
 import { sql } from 'kysely';
 import type { Scope } from '../db/scope';
@@ -9,8 +9,8 @@ import type { Write } from '../records/write';
 
 /** What one import leaves for the next. */
 interface Memory {
-  /** The layout that the host set, by the file's header. */
-  layout: Layout;
+  /** The layout that the host set, by the file's header. `rolesToGuess` were added to its kind after it was saved. */
+  layout: Layout & { rolesToGuess?: Role[] };
   merchant: RowChoice;
   /** By a tag, plate or name that matches no car. */
   car: { vehicleId: string };

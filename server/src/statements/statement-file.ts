@@ -1,8 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { digestOf } from '../digest';
 import type { FileKind } from '../uploads/file-kind';
 import { columnKey } from '../uploads/table';
 import { isStatementHeader } from './column-titles';
-import { guessLayout } from './guess-layout';
+import { addColumnsByTitle, guessLayout } from './guess-layout';
 import { importLines } from './import';
 import { recall, remember } from './memory';
 import { readLines, rowsOf } from './read';
@@ -22,7 +23,9 @@ export const statementFile: FileKind = {
     const remembered = chosen
       ? undefined
       : (await upload.lookUp((scope) => recall(scope, 'layout', [headerKey]))).get(headerKey);
-    const layout = guessLayout(table.header, sample, chosen ?? remembered);
+    const baseLayout = guessLayout(table.header, sample, chosen ?? remembered);
+    const layout = addColumnsByTitle(baseLayout, table.header, remembered?.rolesToGuess);
+    const layoutIsRemembered = isDeepStrictEqual(layout.columns, remembered?.columns);
     const { lines, problems } = await readLines(table, rows, layout, upload);
     const header = table.header.map((title, at) => ({
       title: title.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
@@ -35,7 +38,7 @@ export const statementFile: FileKind = {
       async apply(scope, write) {
         if (write && chosen) await remember(write, 'layout', [[headerKey, layout]]);
         const outcome = await importLines(scope, { lines, layout }, upload, write);
-        return { ...outcome, problems, header, layoutIsRemembered: Boolean(remembered) };
+        return { ...outcome, problems, header, layoutIsRemembered };
       },
     };
   },

@@ -13,6 +13,7 @@ import { paidMarks } from './012-paid-marks';
 import { repaymentsAndDoubles } from './013-repayments-and-doubles';
 import { vehicleLookups } from './014-vehicle-lookups';
 import { importedExpenses } from './015-imported-expenses';
+import { tollActivity } from './016-toll-activity';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, string> = {
   '013-repayments-and-doubles': repaymentsAndDoubles,
   '014-vehicle-lookups': vehicleLookups,
   '015-imported-expenses': importedExpenses,
+  '016-toll-activity': tollActivity,
 };

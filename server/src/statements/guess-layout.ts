@@ -7,7 +7,7 @@ import { describesReversal } from '@fleet/core/tolls/reversals';
 import { columnKey } from '../uploads/table';
 import { readWrittenTime } from '../uploads/written-time';
 import { guessKind, titlesOf } from './column-titles';
-import { directionOf, splitOffset } from './row-cells';
+import { directionOf, splitDirectionMarker, splitOffset } from './row-cells';
 
 /** The first rows of a file. */
 type Sample = string[][];
@@ -22,7 +22,7 @@ function isDate(cell: string): boolean {
 }
 
 function amountIn(cell = ''): Cents | undefined {
-  const reading = readAmount(cell, '.');
+  const reading = readAmount(splitDirectionMarker(cell.trim()).amountText, '.');
   return 'amount' in reading ? reading.amount : undefined;
 }
 
@@ -36,7 +36,8 @@ export function guessLayout(header: string[], sample: Sample, set: Partial<Layou
   const kind = set.kind ?? guessKind(keys);
   const known = Object.entries(set.columns ?? guessColumns(kind, keys, sample));
   const columns = Object.fromEntries(known.filter(([role]) => rolesOf(kind).includes(role as Role)));
-  const spending = set.spending ?? guessSpending({ kind, columns }, sample, keys);
+  const spending =
+    set.spending ?? inferSpendingFromMarkers(columns, sample) ?? guessSpending({ kind, columns }, sample, keys);
   return { kind, columns, spending, platformName: set.platformName ?? null };
 }
 
@@ -87,6 +88,15 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
   return columns;
+}
+
+/** If unsigned amounts are marked only CR or only DR, the unmarked ones have the opposite direction. */
+function inferSpendingFromMarkers(columns: Layout['columns'], sample: Sample): Layout['spending'] | undefined {
+  const amountCells = sample.map((cells) => cells[columns.amount ?? -1]?.trim() ?? '');
+  const directions = new Set(amountCells.flatMap((cell) => splitDirectionMarker(cell).direction ?? []));
+  const isSigned = amountCells.some((cell) => (amountIn(cell) ?? 0) < 0);
+  if (directions.size !== 1 || isSigned || columns.moneyIn !== undefined) return undefined;
+  return directions.has('in') ? 'positive' : 'negative';
 }
 
 /** Most rows are spending, and a row whose words say which way the money went counts for more. */

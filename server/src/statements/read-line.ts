@@ -4,7 +4,7 @@ import { daysBetween, SPAN_LIMIT_DAYS } from '@fleet/core/time/days';
 import { dayOf, type LocalTime } from '@fleet/core/time/zones';
 import { UnreadableRow } from '../uploads/cells';
 import type { Row } from '../uploads/table';
-import { directionOf, type RowCells, type RowFormat, rowCells } from './row-cells';
+import { directionOf, type RowCells, type RowFormat, rowCells, splitDirectionMarker } from './row-cells';
 
 /** What one row of a statement says. */
 export interface Line {
@@ -51,9 +51,10 @@ function costFigures({ text, amount, time }: RowCells, { spending }: Layout): Fi
   if (!text('amount') && !text('moneyIn')) throw new UnreadableRow('Amount is empty.');
 
   const written = amount('amount');
-  const direction = directionOf(text('direction'));
+  const direction = splitDirectionMarker(text('amount')).direction ?? directionOf(text('direction'));
   const isOut = direction ? direction === 'out' : written < 0 === (spending === 'negative');
-  return { start, end, amount: Math.abs(written) * (isOut ? 1 : -1) - Math.abs(amount('moneyIn')), fee: 0 };
+  const moneyIn = splitDirectionMarker(text('moneyIn')).direction ? amount('moneyIn') : Math.abs(amount('moneyIn'));
+  return { start, end, amount: Math.abs(written) * (isOut ? 1 : -1) - moneyIn, fee: 0 };
 }
 
 function tripFigures({ text, amount, time }: RowCells): Figures {

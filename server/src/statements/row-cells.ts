@@ -8,6 +8,8 @@ import { quoted, readCellAmount, tidy, UnreadableRow } from '../uploads/cells';
 import type { Row } from '../uploads/table';
 import { readWrittenTime } from '../uploads/written-time';
 
+type Direction = 'out' | 'in';
+
 export interface RowFormat {
   layout: Layout;
   dateOrder: DateOrder;
@@ -19,6 +21,7 @@ export interface RowFormat {
 /** A row's cells, by what they stand for. Each may throw `UnreadableRow`. */
 export interface RowCells {
   text(role: Role): string;
+  /** An amount marked DR is negative and one marked CR is positive, regardless of its own sign. */
   amount(role: Role): Cents;
   /** `usualTime` stands in where the file gives only a day. */
   time(dateRole: Role, timeRole: Role, usualTime: string): LocalTime;
@@ -31,9 +34,19 @@ export function splitOffset(cell: string): [written: string, offset?: string] {
 }
 
 /** Some banks write every amount without a sign, and its direction in a column of its own. */
-export function directionOf(cell: string): 'out' | 'in' | undefined {
-  if (/^(debit|dr|withdrawal)$/i.test(cell)) return 'out';
-  return /^(credit|cr|deposit)$/i.test(cell) ? 'in' : undefined;
+export function directionOf(cell: string): Direction | undefined {
+  if (/^(debit|dr\.?|withdrawal)$/i.test(cell)) return 'out';
+  return /^(credit|cr\.?|deposit)$/i.test(cell) ? 'in' : undefined;
+}
+
+/** A leading or trailing DR or CR. The lookarounds exclude currency codes such as CRC and IDR. */
+const DIRECTION_MARKER = /^(dr|cr)(?![a-z])\.?|(?<![a-z])(dr|cr)\.?$|\((dr|cr)\.?\)$/i;
+
+/** Splits a `cell` such as `40.10 DR` into its amount and the direction that its marker states, if it has one. */
+export function splitDirectionMarker(cell: string): { amountText: string; direction?: Direction } {
+  const [marker] = DIRECTION_MARKER.exec(cell) ?? [];
+  if (!marker || !/\d/.test(cell)) return { amountText: cell };
+  return { amountText: cell.replace(DIRECTION_MARKER, ''), direction: /dr/i.test(marker) ? 'out' : 'in' };
 }
 
 export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, account }: RowFormat): RowCells {
@@ -49,7 +62,10 @@ export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, ac
     const isOther = !symbolFits(stated.toUpperCase(), account.currency);
     if (isOther)
       throw new UnreadableRow(`It is in ${quoted(stated)}, not ${account.currency}, the account’s currency.`, isOther);
-    return readCellAmount(text(role), nameOf(role), account.currency);
+    const { amountText, direction } = splitDirectionMarker(text(role));
+    const cents = readCellAmount(amountText, nameOf(role), account.currency);
+    if (!direction) return cents;
+    return direction === 'out' ? 0 - Math.abs(cents) : Math.abs(cents);
   }
 
   function time(dateRole: Role, timeRole: Role, usualTime: string): LocalTime {

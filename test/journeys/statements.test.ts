@@ -157,3 +157,12 @@ test('a reversed toll is subtracted from the tolls to claim', async () => {
   await phone.tap('See tolls to claim');
   await phone.seesFigure('Not reimbursed yet', '$2.75');
 });
+
+test('the preview shows a reversal that was imported before its toll', async () => {
+  const host = await server.newHost();
+  const header = 'Date,Transponder,Plaza,Amount';
+  await host.upload('january.csv', csv(header, '2027-01-03 09:00,77,North reversal,6.50'));
+  const phone = await openFile(host, csv(header, '2026-12-20 09:00,77,North,-6.50'));
+  await phone.sees('A refund from an earlier import. Ticked, it comes off your Tolls expense of Dec 20');
+  await phone.seesFigure('Less refunds', '$6.50');
+});

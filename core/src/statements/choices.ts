@@ -12,13 +12,14 @@ export function withChoices<Row extends StatementRow>(rows: readonly Row[], choi
   return rows.map((row) => (choices[row.row] && canBeTicked(row) ? { ...row, ...choices[row.row] } : row));
 }
 
-/** The rows as an import takes them. The refund of a purchase that is left out is just money in. */
+/** The rows as an import takes them. The refund of a purchase that is left out is just money in, if the file has it. */
 export function asImported<Row extends StatementRow>(rows: readonly Row[], choices?: RowChoices): Row[] {
   const chosen = withChoices(rows, choices);
   const leftOut = new Set(chosen.filter(({ ticked }) => !ticked).map(({ row }) => row));
-  return chosen.map((row) =>
-    row.refundOf && leftOut.has(row.refundOf) ? { ...row, standing: 'money_in', ticked: false } : row,
-  );
+  return chosen.flatMap((row) => {
+    if (!row.refundOf || !leftOut.has(row.refundOf)) return row;
+    return row.isFromEarlierFile ? [] : { ...row, standing: 'money_in', ticked: false };
+  });
 }
 
 export function choosingFor(

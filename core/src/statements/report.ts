@@ -43,6 +43,7 @@ const statementRow = rowChoice.extend({
   standing,
   match: z.object({ date: field.day, label: z.string() }).optional(),
   refundOf: z.int().optional().describe('The row of a refund’s purchase, without which it does nothing.'),
+  isFromEarlierFile: z.boolean().optional().describe('A refund that was imported before its purchase.'),
 });
 export type StatementRow = z.output<typeof statementRow>;
 

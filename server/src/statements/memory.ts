@@ -6,6 +6,10 @@ import type { Scope } from '../db/scope';
 import { upsert } from '../db/upsert';
 import { BATCH_SIZE } from '../records/store';
 import type { Write } from '../records/write';
+import type { PlannedRow } from './plan';
+
+export type PendingCredit = Pick<Layout, 'kind' | 'spending'> &
+  Pick<PlannedRow, 'date' | 'line' | 'standing' | 'vehicleId'>;
 
 /** What one import leaves for the next. */
 interface Memory {
@@ -18,6 +22,8 @@ interface Memory {
   row: true;
   /** The rows that have been taken off an expense. */
   refund: true;
+  /** The credits that matched no purchase when they were imported. */
+  credit: PendingCredit;
 }
 
 export interface StatementMemoryRow {

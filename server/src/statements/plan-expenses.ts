@@ -7,6 +7,7 @@ import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
 import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
 import { recall } from './memory';
+import { savePendingCredits } from './pending-credits';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
@@ -38,10 +39,14 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   };
   const proposed = fresh.map((row) => ({ ...row, ...habitFor(row) }));
   const known = await expensesAround(scope, proposed);
-  const rows = await besideTheBooks(proposed, known, planning);
+  const classifiedRows = await besideTheBooks(proposed, known, planning);
+  const rows = layout.kind === 'expense_sheet' ? classifiedRows : await withRefunds(classifiedRows, known, planning);
   return {
-    rows: layout.kind === 'expense_sheet' ? rows : await withRefunds(rows, known, planning),
-    save: (write, ticked) => saveExpenses(write, ticked, layout.kind),
+    rows,
+    async save(write, ticked) {
+      await saveExpenses(write, ticked, layout.kind);
+      await savePendingCredits(write, rows, layout);
+    },
   };
 }
 

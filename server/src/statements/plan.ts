@@ -45,19 +45,23 @@ export function newRows(
     const identity = digestOf([...sheet, ...identify(line)].join('\n'));
     const count = (counts.get(identity) ?? 0) + 1;
     counts.set(identity, count);
-    return {
-      key: `${layout.kind} ${identity} ${count}`,
-      line,
-      row: line.row,
-      date: dayOf(line.start),
-      endDate: dayOf(line.end),
-      description: line.description,
-      merchant: '',
-      amount: Math.abs(line.amount) - line.fee,
-      standing: 'new',
-      ticked: true,
-      category: 'other',
-      vehicleId: cars.carOf(line),
-    };
+    return createRow(`${layout.kind} ${identity} ${count}`, line, cars.carOf(line));
   });
+}
+
+export function createRow(key: string, line: Line, vehicleId: string | null): PlannedRow {
+  return {
+    key,
+    line,
+    row: line.row,
+    date: dayOf(line.start),
+    endDate: dayOf(line.end),
+    description: line.description,
+    merchant: '',
+    amount: Math.abs(line.amount) - line.fee,
+    standing: 'new',
+    ticked: true,
+    category: 'other',
+    vehicleId,
+  };
 }

@@ -7,6 +7,7 @@ import { findRecords } from '../records/store';
 import { applyEdit, type Write } from '../records/write';
 import { expenseLabel, type KnownExpense } from './known-expenses';
 import { recall, remember } from './memory';
+import { findPendingCredits } from './pending-credits';
 import type { PlannedRow, Planning } from './plan';
 import { createTollMatcher } from './toll-rows';
 
@@ -24,20 +25,25 @@ type Purchase = Refundable & Sale;
 
 const isCredit = ({ standing }: PlannedRow): boolean => standing === 'money_in' || standing === 'top_up';
 
-/** Marks each credit in `rows` that refunds a purchase or a toll, in `rows` or in the `known` expenses. */
+/**
+ * Marks each credit in `rows` that refunds a purchase or a toll, in `rows` or in the `known` expenses.
+ * Appends the credits from earlier files that refund one of `rows`.
+ */
 export async function withRefunds(
   rows: PlannedRow[],
   known: KnownExpense[],
-  { scope, layout }: Planning,
+  planning: Planning,
 ): Promise<PlannedRow[]> {
-  const keys = rows.filter(isCredit).map(({ key }) => key);
+  const { scope, layout } = planning;
+  const allRows = [...rows, ...(await findPendingCredits(rows, planning))];
+  const keys = allRows.filter(isCredit).map(({ key }) => key);
   if (keys.length === 0) return rows;
   const taken = await recall(scope, 'refund', keys);
   const offered = await recall(scope, 'row', keys);
   const createMatcher = layout.kind === 'toll_statement' ? createTollMatcher : createPurchaseMatcher;
   const matchRefund = await createMatcher(rows, known);
 
-  return inTurns(rows, (row): PlannedRow => {
+  const matchedRows = await inTurns(allRows, (row): PlannedRow => {
     if (!isCredit(row)) return row;
     if (taken.has(row.key)) return { ...row, standing: 'imported' };
     const refundMatch = matchRefund(row);
@@ -49,6 +55,7 @@ export async function withRefunds(
     const match = { date: purchase.date, label: expenseLabel(purchase) };
     return { ...row, ...purchase.target, standing: 'refund', ticked, match };
   });
+  return matchedRows.filter(({ isFromEarlierFile, refundOf }) => !isFromEarlierFile || refundOf);
 }
 
 async function createPurchaseMatcher(rows: PlannedRow[], expenses: KnownExpense[]): Promise<RefundMatcher> {

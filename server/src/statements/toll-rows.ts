@@ -14,7 +14,7 @@ const TOLL_ACTIVITY_PATTERN = /^toll( payment)?$/i;
 /** Marks a credit in a file whose amounts are unsigned. An adjustment is excluded, because it can be a charge. */
 const CREDIT_PATTERN = /\b(refund(ed)?|revers(al|ed)|toll credit)\b/i;
 
-const getLineText = ({ description, category }: Line): string => `${description} ${category}`.trim();
+export const getLineText = ({ description, category }: Line): string => `${description} ${category}`.trim();
 
 function isLabelledCredit(line: Line): boolean {
   return CREDIT_PATTERN.test(getLineText(line)) || directionOf(line.category || line.description) === 'in';

@@ -24,6 +24,7 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
   const [isMapping, setMapping] = useState(false);
   const { kind, layout, header } = report;
   const { created, updated, unchanged, leftOut, total, refunded } = tallyOf(rows);
+  const fileRowCount = rows.filter((row) => !row.isFromEarlierFile).length;
   const readings = rolesOf(kind).map((role) => {
     const column = header[layout.columns[role] ?? -1];
     return column && `${roleNames[kind][role]}: “${column.title}”`;
@@ -36,7 +37,7 @@ export function StatementSummary({ report, rows, upload }: Props): ReactNode {
           icon={FileSpreadsheet}
           tone="accent"
           title={statementNames[kind]}
-          subtitle={format.count(rows.length, 'row')}
+          subtitle={format.count(fileRowCount, 'row')}
         />
         <Figure variant="hero" label="Total to add" value={total} />
         <Inline spread wrap>

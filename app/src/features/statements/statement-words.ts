@@ -27,13 +27,13 @@ export const sectionOf: Record<Standing, (typeof sectionTitles)[number]> = {
 };
 
 /** Why a row is not simply added, where its section does not say. */
-export function remarkOn({ standing, match }: StatementRow, format: Format): string | undefined {
+export function remarkOn({ standing, match, isFromEarlierFile }: StatementRow, format: Format): string | undefined {
   const other = match && `your ${match.label} of ${format.day(match.date)}`;
   const remarks: Partial<Record<Standing, string>> = {
     match: `Looks like ${other}. Tick it only if it is another.`,
     toll_payment: 'Your toll statement already counts these tolls one by one.',
     counted_top_up: `A top-up. Ticked, it removes ${other}, so the tolls count once.`,
-    refund: `A refund. Ticked, it comes off ${other}.`,
+    refund: `A refund${isFromEarlierFile ? ' from an earlier import' : ''}. Ticked, it comes off ${other}.`,
     changed: 'Updates the one that is already here.',
     money_in: 'Money in',
     transfer: 'Card repayment or own transfer',

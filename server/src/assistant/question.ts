@@ -4,6 +4,8 @@ import { type Day, monthsOf, type Period } from '@fleet/core/time/days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import type { Scope } from '../db/scope';
 import { findRecords } from '../records/store';
+import { findCarMention } from './car-mention';
+import { CAR_TERMS_PATTERN } from './car-terms';
 import { withoutFiller } from './filler';
 import { findPeriod } from './period';
 import { expandPeriodAliases } from './period-aliases';
@@ -16,6 +18,8 @@ export interface Question {
   subject: string;
   /** Empty for the whole fleet. A make or a model can name several. */
   cars: Vehicle[];
+  /** What the question calls a car that the account does not have. Set only if `cars` is empty. */
+  unknownCar: string | undefined;
   categories: Category[];
   period: Period | undefined;
 }
@@ -57,10 +61,19 @@ function namesOf({ name, plate, make, model }: Vehicle): string[] {
   return names.filter((each) => each.length > 1);
 }
 
+/** Whether each word of `mention` is in the car's name, make or model: "the BMW" for "BMW X3". */
+function matchesMention({ name, make, model }: Vehicle, mention: string): boolean {
+  const carWords = wordsOf(`${name} ${make} ${model}`);
+  return wordsOf(mention).every((word) => carWords.includes(word));
+}
+
 export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
   const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
   const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
-  const text = await respelled(scope.tx, withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT), [
+  const words = withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT);
+  const text = await respelled(scope.tx, words, [
+    // Prevents "camry" from being corrected to "carry".
+    ...words.filter((word) => CAR_TERMS_PATTERN.test(word)),
     ...names.flatMap(wordsOf),
     ...monthWords,
   ]);
@@ -73,11 +86,19 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
     mentioned.push(name);
     rest = rest.replace(` ${name} `, ' car ');
   }
-  rest = expandPeriodAliases(rest, today);
+  const carTerm = CAR_TERMS_PATTERN.exec(rest)?.[1];
+  rest = expandPeriodAliases(rest.replace(CAR_TERMS_PATTERN, 'car'), today);
   const { period, phrases } = findPeriod(rest, today);
+  const subject = phrases.reduce((left, phrase) => left.replace(phrase, ''), rest);
+  const mention =
+    mentioned.length > 0 ? undefined : (carTerm ?? (await findCarMention(scope.tx, replaceCategoryWords(subject))));
+  const cars = fleet.filter((car) =>
+    mention ? matchesMention(car, mention) : namesOf(car).some((name) => mentioned.includes(name)),
+  );
   return {
-    subject: phrases.reduce((left, phrase) => left.replace(phrase, ''), rest),
-    cars: fleet.filter((car) => namesOf(car).some((name) => mentioned.includes(name))),
+    subject,
+    cars,
+    unknownCar: cars.length === 0 ? mention : undefined,
     categories: categories.filter((category) => categoryWords[category].test(rest)),
     period,
   };

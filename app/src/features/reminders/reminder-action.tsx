@@ -17,7 +17,7 @@ interface Renewal {
   nextDue: Day;
 }
 
-/** Puts "Log it" or "Renew" beside a reminder's row, or under it when large text needs the room. */
+/** Puts "Log it" or "Renewed" beside a reminder's row, or under it when large text needs the room. */
 export function WithReminderAction({ reminder, children }: PropsWithChildren<{ reminder: Reminder }>): ReactNode {
   const { navigate } = useNavigation();
   const [renewal, setRenewal] = useState<Renewal>();
@@ -36,7 +36,7 @@ export function WithReminderAction({ reminder, children }: PropsWithChildren<{ r
   return (
     <Inline wrap gap={0} style={styles.line}>
       <Stack style={styles.row}>{children}</Stack>
-      <TextButton label={action === 'renew' ? 'Renew' : 'Log it'} hint={`(${title}, ${car.name})`} onPress={act} />
+      <TextButton label={action === 'renew' ? 'Renewed' : 'Log it'} hint={`(${title}, ${car.name})`} onPress={act} />
       {renewal && <RenewalSheet {...renewal} onClose={() => setRenewal(undefined)} />}
     </Inline>
   );
@@ -61,5 +61,5 @@ function RenewalSheet({ reminder: { car, routine }, nextDue, onClose }: Renewal 
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'flex-end', columnGap: 8 },
-  row: { flexGrow: 1, flexBasis: '77%' },
+  row: { flexGrow: 1, flexBasis: '74%' },
 });

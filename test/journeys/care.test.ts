@@ -117,7 +117,7 @@ test('the Dashboard shows the next five, overdue first, each with its action', a
       .getByText(/^(Job \d+|Registration overdue)$/)
       .allTextContents();
   await expect.poll(titles).toEqual(['Registration overdue', 'Job 10', 'Job 11', 'Job 12', 'Job 13']);
-  await phone.tap('Renew');
+  await phone.tap('Renewed');
   await phone.save();
   await phone.sees('Job 14');
   await expect.poll(() => host.get(`/vehicles/${car.id}`)).toMatchObject({ registrationDue: '2028-01-02' });
@@ -226,4 +226,16 @@ test('back-dated work takes the nearest reading, and a tenfold mileage is asked 
   await phone.pickDay('2026-12-01');
   await phone.tap('Save');
   await phone.sees('Is 410,000 mi right?');
+});
+
+test('moving a maintenance record to a car with a far lower mileage is asked about', async () => {
+  const { host, car } = await hostWithCar();
+  await host.post('/maintenance', { vehicleId: car.id, type: 'brakes', date: '2027-01-05', mileage: 42_000 });
+  await host.post('/vehicles', { name: 'Sienna', mileage: 300 });
+  const phone = await openCar(host);
+  await phone.tab('Maintenance');
+  await phone.tap(/Brakes Jan 5/);
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.tap('Save');
+  await phone.sees('Sienna is at 300 mi. That would be 41,700 mi more.');
 });

@@ -50,7 +50,9 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
   const { vehicleId, mileage } = values;
   const car = useRecord('vehicles', vehicleId);
   const carMileage = car?.mileage;
-  const form = useMileageCheck(unchecked, car, { mayBeOld: true });
+  const isCarChanged = vehicleId !== (record ?? params.defaults)?.vehicleId;
+  const isNewReading = isCarChanged || mileage !== record?.mileage;
+  const form = useMileageCheck(unchecked, car, { mayBeOld: true, isCarChanged });
   const { control } = form;
   // A record that the server refused arrives as `defaults` with an `id`, and keeps the mileage that the host entered.
   const isNewRecord = !params.id && !params.defaults?.id;
@@ -80,7 +82,7 @@ export function MaintenanceForm({ route: { params } }: ScreenProps<'MaintenanceF
       {car && isNewRecord && <OfferedMileage form={form} car={car} />}
       <AlreadyImported control={control} costs={costsOf(values)} before={record && costsOf(record)} />
       <Text variant="caption">A cost goes into the car’s expenses, so there is no need to add it twice.</Text>
-      {carMileage !== undefined && mileage !== null && mileage > carMileage && mileage !== record?.mileage && (
+      {carMileage !== undefined && mileage !== null && mileage > carMileage && isNewReading && (
         <Notice tone="accent" icon={Gauge}>
           This raises the car’s mileage from {format.distance(carMileage)} to {format.distance(mileage)}.
         </Notice>

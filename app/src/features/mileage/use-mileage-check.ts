@@ -6,11 +6,14 @@ import type { SavingForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { useConfirm } from '../../ui/sheet';
 
-/** The same form, asking before it saves a mileage far above the car's or, unless it may be an old one, below it. */
+/**
+ * The same form, asking before it saves a mileage far above the car's or, unless `mayBeOld`, below it.
+ * An unedited mileage is checked only if `isCarChanged`.
+ */
 export function useMileageCheck<Values extends { mileage: number | null }>(
   form: SavingForm<Values>,
   car: Vehicle | undefined,
-  { mayBeOld = false } = {},
+  { mayBeOld = false, isCarChanged = false } = {},
 ): SavingForm<Values> {
   const confirm = useConfirm();
   const { distance } = useFormat();
@@ -19,7 +22,7 @@ export function useMileageCheck<Values extends { mileage: number | null }>(
   async function isMeant(): Promise<boolean> {
     const { mileage } = form.getValues();
     const { isDirty } = form.getFieldState('mileage' as FieldPath<Values>);
-    if (!car || mileage === null || !isDirty) return true;
+    if (!car || mileage === null || !(isDirty || isCarChanged)) return true;
     const standing = `${car.name} is at ${distance(car.mileage)}.`;
     if (isImplausibleJump(car, mileage, today)) {
       return confirm({

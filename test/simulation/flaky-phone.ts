@@ -1,3 +1,4 @@
+import { cached } from '@fleet/core/collections';
 import { MADE_AT_HEADER } from '@fleet/core/edits/edit';
 import { VERSION_HEADER } from '@fleet/core/records/changes-page';
 import { openAccountData } from '../../app/src/data/account-data';
@@ -19,7 +20,14 @@ export function flakyPhone({ server, host, random, now, journal, sabotage = (dev
     return phone.isFlaky && random.chance(probability) ? journal.count(random.oneOf(faults)) : undefined;
   }
 
+  /** Decided once for each edit, which `madeAt` identifies. */
+  const alwaysFails = cached((madeAt) => madeAt !== undefined && random.chance(0.1));
+
   async function request(url, init) {
+    if (phone.isFlaky && alwaysFails(init.headers[MADE_AT_HEADER])) {
+      journal.count('persistent 5xx');
+      return new Response('', { status: 500 });
+    }
     const fault = faultOf(networkFaults, 0.25);
     if (fault === 'dropped request') throw new TypeError(fault);
     if (fault === '5xx before the write') return new Response('', { status: 503 });

@@ -53,6 +53,21 @@ export function newJournal(tally) {
       }
     },
 
+    /** The edits of one field by `phone` are applied in the order made, unless the host retried a refused one. */
+    checkOrder(phone) {
+      const applied = writes.toSorted((a, b) => a.version - b.version).filter(({ madeAt }) => !refusals.has(madeAt));
+      const lastMadeAt = new Map();
+      for (const { madeAt, body } of applied) {
+        const attempt = journal.attempts.find((each) => each.madeAt === madeAt);
+        if (attempt.phone !== phone) continue;
+        for (const field of Object.keys(JSON.parse(body ?? '{}'))) {
+          const key = `${attempt.edit.id} ${field}`;
+          assert.ok(madeAt > (lastMadeAt.get(key) ?? ''), `Edits of ${field} were applied out of order`);
+          lastMadeAt.set(key, madeAt);
+        }
+      }
+    },
+
     /** The server holds each field as last written, and lacks a record only if that or its owner was deleted. */
     checkEffects(onServer) {
       const expected = new Map();

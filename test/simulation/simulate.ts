@@ -115,6 +115,7 @@ export async function simulate(server, seed, { tally = {}, sabotage } = {}) {
 
     const records = await recordsOnServer(server, host);
     journal.checkEffects(records);
+    for (const phone of phones) journal.checkOrder(phone);
     for (const phone of phones) await checkCopy(phone, withChanges(emptyBooks, changesOf({ deleted: [], records })));
   } finally {
     for (const { data } of phones) data?.close();

@@ -57,6 +57,7 @@ export async function openAccountData(client: Client, accountId: string): Promis
   const currentView = (last?: View): View => viewOf(copy.books(), sortOut(outbox.store.getState().entries).ready, last);
   const view = createStore(() => currentView());
 
+  const failedNumbers = new Set<number>();
   const exchanges = new QueryObserver<Books>(queries, {
     queryKey: COPY_KEY,
     structuralSharing: false,
@@ -66,8 +67,10 @@ export async function openAccountData(client: Client, accountId: string): Promis
       if (!connection.getState().online) throw new NoAnswer('network');
       const timer = setTimeout(() => status.setState({ isDelayed: true }), USUAL_EXCHANGE_MS);
       try {
-        await exchange({ send, outbox, copy, onProgress: (fetched) => status.setState({ fetched }) });
+        const onProgress = (fetched: number): void => status.setState({ fetched });
+        const entryFailure = await exchange({ send, outbox, copy, failedNumbers, onProgress });
         void images.upload();
+        if (entryFailure) throw entryFailure;
         return copy.books();
       } finally {
         clearTimeout(timer);

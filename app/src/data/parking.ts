@@ -2,7 +2,7 @@ import type { Outbox, OutboxEntry } from './outbox';
 
 const fieldNames = ({ edit }: OutboxEntry): string[] => Object.keys(edit.fields ?? {});
 
-function dependsOn(later: OutboxEntry, earlier: OutboxEntry): boolean {
+export function dependsOn(later: OutboxEntry, earlier: OutboxEntry): boolean {
   const { action, id } = earlier.edit;
   if (later.overrules?.includes(earlier.number)) return false;
   if (action === 'create') return later.edit.id === id || Object.values(later.edit.fields ?? {}).includes(id);

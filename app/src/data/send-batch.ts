@@ -5,25 +5,36 @@ import { NoAnswer, type Request, type Send } from './http';
 import type { Outbox, OutboxEntry } from './outbox';
 import { dropSuperseded, sortOut } from './parking';
 
+/** The server answered one outbox entry with a 5xx, or with a reply that is not the API's. */
+export class EntryFailure extends NoAnswer {
+  constructor(readonly entryNumber: number) {
+    super('server');
+  }
+}
+
 export interface Batch {
   accepted: { entry: OutboxEntry; version: number }[];
   /** More entries may be ready. */
   isFull: boolean;
   /** The server failed on the entry after these. */
-  failure?: NoAnswer;
+  failure?: EntryFailure;
 }
 
 /** A connection that keeps breaking must still get through a long outbox. */
 const BATCH_SIZE = 20;
 
-/** Sends the first ready entries in order, and parks those that are refused. */
-export async function sendBatch(send: Send, outbox: Outbox): Promise<Batch> {
+/** Sends the first ready entries that match `shouldSend` in order, and parks those that are refused. */
+export async function sendBatch(
+  send: Send,
+  outbox: Outbox,
+  shouldSend: (entry: OutboxEntry) => boolean,
+): Promise<Batch> {
   const accepted: Batch['accepted'] = [];
   const isUnsent = ({ number }: OutboxEntry): boolean => accepted.every(({ entry }) => entry.number !== number);
   try {
     while (accepted.length < BATCH_SIZE) {
       await dropSuperseded(outbox);
-      const entry = sortOut(outbox.store.getState().entries).ready.find(isUnsent);
+      const entry = sortOut(outbox.store.getState().entries).ready.filter(shouldSend).find(isUnsent);
       if (!entry) break;
       const verdict = await sendEntry(send, entry);
       if ('refusal' in verdict) await outbox.amend(entry, verdict);
@@ -31,8 +42,7 @@ export async function sendBatch(send: Send, outbox: Outbox): Promise<Batch> {
     }
     return { accepted, isFull: accepted.length === BATCH_SIZE };
   } catch (failure) {
-    // An edit that the server keeps failing on must not also keep its news away.
-    if (failure instanceof NoAnswer && failure.reason === 'server') return { accepted, isFull: false, failure };
+    if (failure instanceof EntryFailure) return { accepted, isFull: false, failure };
     throw failure;
   }
 }
@@ -40,7 +50,7 @@ export async function sendBatch(send: Send, outbox: Outbox): Promise<Batch> {
 /** Rejects when the edit should simply be sent again later. */
 async function sendEntry(
   send: Send,
-  { edit, idempotencyKey, madeAt }: OutboxEntry,
+  { number, edit, idempotencyKey, madeAt }: OutboxEntry,
 ): Promise<{ version: number } | { refusal: string }> {
   try {
     const headers = { 'Idempotency-Key': idempotencyKey, [MADE_AT_HEADER]: madeAt };
@@ -49,6 +59,7 @@ async function sendEntry(
     if (!version) throw new NoAnswer('server');
     return { version };
   } catch (error) {
+    if (error instanceof NoAnswer && error.reason === 'server') throw new EntryFailure(number);
     if (!(error instanceof Refusal) || error.code === 'unauthorized' || error.code === 'too_many_tries') throw error;
     const wasAlreadyDeleted = edit.action === 'delete' && error.code === 'not_found';
     if (wasAlreadyDeleted) return { version: 0 };

@@ -85,11 +85,12 @@ test('after a cold start with no connection, tabs that were never opened are fil
   }
 });
 
-test('fixing a refused maintenance record keeps its mileage', async () => {
+/** Opens Fix it on a refused maintenance record with `mileage`, and selects a car that is at 300 mi. */
+async function reassignRefusedMaintenance(mileage) {
   const { host, car, phone } = await offlinePhone();
   await phone.tap(/^Add$/);
   await phone.tap('Maintenance');
-  await phone.type('Mileage', '450');
+  await phone.type('Mileage', mileage);
   await phone.save();
   await host.post('/vehicles', { name: 'Sienna', mileage: 300 });
   await host.delete(`/vehicles/${car.id}`);
@@ -98,9 +99,20 @@ test('fixing a refused maintenance record keeps its mileage', async () => {
   await phone.tap(/1 change needs you/);
   await phone.tap('Fix it');
   await phone.choose(/^Car/, 'Sienna');
+  return { host, phone };
+}
+
+test('fixing a refused maintenance record keeps its mileage', async () => {
+  const { host, phone } = await reassignRefusedMaintenance('450');
   await phone.save();
   await phone.sees('Everything is sent');
   expect(await host.list('/maintenance')).toMatchObject([{ mileage: 450 }]);
+});
+
+test('fixing a refused maintenance record asks about a mileage far above its new car’s', async () => {
+  const { phone } = await reassignRefusedMaintenance('45000');
+  await phone.tap('Save');
+  await phone.sees('Sienna is at 300 mi. That would be 44,700 mi more.');
 });
 
 test('refused edits are listed with their reasons, to fix or discard', async () => {
@@ -135,6 +147,20 @@ test('refused edits are listed with their reasons, to fix or discard', async () 
     expect.objectContaining({ vehicleId: free.id, grossAmount: '400.00' }),
   );
   expect(await host.list('/vehicles')).toHaveLength(2);
+});
+
+test('an edit that the server keeps failing on can be discarded', async () => {
+  const host = await server.newHost();
+  await host.post('/vehicles', { name: 'White Corolla' });
+  const phone = await openPhone(host);
+  await phone.page.route('**/api/expenses', (route) => route.fulfill({ status: 500 }));
+  await fillExpense(phone, '42.50');
+  await phone.save();
+  await phone.tap(/1 change is saved on this phone/);
+  await phone.sees('The server could not save this change');
+  await phone.tap('Discard');
+  await phone.tap('Discard change');
+  await phone.sees('Everything is sent');
 });
 
 test('a request that takes 10 seconds offers a retry', async () => {

@@ -18,7 +18,7 @@ export function UnsentChangesScreen(): ReactNode {
     () => [
       { title: 'Not accepted', items: parked.filter(({ refusal }) => refusal) },
       { title: 'Waiting for a change above', items: parked.filter(({ refusal }) => !refusal) },
-      { title: 'Waiting for a connection', items: ready },
+      { title: 'Waiting to send', items: ready },
     ],
     [ready, parked],
   );

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useAccount, useAccountData, useBooks } from '../../data/hooks';
 import type { OutboxEntry } from '../../data/outbox';
 import { discard } from '../../data/parking';
+import { EntryFailure } from '../../data/send-batch';
 import { Button } from '../../ui/buttons';
 import { dotted, useFormat } from '../../ui/format';
 import { Inline, Stack } from '../../ui/layout';
@@ -21,7 +23,13 @@ const DISCARD = {
 };
 
 export function UnsentRow({ entry }: { entry: OutboxEntry }): ReactNode {
-  const { title, subject, details } = describeEdit(entry.edit, useBooks(), useAccount().timezone, useFormat());
+  const { view, status } = useAccountData();
+  const copy = useStore(view, ({ madeFrom }) => madeFrom.copy);
+  const hasFailed = useStore(
+    status,
+    ({ failure }) => failure instanceof EntryFailure && failure.entryNumber === entry.number,
+  );
+  const { title, subject, details } = describeEdit(entry.edit, useBooks(), copy, useAccount().timezone, useFormat());
   return (
     <Stack style={styles.row}>
       <Stack gap={6}>
@@ -35,12 +43,12 @@ export function UnsentRow({ entry }: { entry: OutboxEntry }): ReactNode {
           </Inline>
         ))}
       </Stack>
-      {entry.refusal ? <Refused entry={entry} /> : null}
+      {entry.refusal || hasFailed ? <FailureActions entry={entry} /> : null}
     </Stack>
   );
 }
 
-function Refused({ entry }: { entry: OutboxEntry }): ReactNode {
+function FailureActions({ entry }: { entry: OutboxEntry }): ReactNode {
   const { outbox, sync } = useAccountData();
   const fix = useFix(entry.edit);
   const attempt = useAttempt();
@@ -49,9 +57,9 @@ function Refused({ entry }: { entry: OutboxEntry }): ReactNode {
 
   return (
     <>
-      <Notice tone="warning">{entry.refusal}</Notice>
+      <Notice tone="warning">{entry.refusal ?? 'The server could not save this change. The app keeps trying.'}</Notice>
       <Inline wrap>
-        {fix && <Button small label="Fix it" onPress={fix} />}
+        {entry.refusal && fix ? <Button small label="Fix it" onPress={fix} /> : null}
         <Button
           small
           kind="neutral"

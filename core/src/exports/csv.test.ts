@@ -17,6 +17,25 @@ test.each(['=1+1', '+1 602 555 0111', '-2+3', '@SUM(A1)', ' =1', '=A1\nsecond li
   (text) => expect(read(toCsv([[text]]))).toEqual([[`'${text}`]]),
 );
 
+test.each([
+  ['a number', ['007', '00123456789012345678', '123456789012', '1E5', '1e-5', '1.50', '.5', '1,234', ' 12', '１２']],
+  ['an amount', ['$12', '12,50 €', '(12)', '12-', '50%']],
+  ['a date', ['1/2', '3-4', '1.2.2027', '2027-1-9', 'MAR1', '1-Sept', 'May 2021', 'Tuesday, January 5, 2027']],
+  ['a time', ['10:30', '5 pm', '5 p', '2027-01-09 10:00', '2027-01-09T10:00:00']],
+  ['a boolean or an error', ['true', 'FALSE', '#N/A', '#DIV/0!']],
+])('text that a spreadsheet would convert to %s is escaped', (_, texts) => {
+  expect(read(toCsv([texts]))).toEqual([texts.map((text) => `'${text}`)]);
+});
+
+test.each([
+  ['an integer of up to 11 digits', ['0', '2027', '41234567', '12345678901']],
+  ['an ISO date or month', ['2027-01-09', '2027-01']],
+  ['text with digits', ['16b', 'A4', '7ABC123', 'Mazda 3', '007 (3-4)', '#12', '602-555-0111', '2026-10 to 2026-11']],
+  ['text without digits', ['May', 'June March', 'True North', '...', '$', '']],
+])('%s is not escaped', (_, texts) => {
+  expect(read(toCsv([texts]))).toEqual([texts]);
+});
+
 test('commas, quotes and line breaks stay inside their cell', () => {
   const anyText = fc.string({ unit: fc.constantFrom('é', ',', '"', '\n', '\r', ' ', ';') }).map((text) => `a${text}`);
   fc.assert(

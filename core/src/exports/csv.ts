@@ -1,17 +1,16 @@
 import Papa from 'papaparse';
 import { chunks } from '../collections';
 import { toDecimal } from '../money/cents';
+import { escapeText } from './escape-text';
 import type { Cell, Printout, Table } from './printout';
 
 /** Without it, Excel reads the file in a legacy code page and garbles accents. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** A spreadsheet runs text that starts so, even in quotes. */
-const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 /** Bounds the temporary strings that are alive at once. */
 const ROWS_PER_BATCH = 200;
 
 function written(cell: Cell): string | number | null {
-  if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
+  if (typeof cell === 'string') return escapeText(cell);
   return cell === null || typeof cell === 'number' ? cell : toDecimal(cell.amount);
 }
 

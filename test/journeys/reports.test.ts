@@ -92,7 +92,7 @@ test('the tax summary groups the year by Schedule C line, and a failed PDF can b
   await phone.sees(/^Loan payments not split .* \$300\.00/, 'button');
   await phone.tap('Export');
   const { bytes } = await exported(phone, 'Summary CSV');
-  expect(tableIn(bytes, 'By Schedule C line')).toContainEqual(
+  expect(tableIn(bytes, 'Schedule C deductions')).toContainEqual(
     expect.objectContaining({ Line: '21', Amount: '650.25' }),
   );
 

@@ -1,4 +1,5 @@
 import { money, type Printout, type Table } from '../exports/printout';
+import { type DateStyle, isoDates } from '../exports/written-dates';
 import { writtenMoney } from '../exports/written-money';
 import type { Period } from '../time/days';
 import { caveatsOf, counted, hasTuroTrips, TURO_GROSS } from './caveats';
@@ -8,13 +9,13 @@ import { bases } from './scope';
 
 const NAMED_CARS = 4;
 
-const dates = ({ from, to }: Period): string => `${from} to ${to}`;
-const nameOf = (period: Period): string => calendarName(period) ?? dates(period);
+const formatPeriod = ({ from, to }: Period, dates: DateStyle): string => `${dates.day(from)} to ${dates.day(to)}`;
+const getPeriodName = (period: Period, dates: DateStyle): string => calendarName(period) ?? formatPeriod(period, dates);
 
 /** Such as `summary-q1-2027-by-day-earned`. */
 export function exportName(kind: string, { period, basis, vehicleIds }: Report): string {
   const cars = vehicleIds.length > 0 ? ` ${counted(vehicleIds.length, 'car')}` : '';
-  return `${kind} ${nameOf(period)} ${bases[basis].name}${cars}`.toLowerCase().replaceAll(' ', '-');
+  return `${kind} ${getPeriodName(period, isoDates)} ${bases[basis].name}${cars}`.toLowerCase().replaceAll(' ', '-');
 }
 
 function carsCovered({ vehicleIds, cars }: Report): string {
@@ -23,7 +24,7 @@ function carsCovered({ vehicleIds, cars }: Report): string {
 }
 
 /** Tables under a heading that says what the report covers, and above its notes. */
-export function reportPrintout(title: string, report: Report, tables: Table[]): Printout {
+export function reportPrintout(title: string, report: Report, tables: Table[], dates: DateStyle = isoDates): Printout {
   const { period, basis, account } = report;
   const caveats = caveatsOf(report, writtenMoney(account.currency));
   const turoNotes = [
@@ -31,13 +32,13 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
     'Reimbursements are the tolls, tickets, fuel and charging that Turo’s trip export names, and toll repayments entered by hand. They are not netted against expenses. A trip with no such detail counts as rent.',
   ];
   return {
-    title: `${title}, ${nameOf(period)}`,
+    title: `${title}, ${getPeriodName(period, dates)}`,
     facts: [
-      ['Period', dates(period)],
+      ['Period', formatPeriod(period, dates)],
       ['Basis', `${bases[basis].name}. ${bases[basis].meaning}.`],
       ['Cars', carsCovered(report)],
       ['Currency', account.currency],
-      ['Prepared', `${report.preparedOn} for ${account.email}`],
+      ['Prepared', `${dates.day(report.preparedOn)} for ${account.email}`],
       ...caveats.map((caveat): [string, string] => ['Note', caveat]),
     ],
     tables,
@@ -45,8 +46,9 @@ export function reportPrintout(title: string, report: Report, tables: Table[]): 
   };
 }
 
-export function summaryTables(report: Report): Table[] {
-  return report.before.isEmpty ? comparedTables(report).map(withoutComparison) : comparedTables(report);
+export function summaryTables(report: Report, dates: DateStyle): Table[] {
+  const tables = comparedTables(report, dates);
+  return report.before.isEmpty ? tables.map(withoutComparison) : tables;
 }
 
 function withoutComparison({ title, columns, rows, total }: Table): Table {
@@ -59,7 +61,7 @@ function withoutComparison({ title, columns, rows, total }: Table): Table {
 }
 
 /** The last column of each is the period before. */
-function comparedTables(report: Report): Table[] {
+function comparedTables(report: Report, dates: DateStyle): Table[] {
   const { total, before, cars } = report;
   const periods = [calendarName(report.period) ?? 'This period', calendarName(before.period) ?? 'Period before'];
   const linesOf = (side: 'income' | 'expenses', title: string, column: string): Table => ({
@@ -77,7 +79,7 @@ function comparedTables(report: Report): Table[] {
         ['Expenses', money(total.expenses), money(before.expenses)],
       ],
       total: ['Net', money(total.net), money(before.net)],
-      note: `The period before is ${dates(before.period)}.`,
+      note: `The period before is ${formatPeriod(before.period, dates)}.`,
     },
     linesOf('income', 'Income by kind', 'Kind'),
     linesOf('expenses', 'Expenses by category', 'Category'),
@@ -90,6 +92,6 @@ function comparedTables(report: Report): Table[] {
   ];
 }
 
-export function summaryPrintout(report: Report): Printout {
-  return reportPrintout('Income and expenses', report, summaryTables(report));
+export function summaryPrintout(report: Report, dates: DateStyle = isoDates): Printout {
+  return reportPrintout('Income and expenses', report, summaryTables(report, dates), dates);
 }

@@ -1,17 +1,30 @@
 import { money, type Printout, type Table } from '../exports/printout';
+import { type DateStyle, isoDates } from '../exports/written-dates';
 import { carLabel } from './report';
 import { reportPrintout, summaryTables } from './summary-printout';
 import { profitName, type TaxSummary } from './tax-summary';
 import type { Driving } from './trip-distances';
 
-function scheduleCTable(summary: TaxSummary): Table {
-  return {
-    title: 'By Schedule C line',
-    columns: ['Line', 'Item', 'Holds', 'Amount'],
-    rows: summary.scheduleC.map(({ number, name, detail, amount }) => [number, name, detail, money(amount)]),
-    total: [null, profitName(summary), null, money(summary.profit)],
-    note: 'Actual expenses, with nothing taken off for personal use, and no depreciation.',
-  };
+/** Two tables, so that each sums to its footer while every line stays positive, as on the form. */
+function buildScheduleCTables(summary: TaxSummary): Table[] {
+  const columns = ['Line', 'Item', 'What it includes', 'Amount'];
+  const rows = summary.scheduleC.map(({ number, name, detail, amount }) => [number, name, detail, money(amount)]);
+  const [receiptsRow = [], ...deductionRows] = rows;
+  return [
+    {
+      title: 'Schedule C profit',
+      columns,
+      rows: [receiptsRow, [null, 'Less deductions', 'The lines in the next table', money(-summary.deducted)]],
+      total: [null, profitName(summary), null, money(summary.profit)],
+    },
+    {
+      title: 'Schedule C deductions',
+      columns,
+      rows: deductionRows,
+      total: [null, 'Total deductions', null, money(summary.deducted)],
+      note: 'Actual expenses, with nothing taken off for personal use, and no depreciation.',
+    },
+  ];
 }
 
 function profitTable(summary: TaxSummary): Table {
@@ -20,17 +33,21 @@ function profitTable(summary: TaxSummary): Table {
     columns: ['Figure', 'Amount'],
     rows: [
       ['Receipts', money(summary.receipts)],
-      ['Deductions', money(summary.deducted)],
+      ['Less deductions', money(-summary.deducted)],
     ],
     total: [profitName(summary), money(summary.profit)],
   };
 }
 
-function decisionsTable({ toDecide }: TaxSummary): Table {
+function decisionsTable({ toDecide }: TaxSummary, dates: DateStyle): Table {
   return {
     title: 'For an accountant to decide',
     columns: ['Item', 'Why', 'Amount'],
-    rows: toDecide.map(({ name, day, detail, amount }) => [day ? `${name} on ${day}` : name, detail, money(amount)]),
+    rows: toDecide.map(({ name, day, detail, amount }) => [
+      day ? `${name} on ${dates.day(day)}` : name,
+      detail,
+      money(amount),
+    ]),
   };
 }
 
@@ -46,16 +63,17 @@ function distanceTable({ distances, account }: TaxSummary): Table {
 }
 
 /** Holds the year's whole report too, so that one file is enough. */
-export function taxPrintout(summary: TaxSummary): Printout {
+export function taxPrintout(summary: TaxSummary, dates: DateStyle = isoDates): Printout {
   const tables = [
-    summary.scheduleC.length > 0 ? scheduleCTable(summary) : profitTable(summary),
-    decisionsTable(summary),
-    ...summaryTables(summary),
+    ...(summary.scheduleC.length > 0 ? buildScheduleCTables(summary) : [profitTable(summary)]),
+    decisionsTable(summary, dates),
+    ...summaryTables(summary, dates),
     distanceTable(summary),
   ];
   return reportPrintout(
     'Tax summary',
     summary,
     tables.filter(({ rows }) => rows.length > 0),
+    dates,
   );
 }

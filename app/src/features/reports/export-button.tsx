@@ -1,5 +1,6 @@
 import { printoutCsv } from '@fleet/core/exports/csv';
 import type { Printout } from '@fleet/core/exports/printout';
+import { type DateStyle, datesInWords, isoDates } from '@fleet/core/exports/written-dates';
 import { itemisedPrintout } from '@fleet/core/reports/itemised-printout';
 import type { Report } from '@fleet/core/reports/report';
 import { exportName } from '@fleet/core/reports/summary-printout';
@@ -20,7 +21,7 @@ interface Props<Shown extends Report> {
   report: Shown;
   /** Starts the name of the summary's file. */
   kind: string;
-  summaryOf(report: Shown): Printout;
+  summaryOf(report: Shown, dates: DateStyle): Printout;
   small?: boolean;
 }
 
@@ -39,13 +40,13 @@ export function ExportButton<Shown extends Report>({ report, kind, summaryOf, sm
               icon={FileText}
               title="PDF"
               subtitle="Pages to send or print"
-              makeFile={(send) => pdfFile(name, summaryOf(report), send)}
+              makeFile={(send) => pdfFile(name, summaryOf(report, datesInWords), send)}
             />
             <ExportRow
               icon={Table}
               title="Summary CSV"
               subtitle="The totals, for a spreadsheet"
-              makeFile={() => csvFile(name, printoutCsv(summaryOf(report)))}
+              makeFile={() => csvFile(name, printoutCsv(summaryOf(report, isoDates)))}
             />
             <ExportRow
               icon={ListIcon}

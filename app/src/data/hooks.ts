@@ -45,10 +45,10 @@ export function useAccount(): Account {
   return useStore(useAccountData().view, ({ books }) => books.accounts.values().next().value as Account);
 }
 
-/** Whether an edit to the record is held up. One that is on its way as usual is not. */
-export function useIsWaiting(id: string): boolean {
+/** Whether an edit to any record in `ids` is held up. One that is on its way as usual is not. */
+export function useIsWaiting(...ids: string[]): boolean {
   const { view, status } = useAccountData();
-  const isUnsent = useStore(view, ({ waitingIds }) => waitingIds.has(id));
+  const isUnsent = useStore(view, ({ waitingIds }) => ids.some((id) => waitingIds.has(id)));
   return useStore(status, ({ isDelayed }) => isUnsent && isDelayed);
 }
 

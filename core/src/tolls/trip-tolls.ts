@@ -3,7 +3,7 @@ import { joined, memoized, sortBy, sumOf } from '../collections';
 import type { Expense } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
-import { moneyOfCar, ofCar } from '../records/indexes';
+import { moneyOfCar, ofCar, ofTrip } from '../records/indexes';
 import { between } from '../time/between';
 import type { LocalTime } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -68,6 +68,12 @@ function balanceOf(trip: Trip, tolls: Toll[], adjustmentsOfCar: Adjustment[]): T
 export function tollsOfTrip(trip: Trip, { expenses, adjustments }: TollBooks): TripTolls {
   const tolls = tollsDuring(trip, tollsAmong(ofCar(expenses, trip.vehicleId)));
   return balanceOf(trip, tolls, ofCar(adjustments, trip.vehicleId));
+}
+
+/** The ids of `trip`, its tolls and its toll repayments. */
+export function getClaimRecordIds(trip: Trip, books: TollBooks): string[] {
+  const repayments = ofTrip(books.adjustments, trip.id).filter(({ repaysTolls }) => repaysTolls);
+  return [trip, ...tollsOfTrip(trip, books).tolls, ...repayments].map(({ id }) => id);
 }
 
 /** Where trips overlap, a toll is claimed once. */

@@ -13,9 +13,9 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
-import { WaitingMark } from '../offline/waiting-mark';
 import { useTripNames, wordsOfTrip } from '../trips/trip-names';
 import { CarlessTolls } from './carless-tolls';
+import { ClaimWaitingMark } from './claim-waiting-mark';
 import { useTollAge } from './toll-age';
 
 export function TollsToClaimScreen(): ReactNode {
@@ -76,7 +76,7 @@ function ClaimRow({ trip, tolls, paid, toClaim }: TripTolls): ReactNode {
     <>
       <Money amount={toClaim} />
       {toClaim < paid && <Text variant="caption">of {format.money(paid)}</Text>}
-      <WaitingMark id={trip.id} />
+      <ClaimWaitingMark trip={trip} />
     </>
   );
   return (

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useClient, useEditor, useNow } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Button, TextButton } from '../../ui/buttons';
-import { Figure } from '../../ui/figures';
+import { Figure, Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Card, Divider, Inline, Rows, SectionTitle, Stack } from '../../ui/layout';
-import { ValueRow } from '../../ui/row';
+import { Row, ValueRow } from '../../ui/row';
 import { useAttempt } from '../../ui/toast';
 import { SplitNotice } from '../finances/split-notice';
-import { WaitingMark } from '../offline/waiting-mark';
+import { WaitingMark, WaitingMarkLine } from '../offline/waiting-mark';
 import { PayoutDay } from '../payouts/payout-day';
 import { stateBadges } from './trip-names';
 import { useTripEarnings } from './use-trip-earnings';
@@ -89,12 +89,16 @@ export function TripBreakdown({ trip }: { trip: Trip }): ReactNode {
       </Rows>
       <Rows>
         {adjustments.map(({ id, note, date, amount, imported, repaysTolls }) => (
-          <ValueRow
+          <Row
             key={id}
-            label={dotted(note || adjustmentName({ repaysTolls }), format.day(date))}
-            value={format.money(amount)}
+            title={note || adjustmentName({ repaysTolls })}
+            subtitle={format.day(date)}
+            trailing={<Money amount={amount} />}
+            chevron={!imported}
             onPress={imported ? undefined : () => navigate('AdjustmentForm', { id })}
-          />
+          >
+            <WaitingMarkLine id={id} />
+          </Row>
         ))}
       </Rows>
       <SplitNotice spread={tripSpread(trip)} by="night" />

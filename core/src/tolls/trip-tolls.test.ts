@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { someBooks } from '../../../test/books';
 import { put, withChanges } from '../records/books';
 import { tollsOfTrip, tollsToClaim } from './trip-tolls';
+import { findTripsWithChangedTolls } from './zone-change';
 
 function store(host, kind, record) {
   host.books = withChanges(host.books, [put(kind, record)]);
@@ -69,4 +70,33 @@ test('every toll within a trip is claimed once, however trips overlap', () => {
       expect(tollsToClaim(host.books).total).toBe(within.length * 100);
     }),
   );
+});
+
+/** The change from Phoenix to Honolulu moves the trip's local times from 10:00 to 07:00. */
+function changeZoneWithToll(tollAt) {
+  const host = someBooks({ timezone: 'America/Phoenix' });
+  const trip = host.addTrip('2026-12-30 10:00', '2027-01-02 10:00');
+  addToll(host, tollAt, '5');
+  const previousTrips = host.books.trips;
+  host.update('accounts', host.account, { timezone: 'Pacific/Honolulu' });
+  return { host, trip, previousTrips };
+}
+
+test.each([
+  ['loses', '2027-01-02T09:30'],
+  ['gains', '2026-12-30T09:30'],
+])('a trip that %s a toll in a zone change is reported with its previous times', (_, tollAt) => {
+  const { host, trip, previousTrips } = changeZoneWithToll(tollAt);
+  expect(findTripsWithChangedTolls(previousTrips, host.books)).toEqual([trip]);
+});
+
+test('a trip that keeps its tolls in a zone change is not reported', () => {
+  const { host, previousTrips } = changeZoneWithToll('2027-01-01T12:00');
+  expect(findTripsWithChangedTolls(previousTrips, host.books)).toEqual([]);
+});
+
+test('a trip is no longer reported once its local return time is restored', () => {
+  const { host, trip, previousTrips } = changeZoneWithToll('2027-01-02T09:30');
+  host.update('trips', trip, { returnAt: '2027-01-02T20:00:00.000Z' });
+  expect(findTripsWithChangedTolls(previousTrips, host.books)).toEqual([]);
 });

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
 import { PushSettings } from '../notifications/push-settings';
+import { ZoneChangeWarning } from '../tolls/zone-change-warning';
 import { zoneOptions } from './zone-options';
 
 const units = optionsOf<DistanceUnit>({ km: 'Kilometres', mi: 'Miles' });
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactNode {
         <LeadRow name="leadDistance" label="Oil and other services" unit={distanceUnit} />
       </Rows>
       <SectionTitle title="Time and distance" />
+      <ZoneChangeWarning />
       <Rows>
         <PickerRow
           label="Time zone"
@@ -47,8 +49,9 @@ export function SettingsScreen(): ReactNode {
         />
       </Rows>
       <Text variant="caption">
-        Nights and months are counted in this time zone, so changing it can move income between months. The unit only
-        labels your odometer figures; it never converts them.
+        Nights and months are counted in this time zone. Changing it shifts the times of private trips, which can move
+        income between months and tolls into or out of a trip. The unit only labels your odometer figures; it never
+        converts them.
       </Text>
     </Screen>
   );

@@ -10,6 +10,7 @@ import type { FormParams } from '../../shell/routes';
 import { useUiState } from '../../shell/ui-state';
 import { changedValues, type SavingForm, startingValues, useSavingForm } from '../../ui/form/use-saving-form';
 import type { ReceiptDraft } from '../receipts/use-receipt-draft';
+import { useDeletionCheck } from '../recurring-expenses/use-deletion-check';
 import { useOnlyCar } from '../vehicles/car-options';
 
 export interface ExpenseValues extends FieldsOf<'expenses'> {
@@ -54,25 +55,33 @@ export function useExpenseForm(
     return occurrenceId(await startSeries(values, values.every), 1);
   }
 
+  const getChanges = (values: ExpenseValues): Partial<ExpenseValues> =>
+    changedValues(saved.current.values, values, ['startDate', 'endDate']);
+
+  function getSeriesUpdate(values: ExpenseValues): Partial<FieldsOf<'recurringExpenses'>> {
+    if (!values.every || values.appliesTo === 'one') return {};
+    const { appliesTo, every, ...changed } = getChanges(values);
+    const schedule = changed.startDate || every ? scheduleOf(values, values.every) : {};
+    return { ...changed, ...schedule, fromOccurrence: record?.occurrence };
+  }
+
   async function update(id: string, values: ExpenseValues): Promise<string> {
-    const { appliesTo, every, ...changed } = changedValues(saved.current.values, values, ['startDate', 'endDate']);
-    if (series && values.every && values.appliesTo === 'later') {
-      const schedule = changed.startDate || every ? scheduleOf(values, values.every) : {};
-      const fromOccurrence = record?.occurrence;
-      await editor.update('recurringExpenses', series.id, { ...changed, ...schedule, fromOccurrence });
+    if (series && values.appliesTo === 'later') {
+      await editor.update('recurringExpenses', series.id, getSeriesUpdate(values));
       return id;
     }
-    const { until, replacesImported, ...fields } = changed;
+    const { appliesTo, every, until, replacesImported, ...fields } = getChanges(values);
     if (Object.keys(fields).length > 0) await editor.update('expenses', id, fields);
     if (every && !series) await startSeries(values, every, id);
     return id;
   }
 
-  return useSavingForm(saved.current.values, async (values) => {
+  const form = useSavingForm(saved.current.values, async (values) => {
     const id = await (saved.current.id ? update(saved.current.id, values) : create(values));
     // If a receipt then fails, the next try must not add the expense again.
     saved.current = { id, values };
     setLastCategory(values.category);
     await receipts.save(id);
   });
+  return useDeletionCheck(form, series && { kind: 'recurringExpenses', record: series }, getSeriesUpdate);
 }

@@ -18,15 +18,17 @@ import { useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { AlreadyImported } from '../expenses/already-imported';
+import { useDeletionCheck } from '../recurring-expenses/use-deletion-check';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
 
 export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactNode {
   const record = useRecord('loans', params.id);
   const today = useToday();
-  const form = useRecordForm('loans', {
+  const uncheckedForm = useRecordForm('loans', {
     record,
     defaults: { months: 60, startDate: today, vehicleId: useOnlyCar(), ...params.defaults },
   });
+  const form = useDeletionCheck(uncheckedForm, record && { kind: 'loans', record });
   const { control } = form;
   const values = useFormValues(control);
   const coin = smallestCoin(useAccount().currency);
@@ -52,7 +54,8 @@ export function LoanForm({ route: { params } }: ScreenProps<'LoanForm'>): ReactN
       <PaymentsNotice payments={payments} />
       {record && (
         <Notice tone="warning">
-          A change here corrects past payments too. If you refinanced, mark this loan paid off and add the new one.
+          A change here corrects past payments too, except what you changed on them. If you refinanced, mark this loan
+          paid off and add the new one.
         </Notice>
       )}
     </FormScreen>

@@ -31,7 +31,8 @@ export function DeleteOccurrence({ expense, series }: { expense: Expense; series
       {isAsking && (
         <Sheet title="Delete this expense?" onClose={() => setAsking(false)}>
           <Text color="muted">
-            It repeats every {series.every}. Earlier ones stay either way. This cannot be undone.
+            It repeats every {series.every}. Earlier ones stay either way. Receipts go with their expenses, and this
+            cannot be undone.
           </Text>
           <Button
             kind="danger"

@@ -17,12 +17,13 @@ import { AlreadyImported } from '../expenses/already-imported';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
 import { intervalOptions } from './repeat-fields';
 import { EndNotice, StartNotice } from './repeat-notices';
+import { useDeletionCheck } from './use-deletion-check';
 
 /** Sets what is yet to come. The expense form changes what has been added already. */
 export function RecurringExpenseForm({ route: { params } }: ScreenProps<'RecurringExpenseForm'>): ReactNode {
   const record = useRecord('recurringExpenses', params.id);
   const today = useToday();
-  const form = useRecordForm('recurringExpenses', {
+  const uncheckedForm = useRecordForm('recurringExpenses', {
     record,
     defaults: {
       category: 'insurance',
@@ -32,6 +33,7 @@ export function RecurringExpenseForm({ route: { params } }: ScreenProps<'Recurri
       ...params.defaults,
     },
   });
+  const form = useDeletionCheck(uncheckedForm, record && { kind: 'recurringExpenses', record });
   const { control } = form;
   const values = useFormValues(control);
   return (

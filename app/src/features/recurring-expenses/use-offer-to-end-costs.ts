@@ -1,23 +1,32 @@
 import { groupBy } from '@fleet/core/collections';
 import { kinds } from '@fleet/core/records/kinds';
+import type { RecurringCost } from '@fleet/core/recurring-expenses/recurring-costs';
+import type { Day } from '@fleet/core/time/days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useEditor, useToday } from '../../data/hooks';
 import { listed, useFormat } from '../../ui/format';
 import { useConfirm } from '../../ui/sheet';
 import { useAttempt } from '../../ui/toast';
+import { useConfirmDeletions } from './use-deletion-check';
 import { useRecurringCosts } from './use-recurring-costs';
 
 /** For a car that was just archived. It asks only if the car has costs that are still running. */
 export function useOfferToEndCosts(car: Vehicle | undefined): () => Promise<void> {
   const editor = useEditor();
   const confirm = useConfirm();
+  const confirmDeletions = useConfirmDeletions();
   const attempt = useAttempt();
   const format = useFormat();
   const until = useToday();
   const { running, perMonth } = useRecurringCosts(car?.id);
 
+  /** Without `fromOccurrence`, an `until` before a recurring expense's `startDate` is refused. */
+  function getEndFields({ kind, record }: RecurringCost): { until: Day; fromOccurrence?: number } {
+    return kind === 'loans' ? { until } : { until, fromOccurrence: record.nextOccurrence };
+  }
+
   async function endAll(): Promise<void> {
-    for (const { kind, record } of running) await editor.update(kind, record.id, { until });
+    for (const cost of running) await editor.update(cost.kind, cost.record.id, getEndFields(cost));
   }
 
   return async () => {
@@ -33,6 +42,9 @@ export function useOfferToEndCosts(car: Vehicle | undefined): () => Promise<void
       no: 'Keep them running',
       harmless: true,
     });
-    if (agrees) await attempt(endAll(), 'Recurring costs ended');
+    if (!agrees) return;
+    // A rescheduled occurrence can be dated after `until`.
+    for (const cost of running) if (!(await confirmDeletions(cost, () => getEndFields(cost)))) return;
+    await attempt(endAll(), 'Recurring costs ended');
   };
 }

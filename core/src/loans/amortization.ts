@@ -66,11 +66,17 @@ export function paymentsUntilEnd(loan: LoanTerms & Pick<Loan, 'until'>, coin: Ce
 
 export const interestOf = (payments: Payment[]): Cents => sumOf(payments, ({ interest }) => interest);
 
+export type Payoff = Pick<Payment, 'date' | 'amount'>;
+
 export interface Standing {
   owed: Cents;
   repaid: Cents;
   made: Payment[];
   toCome: Payment[];
+  /** Null while `owed` is above zero. */
+  paidOffOn: Day | null;
+  /** The balance that is settled on `until`, if that precedes the last scheduled payment. */
+  payoff: Payoff | null;
 }
 
 /** Where a loan stands by its schedule. */
@@ -79,5 +85,8 @@ export function standingOn(today: Day, loan: Loan, coin: Cents): Standing {
   const made = payments.filter(({ date }) => date <= today);
   const hasEnded = loan.until !== null && loan.until <= today;
   const owed = hasEnded ? 0 : (made.at(-1)?.balance ?? loan.principal);
-  return { owed, repaid: loan.principal - owed, made, toCome: payments.slice(made.length) };
+  const finalBalance = payments.at(-1)?.balance ?? loan.principal;
+  const payoff = loan.until && finalBalance > 0 ? { date: loan.until, amount: finalBalance } : null;
+  const paidOffOn = owed === 0 ? (payoff?.date ?? made.at(-1)?.date ?? null) : null;
+  return { owed, repaid: loan.principal - owed, made, toCome: payments.slice(made.length), paidOffOn, payoff };
 }

@@ -1,3 +1,4 @@
+import { isSame } from '../collections';
 import { deletionOf } from '../edits/deletion';
 import type { Rule } from '../edits/edit';
 import { find, type Lookup } from '../edits/lookup';
@@ -7,7 +8,7 @@ import { blankOccurrence, dueBy, type Plan } from '../expenses/occurrences';
 import { AMOUNT_LIMIT, type Cents, smallestCoin } from '../money/cents';
 import { type Change, put } from '../records/books';
 import { fieldRefusal } from '../refusal';
-import { ALL_TIME } from '../time/days';
+import { ALL_TIME, laterOf } from '../time/days';
 import { dayIn } from '../time/zones';
 import { type Payment, paymentsOf, paymentsUntilEnd } from './amortization';
 import type { Loan } from './loan';
@@ -17,9 +18,13 @@ export const loanRule: Rule<'loans'> = {
   *save(loan, { previous, account, now }) {
     const coin = smallestCoin(account.currency);
     checkLimits(paymentsOf(loan, coin));
-    const { due, progress } = dueBy(dayIn(now, account.timezone), planOf(loan, coin), 1);
+    const oldPlan = previous && planOf(previous, coin);
+    // `now` of an offline edit can precede payments that the server has added since. Those remain due.
+    const editDate = dayIn(now, account.timezone);
+    const lastAddedDate = oldPlan?.(loan.nextOccurrence - 1)?.startDate ?? editDate;
+    const { due, progress } = dueBy(laterOf(editDate, lastAddedDate), planOf(loan, coin), 1);
     const added = due.slice(loan.nextOccurrence - 1).map((payment) => put('expenses', payment));
-    const corrections = previous ? yield* corrected(loan.id, planOf(previous, coin), due) : [];
+    const corrections = oldPlan ? yield* correctPayments(loan.id, oldPlan, due) : [];
     return yield* countedOnce(loan, [put('loans', { ...loan, ...progress }), ...corrections, ...added]);
   },
 };
@@ -42,22 +47,29 @@ function planOf(loan: Omit<Loan, 'nextDate'>, coin: Cents): Plan {
   };
 }
 
-/** Fields that change as one. A payment keeps what the host wrote in those that a correction leaves alone. */
-const fieldSets = [['vehicleId'], ['note'], ['amount', 'interest', 'category'], ['startDate', 'endDate']] as const;
-
-function* corrected(loanId: string, oldPlan: Plan, due: Expense[]): Lookup<Change[]> {
+function* correctPayments(loanId: string, oldPlan: Plan, due: Expense[]): Lookup<Change[]> {
   const changes: Change[] = [];
-  const dropped: string[] = [];
+  const deletedIds: string[] = [];
   for (const expense of yield* find('expenses', { loanId })) {
     const occurrence = expense.occurrence ?? 0;
-    const [before, after] = [oldPlan(occurrence), due[occurrence - 1]];
+    const after = due[occurrence - 1];
     if (!after) {
-      dropped.push(expense.id);
+      deletedIds.push(expense.id);
       continue;
     }
-    const fields = fieldSets.filter((set) => set.some((field) => before?.[field] !== after[field])).flat();
-    const correction = Object.fromEntries(fields.map((field) => [field, after[field]]));
-    if (fields.length > 0) changes.push(put('expenses', { ...expense, ...correction }));
+    const corrected = correctPayment(expense, oldPlan(occurrence) ?? expense, after);
+    if (!isSame(corrected, expense)) changes.push(put('expenses', corrected));
   }
-  return [...changes, ...(yield* deletionOf('expenses', dropped))];
+  return [...changes, ...(yield* deletionOf('expenses', deletedIds))];
+}
+
+/** The fields that a plan sets. Those in one set change together. */
+const fieldSets = [['vehicleId'], ['note'], ['amount'], ['interest'], ['startDate', 'endDate']] as const;
+
+/** `before` and `after` are the planned values. A field that differs from `before` is an override, and is kept. */
+function correctPayment(expense: Expense, before: Expense, after: Expense): Expense {
+  const fields = fieldSets.filter((set) => set.every((field) => expense[field] === before[field])).flat();
+  const corrected = { ...expense, ...Object.fromEntries(fields.map((field) => [field, after[field]])) };
+  const isInterestValid = (corrected.interest ?? 0) <= corrected.amount;
+  return isInterestValid ? corrected : { ...corrected, amount: expense.amount, interest: expense.interest };
 }

@@ -5,6 +5,7 @@ import { sumOf } from '../collections';
 import { buildReport } from '../reports/report';
 import { taxSummaryOf } from '../reports/tax-summary';
 import { monthlyPayment, paymentsOf, standingOn } from './amortization';
+import { getPaymentHistory } from './payment-history';
 
 function aLoan(fields) {
   const host = someBooks();
@@ -50,12 +51,76 @@ test('correcting the rate corrects past payments, but revives none and keeps the
   ]);
 });
 
+test.each([
+  ['note', { note: 'incl. late fee' }, { lender: 'Desert FCU' }, { note: 'incl. late fee' }],
+  ['amount', { amount: '1386.66' }, { rate: '5' }, { amount: 1386_66, interest: 83_33 }],
+  ['interest', { interest: '101.50' }, { rate: '5' }, { amount: 377_42, interest: 101_50 }],
+  ['category', { category: 'fees' }, { rate: '5' }, { category: 'fees', amount: 377_42, interest: null }],
+  [
+    'date range',
+    { endDate: '2026-11-03' },
+    { startDate: '2026-11-05' },
+    { startDate: '2026-11-01', endDate: '2026-11-03' },
+  ],
+])('a loan edit keeps a payment’s overridden %s', (_field, paymentFields, loanFields, expected) => {
+  const { host, loan } = aLoan();
+  const { id } = host.update('expenses', host.all('expenses')[0], paymentFields);
+  host.update('loans', loan, loanFields);
+  expect(host.books.expenses.get(id)).toMatchObject(expected);
+});
+
+test('a loan edit never raises the interest above an overridden amount', () => {
+  const { host, loan } = aLoan();
+  const { id } = host.update('expenses', host.all('expenses')[0], { amount: '110' });
+  host.update('loans', loan, { rate: '9' });
+  expect(host.books.expenses.get(id)).toMatchObject({ amount: 110_00, interest: 100_00 });
+});
+
+test('a loan edit made offline keeps a payment that the server added before it arrived', () => {
+  const { host, loan } = aLoan();
+  host.now = host.at('2026-12-28 12:00');
+  host.update('loans', loan, { lender: 'Desert FCU' });
+  expect(host.all('expenses').map(({ note }) => note)).toEqual(['Desert FCU', 'Desert FCU', 'Desert FCU']);
+});
+
 test('a loan paid off early owes nothing, and has no later payments until that is undone', () => {
   const { host, loan } = aLoan();
   expect(standingOn('2027-01-07', host.update('loans', loan, { until: '2026-12-15' }), 1).owed).toBe(0);
   expect(host.all('expenses')).toHaveLength(2);
   host.update('loans', loan, { until: null });
   expect(host.all('expenses')).toHaveLength(3);
+});
+
+test.each([
+  [{}, null, null],
+  [{ until: '2026-12-15' }, '2026-12-15', { date: '2026-12-15', amount: 19_425_25 }],
+  [{ until: '2026-10-15' }, '2026-10-15', { date: '2026-10-15', amount: 20_000_00 }],
+  [{ until: '2027-01-15' }, null, { date: '2027-01-15', amount: 19_135_72 }],
+  [{ until: '2026-12-15', months: 2 }, '2026-12-01', null],
+])('a loan with %o has the paid-off date %s and the payoff %o', (fields, paidOffOn, payoff) => {
+  expect(standingOn('2027-01-07', aLoan(fields).loan, 1)).toMatchObject({ paidOffOn, payoff });
+});
+
+test('the payment history of an unedited loan matches its schedule', () => {
+  const { host, loan } = aLoan();
+  const { made, toCome } = standingOn('2027-01-07', loan, 1);
+  const expected = { recorded: made.reverse(), pending: toCome, differsFromSchedule: false };
+  expect(getPaymentHistory(loan, host.books.expenses, 1)).toEqual(expected);
+});
+
+test('the payment history has the date and amounts of an edited expense', () => {
+  const { host, loan } = aLoan();
+  host.update('expenses', host.all('expenses')[0], { amount: '1386.66', startDate: '2027-01-03' });
+  const { recorded, differsFromSchedule } = getPaymentHistory(loan, host.books.expenses, 1);
+  expect(recorded[0]).toMatchObject({ date: '2027-01-03', amount: 1386_66, principal: 1286_66 });
+  expect(differsFromSchedule).toBe(true);
+});
+
+test('the payment history omits a deleted expense', () => {
+  const { host, loan } = aLoan();
+  host.delete('expenses', host.all('expenses')[1]);
+  const expected = { recorded: [{ occurrence: 3 }, { occurrence: 1 }], differsFromSchedule: true };
+  expect(getPaymentHistory(loan, host.books.expenses, 1)).toMatchObject(expected);
 });
 
 test.each([

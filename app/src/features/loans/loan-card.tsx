@@ -20,7 +20,7 @@ export function useStanding(loan: Loan): Standing {
 /** What is still owed. With `onOpen` it is one card among others; without, it leads its screen. */
 export function LoanCard({ loan, onOpen }: { loan: Loan; onOpen?(): void }): ReactNode {
   const format = useFormat();
-  const { owed, repaid, toCome } = useStanding(loan);
+  const { owed, repaid, toCome, paidOffOn } = useStanding(loan);
   if (onOpen && owed === 0) return null;
   return (
     <Card>
@@ -35,6 +35,7 @@ export function LoanCard({ loan, onOpen }: { loan: Loan; onOpen?(): void }): Rea
           toCome.length > 0 && `${format.count(toCome.length, 'payment')} left`,
         )}
       </Text>
+      {paidOffOn && <Text variant="strong">Paid off on {format.day(paidOffOn)}</Text>}
       <WaitingMarkLine id={loan.id} />
     </Card>
   );

@@ -113,6 +113,115 @@ test('a loan adds its payments with their interest, and the car shows what is ow
   await onServer(() => host.list('/loans')).toMatchObject([{ until: '2027-01-07' }]);
 });
 
+/** Creates a loan with three payments, the last on 31 December. */
+async function createLoan(fields) {
+  const { host, car } = await hostWithCar();
+  const terms = { principal: '20000', rate: '6', months: 60, startDate: '2026-10-31', ...fields };
+  await host.post('/loans', { vehicleId: car.id, ...terms });
+  return host;
+}
+
+async function attachReceipt(host, occurrence) {
+  const expense = (await host.list('/expenses')).find((each) => each.occurrence === occurrence);
+  await host.post('/receipts', { expenseId: expense.id });
+}
+
+async function openRecurringCost(host, name) {
+  const phone = await openPhone(host);
+  await phone.tab('More');
+  await phone.tap('Recurring costs');
+  await phone.tap(name);
+  return phone;
+}
+
+/** Creates a monthly expense with four occurrences, the last on 5 January with a receipt. */
+async function createPremium() {
+  const { host, car } = await hostWithCar();
+  const terms = { category: 'insurance', amount: '100', every: 'month', startDate: '2026-10-05' };
+  await host.post('/recurring-expenses', { vehicleId: car.id, ...terms });
+  await attachReceipt(host, 4);
+  return host;
+}
+
+test('a loan edit deletes payments only after confirmation', async () => {
+  const host = await createLoan();
+  await attachReceipt(host, 3);
+  const phone = await openRecurringCost(host, 'Loan Sienna');
+  await phone.tap('Edit');
+  await phone.tap('Paid off early');
+  await phone.pickDay('2026-12-15');
+  await phone.tap('Save');
+  await phone.sees('Delete 1 payment and 1 receipt?');
+  await phone.tap('Cancel');
+
+  await phone.type('Term', '1');
+  await phone.tap('Save');
+  await phone.sees('Delete 2 payments and 1 receipt?');
+  await phone.tap('Save and delete');
+  await expensesOf(host).toEqual(['2026-10-31 20100.00']);
+});
+
+test('an earlier end for a recurring expense asks before it deletes expenses', async () => {
+  const host = await createPremium();
+  const phone = await openRecurringCost(host, 'Insurance Sienna');
+  await phone.tap('Ends');
+  await phone.pickDay('2026-12-01');
+  await phone.tap('Save');
+  await phone.sees('Delete 2 expenses and 1 receipt?');
+  await phone.tap('Save and delete');
+  await expensesOf(host).toEqual(['2026-10-05 100.00', '2026-11-05 100.00']);
+});
+
+test('a longer interval from one occurrence on asks before it deletes expenses', async () => {
+  const host = await createPremium();
+  const phone = await openPhone(host);
+  await openCar(phone, 'Expenses');
+  await phone.tap('Insurance Nov 5');
+  await phone.tap('This and later ones', 'radio');
+  await phone.choose('Repeat', 'Every year');
+  await phone.tap('Save');
+  await phone.sees('Delete 2 expenses and 1 receipt?');
+  await phone.tap('Save and delete');
+  await expensesOf(host).toEqual(['2026-10-05 100.00', '2026-11-05 100.00']);
+});
+
+test('ending an archived car’s costs asks before it deletes an occurrence rescheduled past today', async () => {
+  const host = await createPremium();
+  const [series] = await host.list('/recurring-expenses');
+  await host.patch(`/recurring-expenses/${series.id}`, { startDate: '2027-01-20', fromOccurrence: 4 });
+  const phone = await openPhone(host);
+  await openCar(phone);
+  await phone.tap('Edit');
+  await phone.tap('Delete car');
+  await phone.tap('Archive');
+  await phone.tap('End them today');
+  await phone.sees('Delete 1 expense and 1 receipt?');
+  await phone.tap('Save and delete');
+  await expensesOf(host).toEqual(['2026-10-05 100.00', '2026-11-05 100.00', '2026-12-05 100.00']);
+});
+
+test('the loan screen shows offline edits and deletions of its payments', async () => {
+  const phone = await openRecurringCost(await createLoan(), 'Loan Sienna');
+  await phone.page.context().setOffline(true);
+  await phone.tap('Dec 31');
+  await phone.type('Amount', '1,386.66');
+  await phone.save();
+  await phone.sees(/Dec 31.*Waiting to send.*\$1,386\.66/, 'button');
+
+  await phone.tap('Nov 30');
+  await phone.tap('Delete expense');
+  await phone.tap(/^Delete$/);
+  await phone.sees('$197.13');
+  await phone.seesNo('Nov 30');
+});
+
+test('a loan paid off early shows the date and the balance that was settled', async () => {
+  const phone = await openRecurringCost(await createLoan({ until: '2026-12-15' }), 'Loan Sienna');
+  await phone.sees('Paid off on Dec 15, 2026');
+  await phone.sees(/^\$19,425\.25$/);
+  await phone.sees('$0.00 left');
+});
+
 test('a receipt taken offline survives a restart, and reaches a second phone scaled down', async () => {
   const { host } = await hostWithCar();
   const phone = await openPhone(host);

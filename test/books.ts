@@ -60,3 +60,9 @@ export function someBooks(settings = {}) {
   host.car = host.create('vehicles', { name: 'Corolla' });
   return host;
 }
+
+/** For comparing books by value. A `RecordMap`'s fields also depend on the order of its past changes. */
+export function toPlainMaps(books) {
+  const toMap = (records) => new Map(records.values().map((record) => [record.id, record]));
+  return Object.fromEntries(Object.entries(books).map(([kind, records]) => [kind, toMap(records)]));
+}

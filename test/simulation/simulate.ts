@@ -8,6 +8,7 @@ import { findEncoded } from '@fleet/server/records/store';
 import { discard } from '../../app/src/data/parking';
 import { StorageFailure } from '../../app/src/data/sync-status';
 import { seededRandom } from '../../dev/invented/random';
+import { toPlainMaps } from '../books';
 import { flakyPhone, untilIdle } from './flaky-phone';
 import { newJournal } from './journal';
 import { randomEdits, randomExport } from './random-edits';
@@ -133,8 +134,9 @@ function recordsOnServer({ services }, host) {
 /** Invariant 6, in memory and then as read back from the disk. */
 async function checkCopy(phone, onServer) {
   await phone.data.sync();
-  assert.deepEqual(phone.data.view.getState().books, onServer, 'A phone’s copy differs from the server’s');
+  const getCopy = () => toPlainMaps(phone.data.view.getState().books);
+  assert.deepEqual(getCopy(), toPlainMaps(onServer), 'A phone’s copy differs from the server’s');
   phone.hardware.setOnline(false);
   await phone.restart();
-  assert.deepEqual(phone.data.view.getState().books, onServer, 'A phone’s stored copy differs from the server’s');
+  assert.deepEqual(getCopy(), toPlainMaps(onServer), 'A phone’s stored copy differs from the server’s');
 }

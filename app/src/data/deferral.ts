@@ -1,5 +1,5 @@
 import { isSame } from '@fleet/core/collections';
-import { type Books, type Change, revise } from '@fleet/core/records/books';
+import { type Books, type Change, withChanges } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import type { OutboxEntry } from './outbox';
 import { dependsOn } from './parking';
@@ -24,27 +24,27 @@ export function findIndependentEntries(
   failedNumbers: ReadonlySet<number>,
   copy: Books,
 ): Set<OutboxEntry> {
-  const withDeferred = revise(copy);
-  const withoutDeferred = revise(copy);
+  let withDeferred = copy;
+  let withoutDeferred = copy;
   const independent = new Set<OutboxEntry>();
   const deferred: OutboxEntry[] = [];
   const deferredRecordIds = new Set<string>();
 
   for (const entry of entries) {
-    const changes = getChanges(withDeferred.books, entry);
+    const changes = getChanges(withDeferred, entry);
     const recordIds = [entry.edit.id, ...changes.map(({ id }) => id)];
     const isDeferred =
       failedNumbers.has(entry.number) ||
       recordIds.some((id) => deferredRecordIds.has(id)) ||
       deferred.some((earlier) => dependsOn(entry, earlier)) ||
-      !isSame(changes, getChanges(withoutDeferred.books, entry));
-    withDeferred.apply(changes);
+      !isSame(changes, getChanges(withoutDeferred, entry));
+    withDeferred = withChanges(withDeferred, changes);
     if (isDeferred) {
       deferred.push(entry);
       for (const id of recordIds) deferredRecordIds.add(id);
     } else {
       independent.add(entry);
-      withoutDeferred.apply(changes);
+      withoutDeferred = withChanges(withoutDeferred, changes);
     }
   }
   return independent;

@@ -42,7 +42,7 @@ export function useRecord<K extends Kind>(kind: K, id: string | null | undefined
 
 /** Screens are shown only once the copy holds the account. */
 export function useAccount(): Account {
-  return useStore(useAccountData().view, ({ books }) => books.accounts.values().next().value as Account);
+  return useStore(useAccountData().view, ({ books }) => books.accounts.values()[0] as Account);
 }
 
 /** Whether an edit to any record in `ids` is held up. One that is on its way as usual is not. */

@@ -1,6 +1,7 @@
-import { chunks, groupBy } from '@fleet/core/collections';
-import type { Books, Change } from '@fleet/core/records/books';
-import { type Kind, kindNames } from '@fleet/core/records/kinds';
+import { chunks, groupBy, joined } from '@fleet/core/collections';
+import { type Books, type Change, createBooks } from '@fleet/core/records/books';
+import type { AnyRecord } from '@fleet/core/records/car-index';
+import type { Kind } from '@fleet/core/records/kinds';
 import type { Storage } from '../device/device';
 
 /** One stored value, which holds some records of one kind. It is never altered once written. */
@@ -47,13 +48,13 @@ export async function openPageStore(storage: Storage): Promise<PageStore> {
       // A missing page's number must not be given to another while an index still names it.
       lastNumber = Math.max(lastNumber, ...names.map(({ number }) => number));
       const texts = await Promise.all(names.map(({ number }) => storage.getItem(String(number))));
-      const books = Object.fromEntries(kindNames.map((kind) => [kind, new Map<string, unknown>()]));
-      const pages = names.map((name, at) => {
-        const records: { id: string }[] = JSON.parse(texts[at] ?? '');
-        for (const record of records) books[name.kind]?.set(record.id, record);
-        return { ...name, ids: records.map(({ id }) => id) };
-      });
-      return { books: books as unknown as Books, pages };
+      const parsed = names.map((name, index) => ({ name, records: JSON.parse(texts[index] ?? '') as AnyRecord[] }));
+      return {
+        books: createBooks((kind) =>
+          joined(parsed.filter(({ name }) => name.kind === kind).map(({ records }) => records)),
+        ),
+        pages: parsed.map(({ name, records }) => ({ ...name, ids: records.map(({ id }) => id) })),
+      };
     },
     async revise(pages, changes, books) {
       let next = pages;

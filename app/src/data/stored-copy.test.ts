@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
+import { toPlainMaps } from '../../../test/books';
 import { startDataLayer } from '../../../test/data-layer';
 import { memoryDevice } from '../../../test/memory-device';
 import { testServer } from '../../../test/server';
 
 const server = testServer();
 const start = (host, device) => startDataLayer(server, host, device);
+const getRecords = ({ view }) => toPlainMaps(view.getState().books);
 
 test('no stored value nears 2 MB, and an edit rewrites few of them', async () => {
   const host = await server.newHost();
@@ -19,7 +21,7 @@ test('no stored value nears 2 MB, and an edit rewrites few of them', async () =>
   expect(Math.max(...[...phone.device.disk.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(1_700_000);
   phone.close();
   phone.device.setOnline(false);
-  expect((await start(host, phone.device)).view.getState()).toEqual(phone.view.getState());
+  expect(getRecords(await start(host, phone.device))).toEqual(getRecords(phone));
 });
 
 const keyWith = ({ disk }, text) => [...disk].find(([, value]) => value.includes(text))[0];
@@ -94,5 +96,5 @@ test('a first fetch goes on from where it broke off, even after a restart', asyn
   pagesLeft = Infinity;
   const restarted = await phone.restart();
   expect(answered.filter((url) => before.includes(url))).toEqual([]);
-  expect(restarted.view.getState()).toEqual((await start(host)).view.getState());
+  expect(getRecords(restarted)).toEqual(getRecords(await start(host)));
 });

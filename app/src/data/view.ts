@@ -2,7 +2,7 @@ import { memoized } from '@fleet/core/collections';
 import type { Edit } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
 import { answerFrom } from '@fleet/core/edits/lookup';
-import { type Books, type Change, revise } from '@fleet/core/records/books';
+import { type Books, type Change, withChanges } from '@fleet/core/records/books';
 import { Refusal } from '@fleet/core/refusal';
 import type { Instant } from '@fleet/core/time/zones';
 import type { OutboxEntry } from './outbox';
@@ -32,17 +32,17 @@ function leadsTo({ madeFrom }: View, copy: Books, entries: OutboxEntry[]): boole
 /** It builds on the last view where it can, so the kinds that a new edit leaves alone are not worked through again. */
 export function viewOf(copy: Books, entries: OutboxEntry[], last?: View): View {
   const base = last && leadsTo(last, copy, entries) ? last : undefined;
-  const revision = revise(base?.books ?? copy);
+  let books = base?.books ?? copy;
   const waitingIds = new Set(base?.waitingIds);
   for (const { edit, madeAt } of entries.slice(base?.madeFrom.entries.length)) {
     try {
-      const changes = tryEdit(revision.books, edit, madeAt);
-      revision.apply(changes);
+      const changes = tryEdit(books, edit, madeAt);
+      books = withChanges(books, changes);
       for (const { id } of changes) waitingIds.add(id);
     } catch (error) {
       // The copy has moved on since this edit was made. The server decides what becomes of it.
       if (!(error instanceof Refusal)) throw error;
     }
   }
-  return { books: waitingIds.size > 0 ? revision.books : copy, waitingIds, madeFrom: { copy, entries } };
+  return { books: waitingIds.size > 0 ? books : copy, waitingIds, madeFrom: { copy, entries } };
 }

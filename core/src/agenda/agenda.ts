@@ -32,7 +32,8 @@ export function agendaOf(
       at: handover.at,
       handover,
     })),
-    ...[...books.tasks.values()]
+    ...books.tasks
+      .values()
       .filter(({ done }) => !done)
       .map((task) => ({
         key: task.id,

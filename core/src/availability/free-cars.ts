@@ -25,7 +25,7 @@ export function holdsByCar(
   const trips = tripsEndingAfter(books.trips, pickupAt).filter(
     (trip) => trip.pickupAt < returnAt && !trip.cancelledAt && trip.id !== tripId,
   );
-  const blocks = [...books.blocks.values()].filter((block) => isInTheWay(block, stay));
+  const blocks = books.blocks.values().filter((block) => isInTheWay(block, stay));
   const holds = [
     ...sortBy(trips, (trip) => trip.pickupAt).map((record): Hold => ({ kind: 'trip', record })),
     ...blocks.map((record): Hold => ({ kind: 'block', record })),

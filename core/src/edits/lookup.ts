@@ -1,5 +1,7 @@
 import type { Books } from '../records/books';
+import type { AnyRecord } from '../records/car-index';
 import type { Kind, RecordOf } from '../records/kinds';
+import type { RecordMap } from '../records/record-map';
 
 export type Condition = string | boolean | null | { oneOf: string[] } | { after: string } | { before: string };
 export type Filter<K extends Kind> = { [Field in keyof RecordOf<K>]?: Condition };
@@ -31,14 +33,19 @@ export function answerFrom<Result>(books: Books, lookup: Lookup<Result>): Result
 }
 
 function matching(books: Books, { kind, filter }: Question): object[] {
-  const records: ReadonlyMap<string, object> = books[kind];
-  let found =
-    typeof filter.id === 'string' ? [records.get(filter.id)].filter((one) => one !== undefined) : [...records.values()];
+  let found = findCandidates(books[kind], filter);
   for (const [field, condition] of Object.entries(filter)) {
     const passes = testFor(condition);
     found = found.filter((record) => passes((record as Record<string, unknown>)[field]));
   }
   return found;
+}
+
+/** A superset of the records that match `filter`, read from an index where one applies. */
+function findCandidates(records: RecordMap<AnyRecord>, { id, vehicleId }: Question['filter']): object[] {
+  if (typeof id === 'string') return [records.get(id)].filter((record) => record !== undefined);
+  if (typeof vehicleId === 'string' || vehicleId === null) return records.byCar.get(vehicleId) ?? [];
+  return [...records.values()];
 }
 
 function testFor(condition: Condition): (value: unknown) => boolean {

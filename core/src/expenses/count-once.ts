@@ -1,6 +1,7 @@
 import { memoized, sortBy } from '../collections';
 import { find, type Lookup } from '../edits/lookup';
 import { type Books, type Change, put, remove } from '../records/books';
+import { flatMapByCar } from '../records/indexes';
 import { addDays, earlierOf, laterOf } from '../time/days';
 import type { Category, Expense } from './expense';
 import { type Charge, POSTING_DAYS, pairUp } from './same-charge';
@@ -11,8 +12,10 @@ export interface Cost extends Charge, Pick<Expense, 'vehicleId' | 'category'> {}
 const isOnlyImported = ({ statementKey, tollAt, recurringId, loanId, maintenanceId }: Expense): boolean =>
   statementKey !== null && !(tollAt || recurringId || loanId || maintenanceId);
 
+const filterImported = memoized((expensesOfCar: Expense[]) => expensesOfCar.filter(isOnlyImported));
+
 /** The expenses that came from a statement and belong to no other record. */
-export const importedAmong = memoized((expenses: Books['expenses']) => [...expenses.values()].filter(isOnlyImported));
+export const importedAmong = memoized((expenses: Books['expenses']) => flatMapByCar(expenses, filterImported));
 
 const broadly = (category: Category): Category => (category === 'repair' ? 'maintenance' : category);
 

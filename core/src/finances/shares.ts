@@ -4,7 +4,7 @@ import type { Expense } from '../expenses/expense';
 import { type Cents, smallestCoin } from '../money/cents';
 import { amountWithin, daysWithin, type Spread } from '../money/spread';
 import type { Books } from '../records/books';
-import { tripsTouching } from '../records/indexes';
+import { findTripsInPeriod } from '../records/indexes';
 import { dayNumber, type Period } from '../time/days';
 import type { Trip } from '../trips/trip';
 import { tripSpread } from '../trips/trip-days';
@@ -46,7 +46,7 @@ function sharesOf<const Kind, Record>(
 /** The records behind a period's income. */
 export function incomeShares(books: IncomeBooks, period: Period, currency: string): IncomeShare[] {
   return [
-    ...sharesOf('trips', tripsTouching(books.trips, period), tripSpread, period, currency),
+    ...sharesOf('trips', findTripsInPeriod(books.trips, period), tripSpread, period, currency),
     ...sharesOf('adjustments', books.adjustments.values(), adjustmentSpread, period, currency),
   ];
 }

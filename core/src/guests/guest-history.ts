@@ -15,7 +15,7 @@ export interface GuestHistory {
 }
 
 export function historyOfGuest(books: IncomeBooks, guestId: string, now: Instant): GuestHistory {
-  const trips = [...books.trips.values()].filter((trip) => trip.guestId === guestId);
+  const trips = books.trips.values().filter((trip) => trip.guestId === guestId);
   const earnings = (trip: Trip): Cents => tripEarnings(trip, ofTrip(books.adjustments, trip.id));
   const booked = sumOf(trips, (trip) => (tripState(trip, now) === 'booked' ? earnings(trip) : 0));
   return {

@@ -2,6 +2,7 @@ import { sortBy } from '../collections';
 import { find, type Lookup } from '../edits/lookup';
 import { type Books, emptyBooks, put, withChanges } from '../records/books';
 import { type CarMoney, moneyOfCar } from '../records/indexes';
+import type { RecordMap } from '../records/record-map';
 import type { Partner } from './partner';
 import type { PartnerPayment } from './payment';
 import type { PartnerShare } from './share';
@@ -23,8 +24,8 @@ export interface Dealings {
 }
 
 export function dealingsIn(books: Books, partner: Partner, currency: string): Dealings {
-  const theirs = <Item extends { partnerId: string }>(records: ReadonlyMap<string, Item>): Item[] =>
-    [...records.values()].filter(({ partnerId }) => partnerId === partner.id);
+  const theirs = <Item extends { id: string; partnerId: string }>(records: RecordMap<Item>): Item[] =>
+    records.values().filter(({ partnerId }) => partnerId === partner.id);
   const cars = theirs(books.partnerShares).flatMap((share) => {
     const car = books.vehicles.get(share.vehicleId);
     return car ? [{ share, name: car.name, ...moneyOfCar(books, car.id) }] : [];

@@ -31,7 +31,7 @@ export function settlementsOf(books: Pick<Books, 'payouts' | 'trips' | 'adjustme
   );
   const byDay = groupBy(all, ({ payout }) => payout.date);
   const carrying = ledgerPayoutFinder(all);
-  const imported = [...books.adjustments.values()].filter((adjustment) => adjustment.imported);
+  const imported = books.adjustments.values().filter((adjustment) => adjustment.imported);
   const adjustmentsOf = groupBy(imported, ({ tripId }) => tripId);
 
   for (const trip of books.trips.values()) {

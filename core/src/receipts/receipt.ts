@@ -3,6 +3,7 @@ import { groupBy, memoized, sortBy } from '../collections';
 import type { Expense } from '../expenses/expense';
 import { defineKind } from '../records/define-kind';
 import * as field from '../records/fields';
+import type { RecordMap } from '../records/record-map';
 
 /** Says that a receipt exists, and for what. Its image stays on the server, outside the phone's copy. */
 export const receipts = defineKind({
@@ -17,7 +18,7 @@ export const receipts = defineKind({
 });
 
 export type Receipt = z.output<typeof receipts.record>;
-type Receipts = ReadonlyMap<string, Receipt>;
+type Receipts = RecordMap<Receipt>;
 
 const byOwner = memoized((all: Receipts) =>
   groupBy(

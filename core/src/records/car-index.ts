@@ -1,66 +1,45 @@
 import { groupBy } from '../collections';
 
-export type Items<Item> = { values(): Iterable<Item> };
-export type CarRecord = { vehicleId: string | null };
-type CarIndex<Item = CarRecord> = Map<string | null, Item[]>;
-
-/** Each update copies a group, so more updates than this can cost more than rebuilding the index. */
-const UPDATE_LIMIT = 100;
-
-const indexes = new WeakMap<object, CarIndex>();
-const updateCounts = new WeakMap<CarIndex, number>();
-const groupsByFirstRecord = new WeakMap<CarRecord, CarRecord[]>();
+export type AnyRecord = { id: string; vehicleId?: string | null };
 
 /**
- * Groups `records` by `vehicleId`, in their order. A car keeps the same array until one of its records changes, so
- * an edit does not invalidate what is `memoized` for other cars.
+ * Records grouped by `vehicleId`, with those that have none under null. A car keeps the same array until one of its
+ * records changes, so an edit does not invalidate what is `memoized` for other cars.
  */
-export function getCarIndex<Item extends CarRecord>(records: Items<Item>): ReadonlyMap<string | null, Item[]> {
-  if (!indexes.has(records)) indexes.set(records, buildCarIndex(records));
-  return indexes.get(records) as CarIndex<Item>;
+export type CarIndex<Item> = ReadonlyMap<string | null, Item[]>;
+
+/** An insert has no `before`, and a delete no `after`. */
+interface Update<Item> {
+  before: Item | undefined;
+  after: Item | undefined;
 }
 
-function buildCarIndex(records: Items<CarRecord>): CarIndex {
-  const index = groupBy(records.values(), ({ vehicleId }) => vehicleId);
-  for (const [vehicleId, group] of index) index.set(vehicleId, reuseEqualGroup(group));
-  return index;
+const getVehicleId = ({ vehicleId }: AnyRecord): string | null => vehicleId ?? null;
+
+export function buildCarIndex<Item extends AnyRecord>(records: Iterable<Item>): CarIndex<Item> {
+  return groupBy(records, getVehicleId);
 }
 
-/** Returns an earlier array with the same records as `group`, if there is one. */
-function reuseEqualGroup(group: CarRecord[]): CarRecord[] {
-  const firstRecord = group[0] as CarRecord;
-  const earlier = groupsByFirstRecord.get(firstRecord);
-  if (earlier?.length === group.length && earlier.every((record, position) => record === group[position]))
-    return earlier;
-  groupsByFirstRecord.set(firstRecord, group);
-  return group;
-}
-
-/** Gives `copy` the index of `original`, if that has one. Each change to `copy` must then call `updateCarIndex`. */
-export function copyCarIndex(original: object, copy: object): void {
-  const index = indexes.get(original);
-  if (index) indexes.set(copy, new Map(index));
-}
-
-/** Replaces `before` with `after` in the index of `records`. An insert has no `before`, and a delete no `after`. */
-export function updateCarIndex(records: object, before: CarRecord | undefined, after: CarRecord | null): void {
-  const index = indexes.get(records);
-  const changed = before ?? after;
-  if (!index || !changed) return;
-
-  const updateCount = (updateCounts.get(index) ?? 0) + 1;
-  updateCounts.set(index, updateCount);
-  // A moved record's position in its new group is unknown, so `getCarIndex` has to rebuild the index.
-  const hasMoved = after !== null && after.vehicleId !== changed.vehicleId;
-  if (hasMoved || updateCount > UPDATE_LIMIT) {
-    indexes.delete(records);
-    return;
+/**
+ * Returns a copy of `index` with `updates` applied, at most one for each id. A record that stays with its car keeps
+ * its position, and an inserted or moved one is appended.
+ */
+export function updateCarIndex<Item extends AnyRecord>(index: CarIndex<Item>, updates: Update<Item>[]): CarIndex<Item> {
+  const replacements = new Map<Item, Item[]>();
+  const appended: Item[] = [];
+  for (const { before, after } of updates) {
+    const hasSameCar = before && after && getVehicleId(before) === getVehicleId(after);
+    if (before) replacements.set(before, hasSameCar ? [after] : []);
+    if (after && !hasSameCar) appended.push(after);
   }
 
-  const group = [...(index.get(changed.vehicleId) ?? [])];
-  const position = before ? group.indexOf(before) : group.length;
-  if (after) group[position] = after;
-  else group.splice(position, 1);
-  if (group.length > 0) index.set(changed.vehicleId, reuseEqualGroup(group));
-  else index.delete(changed.vehicleId);
+  const updated = new Map(index);
+  for (const vehicleId of buildCarIndex(replacements.keys()).keys()) {
+    const group = index.get(vehicleId)?.flatMap((record) => replacements.get(record) ?? record);
+    if (group?.length) updated.set(vehicleId, group);
+    else updated.delete(vehicleId);
+  }
+  for (const [vehicleId, records] of buildCarIndex(appended))
+    updated.set(vehicleId, updated.get(vehicleId)?.concat(records) ?? records);
+  return updated;
 }

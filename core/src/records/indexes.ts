@@ -1,18 +1,27 @@
 import type { Adjustment } from '../adjustments/adjustment';
-import { groupBy, memoized } from '../collections';
+import { groupBy, joined, memoized } from '../collections';
 import type { Expense } from '../expenses/expense';
 import { ALL_TIME, addDays, dayNumber, type Period } from '../time/days';
 import type { Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
 import type { Books } from './books';
-import { type CarRecord, getCarIndex, type Items } from './car-index';
+import type { AnyRecord } from './car-index';
+import type { RecordMap } from './record-map';
 
-// Each index is built once for each version of a kind's records, however many ask, and keeps their order.
+// Each index is built once for each version of its records, however many callers read it.
 
 const none: never[] = [];
 
-export function ofCar<Item extends CarRecord>(records: Items<Item>, vehicleId: string | null): Item[] {
-  return getCarIndex(records).get(vehicleId) ?? none;
+export function ofCar<Item extends Required<AnyRecord>>(records: RecordMap<Item>, vehicleId: string | null): Item[] {
+  return records.byCar.get(vehicleId) ?? none;
+}
+
+/** Concatenates the results of `select` for each car's records. If it is `memoized`, an edit recomputes one car. */
+export function flatMapByCar<Item extends Required<AnyRecord>, Result>(
+  records: RecordMap<Item>,
+  select: (recordsOfCar: Item[]) => Result[],
+): Result[] {
+  return joined(Array.from(records.byCar.values(), (recordsOfCar) => select(recordsOfCar)));
 }
 
 export interface CarMoney {
@@ -39,33 +48,35 @@ export function ofTrip(adjustments: Books['adjustments'], tripId: string): Adjus
 export function indexByDays<Item>(
   firstDayOf: (item: Item) => number,
   lastDayOf: (item: Item) => number,
-): (items: Items<Item>, period: Period) => Item[] {
-  const indexOf = memoized((items: Items<Item>) => {
-    const all = [...items.values()];
-    return { all, firstDays: all.map(firstDayOf), lastDays: all.map(lastDayOf) };
-  });
+): (items: Item[], period: Period) => Item[] {
+  const indexOf = memoized((items: Item[]) => ({ firstDays: items.map(firstDayOf), lastDays: items.map(lastDayOf) }));
   return (items, period) => {
-    const { all, firstDays, lastDays } = indexOf(items);
+    const { firstDays, lastDays } = indexOf(items);
     const [from, to] = [dayNumber(period.from), dayNumber(period.to)];
     const matches: Item[] = [];
     // Hermes has no JIT, so a `filter` callback would cost a function call for every record.
-    for (let index = 0; index < all.length; index++) {
-      if ((lastDays[index] as number) >= from && (firstDays[index] as number) <= to) matches.push(all[index] as Item);
+    for (let index = 0; index < items.length; index++) {
+      if ((lastDays[index] as number) >= from && (firstDays[index] as number) <= to) matches.push(items[index] as Item);
     }
     return matches;
   };
 }
 
-/** The trips with a day in a period, counting from the pickup, or an earlier cancellation, to the return. */
+/** One car's trips with a day in a period, counting from the pickup, or an earlier cancellation, to the return. */
 export const tripsTouching = indexByDays<Trip>(
   ({ pickupLocal, cancelledOn }) => Math.min(dayNumber(pickupLocal), cancelledOn ? dayNumber(cancelledOn) : Infinity),
   // When the clocks go back, a return can read earlier than its pickup.
   ({ pickupLocal, returnLocal }) => Math.max(dayNumber(pickupLocal), dayNumber(returnLocal)),
 );
 
+/** `tripsTouching` for the whole fleet. */
+export function findTripsInPeriod(trips: Books['trips'], period: Period): Trip[] {
+  return flatMapByCar(trips, (tripsOfCar) => tripsTouching(tripsOfCar, period));
+}
+
 /** The trips that are due back after a moment, the cancelled ones too. */
 export function tripsEndingAfter(trips: Books['trips'], moment: Instant): Trip[] {
   // No zone is a whole day behind UTC.
   const from = addDays(moment, -1);
-  return tripsTouching(trips, { from, to: addDays(ALL_TIME.to, 1) }).filter(({ returnAt }) => returnAt > moment);
+  return findTripsInPeriod(trips, { from, to: addDays(ALL_TIME.to, 1) }).filter(({ returnAt }) => returnAt > moment);
 }

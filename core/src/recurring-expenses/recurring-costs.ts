@@ -11,8 +11,8 @@ export type RecurringCost = { kind: 'recurringExpenses'; record: RecurringExpens
 
 export function recurringCosts(books: Pick<Books, 'recurringExpenses' | 'loans'>, vehicleId?: string): RecurringCost[] {
   return [
-    ...[...books.recurringExpenses.values()].map((record) => ({ kind: 'recurringExpenses' as const, record })),
-    ...[...books.loans.values()].map((record) => ({ kind: 'loans' as const, record })),
+    ...books.recurringExpenses.values().map((record) => ({ kind: 'recurringExpenses' as const, record })),
+    ...books.loans.values().map((record) => ({ kind: 'loans' as const, record })),
   ].filter(({ record }) => !vehicleId || record.vehicleId === vehicleId);
 }
 

@@ -37,7 +37,8 @@ export const isInUse = (car: Vehicle, today: Day): boolean =>
 
 /** For each routine of each car in use, the open reminder and the one last finished. The most pressing come first. */
 export function remindersOf(books: ReminderBooks, account: Account, today: Day): Reminder[] {
-  const reminders = [...books.vehicles.values()]
+  const reminders = books.vehicles
+    .values()
     .filter((car) => isInUse(car, today))
     .flatMap((car) => ofOneCar(car, servicesOf(books, car.id), ofCar(books.ownReminders, car.id), account, today));
   return sortBy(reminders, ({ state }) => reminderStates.indexOf(state));

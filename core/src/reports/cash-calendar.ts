@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
-import { type MoneyRecords, sumTotals, type Totals, totalsByCarAndMonth } from '../finances/totals';
+import { sumTotals, type Totals, totalsByCarAndMonth } from '../finances/totals';
+import type { Books } from '../records/books';
 import { type Month, monthsOf } from '../time/days';
 import { yearPeriod } from './periods';
 
@@ -9,12 +10,8 @@ export interface MonthTotals extends Totals {
 }
 
 /** All twelve months of a year, the empty ones too. */
-export function cashCalendar(
-  records: MoneyRecords,
-  year: number,
-  currency: string,
-): { months: MonthTotals[]; total: Totals } {
-  const byMonth = groupBy(totalsByCarAndMonth(records, yearPeriod(year), currency), ({ month }) => month);
+export function cashCalendar(books: Books, year: number, currency: string): { months: MonthTotals[]; total: Totals } {
+  const byMonth = groupBy(totalsByCarAndMonth(books, yearPeriod(year), currency), ({ month }) => month);
   const months = monthsOf(`${year}-01`, `${year}-12`).map((month) => ({
     month,
     isEmpty: !byMonth.has(month),

@@ -80,11 +80,13 @@ function paidToPartners(
   { period, vehicleIds }: Report,
 ): TaxItem[] {
   const isWholeFleet = vehicleIds.length === 0;
-  const shares = [...partnerShares.values()].filter(({ vehicleId }) => vehicleIds.includes(vehicleId));
-  const made = [...partnerPayments.values()].filter(
-    ({ date, partnerId }) =>
-      includes(period, date) && (isWholeFleet || shares.some((each) => each.partnerId === partnerId)),
-  );
+  const shares = partnerShares.values().filter(({ vehicleId }) => vehicleIds.includes(vehicleId));
+  const made = partnerPayments
+    .values()
+    .filter(
+      ({ date, partnerId }) =>
+        includes(period, date) && (isWholeFleet || shares.some((each) => each.partnerId === partnerId)),
+    );
   const items = [...groupBy(made, ({ partnerId }) => partnerId)].map(([partnerId, payments]) => ({
     source: { partnerId },
     name: `Paid to ${partners.get(partnerId)?.name}`,

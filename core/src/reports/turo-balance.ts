@@ -10,7 +10,8 @@ import type { ReportScope } from './scope';
 
 /** Each pays out all that Turo credited before that day. */
 const payoutDays = memoized((payouts: Books['payouts']) =>
-  [...payouts.values()]
+  payouts
+    .values()
     .filter(paysOutLedger)
     .map(({ date }) => date)
     .sort(),

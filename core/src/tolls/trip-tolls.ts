@@ -99,6 +99,6 @@ export function claimsOfCar(books: Books, vehicleId: string): TripTolls[] {
 
 /** The trips whose tolls are not fully paid back, oldest first. */
 export function tollsToClaim(books: Books): { claims: TripTolls[]; total: Cents } {
-  const open = joined([...books.vehicles.keys()].map((id) => claimsOfCar(books, id)));
+  const open = joined(books.vehicles.keys().map((id) => claimsOfCar(books, id)));
   return { claims: sortBy(open, ({ trip }) => trip.pickupLocal), total: sumOf(open, ({ toClaim }) => toClaim) };
 }

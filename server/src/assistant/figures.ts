@@ -5,6 +5,8 @@ import { writtenMoney } from '@fleet/core/exports/written-money';
 import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
 import type { Link } from '@fleet/core/messages/message';
 import { longUnpaidTrips, stillOwed } from '@fleet/core/payouts/unpaid';
+import { emptyBooks } from '@fleet/core/records/books';
+import { RecordMap } from '@fleet/core/records/record-map';
 import { needsAction } from '@fleet/core/reminders/reminders';
 import { addDays, type Day, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
 import type { Instant } from '@fleet/core/time/zones';
@@ -62,7 +64,7 @@ const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
     endDate: { after: addDays(period.from, -1) },
     ...(categories.length > 0 && { category: { oneOf: categories } }),
   });
-  const rows = totalsByCarAndMonth({ trips: [], adjustments: [], expenses }, period, currency);
+  const rows = totalsByCarAndMonth({ ...emptyBooks, expenses: RecordMap.from(expenses) }, period, currency);
   const spent = writtenMoney(currency)(sumTotals(rows.filter(isOf(cars))).expenses);
   const kind = listed(categories.map((category) => categoryNames[category])) || 'All';
   return {

@@ -1,6 +1,7 @@
 import { emptyBooks, withChanges } from '@fleet/core/records/books';
 import { changesOf } from '@fleet/core/records/changes-page';
 import { expect, test } from 'vitest';
+import { toPlainMaps } from '../../../test/books';
 import { testServer } from '../../../test/server';
 
 const server = testServer();
@@ -24,7 +25,7 @@ test('paging misses nothing, even when records change and go between pages', asy
     books = withChanges(books, changesOf(page));
   }
   expect(books.vehicles.size).toBe(3);
-  expect(books).toEqual(withChanges(emptyBooks, changesOf(await host.get('/changes'))));
+  expect(toPlainMaps(books)).toEqual(toPlainMaps(withChanges(emptyBooks, changesOf(await host.get('/changes')))));
 });
 
 test('a cursor from another history is answered with 410', async () => {

@@ -1,6 +1,7 @@
 import { sumOf } from '@fleet/core/collections';
 import { type ArchiveEntry, archiveEntries } from '@fleet/core/receipts/archive';
 import { formatOf } from '@fleet/core/receipts/image';
+import { RecordMap } from '@fleet/core/records/record-map';
 import { Refusal } from '@fleet/core/refusal';
 import { Zip, ZipPassThrough } from 'fflate';
 import type { Scope } from '../db/scope';
@@ -12,7 +13,7 @@ const ARCHIVE_LIMIT = 100 * 1024 * 1024;
 export async function findEntries(scope: Scope, expenseIds: string[]): Promise<ArchiveEntry[]> {
   const expenses = await findRecords(scope, 'expenses', { id: { oneOf: expenseIds } });
   const receipts = await findRecords(scope, 'receipts');
-  const entries = archiveEntries(expenses, new Map(receipts.map((receipt) => [receipt.id, receipt])));
+  const entries = archiveEntries(expenses, RecordMap.from(receipts));
   if (sumOf(entries, ({ receipt }) => receipt.size ?? 0) > ARCHIVE_LIMIT) {
     throw new Refusal('too_large', 'These receipts come to more than 100 MB. Choose a shorter period or fewer cars.');
   }

@@ -1,4 +1,5 @@
 import { notificationId } from '@fleet/core/notifications/notification';
+import { RecordMap } from '@fleet/core/records/record-map';
 import { reminderNews, reminderNewsKey } from '@fleet/core/reminders/reminder-news';
 import { needsAction, type Reminder, type ReminderState, remindersOf } from '@fleet/core/reminders/reminders';
 import { dayIn, type Instant } from '@fleet/core/time/zones';
@@ -9,15 +10,12 @@ import { accountOf, findRecords } from '../records/store';
 import { writeAccount } from '../records/write';
 import type { Services } from '../services';
 
-const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
-  new Map(items.map((item) => [item.id, item]));
-
 export async function findReminders(scope: Scope, now: Instant): Promise<Reminder[]> {
   const account = await accountOf(scope);
   const books = {
-    vehicles: byId(await findRecords(scope, 'vehicles')),
-    ownReminders: byId(await findRecords(scope, 'ownReminders')),
-    maintenance: byId(await findRecords(scope, 'maintenance')),
+    vehicles: RecordMap.from(await findRecords(scope, 'vehicles')),
+    ownReminders: RecordMap.from(await findRecords(scope, 'ownReminders')),
+    maintenance: RecordMap.from(await findRecords(scope, 'maintenance')),
   };
   return remindersOf(books, account, dayIn(now, account.timezone));
 }
@@ -30,15 +28,14 @@ export async function whenNotified(
   const idOf = (reminder: Reminder, state: ReminderState): string =>
     notificationId(accountId, reminderNewsKey(reminder, state));
   const ids = reminders.flatMap((reminder) => [idOf(reminder, 'due'), idOf(reminder, 'overdue')]);
-  const sent = byId(
-    await tx
-      .selectFrom('notifications')
-      .select(['id', 'createdAt'])
-      .where('accountId', '=', accountId)
-      .where(sql<boolean>`id = any(${ids})`)
-      .execute(),
-  );
-  return (reminder, state) => sent.get(idOf(reminder, state))?.createdAt;
+  const notifications = await tx
+    .selectFrom('notifications')
+    .select(['id', 'createdAt'])
+    .where('accountId', '=', accountId)
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
+  const createdAtById = new Map(notifications.map(({ id, createdAt }) => [id, createdAt]));
+  return (reminder, state) => createdAtById.get(idOf(reminder, state));
 }
 
 async function unannounced(scope: Scope, now: Instant): Promise<Reminder[]> {

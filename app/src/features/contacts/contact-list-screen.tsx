@@ -1,5 +1,6 @@
 import { sortBy } from '@fleet/core/collections';
 import type { Contact } from '@fleet/core/contacts/contact';
+import type { RecordMap } from '@fleet/core/records/record-map';
 import { type ReactNode, useMemo } from 'react';
 import { AddButton, Button } from '../../ui/buttons';
 import { dotted } from '../../ui/format';
@@ -11,13 +12,13 @@ import { Screen } from '../../ui/screen';
 import { useSearch } from '../../ui/search';
 import { WaitingMark } from '../offline/waiting-mark';
 
-interface Props<Person> {
+interface Props<Person extends Contact> {
   title: string;
   noun: string;
   icon: Glyph;
   /** Says what the list is for, while it is empty. */
   purpose: string;
-  people: ReadonlyMap<string, Person>;
+  people: RecordMap<Person>;
   roleOf?(person: Person): string;
   onOpen(id: string): void;
   onAdd(): void;

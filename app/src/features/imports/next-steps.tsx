@@ -11,7 +11,9 @@ import { useMailbox } from '../mail/use-mailbox';
 export function NextSteps({ onPickFile }: { onPickFile(): void }): ReactNode {
   const { navigate } = useNavigation();
   const hasMail = useMailbox() !== undefined;
-  const hasLedger = [...useRecords('payouts').values()].some(({ inLedger }) => inLedger);
+  const hasLedger = useRecords('payouts')
+    .values()
+    .some(({ inLedger }) => inLedger);
   if (hasMail && hasLedger) return null;
   return (
     <>

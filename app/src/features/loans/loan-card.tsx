@@ -44,7 +44,8 @@ export function LoanCard({ loan, onOpen }: { loan: Loan; onOpen?(): void }): Rea
 /** A card for each loan that a car still owes on. */
 export function CarLoans({ vehicleId }: { vehicleId: string }): ReactNode {
   const { navigate } = useNavigation();
-  return [...useRecords('loans').values()]
+  return useRecords('loans')
+    .values()
     .filter((loan) => loan.vehicleId === vehicleId)
     .map((loan) => <LoanCard key={loan.id} loan={loan} onOpen={() => navigate('Loan', { id: loan.id })} />);
 }

@@ -55,9 +55,7 @@ function Choices({ item }: { item: ReviewItem }): ReactNode {
   const trip = useMemo(
     () =>
       trips.get(tripId ?? '') ??
-      [...trips.values()].find(
-        (each) => each.externalRef === read.externalRef && each.platformName === read.platformName,
-      ),
+      trips.values().find((each) => each.externalRef === read.externalRef && each.platformName === read.platformName),
     [trips, tripId, read],
   );
   const setDismissed = (value: boolean): Promise<void> => editor.update('reviewItems', id, { dismissed: value });

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useEditor, useRecords } from '../../data/hooks';
 
 /** There is none until the first message. */
-export const useThread = (): Thread | undefined => useRecords('threads').values().next().value;
+export const useThread = (): Thread | undefined => useRecords('threads').values()[0];
 
 export function useUnreadMessages(): number {
   const messages = useRecords('messages');

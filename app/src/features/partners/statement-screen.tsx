@@ -28,7 +28,7 @@ export function PartnerStatementScreen({ route }: ScreenProps<'PartnerStatement'
   if (!statement) return <GoneScreen kind="partnerStatements" />;
 
   const { partnerId, partnerName, month, issuedOn } = statement;
-  const isLatest = ![...statements.values()].some((other) => other.partnerId === partnerId && other.month > month);
+  const isLatest = !statements.values().some((other) => other.partnerId === partnerId && other.month > month);
   return (
     <Screen fixed title={format.month(month)}>
       <StatementList

@@ -25,8 +25,7 @@ export function EndNotice({ series, until }: { series: Series; until: Day | null
   const format = useFormat();
   const expenses = useRecords('expenses');
   const lost = useMemo(
-    () =>
-      [...expenses.values()].filter((each) => each.recurringId === series.id && isPastEnd({ ...series, until }, each)),
+    () => expenses.values().filter((each) => each.recurringId === series.id && isPastEnd({ ...series, until }, each)),
     [expenses, series, until],
   );
   if (lost.length === 0) return null;

@@ -14,7 +14,9 @@ export function OwnReminderForm({ route: { params } }: ScreenProps<'OwnReminderF
   const record = useRecord('ownReminders', params.id);
   const unit = useAccount().distanceUnit;
   const form = useRecordForm('ownReminders', { record, defaults: params.defaults });
-  const wasLogged = [...useRecords('maintenance').values()].some(({ ownReminderId }) => ownReminderId === params.id);
+  const wasLogged = useRecords('maintenance')
+    .values()
+    .some(({ ownReminderId }) => ownReminderId === params.id);
   const { control } = form;
   const optional = { control, placeholder: 'Optional', whenEmpty: null };
   return (

@@ -1,6 +1,7 @@
 import type { Account } from '@fleet/core/account/account';
 import { memoized } from '@fleet/core/collections';
 import type { Books } from '@fleet/core/records/books';
+import { RecordMap } from '@fleet/core/records/record-map';
 import { type Forecast, forecastOf } from '@fleet/core/reminders/forecast';
 import { needsAction, type Reminder, remindersOf } from '@fleet/core/reminders/reminders';
 import type { Day } from '@fleet/core/time/days';
@@ -23,7 +24,7 @@ const sharedReminders = memoized(
 /** One car's reminders, or the whole fleet's. */
 export function useReminders(car?: Vehicle): Reminder[] {
   const fleet = useRecords('vehicles');
-  const vehicles = useMemo(() => car && new Map([[car.id, car]]), [car]) ?? fleet;
+  const vehicles = useMemo(() => car && RecordMap.from([car]), [car]) ?? fleet;
   return sharedReminders(vehicles, useRecords('maintenance'), useRecords('ownReminders'), useAccount(), useToday());
 }
 

@@ -24,7 +24,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactNode {
   const today = useToday();
   const { matches, box, noMatch } = useSearch('tasks', tasks.size, 1);
   const sections = useMemo(() => {
-    const found = [...tasks.values()].filter((task) => matches(task.title, vehicles.get(task.vehicleId ?? '')?.name));
+    const found = tasks.values().filter((task) => matches(task.title, vehicles.get(task.vehicleId ?? '')?.name));
     const groups = tasksByUrgency(found, today);
     return urgencies.map((urgency) => ({ title: titles[urgency], items: groups.get(urgency) ?? [] }));
   }, [tasks, vehicles, today, matches]);

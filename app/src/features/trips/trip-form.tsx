@@ -74,7 +74,9 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
 
 function useTakenDays(vehicleId: string | null, tripId: string | undefined): ((day: Day) => boolean) | undefined {
   const trips = useTripsOfCar(vehicleId);
-  const blocks = [...useRecords('blocks').values()].filter((block) => block.vehicleId === vehicleId);
+  const blocks = useRecords('blocks')
+    .values()
+    .filter((block) => block.vehicleId === vehicleId);
   if (!vehicleId) return undefined;
   return (day) =>
     trips.some((trip) => trip.id !== tripId && holdsCarOn(trip, day)) ||

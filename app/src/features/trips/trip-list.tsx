@@ -76,7 +76,7 @@ export function TripList({ empty, ...filters }: TripFilters & { empty: ReactNode
 
   const sections = useMemo((): Section<Trip | SeeAll>[] => {
     const current = currentSections(tripsEndingAfter(trips, now).filter(isWanted), now, showsBoth, format);
-    const all = [...trips.values()];
+    const all = trips.values();
     const isEarlier = (trip: Trip): boolean => isWanted(trip) && isPast(trip, now);
     const earlier = (): Section<Trip>[] => monthSections(all.filter(isEarlier), format);
     if (showsBoth || current.length === 0 || !all.some(isEarlier)) return [...current, ...earlier()];

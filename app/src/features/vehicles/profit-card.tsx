@@ -1,6 +1,5 @@
-import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
-import type { Cents } from '@fleet/core/money/cents';
-import { carBooks } from '@fleet/core/performance/car-books';
+import type { Totals } from '@fleet/core/finances/totals';
+import { carBooks, totalsWithin } from '@fleet/core/performance/car-books';
 import { addDays, addMonths, type Month, monthOf, monthPeriod, monthsOf } from '@fleet/core/time/days';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
@@ -19,14 +18,9 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
   const { navigate } = useNavigation();
   const { books, account, today, format } = useSetting();
   const thisMonth = monthOf(today);
-  const firstMonth = addMonths(thisMonth, -5);
   const period = monthPeriod(thisMonth);
-  const rows = totalsByCarAndMonth(
-    carBooks(books, car),
-    { ...period, from: monthPeriod(firstMonth).from },
-    account.currency,
-  );
-  const profitIn = (month: Month): Cents => sumTotals(rows.filter((row) => row.month === month)).net;
+  const getTotals = (month: Month): Totals => totalsWithin(carBooks(books, car), monthPeriod(month), account.currency);
+  const recentMonths = monthsOf(addMonths(thisMonth, -5), thisMonth).map((month) => ({ month, ...getTotals(month) }));
   const open = (month: Month): void => navigate('Shares', { period: monthPeriod(month), vehicleId: car.id });
   return (
     <Card>
@@ -34,7 +28,7 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
         <Figure
           variant="hero"
           label={`${format.date(thisMonth, { month: 'long' })} profit`}
-          value={profitIn(thisMonth)}
+          value={getTotals(thisMonth).net}
           onPress={() => open(thisMonth)}
         />
         <Stack gap={4} align="flex-end">
@@ -46,11 +40,8 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
         <MeasureFigure name="bookedNights" car={car} period={period} />
         <MeasureFigure name="perNight" car={car} period={period} />
       </Inline>
-      {rows.length > 0 && (
-        <BarChart
-          bars={monthsOf(firstMonth, thisMonth).map((month) => ({ month, amount: profitIn(month) }))}
-          onPress={open}
-        />
+      {recentMonths.some(({ income, expenses }) => income !== 0 || expenses !== 0) && (
+        <BarChart bars={recentMonths.map(({ month, net }) => ({ month, amount: net }))} onPress={open} />
       )}
       <Divider />
       <Inline wrap style={styles.figures}>

@@ -22,6 +22,7 @@ import { tasks } from '../tasks/task';
 import { trips } from '../trips/trip';
 import { readings } from '../vehicles/reading';
 import { vehicles } from '../vehicles/vehicle';
+import { parseCompiled } from './parse-compiled';
 
 /** Every kind of record that a phone keeps a copy of, by the name of its table. */
 export const kinds = {
@@ -64,7 +65,8 @@ export type DraftOf<K extends Kind> = FieldsOf<K> &
   Pick<RecordOf<K>, ('id' | keyof (typeof kinds)[K]['managed']['shape']) & keyof RecordOf<K>>;
 
 export function decodeRecord<K extends Kind>(kind: K, encoded: unknown): RecordOf<K> {
-  return kinds[kind].record.parse(encoded) as RecordOf<K>;
+  const schema: z.ZodType = kinds[kind].record;
+  return parseCompiled(schema, encoded) as RecordOf<K>;
 }
 
 export function encodeRecord<K extends Kind>(kind: K, record: RecordOf<K>): EncodedOf<K> {

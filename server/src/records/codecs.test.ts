@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyBooks } from '../../../test/any-books';
 import { someBooks } from '../../../test/books';
-import { fromRow, toRow } from './codecs';
+import { toRow } from './codecs';
 
 test('rows are written and read just as the API and the phone do it', () => {
   fc.assert(
@@ -12,7 +12,7 @@ test('rows are written and read just as the API and the phone do it', () => {
         for (const record of books[kind].values()) {
           const row = toRow(kind, record);
           expect(row).toEqual(encodeRecord(kind, record));
-          expect(fromRow(kinds[kind].record, row)).toEqual(decodeRecord(kind, row));
+          expect(decodeRecord(kind, row)).toEqual(kinds[kind].record.parse(row));
         }
     }),
     { numRuns: 15 },

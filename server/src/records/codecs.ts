@@ -1,18 +1,13 @@
 import { memoized } from '@fleet/core/collections';
 import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
+import { parseCompiled } from '@fleet/core/records/parse-compiled';
 import { z } from 'zod';
 
-// An import passes every record through its schema. Compiled, a schema makes the same checks several times as fast.
-const decoderOf = memoized((schema: z.ZodType) => z.compile(schema));
-const encoderOf = memoized((schema: z.ZodType) => z.compile(reversed(schema)));
-
-export function fromRow<Decoded>(schema: z.ZodType<Decoded>, row: unknown): Decoded {
-  return decoderOf(schema).parse(row) as Decoded;
-}
+const getEncoder = memoized(reversed);
 
 /** Throws on a record that breaks its schema, which no phone could read. */
 export function toRow<K extends Kind>(kind: K, record: RecordOf<K>): EncodedOf<K> {
-  return encoderOf(kinds[kind].record).parse(record) as EncodedOf<K>;
+  return parseCompiled(getEncoder(kinds[kind].record), record) as EncodedOf<K>;
 }
 
 const sameBothWays = ['string', 'number', 'boolean', 'enum', 'literal'];

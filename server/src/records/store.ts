@@ -4,6 +4,7 @@ import { chunks, groupBy } from '@fleet/core/collections';
 import type { Condition, Filter, Lookup } from '@fleet/core/edits/lookup';
 import type { Change } from '@fleet/core/records/books';
 import { type EncodedOf, type Kind, kinds, type RecordOf } from '@fleet/core/records/kinds';
+import { parseCompiled } from '@fleet/core/records/parse-compiled';
 import { Refusal } from '@fleet/core/refusal';
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
@@ -11,7 +12,7 @@ import { matchAccount, rowsWithAny } from '../db/plans';
 import type { Scope, Tx } from '../db/scope';
 import { type Upserting, upsert } from '../db/upsert';
 import { inTurns } from '../in-turns';
-import { fromRow, toRow } from './codecs';
+import { toRow } from './codecs';
 
 /** How many rows go to PostgreSQL at once. */
 export const BATCH_SIZE = 1000;
@@ -69,7 +70,7 @@ export async function findParts<K extends Kind, Part>(
 ): Promise<Part[]> {
   if (Object.values(filter).some((each) => isList(each) && each.oneOf.length === 0)) return [];
   const rows = await selectFields(tx, Object.keys(part.shape), buildRowSource(accountId, kind, filter));
-  return inTurns(rows, (row) => fromRow(part, row));
+  return inTurns(rows, (row) => parseCompiled(part, row));
 }
 
 export function findRecords<K extends Kind>(scope: Scope, kind: K, filter: Filter<K> = {}): Promise<RecordOf<K>[]> {
@@ -80,7 +81,7 @@ export function findRecords<K extends Kind>(scope: Scope, kind: K, filter: Filte
 export async function accountOf(scope: Scope, locking?: RawBuilder<unknown>): Promise<Account> {
   const [row] = await findEncoded(scope, 'accounts', {}, locking);
   if (!row) throw new Refusal('not_found', 'This account no longer exists');
-  return fromRow(kinds.accounts.record, row);
+  return parseCompiled(kinds.accounts.record, row);
 }
 
 /** Runs one of core's lookups against the database. */

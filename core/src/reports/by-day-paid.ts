@@ -4,7 +4,7 @@ import type { Expense } from '../expenses/expense';
 import type { Cents } from '../money/cents';
 import type { Spread } from '../money/spread';
 import { derivedId } from '../records/derived-id';
-import { type CarMoney, tripsTouching } from '../records/indexes';
+import type { CarMoney } from '../records/indexes';
 import type { Day, Period } from '../time/days';
 import { dayOf } from '../time/zones';
 import type { Trip } from '../trips/trip';
@@ -100,10 +100,12 @@ export function entriesByDayPaid({ trips, adjustments, expenses }: CarMoney, per
   return entriesTouching([ofIncome(trips, adjustments), ofExpenses(expenses)], period);
 }
 
+const filterPending = memoized((trips: Trip[]) => trips.filter(({ payoutState }) => payoutState === 'pending'));
+
 /** What is still owed on each trip that ended in a period. */
 export function unpaidAmounts({ trips, adjustments }: CarMoney, period: Period): Cents[] {
-  return tripsTouching(trips, period)
-    .filter(({ payoutState, returnLocal }) => payoutState === 'pending' && includes(period, dayOf(returnLocal)))
+  return filterPending(trips)
+    .filter(({ returnLocal }) => includes(period, dayOf(returnLocal)))
     .map((trip) => tripEarnings(trip, cancellationPay(trip, adjustments)) - sumOf(trip.payments, (each) => each.amount))
     .filter((amount) => amount !== 0);
 }

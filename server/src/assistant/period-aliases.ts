@@ -28,8 +28,11 @@ function getQuarterStart(quarter: number, yearText: string | undefined, today: D
   return yearText + startInThisYear.slice(4);
 }
 
-/** Replaces numeric months, quarters and "year to date" in `question` with month names, which chrono can parse. */
-export function expandPeriodAliases(question: string, today: Day): string {
+/** Rewrites numeric months, quarters, "year to date" and "previous month" in `text`, so that chrono can parse them. */
+export function expandPeriodAliases(text: string, today: Day): string {
+  const question = text
+    .replace(/\b(?:previous|prior) (?=(?:\w+ )?(?:month|quarter|year)s?\b)/g, 'last ')
+    .replace(/\bcurrent (?=(?:month|quarter|year)\b)/g, 'this ');
   const currentMonth = monthOf(today);
   const currentQuarterStart = addMonths(currentMonth, -(monthNumber(currentMonth) % 3));
   const yearText = YEAR_PATTERN.exec(question)?.[0];

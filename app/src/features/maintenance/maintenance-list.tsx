@@ -44,7 +44,7 @@ export function MaintenanceList({ vehicleId }: { vehicleId: string }): ReactNode
       )}
       <List
         sections={[{ items: history.filter(({ type, note }) => matches(maintenanceTypeNames[type], note)).reverse() }]}
-        inSight={9}
+        inSight={10}
         keyOf={idOf}
         renderItem={(record) => <MaintenanceRow {...record} />}
         empty={

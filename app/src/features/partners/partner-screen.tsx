@@ -6,6 +6,7 @@ import { Button, TextButton } from '../../ui/buttons';
 import { DeleteButton } from '../../ui/form/delete-button';
 import { GoneScreen } from '../../ui/gone-screen';
 import { EmptyState } from '../../ui/notice';
+import { OutOfSight } from '../../ui/out-of-sight';
 import { Screen } from '../../ui/screen';
 import { ContactCard } from '../contacts/contact-card';
 import { BalanceCard } from './balance-card';
@@ -29,7 +30,9 @@ export function PartnerScreen({ route, navigation: { navigate } }: ScreenProps<'
         <>
           <StatementRows dealings={dealings} />
           <ShareRows dealings={dealings} />
-          <PaymentRows dealings={dealings} />
+          <OutOfSight>
+            <PaymentRows dealings={dealings} />
+          </OutOfSight>
         </>
       )}
       {!hasDealings && canHoldShares(partner) && (

@@ -24,12 +24,13 @@ export function MonthCells({ months, onPress }: { months: MonthTotals[]; onPress
   const longest = Math.max(...months.flatMap(({ income, expenses }) => [money(income).length, money(expenses).length]));
   const cellWidth = longest * POINTS_PER_CHARACTER * fontScale + 2 * PADDING;
   const columns = [3, 2].find((count) => count * (cellWidth + GAP) - GAP <= width - 2 * size.margin) ?? 1;
+  // The keys omit the year, so changing it updates the cells instead of remounting them.
   return (
     <Stack gap={GAP}>
       {chunks(months, columns).map((row) => (
-        <Inline key={row[0]?.month} gap={GAP} align="stretch">
+        <Inline key={row[0]?.month.slice(-2)} gap={GAP} align="stretch">
           {row.map((totals) => (
-            <MonthCell key={totals.month} {...totals} onPress={() => onPress(totals.month)} />
+            <MonthCell key={totals.month.slice(-2)} {...totals} onPress={() => onPress(totals.month)} />
           ))}
         </Inline>
       ))}
@@ -40,7 +41,6 @@ export function MonthCells({ months, onPress }: { months: MonthTotals[]; onPress
 function MonthCell({ month, income, expenses, net, isEmpty, onPress }: MonthTotals & { onPress(): void }): ReactNode {
   const format = useFormat();
   const isNow = month === monthOf(useToday());
-  const details = isEmpty ? ['No activity'] : [`${format.money(income)} in`, `${format.money(expenses)} out`];
   return (
     <Tappable onPress={onPress} style={[styles.cell, fillOf(useTheme().card)]}>
       <Text variant="caption" color={isNow ? 'accent' : 'muted'}>
@@ -48,11 +48,9 @@ function MonthCell({ month, income, expenses, net, isEmpty, onPress }: MonthTota
         {isNow && ' · now'}
       </Text>
       <Money amount={net} color={isEmpty ? 'muted' : undefined} />
-      {details.map((detail) => (
-        <Text key={detail} variant="caption">
-          {detail}
-        </Text>
-      ))}
+      <Text variant="caption">
+        {isEmpty ? 'No activity' : `${format.money(income)} in\n${format.money(expenses)} out`}
+      </Text>
     </Tappable>
   );
 }

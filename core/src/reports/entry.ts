@@ -40,6 +40,7 @@ export type Entry = Share &
 type Source =
   { kind: 'trips'; record: Trip } | { kind: 'adjustments'; record: Adjustment } | { kind: 'expenses'; record: Expense };
 
+/** Every entry whose parts are all zero shares this object, so sums can skip it by identity. */
 export const NO_PARTS: Parts = {
   reimbursements: 0,
   otherIncome: 0,
@@ -52,16 +53,17 @@ export const NO_PARTS: Parts = {
 export function wholeEntry(
   source: Source,
   spread: Spread,
-  parts = partsOf(source, spread.amount),
+  computedParts = partsOf(source, spread.amount),
   isDayAssumed = false,
 ): Entry {
   const { kind, record } = source;
   const category = kind === 'expenses' ? record.category : null;
   const { firstDay, days, amount } = spread;
+  const parts = computedParts === NO_PARTS || Object.values(computedParts).some(Boolean) ? computedParts : NO_PARTS;
   return { kind, record, spread, start: dayNumber(firstDay), days, category, amount, parts, isDayAssumed } as Entry;
 }
 
-export const holdsMoney = ({ amount, parts }: Entry): boolean => amount !== 0 || Object.values(parts).some(Boolean);
+export const holdsMoney = ({ amount, parts }: Entry): boolean => amount !== 0 || parts !== NO_PARTS;
 
 const touching = indexByDays<Entry>(
   ({ start }) => start,

@@ -21,6 +21,7 @@ export function sumsByCategory(entries: Sum[]): Sum[] {
       sums.set(category, sum);
     }
     sum.amount += amount;
+    if (parts === NO_PARTS) continue;
     sum.parts.reimbursements += parts.reimbursements;
     sum.parts.otherIncome += parts.otherIncome;
     sum.parts.salesTax += parts.salesTax;

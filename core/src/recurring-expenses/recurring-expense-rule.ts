@@ -11,7 +11,7 @@ import { fieldRefusal } from '../refusal';
 import { addDays, type Day, monthOf } from '../time/days';
 import { dayIn } from '../time/zones';
 import type { Interval } from './intervals';
-import { datesOf, dueDayOf, isPastEnd, planOfSeries, type Series } from './recurring-expense';
+import { datesOf, isPastEnd, planOfSeries, type Series } from './recurring-expense';
 import { timesDue } from './repeating';
 
 type Stated = Partial<FieldsOf<'recurringExpenses'>>;
@@ -58,42 +58,20 @@ function* revised(draft: Series, previous: Series, stated: Stated, today: Day): 
   const series = rescheduled(draft, previous, stated, today);
   const kept: Change[] = [];
   const dropped: string[] = [];
-  const expenses = yield* find('expenses', { recurringId: series.id });
-  const editedExpense = expenses.find(({ occurrence }) => occurrence === from);
-  for (const expense of expenses) {
+  for (const expense of yield* find('expenses', { recurringId: series.id })) {
     const occurrence = expense.occurrence ?? 0;
     if (isPastEnd(series, expense) || occurrence >= series.nextOccurrence) dropped.push(expense.id);
-    else if (occurrence >= from)
-      kept.push(put('expenses', applyEdit(expense, { previous, series, stated, editedExpense })));
+    else if (occurrence >= from) kept.push(put('expenses', restated(expense, datesOf(series, occurrence), stated)));
   }
   return { series, changes: [...kept, ...(yield* deletionOf('expenses', dropped))] };
 }
 
-interface SeriesEdit {
-  previous: Series;
-  series: Series;
-  stated: Stated;
-  /** The expense at `fromOccurrence`, before the edit. */
-  editedExpense: Expense | undefined;
-}
-
-/** Applies the `stated` fields, except to overrides: values that differ from both `previous` and `editedExpense`. */
-function applyEdit(expense: Expense, edit: SeriesEdit): Expense {
-  const { previous, series, stated, editedExpense } = edit;
-  const fields = (['vehicleId', 'category', 'amount', 'interest', 'note'] as const).filter(
-    (field) => field in stated && (expense[field] === previous[field] || expense[field] === editedExpense?.[field]),
-  );
-  const terms = Object.fromEntries(fields.map((field) => [field, stated[field]]));
-  const dates = shouldReschedule(expense, edit) ? datesOf(series, expense.occurrence ?? 0) : {};
-  const changed = { ...expense, ...terms, ...dates };
+/** Takes only what the edit names, so that the host's other changes to one occurrence stay. */
+function restated(expense: Expense, dates: Pick<Expense, 'startDate' | 'endDate'>, stated: Stated): Expense {
+  const { startDate, every, spread, until, firstExpenseId, fromOccurrence, replacesImported, ...terms } = stated;
+  const movesDates = startDate || every || spread !== undefined;
+  const changed = { ...expense, ...terms, ...(movesDates ? dates : {}) };
   return { ...changed, interest: checkedInterest(changed) };
-}
-
-/** A new `startDate` keeps a later occurrence's overridden date. A new `every` or `spread` replaces it. */
-function shouldReschedule(expense: Expense, { previous, series, stated, editedExpense }: SeriesEdit): boolean {
-  if (series.every !== previous.every || series.spread !== previous.spread) return true;
-  const statesSchedule = Boolean(stated.startDate || stated.every) || stated.spread !== undefined;
-  return statesSchedule && (expense === editedExpense || expense.startDate === dueDayOf(previous, expense));
 }
 
 /** Ties new dates to an occurrence. Numbers and ids stay, so receipts follow and deleted ones stay deleted. */

@@ -71,7 +71,6 @@ export type Payoff = Pick<Payment, 'date' | 'amount'>;
 export interface Standing {
   owed: Cents;
   repaid: Cents;
-  made: Payment[];
   toCome: Payment[];
   /** Null while `owed` is above zero. */
   paidOffOn: Day | null;
@@ -88,5 +87,5 @@ export function standingOn(today: Day, loan: Loan, coin: Cents): Standing {
   const finalBalance = payments.at(-1)?.balance ?? loan.principal;
   const payoff = loan.until && finalBalance > 0 ? { date: loan.until, amount: finalBalance } : null;
   const paidOffOn = owed === 0 ? (payoff?.date ?? made.at(-1)?.date ?? null) : null;
-  return { owed, repaid: loan.principal - owed, made, toCome: payments.slice(made.length), paidOffOn, payoff };
+  return { owed, repaid: loan.principal - owed, toCome: payments.slice(made.length), paidOffOn, payoff };
 }

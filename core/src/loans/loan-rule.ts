@@ -19,7 +19,7 @@ export const loanRule: Rule<'loans'> = {
     const coin = smallestCoin(account.currency);
     checkLimits(paymentsOf(loan, coin));
     const oldPlan = previous && planOf(previous, coin);
-    // `now` of an offline edit can precede payments that the server has added since. Those remain due.
+    // `now` of an offline edit can precede payments that the server has added since, so the cutoff covers their dates.
     const editDate = dayIn(now, account.timezone);
     const lastAddedDate = oldPlan?.(loan.nextOccurrence - 1)?.startDate ?? editDate;
     const { due, progress } = dueBy(laterOf(editDate, lastAddedDate), planOf(loan, coin), 1);
@@ -68,8 +68,10 @@ const fieldSets = [['vehicleId'], ['note'], ['amount'], ['interest'], ['startDat
 
 /** `before` and `after` are the planned values. A field that differs from `before` is an override, and is kept. */
 function correctPayment(expense: Expense, before: Expense, after: Expense): Expense {
-  const fields = fieldSets.filter((set) => set.every((field) => expense[field] === before[field])).flat();
+  const expected = { ...before, interest: capInterest(before.interest, expense.amount) };
+  const fields = fieldSets.filter((set) => set.every((field) => expense[field] === expected[field])).flat();
   const corrected = { ...expense, ...Object.fromEntries(fields.map((field) => [field, after[field]])) };
-  const isInterestValid = (corrected.interest ?? 0) <= corrected.amount;
-  return isInterestValid ? corrected : { ...corrected, amount: expense.amount, interest: expense.interest };
+  return { ...corrected, interest: capInterest(corrected.interest, corrected.amount) };
 }
+
+const capInterest = (interest: Cents | null, amount: Cents): Cents | null => interest && Math.min(interest, amount);

@@ -73,7 +73,15 @@ test('a loan edit never raises the interest above an overridden amount', () => {
   const { host, loan } = aLoan();
   const { id } = host.update('expenses', host.all('expenses')[0], { amount: '110' });
   host.update('loans', loan, { rate: '9' });
-  expect(host.books.expenses.get(id)).toMatchObject({ amount: 110_00, interest: 100_00 });
+  expect(host.books.expenses.get(id)).toMatchObject({ amount: 110_00, interest: 110_00 });
+});
+
+test('interest that was capped at an overridden amount follows the next loan edit', () => {
+  const { host, loan } = aLoan();
+  const { id } = host.update('expenses', host.all('expenses')[0], { amount: '110' });
+  host.update('loans', loan, { rate: '9' });
+  host.update('loans', loan, { rate: '5' });
+  expect(host.books.expenses.get(id)).toMatchObject({ amount: 110_00, interest: 83_33 });
 });
 
 test('a loan edit made offline keeps a payment that the server added before it arrived', () => {
@@ -103,8 +111,8 @@ test.each([
 
 test('the payment history of an unedited loan matches its schedule', () => {
   const { host, loan } = aLoan();
-  const { made, toCome } = standingOn('2027-01-07', loan, 1);
-  const expected = { recorded: made.reverse(), pending: toCome, differsFromSchedule: false };
+  const schedule = paymentsOf(loan, 1);
+  const expected = { recorded: schedule.slice(0, 3).reverse(), pending: schedule.slice(3), differsFromSchedule: false };
   expect(getPaymentHistory(loan, host.books.expenses, 1)).toEqual(expected);
 });
 

@@ -31,6 +31,7 @@ test.each([
   ['an integer of up to 11 digits', ['0', '2027', '41234567', '12345678901']],
   ['an ISO date or month', ['2027-01-09', '2027-01']],
   ['text with digits', ['16b', 'A4', '7ABC123', 'Mazda 3', '007 (3-4)', '#12', '602-555-0111', '2026-10 to 2026-11']],
+  ['long text that is almost a date', [`${'sept1:'.repeat(1600)}x`, `${'1t1:'.repeat(2400)}x`]],
   ['text without digits', ['May', 'June March', 'True North', '...', '$', '']],
 ])('%s is not escaped', (_, texts) => {
   expect(read(toCsv([texts]))).toEqual([texts]);

@@ -9,9 +9,9 @@ const NUMBER = /^[\s(\p{Sc}.,+-]*\p{Nd}[\p{Nd}\s.,:/]*(e[+-]?\d+\s*)?([)%\p{Sc}+
 const MONTH =
   'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?';
 const WEEKDAY = '(mon|fri|sun)(day)?|tue(sday)?|wed(nesday)?|thu(rsday)?|sat(urday)?';
-/** `3-4`, `MAR1`, `Jan 5, 2027`, `5 pm`, `2027-01-09T10:00`. */
+/** `3-4`, `MAR1`, `Jan 5, 2027`, `5 pm`, `2027-01-09T10:00`. Overlapping alternatives would backtrack exponentially. */
 const DATE_OR_TIME = new RegExp(
-  `^((\\d{1,2}|\\d{4})(?!\\d)|[\\s.,:/-]|${MONTH}|${WEEKDAY}|t(?=\\d+:))+([ap]m| [ap])?$`,
+  `^((\\d{1,2}|\\d{4})(?!\\d)(t(?=\\d\\d?:))?|[\\s.,:/-]|${MONTH}|${WEEKDAY})+([ap]m| [ap])?$`,
   'i',
 );
 

@@ -30,6 +30,10 @@ export const vehicleRule: Rule<'vehicles'> = {
     if (!previous || car.mileage === previous.mileage) return [put('vehicles', car)];
 
     const today = dayIn(now, account.timezone);
+    // An offline edit can arrive after a higher reading from a later day. It is then history, not a correction.
+    if (previous.mileageOn && previous.mileageOn > today && car.mileage < previous.mileage)
+      return [put('vehicles', { ...car, mileage: previous.mileage }), readingOf(car, today)];
+
     const addedOn = dayIn(car.createdAt, account.timezone);
     const replacesFirstFigure = !previous.mileageOn && previous.mileage > 0 && addedOn < today;
     return [

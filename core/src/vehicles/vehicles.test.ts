@@ -21,6 +21,17 @@ test('a plate is another car’s however it is written', () => {
   expect(otherCarWithPlate(cars, ' ', 'a')).toBeUndefined();
 });
 
+test('a lower mileage that arrives after a later day’s only adds to the history', () => {
+  const host = someBooks();
+  host.now = host.at('2027-01-20 09:00');
+  host.update('vehicles', host.car, { mileage: 44_600 });
+  host.now = host.at('2027-01-12 09:00');
+  const car = host.update('vehicles', host.car, { mileage: 42_500 });
+
+  expect(car).toMatchObject({ mileage: 44_600, mileageOn: '2027-01-20' });
+  expect(mileageHistory(car, host.books).slice(-2)).toMatchObject([{ mileage: 42_500 }, { mileage: 44_600 }]);
+});
+
 test('the history holds every reading with its date, and no typos', () => {
   const host = someBooks();
   const van = host.create('vehicles', { name: 'Van', mileage: 40_000 });

@@ -2,11 +2,10 @@ import { sortBy } from '@fleet/core/collections';
 import type { Message } from '@fleet/core/messages/message';
 import { dayIn, type Instant } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
-import { accountOf, findRecords } from '../records/store';
+import { accountOf } from '../records/store';
 import { figures } from './figures';
 import { type Question, replaceCategoryWords, understand } from './question';
 import { type Match, searchArticles } from './search';
-import { bullets } from './wording';
 
 export type Answer = Pick<Message, 'body'> & Partial<Pick<Message, 'topic' | 'related' | 'link' | 'confidential'>>;
 
@@ -46,27 +45,21 @@ async function findBestMatches(scope: Scope, questionText: string, question: Que
   return sortBy(scored, ({ score }) => score, 'descending').filter(({ score }) => score >= GOOD_SCORE);
 }
 
-async function answerUnknownCar(scope: Scope, unknownCar: string): Promise<Answer> {
-  const names = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name).map(({ name }) => name);
-  const advice =
-    names.length === 0
-      ? 'You have no cars yet.'
-      : `Ask again with no car for the total, or with one of these:${bullets(names)}`;
-  return { body: `I found no car called “${unknownCar}”. ${advice}`, link: { screen: 'Fleet' }, confidential: true };
-}
-
 export async function answerTo(scope: Scope, typed: string, now: Instant): Promise<Answer> {
   const account = await accountOf(scope);
   const today = dayIn(now, account.timezone);
   const question = await understand(scope, typed, today);
   const [best, ...others] = await findBestMatches(scope, typed, question);
   if (!best) return NO_ANSWER;
-  if (best.figure && question.unknownCar) return answerUnknownCar(scope, question.unknownCar);
 
   const figure = best.figure && (await figures[best.figure](question, { ...scope, account, now, today }));
+  // `unknownCar` is a guess that may be an ordinary noun, so the fleet's figure is still given.
+  const preface = question.unknownCar
+    ? `I found no car called “${question.unknownCar}”, so I counted all your cars.\n\n`
+    : '';
   return {
     topic: best.title,
-    body: figure?.body ?? best.body,
+    body: figure ? preface + figure.body : best.body,
     link: figure?.link ?? (best.screen ? { screen: best.screen } : null),
     related: others
       .slice(0, 2)

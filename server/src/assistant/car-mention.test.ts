@@ -41,7 +41,7 @@ test.each([
   ['tell me what the Taurus earned', 'taurus'],
   ['how much did XYZ-9911 make last year', 'xyz 9911'],
 ])('“%s” is answered with no such car', async (question, expectedName) => {
-  expect((await getAnswer(question)).body).toContain(`I found no car called “${expectedName}”.`);
+  expect((await getAnswer(question)).body).toContain(`I found no car called “${expectedName}”,`);
 });
 
 test.each([
@@ -73,8 +73,11 @@ test.each([
   'what were my cumulative earnings last year',
   'profit for the first half of 2026',
   'Is anything due on my cars?',
+  'How much did I spend on white paint last year?',
 ])('“%s” is answered for the whole fleet', async (question) => {
-  expect((await getAnswer(question)).body).toContain('your whole fleet');
+  const { body } = await getAnswer(question);
+  expect(body).toContain('your whole fleet');
+  expect(body).not.toContain('I found no car');
 });
 
 test.each([
@@ -85,15 +88,8 @@ test.each([
   expect((await getAnswer(question)).body).toContain(`The net for ${expectedName} in 2026`);
 });
 
-test('the answer lists the account’s cars, and is hidden from agents', async () => {
-  expect(await getAnswer('tesla profit')).toMatchObject({
-    body: expect.stringContaining('\n• BMW X3\n• White Sienna'),
-    confidential: true,
-  });
-});
-
-test('an account with no cars is told so', async () => {
-  expect((await getAnswer('tesla profit', await createHost([]))).body).toContain('You have no cars yet');
+test('a noun that is mistaken for a car still gets the fleet’s figure', async () => {
+  expect((await getAnswer('How much did my wife and I make last year?')).body).toContain('your whole fleet in 2026');
 });
 
 test('a how-to question about an unknown car gets its article', async () => {

@@ -73,7 +73,7 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
   const words = withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT);
   const text = await respelled(scope.tx, words, [
     // Prevents "camry" from being corrected to "carry".
-    ...words.filter((word) => CAR_TERMS_PATTERN.test(word)),
+    ...wordsOf(CAR_TERMS_PATTERN.exec(words.join(' '))?.[0] ?? ''),
     ...names.flatMap(wordsOf),
     ...monthWords,
   ]);

@@ -21,11 +21,10 @@ export const adjustments = defineKind({
 });
 
 export type Adjustment = z.output<typeof adjustments.record>;
-export type AdjustmentMoney = Pick<Adjustment, 'vehicleId' | 'date' | 'amount'>;
 
 export const adjustmentName = ({ repaysTolls }: Pick<Adjustment, 'repaysTolls'>): string =>
   repaysTolls ? 'Toll repayment' : 'Adjustment';
 
-export function adjustmentSpread({ date, amount }: AdjustmentMoney): Spread {
+export function adjustmentSpread({ date, amount }: Pick<Adjustment, 'date' | 'amount'>): Spread {
   return { firstDay: date, days: 1, amount };
 }

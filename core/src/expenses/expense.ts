@@ -51,8 +51,8 @@ export const expenses = defineKind({
 });
 
 export type Expense = z.output<typeof expenses.record>;
-export type ExpenseMoney = Pick<Expense, 'vehicleId' | 'amount' | 'startDate' | 'endDate'>;
+type ExpenseMoney = Pick<Expense, 'amount' | 'startDate' | 'endDate'>;
 
-export function expenseSpread({ startDate, endDate, amount }: Omit<ExpenseMoney, 'vehicleId'>): Spread {
+export function expenseSpread({ startDate, endDate, amount }: ExpenseMoney): Spread {
   return { firstDay: startDate, days: daysBetween(startDate, endDate) + 1, amount };
 }

@@ -21,7 +21,10 @@ export interface CarMonth extends Totals {
   month: Month;
 }
 
-function packer<Item>(isIncome: boolean, spreadOf: (record: Item) => Spread): (byCar: CarIndex<Item>) => CarSpreads[] {
+function createPacker<Item>(
+  isIncome: boolean,
+  spreadOf: (record: Item) => Spread,
+): (byCar: CarIndex<Item>) => CarSpreads[] {
   const packed = memoized((ofCar: Item[]) => {
     const spreads: PackedSpreads = [];
     for (const record of ofCar) pack(spreads, spreadOf(record));
@@ -30,9 +33,9 @@ function packer<Item>(isIncome: boolean, spreadOf: (record: Item) => Spread): (b
   return (byCar) => Array.from(byCar, ([vehicleId, ofCar]) => ({ vehicleId, isIncome, spreads: packed(ofCar) }));
 }
 
-const ofTrips = packer(true, tripSpread);
-const ofAdjustments = packer(true, adjustmentSpread);
-const ofExpenses = packer(false, expenseSpread);
+const ofTrips = createPacker(true, tripSpread);
+const ofAdjustments = createPacker(true, adjustmentSpread);
+const ofExpenses = createPacker(false, expenseSpread);
 
 /** One row for each car and month that has any money in the period. */
 export function totalsByCarAndMonth(

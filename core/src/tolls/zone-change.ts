@@ -11,7 +11,7 @@ export function findTripsWithChangedTolls(previousTrips: Books['trips'], books: 
     tollsOfTrip(trip, books)
       .tolls.map(({ id }) => id)
       .join();
-  return [...previousTrips.values()].filter((previous) => {
+  return previousTrips.values().filter((previous) => {
     const current = books.trips.get(previous.id);
     return current && !current.zoneless && joinTollIds(current) !== joinTollIds(previous);
   });

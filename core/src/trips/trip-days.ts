@@ -7,10 +7,7 @@ import type { Trip } from './trip';
 
 type Instants = Pick<Trip, 'pickupAt' | 'returnAt' | 'cancelledAt' | 'paidAt'>;
 type LocalDays = Pick<Trip, 'pickupLocal' | 'returnLocal' | 'cancelledOn' | 'paidOn'>;
-export type TripMoney = Pick<
-  Trip,
-  'vehicleId' | 'pickupLocal' | 'returnLocal' | 'cancelledOn' | 'grossAmount' | 'platformFee'
->;
+type TripMoney = Pick<Trip, 'pickupLocal' | 'returnLocal' | 'cancelledOn' | 'grossAmount' | 'platformFee'>;
 
 /** Converted once, on saving, so that no total or screen converts a zone. */
 export function localDaysOf({ pickupAt, returnAt, cancelledAt, paidAt }: Instants, zone: string): LocalDays {
@@ -48,7 +45,7 @@ export function nightsOf(trip: Pick<Trip, 'pickupLocal' | 'returnLocal'>): numbe
 }
 
 /** What a trip earns and on which days. A cancelled one costs only its remaining fee. */
-export function tripSpread(trip: Omit<TripMoney, 'vehicleId'>): Spread {
+export function tripSpread(trip: TripMoney): Spread {
   const pickupDay = dayOf(trip.pickupLocal);
   if (trip.cancelledOn) {
     return {

@@ -14,8 +14,8 @@ async function hostWithTwoCars() {
   ];
   const guest = await host.post('/guests', { name: 'Jonah D.', phone: '(602) 555-0142' });
   const times = { pickupAt: '2027-01-05T10:00-07:00', returnAt: '2027-01-15T10:00-07:00' };
-  await host.post('/trips', { vehicleId: wrangler.id, guestId: guest.id, ...times, grossAmount: '880' });
-  return { host, sienna, phone: await openPhone(host) };
+  const trip = await host.post('/trips', { vehicleId: wrangler.id, guestId: guest.id, ...times, grossAmount: '880' });
+  return { host, sienna, trip, phone: await openPhone(host) };
 }
 
 /** Presses where a car's row meets a date's column, for as long as `holding` takes. */
@@ -92,6 +92,29 @@ test('the return follows the pickup until the host has chosen it', async () => {
   await move('Pickup', '2026-12-18');
   await phone.sees('Fri, Dec 18, 2026 (Pickup date)', 'button');
   await phone.sees('Sun, Dec 27, 2026 (Return date)', 'button');
+});
+
+test('a trip warns of days that were blocked after it was booked', async () => {
+  const { host, trip, phone } = await hostWithTwoCars();
+  await host.post('/blocks', { vehicleId: trip.vehicleId, startDate: '2027-01-12', endDate: '2027-01-12' });
+  await phone.page.reload();
+  await phone.tab('Trips');
+  await phone.tapFirst(/Jonah/);
+  await phone.sees('In the shop Jan 12', 'button');
+});
+
+test('changing a trip’s return keeps a pickup that was changed meanwhile', async () => {
+  const { host, trip, phone } = await hostWithTwoCars();
+  await phone.tab('Trips');
+  await phone.tapFirst(/Jonah/);
+  await phone.tap('Edit');
+  await phone.tap(/Return date/);
+  await phone.pickDay('2027-01-18');
+  await host.patch(`/trips/${trip.id}`, { pickupAt: '2027-01-05T15:00-07:00' });
+  await phone.save();
+  await expect
+    .poll(() => host.get(`/trips/${trip.id}`))
+    .toMatchObject({ pickupLocal: '2027-01-05T15:00', returnLocal: '2027-01-18T10:00' });
 });
 
 test('blocked days take a car off the free list and stop a private trip', async () => {

@@ -7,7 +7,7 @@ import { useHoldText, useOpenHold } from './use-holds';
 
 const NAMED = 3;
 
-/** Warns, while a form is being filled in, of what already has the car. */
+/** A warning for each of the first `holds`, which opens its trip or block. */
 export function HoldNotices({ holds = [], wanted }: { holds: Hold[] | undefined; wanted?: Wanted }): ReactNode {
   const textOf = useHoldText(wanted);
   const open = useOpenHold();

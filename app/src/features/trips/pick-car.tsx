@@ -11,6 +11,7 @@ import { PickerRow } from '../../ui/form/choice-fields';
 import { dotted } from '../../ui/format';
 import { Rows, SectionTitle } from '../../ui/layout';
 import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
 import { unlessIn } from '../vehicles/car-options';
 
@@ -39,6 +40,7 @@ export function PickCar({ trip }: { trip: Trip }): ReactNode {
           />
         }
       />
+      {candidates.length === 0 && <Text color="muted">You have no cars yet. Add this one first.</Text>}
       <Rows>
         {offered.map(({ car, isFree }) => (
           <Row

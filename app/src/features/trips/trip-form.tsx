@@ -35,7 +35,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
     ...params.defaults,
     vehicleId: params.defaults?.vehicleId ?? onlyCar,
   };
-  const form = useRecordForm('trips', { record, defaults, together: ['pickupAt', 'returnAt'] });
+  const form = useRecordForm('trips', { record, defaults });
   const { control } = form;
   const [vehicleId, pickupAt, returnAt] = useWatch({ control, name: ['vehicleId', 'pickupAt', 'returnAt'] });
   const wanted = { pickupAt, returnAt, tripId: params.id };

@@ -1,7 +1,9 @@
+import { isInTheWay } from '@fleet/core/blocks/blocked-days';
+import { ofCar } from '@fleet/core/records/indexes';
 import type { Trip } from '@fleet/core/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../data/hooks';
+import { useRecord, useRecords } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { TextButton } from '../../ui/buttons';
 import { DeleteButton } from '../../ui/form/delete-button';
@@ -12,6 +14,7 @@ import { Notice } from '../../ui/notice';
 import { ValueRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { HoldNotices } from '../availability/hold-notices';
 import { TripTolls } from '../tolls/trip-tolls';
 import { CancelTrip } from './cancel-trip';
 import { PickCar } from './pick-car';
@@ -38,6 +41,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
           Overlaps this car’s trip from {format.dayAndTime(other.pickupLocal)}
         </Notice>
       ))}
+      {!trip.cancelledAt && <BlockedDaysNotices trip={trip} />}
       <TripEarnings trip={trip} />
       {!vehicleId && <PickCar trip={trip} />}
       <Rows>
@@ -68,4 +72,9 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
       )}
     </Screen>
   );
+}
+
+function BlockedDaysNotices({ trip }: { trip: Trip }): ReactNode {
+  const blocks = ofCar(useRecords('blocks'), trip.vehicleId).filter((block) => isInTheWay(block, trip));
+  return <HoldNotices holds={blocks.map((record) => ({ kind: 'block', record }))} />;
 }

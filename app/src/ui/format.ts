@@ -95,7 +95,9 @@ export function createFormat(
       if (from === whole.from && to === whole.to) return month(from);
       const sameYear = from.slice(0, 4) === to.slice(0, 4);
       if (from === to) return day(from);
-      const ends = [sameYear ? date(from, { day: 'numeric', month: 'short' }) : day(from), day(to)];
+      const ends = sameYear
+        ? [date(from, { day: 'numeric', month: 'short' }), day(to)]
+        : [from, to].map((end) => date(end, { day: 'numeric', month: 'short', year: 'numeric' }));
       // A span may wrap at its dash, but never inside a date.
       return ends.map(unbroken).join(' – ');
     },
@@ -113,6 +115,9 @@ export const dotted = (...parts: (string | number | false | null | undefined)[])
 /** `a, b and c` */
 export const listed = (parts: string[]): string =>
   [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+
+/** Appends a full stop unless `text` ends in one, as dates do in some locales (`10. Feb.`). */
+export const endSentence = (text: string): string => (text.endsWith('.') ? text : `${text}.`);
 
 /** Keeps a date or a time on one line. */
 export const unbroken = (text: string): string => text.replace(/\s/g, '\u00a0');

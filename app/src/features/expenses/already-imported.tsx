@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { type Control, Controller, type FieldPath } from 'react-hook-form';
 import { useRecords } from '../../data/hooks';
 import { SwitchRow } from '../../ui/form/choice-fields';
-import { dotted, useFormat } from '../../ui/format';
+import { dotted, endSentence, useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Row } from '../../ui/row';
 
@@ -28,7 +28,9 @@ export function AlreadyImported<Values extends { replacesImported: boolean }>({
   const isChanged = costs[0]?.amount && !isSame(costs, before);
   const [first, ...more] = isChanged ? replacedBy(costs, before, importedAmong(expenses)).values() : [];
   if (!first) return null;
-  const named = `${dotted(first.note, format.day(first.startDate))}${more.length > 0 ? `, and ${more.length} more` : ''}.`;
+  const named = endSentence(
+    `${dotted(first.note, format.day(first.startDate))}${more.length > 0 ? `, and ${more.length} more` : ''}`,
+  );
   return (
     <Controller
       control={control}

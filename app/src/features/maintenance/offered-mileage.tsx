@@ -6,7 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount, useToday } from '../../data/hooks';
 import type { SavingForm } from '../../ui/form/use-saving-form';
-import { useFormat } from '../../ui/format';
+import { endSentence, useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 import { useMileageBooks } from '../mileage/use-mileage-books';
 
@@ -34,7 +34,8 @@ export function OfferedMileage({ form, car }: Props): ReactNode {
   if (reading?.mileage !== mileage) return null;
   return (
     <Notice tone="info" icon={Gauge}>
-      That mileage is the nearest reading, from {format.day(reading.at)}. Change it if you know the figure of the day.
+      That mileage is the nearest reading, from {endSentence(format.day(reading.at))} Change it if you know the figure
+      of the day.
     </Notice>
   );
 }

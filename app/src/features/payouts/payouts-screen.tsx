@@ -10,7 +10,7 @@ import { useRecords, useToday } from '../../data/hooks';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/buttons';
 import { Figure, Money } from '../../ui/figures';
-import { dotted, useFormat } from '../../ui/format';
+import { dotted, endSentence, useFormat } from '../../ui/format';
 import { Card, Rows } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
@@ -61,7 +61,7 @@ function Lead({ latest }: { latest: Payout | undefined }): ReactNode {
         <Card gap={4}>
           <Figure variant="hero" label="Latest payout" value={latest.amount} />
           <Text variant="caption">
-            Sent on {format.day(latest.date)}. No trip has waited over a week for its money.
+            Sent on {endSentence(format.day(latest.date))} No trip has waited over a week for its money.
           </Text>
         </Card>
       )

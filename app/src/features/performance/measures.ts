@@ -9,7 +9,7 @@ import { mileageHistory } from '@fleet/core/vehicles/mileage-history';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useMemo } from 'react';
 import { useAccount, useBooks, useToday } from '../../data/hooks';
-import { type Format, useFormat } from '../../ui/format';
+import { endSentence, type Format, useFormat } from '../../ui/format';
 
 /** One figure of one car, in words. */
 export interface Measured {
@@ -37,7 +37,7 @@ export function useSetting(): Setting {
   return useMemo(() => ({ books, account, today, format }), [books, account, today, format]);
 }
 
-const tooLittle = (lack: string): Measured => ({ text: '–', sentence: `Too little data: ${lack}.` });
+const tooLittle = (lack: string): Measured => ({ text: '–', sentence: endSentence(`Too little data: ${lack}`) });
 const NO_PRICE = tooLittle('add the car’s purchase price under Edit');
 
 const bookedNights: Measure = {

@@ -4,7 +4,7 @@ import type { Day } from '@fleet/core/time/days';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useMemo } from 'react';
 import { useRecords, useToday } from '../../data/hooks';
-import { useFormat } from '../../ui/format';
+import { endSentence, useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 
 /** Says what a new schedule adds at once, since one that starts in the past catches up. */
@@ -15,7 +15,7 @@ export function StartNotice({ schedule }: { schedule: Pick<Series, 'startDate' |
   return (
     <Notice tone="accent" icon={Repeat}>
       {count > 1 && `That makes ${format.count(count, 'expense')} so far. `}
-      {nextDate && `The ${count > 0 ? 'next' : 'first'} is added on ${format.day(nextDate)}.`}
+      {nextDate && endSentence(`The ${count > 0 ? 'next' : 'first'} is added on ${format.day(nextDate)}`)}
     </Notice>
   );
 }

@@ -200,6 +200,64 @@ test('ending an archived car’s costs asks before it deletes an occurrence resc
   await expensesOf(host).toEqual(['2026-10-05 100.00', '2026-11-05 100.00', '2026-12-05 100.00']);
 });
 
+async function openCarForm(host) {
+  const phone = await openPhone(host);
+  await openCar(phone);
+  await phone.tap('Edit');
+  return phone;
+}
+
+test('saving a sale date offers to end the car’s costs on that date', async () => {
+  const host = await createLoan();
+  const phone = await openCarForm(host);
+  await phone.tap('Sale date');
+  await phone.pickDay('2026-12-15');
+  await phone.tap('Save');
+  await phone.tap('End them on Dec 15, 2026');
+  await phone.tap('Save and delete');
+  await onServer(() => host.list('/loans')).toMatchObject([{ until: '2026-12-15' }]);
+  await expensesOf(host).toEqual(['2026-10-31 386.66', '2026-11-30 386.66']);
+});
+
+test('archiving a sold car offers the sale date, also for a cost that ended after it', async () => {
+  const host = await createPremium();
+  const [series] = await host.list('/recurring-expenses');
+  await host.patch(`/recurring-expenses/${series.id}`, { until: '2027-01-06' });
+  await host.patch(`/vehicles/${series.vehicleId}`, { saleDate: '2026-11-20' });
+  const phone = await openCarForm(host);
+  await phone.tap('Delete car');
+  await phone.tap('Archive');
+  await phone.tap('End them on Nov 20, 2026');
+  await phone.tap('Save and delete');
+  await expensesOf(host).toEqual(['2026-10-05 100.00', '2026-11-05 100.00']);
+});
+
+test('a sale date warns of the trips that end after it', async () => {
+  const { host, car } = await hostWithCar();
+  for (const month of ['2026-12', '2027-02']) {
+    const times = { pickupAt: `${month}-10T10:00-07:00`, returnAt: `${month}-15T10:00-07:00` };
+    await host.post('/trips', { vehicleId: car.id, ...times, grossAmount: '500' });
+  }
+  const phone = await openCarForm(host);
+  await phone.tap('Sale date');
+  await phone.pickDay('2026-12-15');
+  await phone.sees('1 trip ends after the sale');
+});
+
+test('deleting a car says what the next statement takes back from its partner', async () => {
+  const { host, car } = await hostWithCar();
+  const times = { pickupAt: '2026-11-05T10:00-07:00', returnAt: '2026-11-15T10:00-07:00' };
+  await host.post('/trips', { vehicleId: car.id, ...times, grossAmount: '1000' });
+  const { id: partnerId } = await host.post('/partners', { name: 'Marta Ilves', role: 'investor' });
+  await host.post('/partner-shares', { partnerId, vehicleId: car.id, percent: '30', startDate: '2026-11-01' });
+  await host.post('/partner-statements', { partnerId, month: '2026-11' });
+  const phone = await openCarForm(host);
+  await phone.tap('Delete car');
+  await phone.sees(
+    'Issued statements gave Marta Ilves $300.00 for this car. If you delete it, the next statement takes that back.',
+  );
+});
+
 test('the loan screen shows offline edits and deletions of its payments', async () => {
   const phone = await openRecurringCost(await createLoan(), 'Loan Sienna');
   await phone.page.context().setOffline(true);

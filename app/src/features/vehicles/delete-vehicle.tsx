@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../../ui/toast';
 import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs';
+import { PartnerReversalNotices } from './partner-reversal-notices';
 
 export function DeleteVehicle({ car }: { car: Vehicle }): ReactNode {
   const [isAsking, setAsking] = useState(false);
@@ -45,7 +46,8 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
   }
 
   async function archive(): Promise<void> {
-    if (await finish(editor.update('vehicles', car.id, { status: 'inactive' }), 'Archived')) await offerToEndCosts();
+    if (await finish(editor.update('vehicles', car.id, { status: 'inactive' }), 'Archived'))
+      await offerToEndCosts(car.saleDate);
   }
 
   return (
@@ -55,6 +57,7 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
         It cannot be undone.
         {offersArchive && ' Archiving takes the car out of use and keeps its history.'}
       </Text>
+      <PartnerReversalNotices vehicleId={car.id} />
       {offersArchive && <Button label="Archive" onPress={archive} />}
       <Button
         kind="danger"

@@ -17,6 +17,7 @@ import { useMileageCheck } from '../mileage/use-mileage-check';
 import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs';
 import { statusBadges, useCars } from './car-options';
 import { DeleteVehicle } from './delete-vehicle';
+import { SaleNotice } from './sale-notice';
 
 export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): ReactNode {
   const record = useRecord('vehicles', params.id);
@@ -25,7 +26,11 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
   const unchecked = useRecordForm('vehicles', {
     record,
     defaults: { oilInterval: usualOilInterval[unit], ...params.defaults },
-    onSaved: (_id, { status }) => status === 'inactive' && record?.status !== 'inactive' && offerToEndCosts(),
+    async onSaved(_id, { status, saleDate }) {
+      const isNewlyArchived = status === 'inactive' && record?.status !== 'inactive';
+      const hasNewSaleDate = saleDate !== null && saleDate !== record?.saleDate;
+      if (isNewlyArchived || hasNewSaleDate) await offerToEndCosts(saleDate);
+    },
   });
   const form = useMileageCheck(unchecked, record);
   const { control } = form;
@@ -87,6 +92,7 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
           <AmountField control={control} name="salePrice" label="Sale price" placeholder="Optional" whenEmpty={null} />
           <DayField control={control} name="saleDate" label="Sale date" optional />
         </Rows>
+        {record && <SaleNotice control={control} vehicleId={record.id} />}
         {record && <DeleteVehicle car={record} />}
       </OutOfSight>
     </FormScreen>

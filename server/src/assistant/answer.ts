@@ -4,13 +4,19 @@ import { dayIn, type Instant } from '@fleet/core/time/zones';
 import type { Scope } from '../db/scope';
 import { accountOf } from '../records/store';
 import { figures } from './figures';
+import { comparesCars, findIgnoredTerms } from './qualifiers';
 import { type Question, replaceCategoryWords, understand } from './question';
 import { type Match, searchArticles } from './search';
+import { listed } from './wording';
 
 export type Answer = Pick<Message, 'body'> & Partial<Pick<Message, 'topic' | 'related' | 'link' | 'confidential'>>;
 
 export const NO_ANSWER: Answer = {
   body: 'I don’t have a good answer to that. Try other words, or tap Talk to a person and the support team will help.',
+};
+
+const UNCLEAR_DATE_ANSWER: Answer = {
+  body: 'Which month do you mean? I can’t tell from that date. Ask again with the month’s name, such as “in November”.',
 };
 
 /** An article that covers less of the question would be a guess. */
@@ -22,12 +28,13 @@ const CLOSE_SECOND = 0.75;
 
 /**
  * With a `period`, the `categories` are usually parameters of the cost figure and not the topic, so that figure is
- * scored against `subject` with the category words replaced.
+ * scored against `subject` with the category words replaced and `exclusion` removed.
  */
-async function searchQuestion({ tx }: Scope, { subject, categories, period }: Question): Promise<Match[]> {
+async function searchQuestion({ tx }: Scope, question: Question): Promise<Match[]> {
+  const { subject, categories, exclusion, excludedCategories, period } = question;
   const matches = await searchArticles(tx, subject);
-  if (!period || categories.length === 0) return matches;
-  const costMatches = await searchArticles(tx, replaceCategoryWords(subject));
+  if (!period || categories.length + excludedCategories.length === 0) return matches;
+  const costMatches = await searchArticles(tx, replaceCategoryWords(subject.replace(exclusion, '')));
   return [
     ...matches.filter(({ figure }) => figure !== 'cost'),
     ...costMatches.filter(({ figure }) => figure === 'cost'),
@@ -45,6 +52,22 @@ async function findBestMatches(scope: Scope, questionText: string, question: Que
   return sortBy(scored, ({ score }) => score, 'descending').filter(({ score }) => score >= GOOD_SCORE);
 }
 
+async function getRankingAnswer({ tx }: Scope): Promise<Answer> {
+  const article = await tx.selectFrom('helpArticles').selectAll().where('slug', '=', 'ranking-cars').executeTakeFirst();
+  if (!article) return NO_ANSWER;
+  const body = `I can’t compare cars, but Finances can.\n\n${article.body}`;
+  return { topic: article.title, body, link: { screen: 'Finances' } };
+}
+
+/** Says where the figure differs from what was asked. Both inputs are guesses, so the figure is still given. */
+function formatCaveats({ unknownCar }: Question, ignoredTerms: string[]): string[] {
+  const ignoredText = listed(ignoredTerms.map((term) => `“${term}”`));
+  return [
+    ...(unknownCar ? [`I found no car called “${unknownCar}”, so I counted all your cars.`] : []),
+    ...(ignoredText ? [`I ignored ${ignoredText}, which I can’t count by. This is the nearest figure I have.`] : []),
+  ];
+}
+
 export async function answerTo(scope: Scope, typed: string, now: Instant): Promise<Answer> {
   const account = await accountOf(scope);
   const today = dayIn(now, account.timezone);
@@ -52,14 +75,14 @@ export async function answerTo(scope: Scope, typed: string, now: Instant): Promi
   const [best, ...others] = await findBestMatches(scope, typed, question);
   if (!best) return NO_ANSWER;
 
+  const total = best.figure === 'profit' || best.figure === 'cost' ? best.figure : undefined;
+  if (total && comparesCars(question)) return getRankingAnswer(scope);
+  if (total && question.hasUnclearDate) return UNCLEAR_DATE_ANSWER;
+  const ignoredTerms = total ? await findIgnoredTerms(scope.tx, question, total) : [];
   const figure = best.figure && (await figures[best.figure](question, { ...scope, account, now, today }));
-  // `unknownCar` is a guess that may be an ordinary noun, so the fleet's figure is still given.
-  const preface = question.unknownCar
-    ? `I found no car called “${question.unknownCar}”, so I counted all your cars.\n\n`
-    : '';
   return {
     topic: best.title,
-    body: figure ? preface + figure.body : best.body,
+    body: figure ? [...formatCaveats(question, ignoredTerms), figure.body].join('\n\n') : best.body,
     link: figure?.link ?? (best.screen ? { screen: best.screen } : null),
     related: others
       .slice(0, 2)

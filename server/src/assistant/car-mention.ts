@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../db/scope';
+import { wordsOf } from './spelling';
 
 const DETERMINER = '(?:the|my|our|that)';
 const VERB = '(?:make|making|made|earn|earning|earned|bring|bringing|brought|net|cost)';
@@ -14,12 +15,16 @@ const NAME_PATTERNS = [
   `(?:for|of|on|from|with) ${DETERMINER} ${NAME}`,
 ].map((source) => new RegExp(`\\b${source}`, 'g'));
 
-/** A phrase with one of these words refers to the whole fleet or to a period. */
-const NON_CAR_WORDS = new Set(
-  `fleet business biz company firm llc operation hustle gig venture portfolio lot team platform everything anything
-   whole entire total overall combined day week weekend month quarter year season spring summer autumn fall winter
-   half holiday easter thanksgiving moment`.split(/\s+/),
-);
+/** Words for the whole fleet. */
+export const FLEET_WORDS = wordsOf(`fleet business biz company firm llc operation hustle gig venture portfolio lot team
+  everything anything whole entire total overall combined`);
+
+/** A phrase with one of these words refers to the whole fleet, a platform or a period. */
+const NON_CAR_WORDS = new Set([
+  ...FLEET_WORDS,
+  ...wordsOf(`platform day week weekend month quarter year season spring summer autumn fall winter half holiday easter
+    thanksgiving moment`),
+]);
 
 /** A plural ("rentals"), a gerund ("towing"), a single letter ("u") or a fiscal year ("fy2026"). */
 const NON_CAR_PATTERN = /[^su]s$|ing$|^[a-z]$|^fy\d*$/;

@@ -1,6 +1,6 @@
 import type { Account } from '@fleet/core/account/account';
 import { sumOf } from '@fleet/core/collections';
-import { categoryNames } from '@fleet/core/expenses/expense';
+import { type Category, categoryNames } from '@fleet/core/expenses/expense';
 import { writtenMoney } from '@fleet/core/exports/written-money';
 import { sumTotals, totalsByCarAndMonth } from '@fleet/core/finances/totals';
 import type { Link } from '@fleet/core/messages/message';
@@ -38,6 +38,9 @@ function nameOf(cars: Vehicle[]): string {
   return cars.length > 3 ? `the ${cars.length} cars of that name` : listed(cars.map(({ name }) => name));
 }
 
+const formatCategories = (categories: Category[]): string =>
+  listed(categories.map((category) => categoryNames[category]));
+
 function recordsLink([car, another]: Vehicle[], period: Period, only?: 'expenses'): Link | undefined {
   return another ? undefined : { screen: 'Shares', params: { period, vehicleId: car?.id, only } };
 }
@@ -56,19 +59,25 @@ const profit: Figure = async ({ cars, period: asked }, asking) => {
   };
 };
 
-const cost: Figure = async ({ cars, categories, period: asked }, asking) => {
+const cost: Figure = async ({ cars, categories, excludedCategories, isAboutInterest, period: asked }, asking) => {
   const { currency } = asking.account;
   const period = asked ?? monthPeriod(monthOf(asking.today));
-  const expenses = await findRecords(asking, 'expenses', {
+  const records = await findRecords(asking, 'expenses', {
     startDate: { before: addDays(period.to, 1) },
     endDate: { after: addDays(period.from, -1) },
     ...(categories.length > 0 && { category: { oneOf: categories } }),
   });
+  const expenses = records
+    .filter(({ category }) => !excludedCategories.includes(category))
+    .map((expense) => (isAboutInterest ? { ...expense, amount: expense.interest ?? 0 } : expense));
   const rows = totalsByCarAndMonth({ ...emptyBooks, expenses: RecordMap.from(expenses) }, period, currency);
   const spent = writtenMoney(currency)(sumTotals(rows.filter(isOf(cars))).expenses);
-  const kind = listed(categories.map((category) => categoryNames[category])) || 'All';
+  const scopeText = `for ${nameOf(cars)} ${during(period)}`;
+  const exceptText = excludedCategories.length > 0 ? ` except ${formatCategories(excludedCategories)}` : '';
   return {
-    body: `${kind} expenses for ${nameOf(cars)} ${during(period)} come to ${spent}.`,
+    body: isAboutInterest
+      ? `The interest entered on loan payments ${scopeText} comes to ${spent}.`
+      : `${formatCategories(categories) || 'All'} expenses${exceptText} ${scopeText} come to ${spent}.`,
     link: recordsLink(cars, period, 'expenses'),
   };
 };

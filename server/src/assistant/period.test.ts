@@ -11,6 +11,7 @@ test.each([
   ['last year', '2026-01-01', '2026-12-31'],
   ['in 2025', '2025-01-01', '2025-12-31'],
   ['from march to june 2025', '2025-03-01', '2025-06-30'],
+  ['from november to february 2026', '2025-11-01', '2026-02-28'],
   ['the last 2 months', '2027-01-01', '2027-03-31'],
 ])('on 31 March 2027, “%s” runs from %s to %s', (words, from, to) => {
   expect(findPeriod(`profit ${words}`, '2027-03-31').period).toEqual({ from, to });

@@ -1,4 +1,4 @@
-import { ALL_TIME, type Day, type Month, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
+import { ALL_TIME, addMonths, type Day, type Month, monthOf, monthPeriod, type Period } from '@fleet/core/time/days';
 import { en, type ParsedComponents } from 'chrono-node';
 
 /** Chrono takes no number that stands alone for a year. */
@@ -25,7 +25,12 @@ export function findPeriod(question: string, today: Day): { period?: Period; phr
     return inYear(inYear(thisYear) > today ? thisYear - 1 : thisYear);
   }
 
-  const named = points.filter((point) => point.isCertain('month')).map(monthAt);
+  const named = found.flatMap(({ start, end }) => {
+    const bounds = (end ? [start, end] : [start]).filter((point) => point.isCertain('month')).map(monthAt);
+    const [from, to] = bounds;
+    // "November to February 2026" starts in 2025.
+    return from && to && from > to && !start.isCertain('year') ? [addMonths(from, -12), to] : bounds;
+  });
   const months = named.length > 0 ? named : years.flatMap((year) => [`${year}-01`, `${year}-12`]);
   if (!months.every(isRecordable)) return { phrases };
   // Of "the last 3 months", chrono gives only the far end.

@@ -7,6 +7,7 @@ import { findRecords } from '../records/store';
 import { findCarMention } from './car-mention';
 import { CAR_TERMS_PATTERN } from './car-terms';
 import { withoutFiller } from './filler';
+import { expandNumericDates } from './numeric-dates';
 import { findPeriod } from './period';
 import { expandPeriodAliases } from './period-aliases';
 import { respelled, wordsOf } from './spelling';
@@ -21,7 +22,13 @@ export interface Question {
   /** What the question calls a car that the account does not have. Set only if `cars` is empty. */
   unknownCar: string | undefined;
   categories: Category[];
+  /** A phrase such as "without the loan", or empty. What it names is in neither `cars` nor `categories`. */
+  exclusion: string;
+  excludedCategories: Category[];
+  isAboutInterest: boolean;
   period: Period | undefined;
+  /** A numeric date is invalid, or its day and month could be swapped. */
+  hasUnclearDate: boolean;
 }
 
 /** A longer text is for a person to read. */
@@ -52,6 +59,15 @@ export function replaceCategoryWords(subject: string): string {
   return subject.replace(/\S+/g, (word) => (isCategoryWord(word) ? 'cost' : word));
 }
 
+const findCategories = (text: string): Category[] =>
+  categories.filter((category) => categoryWords[category].test(text));
+
+const EXCLUSION_START =
+  'without|excluding|except|besides|minus|apart from|other than|but not|not (?:counting|including)';
+const EXCLUSION_END = 'in|on|for|from|during|between|last|this|what|how|did|was|is';
+/** The phrase runs up to the next preposition, question word or number. */
+const EXCLUSION_PATTERN = new RegExp(`\\b(?:${EXCLUSION_START}) \\w+(?: (?!(?:${EXCLUSION_END}|\\d+)\\b)\\w+)*`);
+
 const monthWords = monthsOf('2000-01', '2000-12').flatMap((month) => wordsOf(monthName(month)));
 
 /** What a host may call a car: "White Corolla" is also "the Corolla". */
@@ -70,13 +86,18 @@ function matchesMention({ name, make, model }: Vehicle, mention: string): boolea
 export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
   const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
   const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
-  const words = withoutFiller(wordsOf(typed)).slice(0, WORD_LIMIT);
+  const { text: expandedText, hasUnclearDate } = expandNumericDates(typed);
+  const words = withoutFiller(wordsOf(expandedText)).slice(0, WORD_LIMIT);
   const text = await respelled(scope.tx, words, [
     // Prevents "camry" from being corrected to "carry".
     ...wordsOf(CAR_TERMS_PATTERN.exec(words.join(' '))?.[0] ?? ''),
     ...names.flatMap(wordsOf),
     ...monthWords,
   ]);
+
+  const exclusion = EXCLUSION_PATTERN.exec(text)?.[0] ?? '';
+  // Only the first word is compared, because `exclusion` ends before the number in a `name` such as "Fiat 500".
+  const isIncluded = (name: string): boolean => !wordsOf(exclusion).includes(wordsOf(name)[0] ?? '');
 
   // Cars come out first, as a name can hold a year or a month.
   let rest = ` ${text} `;
@@ -90,16 +111,24 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
   rest = expandPeriodAliases(rest.replace(CAR_TERMS_PATTERN, 'car'), today);
   const { period, phrases } = findPeriod(rest, today);
   const subject = phrases.reduce((left, phrase) => left.replace(phrase, ''), rest);
-  const mention =
+  const carPhrase =
     mentioned.length > 0 ? undefined : (carTerm ?? (await findCarMention(scope.tx, replaceCategoryWords(subject))));
+  const mention = carPhrase && isIncluded(carPhrase) ? carPhrase : undefined;
   const cars = fleet.filter((car) =>
-    mention ? matchesMention(car, mention) : namesOf(car).some((name) => mentioned.includes(name)),
+    mention ? matchesMention(car, mention) : namesOf(car).some((name) => mentioned.includes(name) && isIncluded(name)),
   );
+  const excludedCategories = findCategories(exclusion.replace('other than', ''));
+  const includedCategories = findCategories(rest).filter((category) => !findCategories(exclusion).includes(category));
+  const namesInterest = wordsOf(rest).includes('interest') && isIncluded('interest');
   return {
     subject,
     cars,
     unknownCar: cars.length === 0 ? mention : undefined,
-    categories: categories.filter((category) => categoryWords[category].test(rest)),
+    categories: includedCategories,
+    exclusion,
+    excludedCategories,
+    isAboutInterest: namesInterest && includedCategories.every((category) => category === 'loan'),
     period,
+    hasUnclearDate,
   };
 }

@@ -20,20 +20,20 @@ import { useUnsent } from './use-unsent';
 /** The one place that says why the phone is not in step with the server. */
 export function OfflineBanner(): ReactNode {
   const { navigate } = useNavigation();
-  const { ready, needingHost } = useUnsent();
+  const { ready, photos, total, needingHost } = useUnsent();
   const lastFailure = useStore(useAccountData().status, ({ failure }) => failure);
   const failure = useOnline() ? lastFailure : new NoAnswer('network');
   const format = useFormat();
   useRetryToast();
 
-  const onPress = ready.length + needingHost > 0 ? () => navigate('UnsentChanges') : undefined;
+  const onPress = total > 0 ? () => navigate('UnsentChanges') : undefined;
   const refused = needingHost > 0 && `${format.count(needingHost, 'change needs', 'changes need')} you`;
   if (!failure) return refused && <Banner isWarning title="Not sent" text={refused} onPress={onPress} />;
 
   const words = troubleWords(failure);
   const willPass = failure instanceof NoAnswer && failure.reason !== 'unreadable';
   if (!willPass) return <Banner isWarning {...words} onPress={onPress} />;
-  const waiting = ready.length > 0 && `${format.count(ready.length, 'change is', 'changes are')} saved on this phone`;
+  const waiting = ready.length + photos > 0 && `${format.count(total, 'change is', 'changes are')} saved on this phone`;
   return <Banner title={words.title} text={waiting || refused || 'Changes are kept on this phone'} onPress={onPress} />;
 }
 

@@ -8,6 +8,7 @@ export interface Unsent {
   ready: OutboxEntry[];
   parked: OutboxEntry[];
   damaged: number;
+  /** Photos whose receipt has left the outbox. Until then, the receipt's entry counts for both. */
   photos: number;
   total: number;
   /** How many will not go until the host decides. */
@@ -17,7 +18,8 @@ export interface Unsent {
 export function useUnsent(): Unsent {
   const { outbox, images } = useAccountData();
   const { entries, damaged } = useStore(outbox.store);
-  const photos = useStore(images.waiting, ({ ids }) => ids.length);
+  const photoIds = useStore(images.waiting, ({ ids }) => ids);
+  const photos = photoIds.filter((id) => !entries.some(({ edit }) => edit.id === id)).length;
   return useMemo(
     () => ({
       ...sortOut(entries),

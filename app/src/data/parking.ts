@@ -1,3 +1,5 @@
+import { isSame } from '@fleet/core/collections';
+import type { Edit } from '@fleet/core/edits/edit';
 import type { Outbox, OutboxEntry } from './outbox';
 
 const fieldNames = ({ edit }: OutboxEntry): string[] => Object.keys(edit.fields ?? {});
@@ -40,12 +42,17 @@ export async function dropSuperseded(outbox: Outbox): Promise<void> {
   }
 }
 
+/** Whether `edit` is an update that sets nothing but a reference to `targetId`. */
+function isLinkTo({ action, fields = {} }: Edit, targetId: string): boolean {
+  return action === 'update' && isSame(Object.values(fields), [targetId]);
+}
+
 /**
- * A record that was never created takes its own later edits with it. Other records that refer to it are sent,
- * and come back refused, so that the host decides about each.
+ * Discarding a create also drops its record's later edits, and the updates that only link to it. Other edits that
+ * refer to it are sent and refused, so that the host decides about each.
  */
 export function discard(outbox: Outbox, entry: OutboxEntry): Promise<void> {
   const { action, id } = entry.edit;
-  const { entries } = outbox.store.getState();
-  return outbox.drop(action === 'create' ? entries.filter(({ edit }) => edit.id === id) : [entry]);
+  if (action !== 'create') return outbox.drop([entry]);
+  return outbox.drop(outbox.store.getState().entries.filter(({ edit }) => edit.id === id || isLinkTo(edit, id)));
 }

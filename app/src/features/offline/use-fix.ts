@@ -1,7 +1,8 @@
 import type { Edit } from '@fleet/core/edits/edit';
 import type { Kind } from '@fleet/core/records/kinds';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRecord } from '../../data/hooks';
+import { useAccountData, useRecord } from '../../data/hooks';
+import { mergeUpdates } from '../../data/refused-create';
 import type { Routes } from '../../shell/routes';
 import { decodedFields } from './describe-edit';
 
@@ -25,9 +26,11 @@ const forms: Partial<Record<Kind, keyof Routes>> = {
 /** Opens the form in which a refused edit can be made anew, if there is one. */
 export function useFix(edit: Edit): (() => void) | undefined {
   const { dispatch } = useNavigation();
+  const { outbox } = useAccountData();
   const { action, kind, id } = edit;
   const record = useRecord(kind, id);
   const form = forms[kind];
-  if (!form || (action !== 'create' && !record)) return undefined;
-  return () => dispatch(StackActions.push(form, record ? { id } : { defaults: { ...decodedFields(edit), id } }));
+  if (!form || action === 'delete' || (action === 'update' && !record)) return undefined;
+  const getDefaults = (): object => ({ ...decodedFields(mergeUpdates(edit, outbox.store.getState().entries)), id });
+  return () => dispatch(StackActions.push(form, record ? { id } : { defaults: getDefaults() }));
 }

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { writeAccount } from '@fleet/server/records/write';
 import { expect, inject, test } from 'vitest';
 import { fillDemoFleet } from '../../dev/demo/fleet';
+import { receiptPicture } from '../../dev/invented/receipt-picture';
 import { testProduct } from './phone';
 
 const { server, openPhone } = testProduct();
@@ -135,8 +136,8 @@ test('refused edits are listed with their reasons, to fix or discard', async () 
   await setOffline(phone, false);
   await phone.tap(/2 changes need you/);
   await phone.sees('Car already booked');
-  await phone.sees('This car has new records');
-  await phone.page.getByRole('button', { name: 'Fix it' }).first().click();
+  await phone.sees('would now also delete 1 trip and 1 expense');
+  await phone.tap('Fix it');
   await phone.choose(/^Car/, 'Sienna');
   await phone.save();
   await phone.seesNo('Car already booked');
@@ -149,6 +150,88 @@ test('refused edits are listed with their reasons, to fix or discard', async () 
   expect(await host.list('/vehicles')).toHaveLength(2);
 });
 
+test('Fix it opens a refused trip with its later edits, and saves what the host then types', async () => {
+  const { host, car, phone } = await offlinePhone();
+  await phone.tab('Trips');
+  await phone.tap('Add trip');
+  await phone.type('Gross amount', '200');
+  await phone.save();
+  await phone.tap(/\$200/);
+  await phone.tap('Edit');
+  await phone.type('Gross amount', '260');
+  await phone.type('Notes', 'Child seat');
+  await phone.save();
+  await host.post('/vehicles', { name: 'Sienna' });
+  await host.delete(`/vehicles/${car.id}`);
+
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('Fix it');
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.type('Notes', 'Two seats');
+  await phone.save();
+  await phone.sees('Everything is sent');
+  expect(await host.list('/trips')).toMatchObject([{ grossAmount: '260.00', notes: 'Two seats' }]);
+});
+
+/** An offline phone with the form of an expense open. */
+async function openOfflineExpense() {
+  const host = await server.newHost();
+  const { id: vehicleId } = await host.post('/vehicles', { name: 'Sienna' });
+  const expense = await host.post('/expenses', { vehicleId, category: 'fuel', amount: '40', startDate: '2027-01-07' });
+  const phone = await openPhone(host);
+  await setOffline(phone, true);
+  await phone.tab('Fleet');
+  await phone.tap('Sienna');
+  await phone.tab('Expenses');
+  await phone.tap(/Fuel/);
+  return { host, phone, expense };
+}
+
+async function saveReceipt(phone) {
+  await phone.tap('Add a receipt');
+  await phone.pickFile('Take a photo', 'receipt.png', receiptPicture());
+  await phone.sees('View photo', 'button');
+  await phone.save();
+}
+
+test('the photo of a refused receipt can be shared', async () => {
+  const { host, phone, expense } = await openOfflineExpense();
+  await saveReceipt(phone);
+  await host.delete(`/expenses/${expense.id}`);
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('View photo');
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
+  expect(download.suggestedFilename()).toMatch(/^receipt\./);
+});
+
+test('an unsent receipt counts as one change', async () => {
+  const { phone } = await openOfflineExpense();
+  await saveReceipt(phone);
+  await phone.goHome();
+  await phone.tab('More');
+  await phone.tap('Profile');
+  await phone.tap('Sign out');
+  await phone.sees('1 change has not reached the server');
+});
+
+test('a delete that is refused over a new receipt can be confirmed', async () => {
+  const { host, phone, expense } = await openOfflineExpense();
+  await phone.tap('Delete expense');
+  await phone.sees('Cancel', 'button');
+  await phone.tap('Delete');
+  await phone.sees('1 change is saved on this phone');
+  await host.post('/receipts', { expenseId: expense.id });
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('Delete anyway');
+  await phone.sees('This change also deletes 1 receipt.');
+  await phone.tap('Delete for good');
+  await phone.sees('Everything is sent');
+  expect(await host.list('/expenses')).toEqual([]);
+});
+
 test('an edit that the server keeps failing on can be discarded', async () => {
   const host = await server.newHost();
   await host.post('/vehicles', { name: 'White Corolla' });
@@ -159,6 +242,7 @@ test('an edit that the server keeps failing on can be discarded', async () => {
   await phone.tap(/1 change is saved on this phone/);
   await phone.sees('The server could not save this change');
   await phone.tap('Discard');
+  await phone.sees('The server may have saved it already');
   await phone.tap('Discard change');
   await phone.sees('Everything is sent');
 });

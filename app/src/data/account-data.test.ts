@@ -46,7 +46,9 @@ test('deleting a car is refused if it would take records that the host has not s
   await phone.delete('vehicles', car.id);
   await host.post('/expenses', { vehicleId: car.id, category: 'fuel', amount: '40', startDate: '2027-01-07' });
   await phone.reconnect();
-  expect(phone.unsent()).toMatchObject([{ refusal: 'This car has new records, which would be deleted with it' }]);
+  expect(phone.unsent()).toMatchObject([
+    { refusal: 'Something was added meanwhile. This change would now also delete 1 expense.' },
+  ]);
   expect(await host.list('/expenses')).toHaveLength(1);
 
   await phone.delete('vehicles', car.id);

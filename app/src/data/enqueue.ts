@@ -1,9 +1,10 @@
-import { dependentsIn } from '@fleet/core/edits/deletion';
+import { findDependents } from '@fleet/core/edits/dependents';
 import type { Edit } from '@fleet/core/edits/edit';
 import type { Books } from '@fleet/core/records/books';
 import type { Device } from '../device/device';
 import type { Outbox } from './outbox';
 import { dropSuperseded, sortOut } from './parking';
+import { replaceRefusedCreate } from './refused-create';
 import { tryEdit } from './view';
 
 /** Checks an edit against the books that the host sees, and puts it in the outbox. */
@@ -16,13 +17,12 @@ export async function enqueue(
   const madeAt = now();
   const changes = tryEdit(books, edit, madeAt);
   const entry = {
-    edit: edit.action === 'delete' ? { ...edit, dependents: dependentsIn(changes, edit) } : edit,
+    edit: edit.action === 'create' ? edit : { ...edit, dependents: findDependents(changes, edit).length },
     madeAt,
     idempotencyKey: randomId(),
   };
   const parked = sortOut(outbox.store.getState().entries).parked.filter((each) => each.edit.id === edit.id);
-  // A corrected record takes its refused self's place in the queue, ahead of the edits that wait for it.
-  if (edit.action === 'create' && parked[0]) return outbox.amend(parked[0], { ...entry, refusal: undefined });
+  if (edit.action === 'create' && parked[0]) return replaceRefusedCreate(outbox, parked[0], entry);
 
   await outbox.add({ ...entry, overrules: parked.map(({ number }) => number) });
   // The edit is saved even if this fails, and it is done again before anything is sent.

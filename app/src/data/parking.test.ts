@@ -63,6 +63,35 @@ test('discarding a refused record leaves the host to decide about those that ref
   expect(summary(phone)).toEqual([['adjustments', 'That trip no longer exists']]);
 });
 
+test('the edits that waited for a refused record do not overwrite its correction', async () => {
+  const { host, phone, vehicleId, tripId } = await withRefusedTrip();
+  await phone.create('trips', { vehicleId, ...slot(14), grossAmount: 10_000, notes: 'Two seats' }, tripId);
+  await phone.sync();
+  expect(await host.get(`/trips/${tripId}`)).toMatchObject({ notes: 'Two seats' });
+});
+
+test('a cancellation that waited for a refused trip still clears its fee after the correction', async () => {
+  const { host, phone, vehicleId } = await behindTheTimes();
+  const trip = { vehicleId, grossAmount: 10_000, platformFee: 2000, cancelledAt: null };
+  const tripId = await phone.create('trips', { ...trip, ...slot(10) });
+  await phone.update('trips', tripId, { cancelledAt: server.now() });
+  await phone.reconnect();
+  await phone.create('trips', { ...trip, ...slot(14) }, tripId);
+  await phone.sync();
+  expect(await host.get(`/trips/${tripId}`)).toMatchObject({ state: 'cancelled', platformFee: '0.00' });
+});
+
+test('discarding a refused record also discards an update that only links to it', async () => {
+  const { host, phone, vehicleId } = await behindTheTimes();
+  const adjustmentId = await phone.create('adjustments', { vehicleId, date: '2027-02-03', amount: 500 });
+  const tripId = await phone.create('trips', { vehicleId, ...slot(10), grossAmount: 10_000 });
+  await phone.update('adjustments', adjustmentId, { tripId });
+  await phone.reconnect();
+  await discard(phone.outbox, phone.unsent()[0]);
+  await phone.sync();
+  expect([await host.list('/adjustments'), phone.unsent()]).toMatchObject([[{ tripId: null }], []]);
+});
+
 test('a refused change does not hold up the record’s other fields', async () => {
   const { host, phone, id } = await withRefusedMove();
   await phone.update('trips', id, { notes: 'Child seat' });

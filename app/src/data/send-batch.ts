@@ -70,6 +70,7 @@ async function sendEntry(
 function requestFor({ action, kind, id, fields, dependents }: Edit): Request {
   const { path } = kinds[kind];
   if (action === 'create') return { method: 'POST', path, json: { ...fields, id } };
-  if (action === 'update') return { method: 'PATCH', path: kind === 'accounts' ? path : `${path}/${id}`, json: fields };
-  return { method: 'DELETE', path: `${path}/${id}`, query: { dependents: dependents?.toString() } };
+  if (kind === 'accounts' && action === 'update') return { method: 'PATCH', path, json: fields };
+  const target = { path: `${path}/${id}`, query: { dependents: dependents?.toString() } };
+  return action === 'update' ? { method: 'PATCH', ...target, json: fields } : { method: 'DELETE', ...target };
 }

@@ -1,4 +1,5 @@
 import { memoized } from '@fleet/core/collections';
+import { checkDependents } from '@fleet/core/edits/dependents';
 import type { Edit } from '@fleet/core/edits/edit';
 import { effectsOf } from '@fleet/core/edits/effects';
 import { answerFrom } from '@fleet/core/edits/lookup';
@@ -15,15 +16,31 @@ export interface View {
   madeFrom: { copy: Books; entries: OutboxEntry[] };
 }
 
-/**
- * What `edit` would change in `books`. Throws the `Refusal` that the server would give.
- * Memoized because saving a create or an update passes the same `edit` twice: to validate it, and to update the view.
- */
-export const tryEdit = memoized((books: Books, edit: Edit, now: Instant): Change[] => {
-  const [account] = books.accounts.values();
-  if (!account) throw new Refusal('busy', 'The account is still being fetched');
-  return answerFrom(books, effectsOf(edit, { account, now }));
-});
+/** Memoized on the edit's parts, because a save tries it twice: to validate it, and with `dependents` for the view. */
+const computeChanges = memoized(
+  (books: Books, action: Edit['action'], kind: Edit['kind'], id: string, fields: Edit['fields'], now: Instant) => {
+    const [account] = books.accounts.values();
+    if (!account) throw new Refusal('busy', 'The account is still being fetched');
+    return answerFrom(books, effectsOf({ action, kind, id, fields }, { account, now }));
+  },
+);
+
+/** What `edit` would change in `books`. Throws the `Refusal` that the server would give. */
+export function tryEdit(books: Books, edit: Edit, now: Instant): Change[] {
+  const changes = computeChanges(books, edit.action, edit.kind, edit.id, edit.fields, now);
+  checkDependents(changes, edit);
+  return changes;
+}
+
+/** Empty if the rules refuse `edit` in `books`. */
+export function getChanges(books: Books, { edit, madeAt }: Pick<OutboxEntry, 'edit' | 'madeAt'>): Change[] {
+  try {
+    return tryEdit(books, edit, madeAt);
+  } catch (error) {
+    if (error instanceof Refusal) return [];
+    throw error;
+  }
+}
 
 function leadsTo({ madeFrom }: View, copy: Books, entries: OutboxEntry[]): boolean {
   return madeFrom.copy === copy && madeFrom.entries.every((entry, at) => entry === entries[at]);

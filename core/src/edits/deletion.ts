@@ -1,13 +1,7 @@
 import { type Change, put, remove } from '../records/books';
 import type { Kind } from '../records/kinds';
 import { references } from '../records/references';
-import type { Edit } from './edit';
 import { find, type Lookup } from './lookup';
-
-/** How many records these changes delete besides the edit's own. */
-export function dependentsIn(changes: Change[], edit: Pick<Edit, 'id'>): number {
-  return new Set(changes.filter(({ id, record }) => !record && id !== edit.id).map(({ id }) => id)).size;
-}
 
 /** Deletes records, and deletes or unlinks those that refer to them. */
 export function* deletionOf(kind: Kind, ids: string[]): Lookup<Change[]> {

@@ -11,7 +11,7 @@ export interface Edit {
   id: string;
   /** Only the fields that the host set, as the API writes them. */
   fields?: Record<string, unknown>;
-  /** How many other records the host saw go with a deleted one. If more would go by now, the edit is refused. */
+  /** The count of `findDependents` when the edit was made. If it is higher by now, the edit is refused. */
   dependents?: number;
 }
 

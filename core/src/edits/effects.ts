@@ -4,13 +4,20 @@ import { type Change, put } from '../records/books';
 import { type DraftOf, type FieldsOf, type Kind, kinds, type RecordOf } from '../records/kinds';
 import { references } from '../records/references';
 import { fieldRefusal, Refusal, validOrRefused } from '../refusal';
-import { deletionOf, dependentsIn } from './deletion';
+import { deletionOf } from './deletion';
+import { checkDependents } from './dependents';
 import type { Edit, EditContext, Rule } from './edit';
 import { findById, type Lookup } from './lookup';
 import { rules } from './rules';
 
 /** Everything that an edit changes, or a `Refusal`. The server stores this, and the phone shows it meanwhile. */
 export function* effectsOf<K extends Kind>(edit: Edit & { kind: K }, context: EditContext): Lookup<Change[]> {
+  const changes = yield* computeChanges(edit, context);
+  checkDependents(changes, edit);
+  return changes;
+}
+
+function* computeChanges<K extends Kind>(edit: Edit & { kind: K }, context: EditContext): Lookup<Change[]> {
   const kind: K = edit.kind;
   const { noun, managed } = kinds[kind];
   const rule: Rule<K> = rules[kind] ?? {};
@@ -20,11 +27,7 @@ export function* effectsOf<K extends Kind>(edit: Edit & { kind: K }, context: Ed
 
   if (edit.action === 'delete') {
     const others = yield* resolved(previous && rule.delete?.(previous, context));
-    const changes = [...others, ...(yield* deletionOf(kind, [edit.id]))];
-    if (dependentsIn(changes, edit) > (edit.dependents ?? Infinity)) {
-      throw new Refusal('changed_meanwhile', `This ${noun} has new records, which would be deleted with it`);
-    }
-    return changes;
+    return [...others, ...(yield* deletionOf(kind, [edit.id]))];
   }
 
   const schema: z.ZodType = kinds[kind][edit.action];

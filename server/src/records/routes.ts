@@ -23,8 +23,12 @@ import { shown, shownSchema, showRecord, type View } from './view';
 import { applyEdit } from './write';
 
 const clientId = z.object({ id: field.id.optional() });
+const dependentCount = z.coerce.number().int().min(0).optional();
+const updateQuery = z.object({
+  dependents: dependentCount.describe('Refuse if more receipts than this would be deleted.'),
+});
 const deleteQuery = z.object({
-  dependents: z.coerce.number().int().min(0).optional().describe('Refuse if more records than this would go with it.'),
+  dependents: dependentCount.describe('Refuse if more records than this would go with it.'),
 });
 
 /** `GET` of those records of a kind that meet a filter. */
@@ -60,11 +64,12 @@ export function updateRoute<K extends Kind>(kind: K, serving: Serving<K> = {}): 
   const routes = createRoutes();
   describe(routes, 'patch', `${path}/{id}`, {
     summary: `Change one ${noun}`,
+    query: updateQuery,
     body: z.object({ ...update.shape, ...acceptedBy(serving.view) }),
     reply: shownSchema(kind, serving.view),
   });
   routes.patch(`${path}/:id`, async (c) =>
-    c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c) }, serving)),
+    c.json(await saveRecord(c, { action: 'update', kind, id: idParam(c), ...queryOf(c, updateQuery) }, serving)),
   );
   return routes;
 }

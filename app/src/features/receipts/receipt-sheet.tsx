@@ -16,7 +16,7 @@ import type { ShownReceipt } from './use-receipt-draft';
 
 interface Props {
   receipt: ShownReceipt;
-  onRemove(id: string): void;
+  onRemove?(id: string): void;
   onClose(): void;
 }
 
@@ -39,7 +39,7 @@ export function ReceiptSheet({ receipt, onRemove, onClose }: Props): ReactNode {
   }
 
   function remove(): void {
-    onRemove(receipt.id);
+    onRemove?.(receipt.id);
     onClose();
   }
 
@@ -55,7 +55,7 @@ export function ReceiptSheet({ receipt, onRemove, onClose }: Props): ReactNode {
         )}
       </Stack>
       <Inline spread wrap style={styles.actions}>
-        <Button small kind="danger" label="Remove receipt" onPress={remove} />
+        {onRemove && <Button small kind="danger" label="Remove receipt" onPress={remove} />}
         {image && <Button small kind="secondary" icon={Share} label="Share" onPress={() => share(image)} />}
       </Inline>
     </Sheet>

@@ -28,6 +28,15 @@ function reconnectWithFailure(phone, status = 500) {
   return phone.reconnect();
 }
 
+/** Reconnects `phone` to a server that answers 503 to the first edit only, and sends the whole outbox. */
+async function syncWithOneFailure(phone) {
+  let editCount = 0;
+  phone.device.network.fetch = async (url, init) =>
+    init.method !== 'GET' && ++editCount === 1 ? new Response('', { status: 503 }) : fetch(url, init);
+  await phone.reconnect();
+  await phone.sync();
+}
+
 function syncWithoutFailure(phone) {
   phone.device.network.fetch = fetch;
   return phone.sync();
@@ -111,6 +120,40 @@ test('deleting an occurrence stays behind the failing creation of its recurring 
   await reconnectWithFailure(phone);
   await syncWithoutFailure(phone);
   expect([await host.list('/expenses'), phone.unsent()]).toEqual([[], []]);
+});
+
+test('an expense stays behind the failing statement that would include it', async () => {
+  const { host, phone, vehicleId, expense } = await createOfflinePhone();
+  const december = { pickupAt: '2026-12-10T17:00:00.000Z', returnAt: '2026-12-12T17:00:00.000Z' };
+  await host.post('/trips', { vehicleId, ...december, grossAmount: '1000' });
+  const { id: partnerId } = await host.post('/partners', { name: 'Pat', role: 'investor' });
+  await host.post('/partner-shares', { partnerId, vehicleId, percent: '50', startDate: '2026-12-01' });
+  await phone.reconnect();
+  phone.device.setOnline(false);
+  await phone.create('partnerStatements', { partnerId, month: '2026-12' });
+  await phone.create('expenses', { ...expense, amount: 40_000, startDate: '2026-12-20' });
+  await syncWithOneFailure(phone);
+  expect(await host.list('/partner-statements')).toMatchObject([{ balance: '500.00' }]);
+});
+
+test('a trip stays behind a failing trip that held its days before being moved', async () => {
+  const { host, phone, vehicleId } = await createOfflinePhone();
+  const movedId = await phone.create('trips', { vehicleId, ...createSlot(20), grossAmount: 5000 });
+  await phone.update('trips', movedId, createSlot(25));
+  await phone.create('trips', { vehicleId, ...createSlot(20), grossAmount: 7000 });
+  await syncWithOneFailure(phone);
+  expect(await host.list('/trips')).toHaveLength(3);
+});
+
+test('a mileage correction stays behind the failing maintenance record that would undo it', async () => {
+  const { host, phone, vehicleId } = await createOfflinePhone();
+  await phone.update('vehicles', vehicleId, { mileage: 50_000 });
+  await phone.reconnect();
+  phone.device.setOnline(false);
+  await phone.create('maintenance', { vehicleId, type: 'oil_change', date: '2027-01-05', mileage: 50_000 });
+  await phone.update('vehicles', vehicleId, { mileage: 40_000 });
+  await syncWithOneFailure(phone);
+  expect(await host.get(`/vehicles/${vehicleId}`)).toMatchObject({ mileage: 40_000 });
 });
 
 test.each([

@@ -76,8 +76,9 @@ export function symbolFits(symbol: string, currency: string): boolean {
 export function readAmountIn(
   text: string,
   currency: string,
+  usualMark: DecimalMark = '.',
 ): { amount: Cents } | { doubt: string; otherCurrency?: boolean } {
-  const reading = readAmount(text, '.');
+  const reading = readAmount(text, usualMark);
   if ('problem' in reading) return { doubt: 'is not an amount' };
   if (!symbolFits(reading.symbol, currency))
     return { doubt: `is not in ${currency}, the account’s currency`, otherCurrency: true };

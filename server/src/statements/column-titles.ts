@@ -17,11 +17,11 @@ const usualTitles: Titles = {
     /^(details|narrative|name|item|what|notes?|memo)$|libell/,
   ],
   amount: [
-    /^(debit|withdrawal|paidout|moneyout|outflow)s?(amount)?([a-z]{3})?$/,
+    /^(debit|withdrawal|paidout|moneyout|outflow|soll)s?(amount)?([a-z]{3})?$/,
     /^(amount|cost|total|price|spent|charge)s?([a-z]{3})?$/,
     /amount|montant|betrag|importe/,
   ],
-  moneyIn: [/^(credit|deposit|paidin|moneyin|inflow)s?(amount)?([a-z]{3})?$/],
+  moneyIn: [/^(credit|deposit|paidin|moneyin|inflow|haben)s?(amount)?([a-z]{3})?$/],
   currency: [/^(currency|ccy)(code)?$/],
   car: [/^(car|vehicle)(name)?$/, /plate|^(reg|registration|vin)$/],
   category: [/category/, /^(expense)?(type|kind)$/],

@@ -1,18 +1,24 @@
 import { sortBy, sumOf } from '@fleet/core/collections';
 import type { Cents } from '@fleet/core/money/cents';
-import { readAmount } from '@fleet/core/money/read-amount';
+import { type DecimalMark, readAmount } from '@fleet/core/money/read-amount';
 import { guessCategory, isOwnTransfer } from '@fleet/core/statements/descriptions';
 import { type Layout, type Role, rolesOf, type StatementKind } from '@fleet/core/statements/layout';
 import { describesReversal } from '@fleet/core/tolls/reversals';
+import { expandDashCents } from '../uploads/cells';
 import { columnKey } from '../uploads/table';
 import { readWrittenTime } from '../uploads/written-time';
 import { guessKind, titlesOf } from './column-titles';
+import { findCurrencyColumns } from './currency-columns';
 import { directionOf, splitDirectionMarker, splitOffset } from './row-cells';
+import { parseTripStatus } from './trip-status';
 
 /** The first rows of a file. */
 type Sample = string[][];
 
 const COMES_IN = /\b(payout|deposit|payroll|salary|refund|thank you|ach credit|turo|transfer from)\b/i;
+const DIRECTION_TITLE = /^(debitcredit|creditdebit|drcr|sollhaben)|^(dc|sh)$/;
+const PAYMENT_TITLE = /^(is)?paid|^(bezahlt|payment|invoice)$/;
+const BALANCE_TITLE = /balance|saldo|solde/;
 
 function isDate(cell: string): boolean {
   const [written] = splitOffset(cell.trim());
@@ -21,12 +27,15 @@ function isDate(cell: string): boolean {
   return Boolean(readWrittenTime(written, 'day-first') ?? readWrittenTime(written, 'month-first'));
 }
 
-function amountIn(cell = ''): Cents | undefined {
-  const reading = readAmount(splitDirectionMarker(cell.trim()).amountText, '.');
+export function parseAmount(cell = '', decimalMark: DecimalMark = '.'): Cents | undefined {
+  const reading = readAmount(expandDashCents(splitDirectionMarker(cell.trim()).amountText), decimalMark);
   return 'amount' in reading ? reading.amount : undefined;
 }
 
-const isAmount = (cell: string): boolean => amountIn(cell) !== undefined;
+const isAmount = (cell: string): boolean => parseAmount(cell) !== undefined;
+
+/** Returns the sign of the amount in `cell` under either decimal mark, or 0 if it holds none. */
+export const getSign = (cell = ''): number => Math.sign(parseAmount(cell) ?? parseAmount(cell, ',') ?? 0);
 
 export const looksLikeRecord = (cells: string[]): boolean => cells.some(isDate) && cells.some(isAmount);
 
@@ -34,7 +43,7 @@ export const looksLikeRecord = (cells: string[]): boolean => cells.some(isDate) 
 export function guessLayout(header: string[], sample: Sample, set: Partial<Layout> = {}): Layout {
   const keys = header.map(columnKey);
   const kind = set.kind ?? guessKind(keys);
-  const known = Object.entries(set.columns ?? guessColumns(kind, keys, sample));
+  const known = Object.entries(set.columns ?? guessColumns(kind, header, sample));
   const columns = Object.fromEntries(known.filter(([role]) => rolesOf(kind).includes(role as Role)));
   const spending =
     set.spending ?? inferSpendingFromMarkers(columns, sample) ?? guessSpending({ kind, columns }, sample, keys);
@@ -57,7 +66,8 @@ function findColumnsByTitle({ kind, columns }: Pick<Layout, 'kind' | 'columns'>,
   return titlesOf(kind, role).flatMap((title) => unusedIndexes.filter((index) => title.test(keys[index] ?? '')));
 }
 
-function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layout['columns'] {
+function guessColumns(kind: StatementKind, header: string[], sample: Sample): Layout['columns'] {
+  const keys = header.map(columnKey);
   const columns: Layout['columns'] = {};
   const free = (): number[] => [...keys.keys()].filter((at) => !Object.values(columns).includes(at));
   const filled = (at: number): string[] => sample.map((cells) => cells[at]?.trim() ?? '').filter(Boolean);
@@ -75,9 +85,20 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
   // Where the titles say nothing, the cells do.
   offer('date', holding(isDate));
   if (kind === 'trip_sheet') offer('endDate', holding(isDate));
+  if (columns.amount === undefined && kind === 'bank_statement')
+    Object.assign(columns, findDebitAndCreditColumns(holding(isAmount), sample));
   offer('amount', [...holding((cell) => isAmount(cell) && /\D/.test(cell)), ...holding(isAmount)]);
-  if (kind !== 'trip_sheet') {
-    offer('direction', holding(directionOf, 1));
+  if (kind === 'trip_sheet') {
+    const statusIndexes = holding((cell) => parseTripStatus(cell) !== 'unknown');
+    offer(
+      'status',
+      statusIndexes.filter((index) => PAYMENT_TITLE.test(keys[index] ?? '')),
+    );
+  } else {
+    offer(
+      'direction',
+      holding(directionOf, 1).filter((index) => isDirectionColumn(keys[index] ?? '', filled(index))),
+    );
     const worded = holding((cell) => /\p{L}{3}/u.test(cell) && !isDate(cell));
     offer(
       'description',
@@ -85,16 +106,40 @@ function guessColumns(kind: StatementKind, keys: string[], sample: Sample): Layo
     );
   }
   if (kind === 'toll_statement') offer('category', findColumnsByTitle({ kind, columns }, keys, 'category'));
+  // Beside a second amount or an exchange rate, the codes may be those of an amount before conversion.
+  const decimalIndexes = holding((cell) => /^[^\p{L}\d]*\d[\d.,]*$/u.test(cell) && /[.,]/.test(cell) && !isDate(cell));
+  if (decimalIndexes.every((index) => BALANCE_TITLE.test(keys[index] ?? ''))) {
+    const currencyIndexes = findCurrencyColumns(header, sample, columns);
+    offer('currency', [...currencyIndexes.filter((index) => index - 1 === columns.amount), ...currencyIndexes]);
+  }
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
   return columns;
+}
+
+/** One repeated letter may mean something else, such as C for cleared, unless the title's `key` confirms it. */
+function isDirectionColumn(key: string, cells: string[]): boolean {
+  return (
+    DIRECTION_TITLE.test(key) || cells.every((cell) => cell.length > 1) || new Set(cells.map(directionOf)).size > 1
+  );
+}
+
+/** Finds among `indexes` a column of negative amounts and one of positive amounts that share no row. */
+function findDebitAndCreditColumns(indexes: number[], sample: Sample): Layout['columns'] {
+  const hasSign = (index: number, sign: number): boolean => sample.some((cells) => getSign(cells[index]) === sign);
+  const amount = indexes.find((index) => hasSign(index, -1) && !hasSign(index, 1));
+  if (amount === undefined) return {};
+  const moneyIn = indexes.find(
+    (index) => hasSign(index, 1) && !sample.some((cells) => getSign(cells[index]) && getSign(cells[amount])),
+  );
+  return moneyIn === undefined ? {} : { amount, moneyIn };
 }
 
 /** If unsigned amounts are marked only CR or only DR, the unmarked ones have the opposite direction. */
 function inferSpendingFromMarkers(columns: Layout['columns'], sample: Sample): Layout['spending'] | undefined {
   const amountCells = sample.map((cells) => cells[columns.amount ?? -1]?.trim() ?? '');
   const directions = new Set(amountCells.flatMap((cell) => splitDirectionMarker(cell).direction ?? []));
-  const isSigned = amountCells.some((cell) => (amountIn(cell) ?? 0) < 0);
+  const isSigned = amountCells.some((cell) => getSign(cell) < 0);
   if (directions.size !== 1 || isSigned || columns.moneyIn !== undefined) return undefined;
   return directions.has('in') ? 'positive' : 'negative';
 }
@@ -107,7 +152,7 @@ function guessSpending(
 ): Layout['spending'] {
   const votes = sample.map((cells) => {
     const description = cells[columns.description ?? -1] ?? '';
-    const sign = Math.sign(amountIn(cells[columns.amount ?? -1]) ?? 0);
+    const sign = getSign(cells[columns.amount ?? -1]);
     const activity = cells[columns.category ?? -1] ?? '';
     // In a file with unsigned amounts, a reversal has the same `sign` as a toll.
     if (kind === 'toll_statement' && describesReversal(`${description} ${activity}`))

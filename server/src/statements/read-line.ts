@@ -1,10 +1,10 @@
 import type { Cents } from '@fleet/core/money/cents';
-import type { Layout } from '@fleet/core/statements/layout';
 import { daysBetween, SPAN_LIMIT_DAYS } from '@fleet/core/time/days';
 import { dayOf, type LocalTime } from '@fleet/core/time/zones';
-import { UnreadableRow } from '../uploads/cells';
+import { quoted, UnreadableRow } from '../uploads/cells';
 import type { Row } from '../uploads/table';
 import { directionOf, type RowCells, type RowFormat, rowCells, splitDirectionMarker } from './row-cells';
+import { parseTripStatus } from './trip-status';
 
 /** What one row of a statement says. */
 export interface Line {
@@ -21,8 +21,7 @@ export interface Line {
   status: string;
 }
 
-export const isCancelled = ({ status }: Pick<Line, 'status'>): boolean =>
-  /cancel|annul|declined|rejected|expired/i.test(status);
+export const isCancelled = ({ status }: Pick<Line, 'status'>): boolean => parseTripStatus(status) === 'cancelled';
 
 type Figures = Pick<Line, 'start' | 'end' | 'amount' | 'fee'>;
 
@@ -30,7 +29,7 @@ type Figures = Pick<Line, 'start' | 'end' | 'amount' | 'fee'>;
 export function readLine(row: Row, format: RowFormat): Line {
   const cells = rowCells(row, format);
   const { text } = cells;
-  const figures = format.layout.kind === 'trip_sheet' ? tripFigures(cells) : costFigures(cells, format.layout);
+  const figures = format.layout.kind === 'trip_sheet' ? tripFigures(cells) : costFigures(cells, format);
   if (daysBetween(figures.start, figures.end) >= SPAN_LIMIT_DAYS)
     throw new UnreadableRow('It spans more than 10 years.');
   return {
@@ -44,7 +43,7 @@ export function readLine(row: Row, format: RowFormat): Line {
   };
 }
 
-function costFigures({ text, amount, time }: RowCells, { spending }: Layout): Figures {
+function costFigures({ text, amount, time }: RowCells, { layout: { spending }, amountsHaveSigns }: RowFormat): Figures {
   const start = time('date', 'time', '12:00');
   const end = text('endDate') ? time('endDate', 'endTime', '12:00') : start;
   if (dayOf(end) < dayOf(start)) throw new UnreadableRow('Its last day comes before its first.');
@@ -52,6 +51,10 @@ function costFigures({ text, amount, time }: RowCells, { spending }: Layout): Fi
 
   const written = amount('amount');
   const direction = splitDirectionMarker(text('amount')).direction ?? directionOf(text('direction'));
+  if (!direction && text('direction') && !amountsHaveSigns)
+    throw new UnreadableRow(
+      `${quoted(text('direction'))} is not understood as money out or in. Write Debit or Credit in the file.`,
+    );
   const isOut = direction ? direction === 'out' : written < 0 === (spending === 'negative');
   const moneyIn = splitDirectionMarker(text('moneyIn')).direction ? amount('moneyIn') : Math.abs(amount('moneyIn'));
   return { start, end, amount: Math.abs(written) * (isOut ? 1 : -1) - moneyIn, fee: 0 };

@@ -1,7 +1,7 @@
 import type { Account } from '@fleet/core/account/account';
 import type { DateOrder } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
-import { symbolFits } from '@fleet/core/money/read-amount';
+import { type DecimalMark, symbolFits } from '@fleet/core/money/read-amount';
 import { type Layout, type Role, roleNames } from '@fleet/core/statements/layout';
 import { dayOf, instantOf, type LocalTime, toLocal } from '@fleet/core/time/zones';
 import { quoted, readCellAmount, tidy, UnreadableRow } from '../uploads/cells';
@@ -15,6 +15,9 @@ export interface RowFormat {
   dateOrder: DateOrder;
   /** False if every date is at midnight, which is how spreadsheets and databases write a plain day. */
   datesHaveTimes: boolean;
+  /** False if no amount is negative, in which case a sign says nothing about direction. */
+  amountsHaveSigns: boolean;
+  decimalMark: DecimalMark;
   account: Account;
 }
 
@@ -35,8 +38,8 @@ export function splitOffset(cell: string): [written: string, offset?: string] {
 
 /** Some banks write every amount without a sign, and its direction in a column of its own. */
 export function directionOf(cell: string): Direction | undefined {
-  if (/^(debit|dr\.?|withdrawal)$/i.test(cell)) return 'out';
-  return /^(credit|cr\.?|deposit)$/i.test(cell) ? 'in' : undefined;
+  if (/^(debit|dr\.?|withdrawal|d|soll|s)$/i.test(cell)) return 'out';
+  return /^(credit|cr\.?|deposit|c|haben|h)$/i.test(cell) ? 'in' : undefined;
 }
 
 /** A leading or trailing DR or CR. The lookarounds exclude currency codes such as CRC and IDR. */
@@ -49,7 +52,11 @@ export function splitDirectionMarker(cell: string): { amountText: string; direct
   return { amountText: cell.replace(DIRECTION_MARKER, ''), direction: /dr/i.test(marker) ? 'out' : 'in' };
 }
 
-export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, account }: RowFormat): RowCells {
+/** Captures the separator of an amount such as `1.212`, which may group thousands or precede decimals. */
+const AMBIGUOUS_SEPARATOR = /^\D*[1-9]\d{0,2}([.,])\d{3}[^\d.,]*$/;
+
+export function rowCells({ cells }: Row, format: RowFormat): RowCells {
+  const { layout, dateOrder, datesHaveTimes, decimalMark, account } = format;
   const nameOf = (role: Role): string => roleNames[layout.kind][role] ?? role;
 
   function text(role: Role): string {
@@ -63,7 +70,11 @@ export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, ac
     if (isOther)
       throw new UnreadableRow(`It is in ${quoted(stated)}, not ${account.currency}, the account’s currency.`, isOther);
     const { amountText, direction } = splitDirectionMarker(text(role));
-    const cents = readCellAmount(amountText, nameOf(role), account.currency);
+    if (AMBIGUOUS_SEPARATOR.exec(amountText)?.[1] === decimalMark)
+      throw new UnreadableRow(
+        `${nameOf(role)} ${quoted(amountText)} could be in thousands or have three decimals. Write it with two decimals.`,
+      );
+    const cents = readCellAmount(amountText, nameOf(role), account.currency, decimalMark);
     if (!direction) return cents;
     return direction === 'out' ? 0 - Math.abs(cents) : Math.abs(cents);
   }
@@ -76,7 +87,7 @@ export function rowCells({ cells }: Row, { layout, dateOrder, datesHaveTimes, ac
     if (!text(timeRole) && datesHaveTimes && (written.includes(':') || !local.endsWith('T00:00')))
       return offset ? toLocal(instantOf(Date.parse(local + offset)), account.timezone) : local;
 
-    const clock = (text(timeRole) || usualTime).replace(/^(\d\d?) ?(?=[ap])/i, '$1:00 ');
+    const clock = (text(timeRole) || usualTime).replace(/^(\d\d?) ?(?=[ap]|uhr)/i, '$1:00 ');
     const timed = readWrittenTime(`${dayOf(local)} ${clock}`, dateOrder);
     if (!timed) throw new UnreadableRow(`${nameOf(timeRole)} ${quoted(text(timeRole))} is not a time of day.`);
     return timed;

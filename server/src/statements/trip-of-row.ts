@@ -2,6 +2,7 @@ import { dayIn, dayOf, toInstant } from '@fleet/core/time/zones';
 import { type Trip, trips } from '@fleet/core/trips/trip';
 import type { PlannedRow, Planning } from './plan';
 import { isCancelled, type Line } from './read-line';
+import { parseTripStatus } from './trip-status';
 
 const unmanaged = trips.managed.parse({});
 
@@ -23,8 +24,11 @@ export function tripOf(
   { scope: { account, now }, layout, options }: Planning,
 ): Trip {
   const pickupAt = toInstant(line.start, account.timezone);
+  const status = parseTripStatus(line.status);
   const isPaid =
-    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) && !/unpaid|not paid/i.test(line.status);
+    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) &&
+    status !== 'unpaid' &&
+    status !== 'unknown';
   return {
     ...unmanaged,
     ...identity,

@@ -1,6 +1,6 @@
 import type { Problem } from '@fleet/core/imports/upload';
 import type { Cents } from '@fleet/core/money/cents';
-import { readAmountIn } from '@fleet/core/money/read-amount';
+import { type DecimalMark, readAmountIn } from '@fleet/core/money/read-amount';
 import { NAME_LIMIT } from '@fleet/core/records/fields';
 import { storable } from '../db/storable';
 
@@ -27,13 +27,17 @@ export function tidy(cell: string): string | undefined {
   return /^(n\/a|null|-*)$/i.test(line) ? undefined : line;
 }
 
-export const isTotalsLabel = (cell: string): boolean => /^(grand |sub)?(total|sum)s?:?$/i.test(cell.trim());
+export const isTotalsLabel = (cell: string): boolean =>
+  /^((grand |sub|gesamt)?(total|sum|summe)s?|gesamt):?$/i.test(cell.trim());
+
+/** Rewrites `12,-` as `12,00`, so that its dash is not read as a trailing minus. */
+export const expandDashCents = (cell: string): string => cell.replace(/(?<=\d[.,])[-–—]{1,2}/, '00');
 
 /** An empty cell is zero, and so is the lone dash of a spreadsheet's accounting format. */
-export function readCellAmount(cell: string, title: string, currency: string): Cents {
+export function readCellAmount(cell: string, title: string, currency: string, decimalMark?: DecimalMark): Cents {
   const text = cell.trim();
   if (/^([$€£]?\s*-\s*€?)?$/.test(text)) return 0;
-  const reading = readAmountIn(text, currency);
+  const reading = readAmountIn(expandDashCents(text), currency, decimalMark);
   if ('doubt' in reading) throw new UnreadableRow(`${title} ${quoted(text)} ${reading.doubt}.`, reading.otherCurrency);
   return reading.amount;
 }

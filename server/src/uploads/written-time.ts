@@ -3,7 +3,7 @@ import { ALL_TIME, DAY_MS, dayNumber, monthNumber, monthStart } from '@fleet/cor
 import { instantOf, type LocalTime } from '@fleet/core/time/zones';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const CLOCK = /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)?$/;
+const CLOCK = /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?|uhr|h|hrs)?$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const DATE =
   /^(\d+|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d+|[a-z]{3,9})(?:st|nd|rd|th)?[-/., ]+(\d+)$|^(\d{4})(\d\d)(\d\d)$/;

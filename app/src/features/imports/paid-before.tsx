@@ -5,7 +5,13 @@ import { Rows, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Upload } from './use-upload';
 
-export function PaidBefore({ proposed, upload: { choices, choose } }: { proposed: Day; upload: Upload }): ReactNode {
+interface Props {
+  proposed: Day;
+  hasStatusColumn?: boolean;
+  upload: Upload;
+}
+
+export function PaidBefore({ proposed, hasStatusColumn, upload: { choices, choose } }: Props): ReactNode {
   return (
     <Stack gap={6}>
       <Rows>
@@ -16,7 +22,9 @@ export function PaidBefore({ proposed, upload: { choices, choose } }: { proposed
         />
       </Rows>
       <Text variant="caption">
-        The file does not say what is paid, so earlier trips count as earned and later ones as pending.
+        {hasStatusColumn
+          ? 'Earlier trips count as earned, unless their status is unpaid or not understood. The rest count as pending.'
+          : 'The file does not say what is paid, so earlier trips count as earned and later ones as pending.'}
       </Text>
     </Stack>
   );

@@ -1,5 +1,12 @@
 import { NAME_LIMIT } from '@fleet/core/records/fields';
-import { roleNames, rolesOf, type StatementKind, statementNames, withColumn } from '@fleet/core/statements/layout';
+import {
+  type Role,
+  roleNames,
+  rolesOf,
+  type StatementKind,
+  statementNames,
+  withColumn,
+} from '@fleet/core/statements/layout';
 import type { StatementReport } from '@fleet/core/statements/report';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
@@ -31,6 +38,14 @@ export function ColumnMapper({ report, upload: { choices, choose, chooseRows, pr
     if (chosen === kind) return;
     choose({ layout: { kind: chosen } });
     chooseRows({});
+  }
+
+  function changeColumn(role: Role, index: number | undefined): void {
+    const { columns } = withColumn(layout, role, index);
+    const { spending } = choices.layout ?? report.layout;
+    // `spending` describes the amount columns. When they change it is omitted, so the server guesses it again.
+    const hasSameAmounts = columns.amount === layout.columns.amount && columns.moneyIn === layout.columns.moneyIn;
+    choose({ layout: { kind, platformName, columns, ...(hasSameAmounts && spending && { spending }) } });
   }
 
   return (
@@ -73,7 +88,7 @@ export function ColumnMapper({ report, upload: { choices, choose, chooseRows, pr
             label={roleNames[kind][role] ?? role}
             options={[...columns, { value: undefined, label: 'None' }]}
             value={layout.columns[role]}
-            onChange={(position) => choose({ layout: withColumn(layout, role, position) })}
+            onChange={(position) => changeColumn(role, position)}
           />
         ))}
       </Rows>

@@ -53,7 +53,9 @@ export function StatementPreview({ report, upload, above, below }: PreviewProps<
       <StatementSummary report={report} rows={rows} upload={upload} />
       <CarlessRows rows={rows} kind={kind} />
       <FileCars cars={report.cars} noun={rowNouns[kind]} canAdd={kind !== 'toll_statement'} upload={upload} />
-      {kind === 'trip_sheet' && <PaidBefore proposed={today} upload={upload} />}
+      {kind === 'trip_sheet' && (
+        <PaidBefore proposed={today} hasStatusColumn={report.layout.columns.status !== undefined} upload={upload} />
+      )}
       <Problems problems={report.problems.filter(({ unreadable }) => !unreadable)} />
       {rows.length > 0 && <SearchBox label="Search the rows" value={query} onChange={setQuery} />}
       {(hasCategories || report.cars.length === 0) && (

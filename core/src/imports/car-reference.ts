@@ -9,9 +9,15 @@ export const carReference = z
   .partial();
 export type CarReference = z.output<typeof carReference>;
 
-/** `kdw-4821` and `KDW 4821` are one plate. */
+/** `kdw-4821` and `KDW 4821` are one plate. Stored row keys contain the result, so it must not change. */
 export const comparable = (text: string | null | undefined): string =>
   (text ?? '').toUpperCase().replace(/[\s.·-]/g, '');
+
+/** Like `comparable`, but `Škoda` equals `Skoda`. Not for plates, where `MÜ` and `MU` differ. */
+export const normalizeName = (name: string | null | undefined): string =>
+  comparable(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
 
 /** The strongest part of a reference, which tells one of a file's cars from another. */
 export const carKey = memoized(({ platformId, vin, plate, name }: CarReference): string =>
@@ -33,6 +39,7 @@ export function carsMatching(reference: CarReference, cars: readonly Vehicle[]):
     // A plate can move to another car; a VIN cannot.
     (car) => agrees(plate, car.plate) && !differs(reference.vin, car.vin),
     (car) => (agrees(name, car.name) || agrees(name, modelName(car))) && !contradicts(reference, car),
+    (car) => hasNormalizedName(car, name) && !contradicts(reference, car),
   ];
   let twins: Vehicle[] = [];
   for (const test of tests) {
@@ -72,6 +79,11 @@ export function laterReference(earlier?: CarReference, later?: CarReference): Ca
     ? !Object.values(earlier).some((part) => agrees(later.anyOf, part))
     : (['platformId', 'vin', 'name'] as const).some((part) => differs(later[part], earlier[part]));
   return isOtherCar || earlier.anyOf ? later : { ...earlier, ...later };
+}
+
+function hasNormalizedName(car: Vehicle, name?: string): boolean {
+  const normalizedName = normalizeName(name);
+  return normalizedName !== '' && [car.name, modelName(car)].map(normalizeName).includes(normalizedName);
 }
 
 function agrees(said?: string, own?: string | null): boolean {

@@ -14,6 +14,18 @@ export function merchantOf(description: string): string {
   return own.slice(0, 3).join(' ');
 }
 
+/** Matches `autoteile24`, `7eleven` and `car2go`, but not a reference such as `ab12cd`. */
+const NAME_WITH_DIGITS = /^(\d*\p{L}{4,}\d*|\p{L}+\d\p{L}*)$/u;
+
+/** Returns the merchant's words in `description`. Unlike in the stored `merchantOf` key, the first can have digits. */
+export function listMerchantWords(description: string): string[] {
+  return wordsOf(description)
+    .filter((word) => hasNoDigit(word) || NAME_WITH_DIGITS.test(word))
+    .map((word) => word.replace(/\d{3,}/g, ''))
+    .filter((word) => !BANKS_WORD.test(word.replace(/\d/g, '')))
+    .filter((word, index) => index === 0 || hasNoDigit(word));
+}
+
 const ISSUER = '(amex|american express|discover|capital one|citi|chase|barclaycard|applecard|mastercard|cardmember)';
 /** These banks also issue car loans, so only a payment that names a card is a repayment. */
 const LENDER = '(wells fargo|wf|(bank|bk) of amer(ica)?|synchrony( bank)?|us bank|pnc|td( bank)?)';

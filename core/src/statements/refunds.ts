@@ -1,7 +1,7 @@
 import { sortBy } from '../collections';
 import type { Charge } from '../expenses/same-charge';
 import { daysBetween } from '../time/days';
-import { merchantOf } from './descriptions';
+import { listMerchantWords } from './descriptions';
 
 const REFUND_WORDS = /\b(refund|return|reversal)\b/gi;
 export const REFUND_DAYS = 60;
@@ -10,7 +10,7 @@ export const saysRefund = (description: string): boolean => description.search(R
 
 /** The first words of a merchant's name, which a purchase and its refund share. */
 export function sellerOf(description: string): string[] {
-  return merchantOf(description.replace(REFUND_WORDS, ' ')).split(' ', 2).filter(Boolean);
+  return listMerchantWords(description.replace(REFUND_WORDS, ' ')).slice(0, 2);
 }
 
 export interface Sale extends Charge {

@@ -12,7 +12,10 @@ export function withChoices<Row extends StatementRow>(rows: readonly Row[], choi
   return rows.map((row) => (choices[row.row] && canBeTicked(row) ? { ...row, ...choices[row.row] } : row));
 }
 
-/** The rows as an import takes them. The refund of a purchase that is left out is just money in, if the file has it. */
+/**
+ * Applies `choices` to `rows`. A refund whose `refundOf` row is unticked becomes an unticked `money_in` row,
+ * or is omitted if it has `isFromEarlierFile`.
+ */
 export function asImported<Row extends StatementRow>(rows: readonly Row[], choices?: RowChoices): Row[] {
   const chosen = withChoices(rows, choices);
   const leftOut = new Set(chosen.filter(({ ticked }) => !ticked).map(({ row }) => row));

@@ -41,7 +41,7 @@ const statementRow = rowChoice.extend({
   merchant: z.string().describe('The same for all rows of one merchant.'),
   amount: field.sum.describe('Without its sign.'),
   standing,
-  match: z.object({ date: field.day, label: z.string() }).optional(),
+  match: z.object({ date: field.day, label: z.string(), amount: field.sum.optional() }).optional(),
   refundOf: z.int().optional().describe('The row of a refund’s purchase, without which it does nothing.'),
   isFromEarlierFile: z.boolean().optional().describe('A refund that was imported before its purchase.'),
 });

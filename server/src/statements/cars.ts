@@ -74,6 +74,25 @@ export async function linkCars(
   return cars;
 }
 
+/** Returns `cars` without the cars to add that the host has not `chosen` and that none of `tickedRows` uses. */
+export function omitUnusedCars(
+  cars: LinkedCars,
+  tickedRows: { vehicleId: string | null }[],
+  chosen: Record<string, CarChoice> = {},
+): LinkedCars {
+  const usedIds = new Set(tickedRows.map(({ vehicleId }) => vehicleId));
+  const learned = new Map([...cars.learned].filter(([key, { vehicleId }]) => chosen[key] || usedIds.has(vehicleId)));
+  const keptIds = new Set(Array.from(learned.values(), ({ vehicleId }) => vehicleId));
+  return {
+    ...cars,
+    learned,
+    added: cars.added.filter(({ id }) => keptIds.has(id)),
+    inFile: cars.inFile.map((car) =>
+      car.choice === 'add' && !learned.has(car.key) ? { ...car, choice: 'unassigned' } : car,
+    ),
+  };
+}
+
 type Index = Map<string, { id: string }[]>;
 
 /** The ways in which a file can name a car, surest first. */

@@ -9,7 +9,7 @@ import { saveChanges } from '../records/store';
 import type { Write } from '../records/write';
 import { unknownCar } from '../uploads/file-cars';
 import type { Upload } from '../uploads/file-kind';
-import { linkCars } from './cars';
+import { linkCars, omitUnusedCars } from './cars';
 import { remember } from './memory';
 import { planExpenses } from './plan-expenses';
 import { planTrips } from './plan-trips';
@@ -30,18 +30,22 @@ export async function importLines(
   const rows = asImported(plan.rows, choices.rows);
   const ticked = rows.filter((row) => row.ticked);
   if (ticked.some(({ vehicleId }) => vehicleId && !cars.exists(vehicleId))) throw unknownCar();
+  const usedCars = omitUnusedCars(cars, ticked, options.cars);
+  const datedRows = (ticked.length > 0 ? ticked : rows).filter((row) => !row.isFromEarlierFile);
 
   if (write) {
     await saveChanges(
       write,
-      cars.added.map((car) => put('vehicles', car)),
+      usedCars.added.map((car) => put('vehicles', car)),
     );
     await plan.save(write, ticked);
-    await remember(write, 'car', cars.learned);
+    await remember(write, 'car', usedCars.learned);
     await remember(
       write,
       'row',
-      plan.rows.filter((row) => canBeAdded(row) || row.standing === 'refund').map(({ key }) => [key, true] as const),
+      plan.rows
+        .filter((row) => canBeAdded(row) || ['refund', 'changed'].includes(row.standing))
+        .map(({ key }) => [key, true] as const),
     );
     if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
   }
@@ -49,8 +53,9 @@ export async function importLines(
     kind,
     layout,
     ...tallyOf(rows),
-    lastDay: (ticked.length > 0 ? ticked : rows).map(({ date }) => date).reduce(laterOf, '') || null,
-    cars: cars.inFile,
+    lastDay: datedRows.map(({ date }) => date).reduce(laterOf, '') || null,
+    // A preview lists every proposed car, because the host can still tick its rows.
+    cars: (write ? usedCars : cars).inFile,
     rows: write ? [] : withChoices(plan.rows, choices.rows),
   };
 }

@@ -6,7 +6,18 @@ import type { Scope } from '../db/scope';
 import { inTurns } from '../in-turns';
 import type { PlannedRow } from './plan';
 
-const fields = ['id', 'vehicleId', 'category', 'amount', 'startDate', 'note', 'statementKey', 'tollAt'] as const;
+const fields = [
+  'id',
+  'vehicleId',
+  'category',
+  'amount',
+  'startDate',
+  'note',
+  'statementKey',
+  'tollAt',
+  'recurringId',
+  'loanId',
+] as const;
 export type KnownExpense = Pick<Expense, (typeof fields)[number]>;
 
 /** Reaches into the months before and after a file's. */

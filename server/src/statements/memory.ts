@@ -9,7 +9,12 @@ import type { Write } from '../records/write';
 import type { PlannedRow } from './plan';
 
 export type PendingCredit = Pick<Layout, 'kind' | 'spending'> &
-  Pick<PlannedRow, 'date' | 'line' | 'standing' | 'vehicleId'>;
+  Pick<PlannedRow, 'date' | 'line' | 'standing' | 'vehicleId'> & {
+    /** The digest of the columns and date order with which `line` was read. */
+    layoutDigest?: string;
+    /** True if the credit's file had too few credits for its `spending` to be inverted. */
+    hasReliableSign?: boolean;
+  };
 
 /** What one import leaves for the next. */
 interface Memory {
@@ -22,8 +27,10 @@ interface Memory {
   row: true;
   /** The rows that have been taken off an expense. */
   refund: true;
-  /** The credits that matched no purchase when they were imported. */
+  /** The credits whose purchase was not in their file. One with the standing `imported` is no longer pending. */
   credit: PendingCredit;
+  /** By trip id, the digests of the versions of its row that earlier imports had. */
+  trip: { rowVersions: string[] };
 }
 
 export interface StatementMemoryRow {

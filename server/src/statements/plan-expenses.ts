@@ -4,15 +4,15 @@ import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { inTurns } from '../in-turns';
-import { columnKey } from '../uploads/table';
+import { identifyExpenseLine, pairChangedPrices, pairCorrectedAmounts, pairCorrectedDates } from './inexact-matches';
 import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
 import { recall } from './memory';
-import { savePendingCredits } from './pending-credits';
+import { findStoredCredits, savePendingCredits } from './pending-credits';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
-import { classifyTollLine, getCarKey, negateUnsignedCredits } from './toll-rows';
+import { classifyTollLine, negateUnsignedCredits } from './toll-rows';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
@@ -20,12 +20,7 @@ const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 export async function planExpenses(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout, cars } = planning;
   const signedLines = layout.kind === 'toll_statement' ? negateUnsignedCredits(lines) : lines;
-  const keyed = await newRows(signedLines, planning, ({ start, amount, description, car }) => [
-    start,
-    amount,
-    columnKey(description),
-    getCarKey(car),
-  ]);
+  const keyed = await newRows(signedLines, planning, identifyExpenseLine);
   const fresh = await inTurns(keyed, (row) => byItself(row, layout.kind));
 
   const merchants = await recall(
@@ -40,12 +35,16 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   const proposed = fresh.map((row) => ({ ...row, ...habitFor(row) }));
   const known = await expensesAround(scope, proposed);
   const classifiedRows = await besideTheBooks(proposed, known, planning);
-  const rows = layout.kind === 'expense_sheet' ? classifiedRows : await withRefunds(classifiedRows, known, planning);
+  const storedCredits = await findStoredCredits(classifiedRows, planning);
+  const rows =
+    layout.kind === 'expense_sheet'
+      ? classifiedRows
+      : await withRefunds(classifiedRows, known, storedCredits, planning);
   return {
     rows,
     async save(write, ticked) {
       await saveExpenses(write, ticked, layout.kind);
-      await savePendingCredits(write, rows, layout);
+      await savePendingCredits(write, rows, storedCredits, planning);
     },
   };
 }
@@ -69,18 +68,15 @@ function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
 }
 
 /** What each row is, given what the account already holds. */
-async function besideTheBooks(
-  rows: PlannedRow[],
-  known: KnownExpense[],
-  { scope, layout: { kind } }: Planning,
-): Promise<PlannedRow[]> {
+async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], planning: Planning): Promise<PlannedRow[]> {
+  const { kind } = planning.layout;
   const keys = new Set(rows.map(({ key }) => key));
-  const offered = await recall(scope, 'row', [...keys]);
+  const offered = await recall(planning.scope, 'row', [...keys]);
   const imported = new Map(known.map((expense) => [expense.statementKey, expense]));
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
   const open = (standing: Standing): PlannedRow[] =>
     rows.filter((row) => row.standing === standing && !imported.has(row.key));
-  const matches = pairUp(open('new'), others, (row, expense) => couldBeSame(row, expense, kind));
+  const { matches, corrections } = await matchExpenses(open('new'), others, rows, planning);
   const topUps = pairUp(open('top_up'), others, (_, { category, tollAt }) => category === 'tolls' && !tollAt);
   const tollMonths = new Set(known.flatMap(({ tollAt }) => (tollAt ? [monthNumber(tollAt)] : [])));
   const paysCountedTolls = ({ category, date }: PlannedRow): boolean =>
@@ -98,11 +94,45 @@ async function besideTheBooks(
     const [match, topUp] = [matches.get(row), topUps.get(row)];
     // What the host typed is removed only if the host ticks it.
     if (topUp) return { ...pointingAt(topUp, row), standing: 'counted_top_up', ticked: Boolean(topUp.statementKey) };
+    if (match && corrections.has(row))
+      return { ...pointingAt(match, row), standing: 'changed', ticked: !offered.has(row.key) };
     if (match) return unticked(pointingAt(match, row), 'match');
     if (row.standing !== 'new') return row;
     if (paysCountedTolls(row)) return unticked(row, 'toll_payment');
     return offered.has(row.key) ? unticked(row, 'left_out') : row;
   });
+}
+
+/** Pairs the `newFileRows` with `expenses`, strongest evidence first. `corrections` is the part that updates them. */
+async function matchExpenses(
+  newFileRows: PlannedRow[],
+  expenses: KnownExpense[],
+  fileRows: PlannedRow[],
+  planning: Planning,
+): Promise<Record<'matches' | 'corrections', Map<PlannedRow, KnownExpense>>> {
+  const { kind } = planning.layout;
+  const matches = pairUp(newFileRows, expenses, (row, expense) => couldBeSame(row, expense, kind));
+  let corrections = new Map<PlannedRow, KnownExpense>();
+
+  function listUnmatched(): [PlannedRow[], KnownExpense[]] {
+    const matchedExpenses = new Set(matches.values());
+    return [
+      newFileRows.filter((row) => !matches.has(row)),
+      expenses.filter((expense) => !matchedExpenses.has(expense)),
+    ];
+  }
+
+  function addMatches(pairs: Map<PlannedRow, KnownExpense>): void {
+    for (const [row, expense] of pairs) matches.set(row, expense);
+  }
+
+  if (kind === 'expense_sheet') {
+    corrections = await pairCorrectedAmounts(...listUnmatched(), planning);
+    addMatches(corrections);
+    addMatches(await pairCorrectedDates(...listUnmatched(), fileRows));
+  }
+  if (kind !== 'toll_statement') addMatches(await pairChangedPrices(...listUnmatched()));
+  return { matches, corrections };
 }
 
 function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind): boolean {
@@ -114,6 +144,6 @@ function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind
   return isSameDay || !(expense.tollAt || expense.statementKey?.startsWith(kind));
 }
 
-function pointingAt({ id, startDate, category }: KnownExpense, row: PlannedRow): PlannedRow {
-  return { ...row, recordId: id, match: { date: startDate, label: expenseLabel({ category }) } };
+function pointingAt({ id, startDate, category, amount }: KnownExpense, row: PlannedRow): PlannedRow {
+  return { ...row, recordId: id, match: { date: startDate, label: expenseLabel({ category }), amount } };
 }

@@ -1,19 +1,24 @@
 import { groupBy } from '@fleet/core/collections';
 import { comparable } from '@fleet/core/imports/car-reference';
-import { toDecimal } from '@fleet/core/money/cents';
 import { put } from '@fleet/core/records/books';
 import { derivedId } from '@fleet/core/records/derived-id';
 import { dayOf } from '@fleet/core/time/zones';
-import type { Scope } from '../db/scope';
+import type { Trip } from '@fleet/core/trips/trip';
+import { digestOf } from '../digest';
+import { inTurns } from '../in-turns';
 import { findRecords, saveChanges } from '../records/store';
-import { recall } from './memory';
+import { recall, remember } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import { isCancelled, type Line } from './read-line';
+import { getGuestKey, type KnownTrip, matchTrips } from './trip-matches';
 import { differs, tripOf } from './trip-of-row';
 
-/** A trip's days, with its car or, where a file names none, its amount. */
-const slotOf = (carOrAmount: string | null, from: string, to: string): string =>
-  `${carOrAmount} ${dayOf(from)} ${dayOf(to)}`;
+const getRowVersion = (line: Line): string =>
+  digestOf([line.start, line.end, line.amount, line.fee, isCancelled(line)].join('\n'));
+
+function describeMatch({ pickupLocal, grossAmount, platformFee }: KnownTrip): PlannedRow['match'] {
+  return { date: dayOf(pickupLocal), label: 'trip', amount: grossAmount - platformFee };
+}
 
 /** For a host's own list of trips, or another platform's export. */
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
@@ -28,43 +33,69 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
   const numbered = await findRecords(scope, 'trips', { platformName, externalRef: { oneOf: [...references] } });
   const byId = new Map([...own, ...numbered].map((trip) => [trip.id, trip]));
   const byNumber = new Map(numbered.map((trip) => [trip.externalRef, trip]));
-  const others = (await bookedSlots(scope)).filter(({ id }) => !byId.has(id));
-  const taken = new Set(others.map(({ slot }) => slot));
+
+  function findOwnTrip(row: PlannedRow): Trip | undefined {
+    const externalRef = numberOf(row);
+    const tripByKey = byId.get(idOf(row));
+    if (!externalRef) return tripByKey;
+    // A cancelled booking's car and days can be booked again, under another number.
+    return byNumber.get(externalRef) ?? (tripByKey?.externalRef ? undefined : tripByKey);
+  }
+
+  const unknownRows = fresh.filter((row) => !findOwnTrip(row));
+  const { corrections, matches } = await matchTrips(unknownRows, new Set(byId.keys()), planning);
+  const correctedIds = Array.from(corrections.values(), ({ id }) => id);
+  for (const trip of await findRecords(scope, 'trips', { id: { oneOf: correctedIds } })) byId.set(trip.id, trip);
+  const history = await recall(scope, 'trip', [...byId.keys()]);
   const offered = await recall(
     scope,
     'row',
     fresh.map(({ key }) => key),
   );
 
-  const rows = fresh.map((row): PlannedRow => {
-    const externalRef = numberOf(row);
-    const booking = externalRef ? byNumber.get(externalRef) : undefined;
-    // A trip that came from the platform's own mail or export knows more than a spreadsheet does.
-    if (booking?.source === 'private' && differs(booking, row.line))
-      return { ...row, standing: 'changed', recordId: booking.id };
-    const inSlot = byId.get(idOf(row));
-    // A cancelled booking's car and days can be booked again, under another number.
-    const isRebooked = Boolean(externalRef && inSlot?.externalRef);
-    if (booking || (inSlot && !isRebooked)) return { ...row, standing: 'imported', ticked: false };
-    if (isRebooked) return { ...row, recordId: derivedId(idOf(row), row.line.reference) };
+  function compareWithTrip(row: PlannedRow, trip: Trip): PlannedRow {
+    const linkedRow = { ...row, recordId: trip.id };
+    // A platform's own mail or export takes precedence over a spreadsheet.
+    if (trip.source !== 'private' || !differs(trip, row.line))
+      return { ...linkedRow, standing: 'imported', ticked: false };
+    // A version that an earlier import had would undo a newer sheet or an edit in the app.
+    const rowVersions = history.get(trip.id)?.rowVersions;
+    const isNewVersion = !rowVersions?.includes(getRowVersion(row.line));
+    const hasSameGuest = getGuestKey(trip.guestName) === getGuestKey(row.description);
+    const ticked = isNewVersion && Boolean(trip.externalRef || (rowVersions && hasSameGuest));
+    return { ...linkedRow, standing: 'changed', ticked, match: describeMatch(trip) };
+  }
 
-    const added = { ...row, recordId: idOf(row) };
-    const slot = slotOf(row.vehicleId ?? toDecimal(row.line.amount), row.date, row.endDate);
-    if (!isCancelled(row.line) && taken.has(slot))
-      return { ...added, standing: 'match', ticked: false, match: { date: row.date, label: 'trip' } };
+  const rows = await inTurns(fresh, (row): PlannedRow => {
+    const trip = findOwnTrip(row) ?? byId.get(corrections.get(row)?.id ?? '');
+    if (trip) return compareWithTrip(row, trip);
+    const id = idOf(row);
+    const isRebooked = byId.has(id);
+    if (isRebooked) return { ...row, recordId: derivedId(id, row.line.reference) };
+
+    const added = { ...row, recordId: id };
+    const match = matches.get(row);
+    if (match) return { ...added, standing: 'match', ticked: false, match: describeMatch(match) };
     return offered.has(row.key) ? { ...added, standing: 'left_out', ticked: false } : added;
   });
 
   return {
     rows: rows.map((row) => (isCancelled(row.line) ? { ...row, amount: 0 } : row)),
-    save: (write, ticked) =>
-      saveChanges(
+    async save(write, ticked) {
+      await saveChanges(
         write,
         ticked.map((row) => {
           const id = row.recordId ?? idOf(row);
           return put('trips', tripOf(row, { id, externalRef: numberOf(row), stored: byId.get(id) }, planning));
         }),
-      ),
+      );
+      const entries = await inTurns(rows, (row) => {
+        const id = row.recordId ?? idOf(row);
+        const rowVersions = [...new Set(history.get(id)?.rowVersions).add(getRowVersion(row.line))];
+        return [id, { rowVersions }] as const;
+      });
+      await remember(write, 'trip', new Map(entries));
+    },
   };
 }
 
@@ -72,16 +103,4 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
 function bookingNumbers(lines: Line[]): Set<string> {
   const groups = [...groupBy(lines, ({ reference }) => reference)];
   return new Set(groups.filter(([reference, own]) => reference && own.length === 1).map(([reference]) => reference));
-}
-
-async function bookedSlots({ tx, accountId }: Scope): Promise<{ id: string; slot: string }[]> {
-  const trips = await tx
-    .selectFrom('trips')
-    .select(['id', 'vehicleId', 'grossAmount', 'pickupLocal', 'returnLocal'])
-    .where('accountId', '=', accountId)
-    .where('cancelledAt', 'is', null)
-    .execute();
-  return trips.flatMap(({ id, vehicleId, grossAmount, pickupLocal, returnLocal }) =>
-    [vehicleId, grossAmount].map((mark) => ({ id, slot: slotOf(mark, pickupLocal, returnLocal) })),
-  );
 }

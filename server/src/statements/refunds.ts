@@ -7,7 +7,7 @@ import { findRecords } from '../records/store';
 import { applyEdit, type Write } from '../records/write';
 import { expenseLabel, type KnownExpense } from './known-expenses';
 import { recall, remember } from './memory';
-import { findPendingCredits } from './pending-credits';
+import { listPendingRows, type StoredCredit } from './pending-credits';
 import type { PlannedRow, Planning } from './plan';
 import { createTollMatcher } from './toll-rows';
 
@@ -27,18 +27,20 @@ const isCredit = ({ standing }: PlannedRow): boolean => standing === 'money_in' 
 
 /**
  * Marks each credit in `rows` that refunds a purchase or a toll, in `rows` or in the `known` expenses.
- * Appends the credits from earlier files that refund one of `rows`.
+ * Appends the `storedCredits` that refund one of `rows`.
  */
 export async function withRefunds(
   rows: PlannedRow[],
   known: KnownExpense[],
+  storedCredits: StoredCredit[],
   planning: Planning,
 ): Promise<PlannedRow[]> {
   const { scope, layout } = planning;
-  const allRows = [...rows, ...(await findPendingCredits(rows, planning))];
+  const allRows = [...rows, ...listPendingRows(rows, storedCredits, planning)];
   const keys = allRows.filter(isCredit).map(({ key }) => key);
   if (keys.length === 0) return rows;
-  const taken = await recall(scope, 'refund', keys);
+  const taken = await recall(scope, 'refund', [...keys, ...storedCredits.map(({ key }) => key)]);
+  for (const { key, newKey } of storedCredits) if (newKey && taken.has(key)) taken.set(newKey, true);
   const offered = await recall(scope, 'row', keys);
   const createMatcher = layout.kind === 'toll_statement' ? createTollMatcher : createPurchaseMatcher;
   const matchRefund = await createMatcher(rows, known);

@@ -46,7 +46,7 @@ export function StatementLine({ row, kind, onTick, onChange }: Props): ReactNode
           title={title}
           subtitle={dotted(days, isAdded && !onChange && car)}
           trailing={amount}
-          onPress={onChange ?? onTick}
+          onPress={onChange && canBeAdded(row) ? onChange : onTick}
         >
           {isAdded && onChange && (
             <Inline gap={2}>

@@ -16,8 +16,8 @@ export const sectionOf: Record<Standing, (typeof sectionTitles)[number]> = {
   toll_payment: 'Check these',
   counted_top_up: 'Check these',
   refund: 'Check these',
+  changed: 'Check these',
   new: 'New',
-  changed: 'New',
   money_in: 'Not costs',
   transfer: 'Not costs',
   top_up: 'Not costs',
@@ -27,14 +27,18 @@ export const sectionOf: Record<Standing, (typeof sectionTitles)[number]> = {
 };
 
 /** Why a row is not simply added, where its section does not say. */
-export function remarkOn({ standing, match, isFromEarlierFile }: StatementRow, format: Format): string | undefined {
-  const other = match && `your ${match.label} of ${format.day(match.date)}`;
+export function remarkOn(
+  { standing, amount, match, isFromEarlierFile }: StatementRow,
+  format: Format,
+): string | undefined {
+  const otherAmount = match?.amount === undefined || match.amount === amount ? '' : ` (${format.money(match.amount)})`;
+  const other = match && `your ${match.label} of ${format.day(match.date)}${otherAmount}`;
   const remarks: Partial<Record<Standing, string>> = {
     match: `Looks like ${other}. Tick it only if it is another.`,
     toll_payment: 'Your toll statement already counts these tolls one by one.',
     counted_top_up: `A top-up. Ticked, it removes ${other}, so the tolls count once.`,
     refund: `A refund${isFromEarlierFile ? ' from an earlier import' : ''}. Ticked, it comes off ${other}.`,
-    changed: 'Updates the one that is already here.',
+    changed: other ? `Ticked, it updates ${other}.` : 'Updates the one that is already here.',
     money_in: 'Money in',
     transfer: 'Card repayment or own transfer',
     top_up: 'Top-up of the toll account',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
-import { comparable } from '@fleet/core/imports/car-reference';
+import { comparable, normalizeName } from '@fleet/core/imports/car-reference';
 import { carFromReference } from '@fleet/core/imports/link-cars';
 import type { CarChoice, FileCar } from '@fleet/core/imports/upload';
 import type { StatementKind } from '@fleet/core/statements/layout';
@@ -47,6 +47,7 @@ export async function linkCars(
       formerPlates ??= await platesInImports(scope);
       found = search([formerPlates], written);
     }
+    if (found.length === 0) found = fleet.filter(({ name }) => normalizeName(name) === normalizeName(written));
     const [match, twin] = found;
     if (match) return twin ? 'unassigned' : match.id;
     return kind === 'trip_sheet' ? 'add' : 'unassigned';
@@ -65,8 +66,9 @@ export async function linkCars(
     cars.inFile.push({ key, name, plate: null, choice, rows: own.length, total });
     if (choice === 'unassigned') continue;
     if (choice !== 'add' && !exists(choice)) throw unknownCar();
-    const vehicleId = choice === 'add' ? randomUUID() : choice;
-    if (choice === 'add') cars.added.push(carFromReference(vehicleId, { name }, false, scope));
+    const addedCar = cars.added.find((car) => normalizeName(car.name) === normalizeName(name));
+    const vehicleId = choice === 'add' ? (addedCar?.id ?? randomUUID()) : choice;
+    if (choice === 'add' && !addedCar) cars.added.push(carFromReference(vehicleId, { name }, false, scope));
     if (chosen[key] || choice === 'add') cars.learned.set(key, { vehicleId });
     ids.add(vehicleId);
     links.set(key, vehicleId);

@@ -1,6 +1,6 @@
 import type { StatementKind } from '@fleet/core/statements/layout';
 import type { Standing, StatementRow } from '@fleet/core/statements/report';
-import type { Format } from '../../ui/format';
+import { endSentence, type Format } from '../../ui/format';
 
 export const rowNouns: Record<StatementKind, string> = {
   bank_statement: 'expense',
@@ -34,11 +34,11 @@ export function remarkOn(
   const otherAmount = match?.amount === undefined || match.amount === amount ? '' : ` (${format.money(match.amount)})`;
   const other = match && `your ${match.label} of ${format.day(match.date)}${otherAmount}`;
   const remarks: Partial<Record<Standing, string>> = {
-    match: `Looks like ${other}. Tick it only if it is another.`,
+    match: other && `Looks like ${endSentence(other)} Tick it only if it is another.`,
     toll_payment: 'Your toll statement already counts these tolls one by one.',
     counted_top_up: `A top-up. Ticked, it removes ${other}, so the tolls count once.`,
-    refund: `A refund${isFromEarlierFile ? ' from an earlier import' : ''}. Ticked, it comes off ${other}.`,
-    changed: other ? `Ticked, it updates ${other}.` : 'Updates the one that is already here.',
+    refund: endSentence(`A refund${isFromEarlierFile ? ' from an earlier import' : ''}. Ticked, it comes off ${other}`),
+    changed: other ? endSentence(`Ticked, it updates ${other}`) : 'Updates the one that is already here.',
     money_in: 'Money in',
     transfer: 'Card repayment or own transfer',
     top_up: 'Top-up of the toll account',

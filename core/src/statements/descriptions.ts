@@ -14,8 +14,8 @@ export function merchantOf(description: string): string {
   return own.slice(0, 3).join(' ');
 }
 
-/** Matches `autoteile24`, `7eleven` and `car2go`, but not a reference such as `ab12cd`. */
-const NAME_WITH_DIGITS = /^(\d*\p{L}{4,}\d*|\p{L}+\d\p{L}*)$/u;
+/** Matches `autoteile24`, `7eleven` and `car2go`, but not a reference (`ab12cd`) or a masked card (`xxxx1234`). */
+const NAME_WITH_DIGITS = /^(?!xx)(\d*\p{L}{4,}\d*|\p{L}+\d\p{L}*)$/u;
 
 /** Returns the merchant's words in `description`. Unlike in the stored `merchantOf` key, the first can have digits. */
 export function listMerchantWords(description: string): string[] {

@@ -31,6 +31,14 @@ test.each([
   expect((await getAnswer(question)).body).toBe(`All expenses ${expected}.`);
 });
 
+test.each([
+  ['Total expenses including interest in 2026', '$457.00'],
+  ['What did I spend on the loan including interest in 2026?', '$400.00'],
+  ['What is income minus expenses of the Golf in 2026?', 'VW Golf in 2026'],
+])('“%s” excludes nothing', async (question, expected) => {
+  expect((await getAnswer(question)).body).toContain(expected);
+});
+
 test.each(['How much interest did I pay in 2026?', 'What did I spend on loan interest last year?'])(
   '“%s” counts only interest',
   async (question) => {

@@ -63,8 +63,8 @@ const findCategories = (text: string): Category[] =>
   categories.filter((category) => categoryWords[category].test(text));
 
 const EXCLUSION_START =
-  'without|excluding|except|besides|minus|apart from|other than|but not|not (?:counting|including)';
-const EXCLUSION_END = 'in|on|for|from|during|between|last|this|what|how|did|was|is';
+  'without|excluding|except|besides|minus(?! expenses| costs)|apart from|other than|but not|not (?:counting|including)';
+const EXCLUSION_END = 'in|on|of|for|from|during|between|last|this|what|how|did|was|is';
 /** The phrase runs up to the next preposition, question word or number. */
 const EXCLUSION_PATTERN = new RegExp(`\\b(?:${EXCLUSION_START}) \\w+(?: (?!(?:${EXCLUSION_END}|\\d+)\\b)\\w+)*`);
 
@@ -119,7 +119,7 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
   );
   const excludedCategories = findCategories(exclusion.replace('other than', ''));
   const includedCategories = findCategories(rest).filter((category) => !findCategories(exclusion).includes(category));
-  const namesInterest = wordsOf(rest).includes('interest') && isIncluded('interest');
+  const namesInterest = /(?<!\b(?:including|with|plus|and) (?:the )?)\binterest\b/.test(rest) && isIncluded('interest');
   return {
     subject,
     cars,

@@ -3,7 +3,9 @@ import type { Layout } from '@fleet/core/statements/layout';
 import { quoted } from '../uploads/cells';
 import type { Row } from '../uploads/table';
 
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+/** Codes that are also common words or names, and so do not identify a currency column. */
+const AMBIGUOUS_CODES = ['ALL', 'BOB', 'CUP', 'RON', 'TOP'];
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency').filter((code) => !AMBIGUOUS_CODES.includes(code)));
 const ORIGINAL_CURRENCY_TITLE = /orig|foreign|fremd/i;
 
 const namesCurrency = (title: string): boolean =>
@@ -16,7 +18,8 @@ export function findCurrencyColumns(header: string[], rows: string[][], columns:
   return [...header.keys()].filter((index) => {
     if (ORIGINAL_CURRENCY_TITLE.test(header[index] ?? '')) return false;
     const values = datedRows.map((cells) => cells[index]?.trim() ?? '').filter(Boolean);
-    return values.length > 0 && values.every((value) => CURRENCY_CODES.has(value));
+    const isCode = (value: string): boolean => CURRENCY_CODES.has(value);
+    return values.some(isCode) && values.every((value) => isCode(value) || AMBIGUOUS_CODES.includes(value));
   });
 }
 

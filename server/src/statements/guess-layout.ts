@@ -117,11 +117,9 @@ function guessColumns(kind: StatementKind, header: string[], sample: Sample): La
   return columns;
 }
 
-/** One repeated letter may mean something else, such as C for cleared, unless the title's `key` confirms it. */
+/** A single letter may mean something else, such as C for cleared, unless the title's `key` confirms it. */
 function isDirectionColumn(key: string, cells: string[]): boolean {
-  return (
-    DIRECTION_TITLE.test(key) || cells.every((cell) => cell.length > 1) || new Set(cells.map(directionOf)).size > 1
-  );
+  return DIRECTION_TITLE.test(key) || cells.every((cell) => cell.length > 1);
 }
 
 /** Finds among `indexes` a column of negative amounts and one of positive amounts that share no row. */

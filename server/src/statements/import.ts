@@ -43,9 +43,7 @@ export async function importLines(
     await remember(
       write,
       'row',
-      plan.rows
-        .filter((row) => canBeAdded(row) || ['refund', 'changed'].includes(row.standing))
-        .map(({ key }) => [key, true] as const),
+      plan.rows.filter((row) => canBeAdded(row) || row.standing === 'refund').map(({ key }) => [key, true] as const),
     );
     if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
   }

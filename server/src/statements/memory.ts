@@ -29,8 +29,6 @@ interface Memory {
   refund: true;
   /** The credits whose purchase was not in their file. One with the standing `imported` is no longer pending. */
   credit: PendingCredit;
-  /** By trip id, the digests of the versions of its row that earlier imports had. */
-  trip: { rowVersions: string[] };
 }
 
 export interface StatementMemoryRow {

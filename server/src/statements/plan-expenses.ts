@@ -4,7 +4,8 @@ import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { inTurns } from '../in-turns';
-import { identifyExpenseLine, pairChangedPrices, pairCorrectedAmounts, pairCorrectedDates } from './inexact-matches';
+import { columnKey } from '../uploads/table';
+import { type Pairs, pairChangedPrices, pairCorrectedRows } from './inexact-matches';
 import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
 import { recall } from './memory';
 import { findStoredCredits, savePendingCredits } from './pending-credits';
@@ -12,7 +13,7 @@ import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
-import { classifyTollLine, negateUnsignedCredits } from './toll-rows';
+import { classifyTollLine, getCarKey, negateUnsignedCredits } from './toll-rows';
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
@@ -20,7 +21,12 @@ const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 export async function planExpenses(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout, cars } = planning;
   const signedLines = layout.kind === 'toll_statement' ? negateUnsignedCredits(lines) : lines;
-  const keyed = await newRows(signedLines, planning, identifyExpenseLine);
+  const keyed = await newRows(signedLines, planning, ({ start, amount, description, car }) => [
+    start,
+    amount,
+    columnKey(description),
+    getCarKey(car),
+  ]);
   const fresh = await inTurns(keyed, (row) => byItself(row, layout.kind));
 
   const merchants = await recall(
@@ -76,7 +82,11 @@ async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], plannin
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
   const open = (standing: Standing): PlannedRow[] =>
     rows.filter((row) => row.standing === standing && !imported.has(row.key));
-  const { matches, corrections } = await matchExpenses(open('new'), others, rows, planning);
+  const isKnownSheet = kind === 'expense_sheet' && rows.some(({ key }) => imported.has(key));
+  const matches = await matchExpenses(open('new'), others, kind, async (unpairedRows, unpairedExpenses) => {
+    if (kind === 'bank_statement') return pairChangedPrices(unpairedRows, unpairedExpenses);
+    return isKnownSheet ? pairCorrectedRows(unpairedRows, unpairedExpenses, rows) : new Map();
+  });
   const topUps = pairUp(open('top_up'), others, (_, { category, tollAt }) => category === 'tolls' && !tollAt);
   const tollMonths = new Set(known.flatMap(({ tollAt }) => (tollAt ? [monthNumber(tollAt)] : [])));
   const paysCountedTolls = ({ category, date }: PlannedRow): boolean =>
@@ -94,8 +104,6 @@ async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], plannin
     const [match, topUp] = [matches.get(row), topUps.get(row)];
     // What the host typed is removed only if the host ticks it.
     if (topUp) return { ...pointingAt(topUp, row), standing: 'counted_top_up', ticked: Boolean(topUp.statementKey) };
-    if (match && corrections.has(row))
-      return { ...pointingAt(match, row), standing: 'changed', ticked: !offered.has(row.key) };
     if (match) return unticked(pointingAt(match, row), 'match');
     if (row.standing !== 'new') return row;
     if (paysCountedTolls(row)) return unticked(row, 'toll_payment');
@@ -103,36 +111,20 @@ async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], plannin
   });
 }
 
-/** Pairs the `newFileRows` with `expenses`, strongest evidence first. `corrections` is the part that updates them. */
+/** Pairs `rows` with `expenses` of the same amount, and then what is left of both with `pairInexactly`. */
 async function matchExpenses(
-  newFileRows: PlannedRow[],
+  rows: PlannedRow[],
   expenses: KnownExpense[],
-  fileRows: PlannedRow[],
-  planning: Planning,
-): Promise<Record<'matches' | 'corrections', Map<PlannedRow, KnownExpense>>> {
-  const { kind } = planning.layout;
-  const matches = pairUp(newFileRows, expenses, (row, expense) => couldBeSame(row, expense, kind));
-  let corrections = new Map<PlannedRow, KnownExpense>();
-
-  function listUnmatched(): [PlannedRow[], KnownExpense[]] {
-    const matchedExpenses = new Set(matches.values());
-    return [
-      newFileRows.filter((row) => !matches.has(row)),
-      expenses.filter((expense) => !matchedExpenses.has(expense)),
-    ];
-  }
-
-  function addMatches(pairs: Map<PlannedRow, KnownExpense>): void {
-    for (const [row, expense] of pairs) matches.set(row, expense);
-  }
-
-  if (kind === 'expense_sheet') {
-    corrections = await pairCorrectedAmounts(...listUnmatched(), planning);
-    addMatches(corrections);
-    addMatches(await pairCorrectedDates(...listUnmatched(), fileRows));
-  }
-  if (kind !== 'toll_statement') addMatches(await pairChangedPrices(...listUnmatched()));
-  return { matches, corrections };
+  kind: StatementKind,
+  pairInexactly: (rows: PlannedRow[], expenses: KnownExpense[]) => Promise<Pairs>,
+): Promise<Pairs> {
+  const exactPairs = pairUp(rows, expenses, (row, expense) => couldBeSame(row, expense, kind));
+  const pairedExpenses = new Set(exactPairs.values());
+  const inexactPairs = await pairInexactly(
+    rows.filter((row) => !exactPairs.has(row)),
+    expenses.filter((expense) => !pairedExpenses.has(expense)),
+  );
+  return new Map([...exactPairs, ...inexactPairs]);
 }
 
 function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind): boolean {

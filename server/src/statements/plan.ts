@@ -34,25 +34,19 @@ export interface Planning {
 /** Each line as a new, ticked row. Identical lines are numbered, so two in one file stay two. */
 export function newRows(
   lines: Line[],
-  planning: Planning,
+  { layout, cars, options }: Planning,
   identify: (line: Line) => (string | number)[],
 ): Promise<PlannedRow[]> {
-  const { layout, cars } = planning;
+  // Hosts keep a sheet for each car, and then only the file's name tells two cars' rows apart.
+  const mayBeOneCars = layout.kind.endsWith('_sheet') && layout.columns.car === undefined;
+  const sheet = mayBeOneCars ? [options.name ?? ''] : [];
   const counts = new Map<string, number>();
   return inTurns(lines, (line) => {
-    const identity = getRowDigest(identify(line), planning);
+    const identity = digestOf([...sheet, ...identify(line)].join('\n'));
     const count = (counts.get(identity) ?? 0) + 1;
     counts.set(identity, count);
     return createRow(`${layout.kind} ${identity} ${count}`, line, cars.carOf(line));
   });
-}
-
-/** Returns the part of a row's key that derives from its identifying `values`. Stored keys depend on this format. */
-export function getRowDigest(values: (string | number)[], { layout, options }: Planning): string {
-  // A sheet with no car column may be one car's, so only the file's name distinguishes two cars' rows.
-  const mayBeOneCars = layout.kind.endsWith('_sheet') && layout.columns.car === undefined;
-  const sheet = mayBeOneCars ? [options.name ?? ''] : [];
-  return digestOf([...sheet, ...values].join('\n'));
 }
 
 export function createRow(key: string, line: Line, vehicleId: string | null): PlannedRow {

@@ -77,10 +77,10 @@ export async function readLines(
 
 function holdsTotal({ cells }: Row, { columns }: Layout): boolean {
   // With a date, “Total” is more likely the filling station.
-  const isDated = /\d/.test(cells[columns.date ?? -1] ?? '');
-  return cells.some(
-    (cell) => BALANCE.test(cell.trim()) || (!isDated && (isTotalsLabel(cell) || BALANCE_LABEL.test(cell))),
-  );
+  const dateCell = cells[columns.date ?? -1] ?? '';
+  const isDated = /\d/.test(dateCell);
+  if (BALANCE_LABEL.test(dateCell)) return true;
+  return cells.some((cell) => BALANCE.test(cell.trim()) || (!isDated && isTotalsLabel(cell)));
 }
 
 /** Whether a row holds only a label in its date column and an amount equal to `runningTotal`, in any language. */

@@ -12,25 +12,24 @@ const unmanaged = expenses.managed.parse({});
 
 export async function saveExpenses(write: Write, ticked: PlannedRow[], kind: StatementKind): Promise<void> {
   const added = new Map(ticked.filter(canBeAdded).map((row) => [row.row, expenseOf(row, kind)]));
-  const changedRows = new Map(
-    ticked.flatMap((row) => (row.standing === 'changed' && row.recordId ? [[row.recordId, row]] : [])),
+  const newCars = new Map(
+    ticked.flatMap(({ standing, recordId, vehicleId }) =>
+      standing === 'changed' && recordId ? [[recordId, vehicleId]] : [],
+    ),
   );
-  const stored = await findRecords(write, 'expenses', { id: { oneOf: [...changedRows.keys()] } });
-  const updated = stored.map((expense) => applyChangedRow(expense, changedRows.get(expense.id) as PlannedRow, kind));
+  const moved = (await findRecords(write, 'expenses', { id: { oneOf: [...newCars.keys()] } })).map((expense) => ({
+    ...expense,
+    vehicleId: newCars.get(expense.id) ?? null,
+  }));
   await saveChanges(
     write,
-    [...added.values(), ...updated].map((expense) => put('expenses', expense)),
+    [...added.values(), ...moved].map((expense) => put('expenses', expense)),
   );
   for (const row of ticked) {
     const id = row.refundOf ? added.get(row.refundOf)?.id : row.recordId;
     if (id && row.standing === 'refund') await takeOff(write, row, id);
     if (id && row.standing === 'counted_top_up') await applyEdit(write, { action: 'delete', kind: 'expenses', id });
   }
-}
-
-function applyChangedRow(expense: Expense, { key, amount, vehicleId }: PlannedRow, kind: StatementKind): Expense {
-  if (kind === 'toll_statement') return { ...expense, vehicleId };
-  return { ...expense, amount, interest: expense.interest && Math.min(expense.interest, amount), statementKey: key };
 }
 
 function expenseOf(

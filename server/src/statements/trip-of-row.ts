@@ -24,11 +24,8 @@ export function tripOf(
   { scope: { account, now }, layout, options }: Planning,
 ): Trip {
   const pickupAt = toInstant(line.start, account.timezone);
-  const status = parseTripStatus(line.status);
   const isPaid =
-    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) &&
-    status !== 'unpaid' &&
-    status !== 'unknown';
+    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) && parseTripStatus(line.status) !== 'unpaid';
   return {
     ...unmanaged,
     ...identity,

@@ -41,9 +41,12 @@ describe('the status of a past trip', () => {
     },
   );
 
-  test.each(['Paid', 'Paid in full', 'Trip completed', 'ja', ''])('“%s” makes it paid', async (status) => {
-    expect(await importTrips(buildSheet('Status', status))).toMatchObject([{ payoutState: 'paid' }]);
-  });
+  test.each(['Paid', 'Paid in full', 'Paid via Venmo', 'Returned late', 'Trip completed', 'ja', ''])(
+    '“%s” makes it paid',
+    async (status) => {
+      expect(await importTrips(buildSheet('Status', status))).toMatchObject([{ payoutState: 'paid' }]);
+    },
+  );
 
   test('“storniert” cancels it', async () => {
     expect(await importTrips(buildSheet('Status', 'storniert'))).toMatchObject([
@@ -80,7 +83,8 @@ describe('the direction of money', () => {
 
   test.each([
     ['Umsatz;Soll/Haben', '61,00;S', '600,00;H'],
-    ['Umsatz;Art', '61,00;D', '600,00;C'],
+    ['Umsatz;D/C', '61,00;D', '600,00;C'],
+    ['Amount;Who', '-61,00;H', '600,00;S'],
     ['Soll;Haben', '-61,00;', ';600,00'],
     ['Haben;Soll', ';61,00', '600,00;'],
     ['Entrate;Uscite', ';-61,00', '600,00;'],
@@ -121,6 +125,7 @@ describe('a column of currency codes', () => {
   test.each([
     ['Betrag (EUR);Währung', '-85,00;CHF', '-51,00;EUR'],
     ['Amount;Original currency', '-85,00;CHF', '-51,00;EUR'],
+    ['Amount;Applies to', '-85,00;ALL', '-51,00;'],
     ['Betrag;Währung;Umsatz', '-85,00;CHF;-80,00', '-51,00;;'],
   ])('does not refuse a converted amount under the titles %s', async (...cells) => {
     expect((await previewFile(buildStatement(...cells))).rows).toMatchObject([
@@ -137,6 +142,12 @@ describe('a column of currency codes', () => {
 
 describe('numbers and totals', () => {
   const buildSheet = (...lines) => csv('Date;Item;Cost', '14.12.2026;Fuel;65,40', ...lines);
+
+  test('an undated row that starts with “Balance” outside the date column is not a total', async () => {
+    expect(await getRowErrors(buildSheet(';Balance and rotate tires;60,00'))).toEqual({
+      'row 3': expect.stringContaining('empty'),
+    });
+  });
 
   test.each([
     ['12,- €', '12.00'],

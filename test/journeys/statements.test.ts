@@ -166,3 +166,21 @@ test('the preview shows a reversal that was imported before its toll', async () 
   await phone.sees('A refund from an earlier import. Ticked, it comes off your Tolls expense of Dec 20');
   await phone.seesFigure('Less refunds', '$6.50');
 });
+
+test('the sign of spending follows the column that the host sets as Amount', async () => {
+  const host = await server.newHost();
+  const phone = await openFile(host, csv('Date,Item,Price,Booked', '2026-12-14,Fuel,1.85,-61.00'));
+  await phone.tap('Change columns');
+  await phone.choose('Amount:', 'Booked');
+  await phone.tap('Done');
+  await phone.tap('Import 1 expense');
+  await phone.sees('$61.00 in all');
+  expect(await host.list('/expenses')).toMatchObject([{ amount: '61.00' }]);
+});
+
+test('the preview of trips explains a status that it does not understand', async () => {
+  const file = csv('Car,Guest,Pickup,Return,Price,Status', 'Golf,Ann,2026-09-01,2026-09-03,90,gemahnt');
+  const phone = await openFile(await server.newHost(), file);
+  await phone.sees(/Status “gemahnt” is not understood/);
+  await phone.seesNo(/does not say what is paid/);
+});

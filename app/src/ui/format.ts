@@ -112,10 +112,6 @@ export const useFormat = (): Format => useProvided(FormatContext);
 export const dotted = (...parts: (string | number | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-/** `a, b and c` */
-export const listed = (parts: string[]): string =>
-  [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
-
 /** Appends a full stop unless `text` ends in one, as dates do in some locales (`10. Feb.`). */
 export const endSentence = (text: string): string => (text.endsWith('.') ? text : `${text}.`);
 

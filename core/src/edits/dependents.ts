@@ -3,6 +3,7 @@ import type { Change } from '../records/books';
 import { kinds } from '../records/kinds';
 import { Refusal } from '../refusal';
 import { counted } from '../reports/caveats';
+import { listed } from '../wording';
 import type { Edit } from './edit';
 
 /**
@@ -19,8 +20,7 @@ export function findDependents(changes: Change[], edit: Edit): Change[] {
 /** For example, `2 trips, 1 expense and 1 receipt`. */
 export function describeDependents(dependents: Change[]): string {
   const byNoun = groupBy(dependents, ({ kind }) => kinds[kind].noun);
-  const counts = [...byNoun].map(([noun, { length }]) => counted(length, noun));
-  return [counts.slice(0, -1).join(', '), counts.at(-1)].filter(Boolean).join(' and ');
+  return listed([...byNoun].map(([noun, { length }]) => counted(length, noun)));
 }
 
 /** Throws a `Refusal` if `changes` delete more records than `edit.dependents` allows. */

@@ -1,9 +1,10 @@
 import { smallestCoin } from '@fleet/core/money/cents';
 import { type Spread, sharesByMonth } from '@fleet/core/money/spread';
+import { listed } from '@fleet/core/wording';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../data/hooks';
-import { listed, useFormat } from '../../ui/format';
+import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
 
 const NAMED_MONTHS = 3;

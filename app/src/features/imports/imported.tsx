@@ -1,12 +1,13 @@
 import type { FileCar } from '@fleet/core/imports/upload';
 import { type Day, monthOf } from '@fleet/core/time/days';
+import { listed } from '@fleet/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data/hooks';
 import { useUiState } from '../../shell/ui-state';
 import { Button } from '../../ui/buttons';
-import { type Format, listed } from '../../ui/format';
+import type { Format } from '../../ui/format';
 import { EmptyState } from '../../ui/notice';
 
 interface ImportedProps {

@@ -2,7 +2,8 @@ import { reasonNames } from '@fleet/core/blocks/block';
 import type { Edit } from '@fleet/core/edits/edit';
 import { percentText } from '@fleet/core/partners/share';
 import { toLocal } from '@fleet/core/time/zones';
-import { type Format, listed } from '../../ui/format';
+import { listed } from '@fleet/core/wording';
+import type { Format } from '../../ui/format';
 
 /** The forms' labels, by `field` or `kind.field`, where they differ from the field's name. */
 const FIELD_LABELS: Record<string, string> = {

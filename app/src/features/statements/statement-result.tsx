@@ -1,8 +1,9 @@
 import type { StatementReport } from '@fleet/core/statements/report';
+import { listed } from '@fleet/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/buttons';
-import { listed, useFormat } from '../../ui/format';
+import { useFormat } from '../../ui/format';
 import type { ResultProps } from '../imports/file-view';
 import { carsAdded, Imported, SeeProfitButton } from '../imports/imported';
 import { CarlessResult } from './carless-rows';

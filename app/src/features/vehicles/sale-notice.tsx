@@ -2,9 +2,9 @@ import type { FieldsOf } from '@fleet/core/records/kinds';
 import { dayOf } from '@fleet/core/time/zones';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useRecords } from '../../data/hooks';
 import { useFormat } from '../../ui/format';
 import { Notice } from '../../ui/notice';
+import { useTripsOfCar } from '../trips/use-clashes';
 
 interface SaleNoticeProps {
   control: Control<FieldsOf<'vehicles'>>;
@@ -15,7 +15,7 @@ interface SaleNoticeProps {
 export function SaleNotice({ control, vehicleId }: SaleNoticeProps): ReactNode {
   const format = useFormat();
   const saleDate = useWatch({ control, name: 'saleDate' });
-  const trips = useRecords('trips').byCar.get(vehicleId) ?? [];
+  const trips = useTripsOfCar(vehicleId);
   if (!saleDate) return null;
   const tripCount = trips.filter((trip) => !trip.cancelledAt && dayOf(trip.returnLocal) > saleDate).length;
   if (tripCount === 0) return null;

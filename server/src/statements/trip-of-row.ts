@@ -25,7 +25,8 @@ export function tripOf(
 ): Trip {
   const pickupAt = toInstant(line.start, account.timezone);
   const isPaid =
-    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) && parseTripStatus(line.status) !== 'unpaid';
+    dayOf(line.end) < (options.paidBefore ?? dayIn(now, account.timezone)) &&
+    !['unpaid', 'unknown'].includes(parseTripStatus(line.status));
   return {
     ...unmanaged,
     ...identity,

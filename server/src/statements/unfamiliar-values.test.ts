@@ -41,10 +41,17 @@ describe('the status of a past trip', () => {
     },
   );
 
-  test.each(['Paid', 'Paid in full', 'Paid via Venmo', 'Returned late', 'Trip completed', 'ja', ''])(
+  test.each(['Paid', 'Paid in full', 'Paid via Venmo', 'Returned late', 'Trip completed', 'ja', '✓', ''])(
     '“%s” makes it paid',
     async (status) => {
       expect(await importTrips(buildSheet('Status', status))).toMatchObject([{ payoutState: 'paid' }]);
+    },
+  );
+
+  test.each(['abgesagt', 'Disputed', 'Late', 'Paid deposit only', 'Paid 50%', 'Paid?'])(
+    '“%s” is not understood, and leaves it pending',
+    async (status) => {
+      expect(await importTrips(buildSheet('Status', status))).toMatchObject([{ payoutState: 'pending' }]);
     },
   );
 

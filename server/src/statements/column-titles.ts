@@ -28,7 +28,14 @@ const usualTitles: Titles = {
   status: [/status$|^state$/],
 };
 
+const GERMAN_CAR_TITLE = /^(fahrzeug|auto|kennzeichen)$/;
+const GERMAN_CATEGORY_TITLE = /^(kategorie|kostenart)$/;
+
 const ownTitles: Partial<Record<StatementKind, Titles>> = {
+  expense_sheet: {
+    car: [...(usualTitles.car ?? []), GERMAN_CAR_TITLE],
+    category: [...(usualTitles.category ?? []), GERMAN_CATEGORY_TITLE],
+  },
   toll_statement: {
     car: [/^(toll)?tag(?!agency)|transponder/, /plate(?!state)|^(car|vehicle)$/],
     plate: [/plate(?!state)/],
@@ -64,7 +71,10 @@ export function guessKind(keys: string[]): StatementKind {
   const namesCosts = has(/category|expense|^(cost|item|vendor|merchant|payee|balance)/);
   if (has(/^(guest|renter|pickup)/) || (names(keys, 'trip_sheet', 'endDate') && !namesCosts && !has(/descri/)))
     return 'trip_sheet';
-  if (names(keys, 'expense_sheet', 'car')) return 'expense_sheet';
+  if (usualTitles.car?.some(has)) return 'expense_sheet';
+  // A German bank's export can have categories, but it also has a payee. A German list of trips has cars too.
+  if (has(GERMAN_CATEGORY_TITLE) && (has(GERMAN_CAR_TITLE) || keys.filter(Boolean).length === 3))
+    return 'expense_sheet';
   return namesCosts && !has(/balance|^post|card|debit|credit|^trans|statement|account/)
     ? 'expense_sheet'
     : 'bank_statement';

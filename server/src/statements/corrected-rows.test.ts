@@ -92,3 +92,87 @@ test.each([
   const { rows } = await host.preview(csv('Date,Description,Amount', ...lines));
   expect(rows.map(({ standing }) => standing)).toEqual(expected);
 });
+
+const listStandings = async (host, file) => (await host.preview(file)).rows.map(({ standing }) => standing);
+const OTHER_TRIP = 'Van,Bo,2026-12-10,2026-12-12,200';
+
+test.each([
+  ['overlaps its trip', 'Golf,Ann,2026-12-02,2026-12-06,350', 'changed'],
+  ['lies apart from its trip', 'Golf,Ann,2026-12-06,2026-12-09,350', 'match'],
+])('a row with both days corrected that %s waits unticked', async (_, row, standing) => {
+  const host = await createHostWithImports(buildTripSheet(TRIP, OTHER_TRIP));
+  expect((await host.preview(buildTripSheet(row, OTHER_TRIP))).rows[0]).toMatchObject({ standing, ticked: false });
+});
+
+test.each([
+  ['beside the earlier trip', [TRIP, OTHER_TRIP]],
+  ['in a sheet that has dropped its oldest rows', [OTHER_TRIP]],
+])('a guest’s second trip %s is new', async (_, rows) => {
+  const host = await createHostWithImports(buildTripSheet(TRIP, OTHER_TRIP));
+  const standings = await listStandings(host, buildTripSheet(...rows, 'Golf,Ann,2026-12-20,2026-12-24,350'));
+  expect(standings.at(-1)).toBe('new');
+});
+
+test('an extended trip can be cancelled by its row', async () => {
+  const buildSheet = (row) => csv('Car,Guest,From,To,Price,Status', row);
+  const cancellation = buildSheet('Golf,Ann,2026-12-01,2026-12-07,380,Cancelled');
+  const host = await createHostWithImports(buildSheet(`${TRIP},Paid`));
+  await host.import(buildSheet('Golf,Ann,2026-12-01,2026-12-07,380,Paid'), TICK_FIRST_ROW);
+  await host.import(cancellation, TICK_FIRST_ROW);
+  await host.import(cancellation);
+  expect(await host.list('/trips')).toMatchObject([{ grossAmount: '0.00' }]);
+});
+
+test('another guest’s row on the same days does not take an imported trip by coming first', async () => {
+  const buildSheet = (...rows) => csv('Guest,From,To,Price', ...rows);
+  const [annRow, boRow] = ['Ann,2026-12-01,2026-12-05,350', 'Bo,2026-12-01,2026-12-05,200'];
+  const host = await createHostWithImports(buildSheet(annRow), buildSheet(boRow, annRow), buildSheet(boRow, annRow));
+  expect((await host.finances()).total.income).toBe('550.00');
+});
+
+test.each([
+  ['its day and amount', [FUEL, '2026-12-06,Golf,Cleaning,Car wash,15.40'], ['imported', 'match']],
+  ['the last day, to an earlier one', [FUEL, '2026-12-04,Golf,Cleaning,Car wash,14.50'], ['imported', 'match']],
+  ['the first day, to a later one', ['2026-12-02,Golf,Fuel,Shell,60.00', WASH], ['match', 'imported']],
+])('an expense row with a correction of %s is a match', async (_, rows, expected) => {
+  const host = await createHostWithImports(buildExpenseSheet(FUEL, WASH));
+  expect(await listStandings(host, buildExpenseSheet(...rows))).toEqual(expected);
+});
+
+test('a later purchase is new in a sheet that has dropped its oldest rows', async () => {
+  const host = await createHostWithImports(buildExpenseSheet(FUEL, WASH));
+  const file = buildExpenseSheet(WASH, '2026-12-09,Golf,Fuel,Shell,60.00');
+  expect(await listStandings(host, file)).toEqual(['imported', 'new']);
+});
+
+test('a purchase is new beside a similar one from another sheet', async () => {
+  const otherSheet = buildExpenseSheet('2026-12-03,Golf,Fuel,Shell,41.00');
+  const host = await createHostWithImports(buildExpenseSheet(FUEL, WASH), otherSheet);
+  const file = buildExpenseSheet(FUEL, WASH, '2026-12-09,Golf,Fuel,Shell,52.00');
+  expect(await listStandings(host, file)).toEqual(['imported', 'imported', 'new']);
+});
+
+test('two equal expenses whose days were both corrected are both matches', async () => {
+  const buildWash = (day) => `2026-12-${day},Golf,Cleaning,Car wash,14.50`;
+  const host = await createHostWithImports(buildExpenseSheet(FUEL, buildWash(10), buildWash(20)));
+  const file = buildExpenseSheet(FUEL, buildWash(11), buildWash(21));
+  expect(await listStandings(host, file)).toEqual(['imported', 'match', 'match']);
+});
+
+test.each([
+  ['has no notes and an unknown category', {}],
+  ['got its category in the preview', { rows: { 3: { category: 'fees' } } }],
+])('a corrected amount is a match for an expense that %s', async (_, choices) => {
+  const host = await createHostWithImports();
+  await host.import(buildExpenseSheet(FUEL, '2026-12-05,Golf,Gifts,,5.00'), choices);
+  const file = buildExpenseSheet(FUEL, '2026-12-05,Golf,Gifts,,6.00');
+  expect(await listStandings(host, file)).toEqual(['imported', 'match']);
+});
+
+test.each([
+  ['overlaps a trip that left the sheet', 'Golf,,2026-12-02,2026-12-06,350', 'match'],
+  ['follows a trip that left the sheet', 'Golf,,2026-12-05,2026-12-08,350', 'new'],
+])('a row with no guest that %s is classified by that overlap', async (_, row, expected) => {
+  const host = await createHostWithImports(buildTripSheet('Golf,,2026-12-01,2026-12-05,350', OTHER_TRIP));
+  expect(await listStandings(host, buildTripSheet(row, OTHER_TRIP))).toEqual([expected, 'imported']);
+});

@@ -10,6 +10,7 @@ import type { Write } from '../records/write';
 import { unknownCar } from '../uploads/file-cars';
 import type { Upload } from '../uploads/file-kind';
 import { linkCars, omitUnusedCars } from './cars';
+import type { DateColumns } from './date-columns';
 import { remember } from './memory';
 import { planExpenses } from './plan-expenses';
 import { planTrips } from './plan-trips';
@@ -20,13 +21,19 @@ type Outcome = Omit<StatementReport, 'problems' | 'header' | 'layoutIsRemembered
 /** Reports what the lines do to the account, and does it when given a `write`. */
 export async function importLines(
   scope: Scope & EditContext,
-  { lines, layout }: { lines: Line[]; layout: Layout },
+  { lines, layout, dateColumns }: { lines: Line[]; layout: Layout; dateColumns: DateColumns },
   { options, choices }: Upload,
   write?: Write,
 ): Promise<Outcome> {
   const { kind } = layout;
   const cars = await linkCars(scope, kind, lines, options.cars);
-  const plan = await (kind === 'trip_sheet' ? planTrips : planExpenses)(lines, { scope, layout, options, cars });
+  const plan = await (kind === 'trip_sheet' ? planTrips : planExpenses)(lines, {
+    scope,
+    layout,
+    options,
+    cars,
+    dateColumns,
+  });
   const rows = asImported(plan.rows, choices.rows);
   const ticked = rows.filter((row) => row.ticked);
   if (ticked.some(({ vehicleId }) => vehicleId && !cars.exists(vehicleId))) throw unknownCar();
@@ -40,10 +47,11 @@ export async function importLines(
     );
     await plan.save(write, ticked);
     await remember(write, 'car', usedCars.learned);
+    const origin = { dateColumn: dateColumns.current, sheetId: plan.sheetId };
     await remember(
       write,
       'row',
-      plan.rows.filter((row) => canBeAdded(row) || row.standing === 'refund').map(({ key }) => [key, true] as const),
+      plan.rows.filter((row) => canBeAdded(row) || row.standing === 'refund').map(({ key }) => [key, origin] as const),
     );
     if (kind === 'bank_statement') await remember(write, 'merchant', merchantChoices(rows, choices.rows));
   }

@@ -1,6 +1,6 @@
 import type { Layout } from '@fleet/core/statements/layout';
 import { REFUND_DAYS, saysRefund } from '@fleet/core/statements/refunds';
-import { addDays, earlierOf, laterOf } from '@fleet/core/time/days';
+import { addDays, type Day, earlierOf, laterOf } from '@fleet/core/time/days';
 import { describesReversal } from '@fleet/core/tolls/reversals';
 import { sql } from 'kysely';
 import { digestOf } from '../digest';
@@ -20,15 +20,31 @@ function getLayoutDigest({ layout, options }: Planning): string {
   return digestOf([options.dateOrder, ...Object.entries(layout.columns).sort()].join('\n'));
 }
 
-/** Returns the account's stored credits of this statement kind, except those with the key of one of `rows`. */
+/** The dates of the credits that can refund one of `rows`, which is not empty. */
+function getRefundPeriod(rows: PlannedRow[]): { firstDate: Day; lastDate: Day } {
+  const dates = rows.map(({ date }) => date);
+  return { firstDate: dates.reduce(earlierOf), lastDate: addDays(dates.reduce(laterOf), REFUND_DAYS) };
+}
+
+/**
+ * Returns the stored credits of this statement kind that can refund one of `rows`, or can be one of them under another
+ * layout, which may change its date but not its absolute amount. Omits those with the key of one of `rows`.
+ */
 export async function findStoredCredits(rows: PlannedRow[], planning: Planning): Promise<StoredCredit[]> {
   const { scope, layout } = planning;
+  if (rows.length === 0) return [];
+  const { firstDate, lastDate } = getRefundPeriod(rows);
+  const amounts = [...new Set(rows.map(({ amount }) => amount))];
   const credits = await scope.tx
     .selectFrom('statementMemory')
     .select(['key', sql<PendingCredit>`value`.as('value')])
     .where('accountId', '=', scope.accountId)
     .where('topic', '=', 'credit')
     .where(sql<boolean>`value ->> 'kind' = ${layout.kind}`)
+    .where(
+      sql<boolean>`(value ->> 'date' between ${firstDate} and ${lastDate}
+        or abs((value -> 'line' ->> 'amount')::bigint) = any(${amounts}))`,
+    )
     .orderBy(sql`value ->> 'date'`)
     .orderBy('key')
     .execute();
@@ -58,9 +74,7 @@ export async function findStoredCredits(rows: PlannedRow[], planning: Planning):
 export function listPendingRows(rows: PlannedRow[], credits: StoredCredit[], { layout, cars }: Planning): PlannedRow[] {
   const lastRow = rows.at(-1);
   if (!lastRow) return [];
-  const dates = rows.map(({ date }) => date);
-  const firstDate = dates.reduce(earlierOf);
-  const lastDate = addDays(dates.reduce(laterOf), REFUND_DAYS);
+  const { firstDate, lastDate } = getRefundPeriod(rows);
   return credits
     .filter(({ value }) => value.date >= firstDate && value.date <= lastDate)
     .filter(({ value, newKey }) => !newKey && value.standing !== 'imported' && !mayBeMisreadToll(value, layout))

@@ -1,32 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import { pairUp } from '@fleet/core/expenses/same-charge';
-import { guessCategory, isOwnTransfer, merchantOf } from '@fleet/core/statements/descriptions';
+import { isOwnTransfer, merchantOf } from '@fleet/core/statements/descriptions';
 import type { StatementKind } from '@fleet/core/statements/layout';
 import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
-import { type Pairs, pairChangedPrices, pairCorrectedRows } from './inexact-matches';
+import { pairChangedPrices } from './changed-prices';
+import { getSheetId, pairCorrectedRows } from './corrected-rows';
+import { addFormerKeys } from './date-columns';
 import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
-import { recall } from './memory';
+import { type RowOrigin, recall } from './memory';
 import { findStoredCredits, savePendingCredits } from './pending-credits';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
 import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
+import { parseCategory } from './sheet-categories';
 import { classifyTollLine, getCarKey, negateUnsignedCredits } from './toll-rows';
+import { findUpcomingOccurrences, type Occurrence } from './upcoming-occurrences';
+
+type Pairs = Map<PlannedRow, KnownExpense>;
 
 const UNSETTLED = /^(pending|declined|failed|reverted|cancell?ed)$/i;
 
 /** For a bank or card statement, a toll statement or a spreadsheet of expenses. */
 export async function planExpenses(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout, cars } = planning;
-  const signedLines = layout.kind === 'toll_statement' ? negateUnsignedCredits(lines) : lines;
-  const keyed = await newRows(signedLines, planning, ({ start, amount, description, car }) => [
-    start,
-    amount,
-    columnKey(description),
-    getCarKey(car),
-  ]);
+  const keyed = await createExpenseRows(lines, planning);
   const fresh = await inTurns(keyed, (row) => byItself(row, layout.kind));
 
   const merchants = await recall(
@@ -40,12 +41,23 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   };
   const proposed = fresh.map((row) => ({ ...row, ...habitFor(row) }));
   const known = await expensesAround(scope, proposed);
-  const classifiedRows = await besideTheBooks(proposed, known, planning);
+  const importedKeys = known.flatMap(({ statementKey }) => (statementKey?.startsWith(layout.kind) ? statementKey : []));
+  const datedRows = await addFormerKeys(proposed, importedKeys, planning, (otherLines) =>
+    createExpenseRows(otherLines, planning),
+  );
+  const origins = await recall(
+    scope,
+    'row',
+    datedRows.map(({ key }) => key),
+  );
+  const classifiedRows = await besideTheBooks(datedRows, known, origins, planning);
+  if (layout.kind === 'expense_sheet') {
+    // A sheet keeps the id of its earlier versions.
+    const sheetId = classifiedRows.map(({ key }) => getSheetId(origins.get(key))).find(Boolean) ?? randomUUID();
+    return { rows: classifiedRows, sheetId, save: (write, ticked) => saveExpenses(write, ticked, layout.kind) };
+  }
   const storedCredits = await findStoredCredits(classifiedRows, planning);
-  const rows =
-    layout.kind === 'expense_sheet'
-      ? classifiedRows
-      : await withRefunds(classifiedRows, known, storedCredits, planning);
+  const rows = await withRefunds(classifiedRows, known, storedCredits, planning);
   return {
     rows,
     async save(write, ticked) {
@@ -55,11 +67,21 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   };
 }
 
+function createExpenseRows(lines: Line[], planning: Planning): Promise<PlannedRow[]> {
+  const signedLines = planning.layout.kind === 'toll_statement' ? negateUnsignedCredits(lines) : lines;
+  return newRows(signedLines, planning, ({ start, amount, description, car }) => [
+    start,
+    amount,
+    columnKey(description),
+    getCarKey(car),
+  ]);
+}
+
 const unticked = (row: PlannedRow, standing: Standing): PlannedRow => ({ ...row, standing, ticked: false });
 
 /** What a row is, going by its own cells. */
 function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
-  const { amount, description, status, category: written } = row.line;
+  const { amount, description, status } = row.line;
   if (kind === 'toll_statement') {
     const standing = classifyTollLine(row.line);
     return standing === 'new' ? { ...row, category: 'tolls' } : unticked(row, standing);
@@ -67,26 +89,36 @@ function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
   if (isOwnTransfer(description)) return unticked(row, 'transfer');
   if (amount < 0) return unticked(row, 'money_in');
   if (amount === 0 || UNSETTLED.test(status)) return unticked(row, 'unsettled');
-  const category = (written ? guessCategory(written) : undefined) ?? guessCategory(description);
+  const category = parseCategory(row.line);
   // A bank account holds private spending too, whereas a host's own list does not.
   const ticked = kind === 'expense_sheet' || category !== undefined;
   return { ...row, merchant: merchantOf(description), category: category ?? 'other', ticked };
 }
 
 /** What each row is, given what the account already holds. */
-async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], planning: Planning): Promise<PlannedRow[]> {
+async function besideTheBooks(
+  rows: PlannedRow[],
+  known: KnownExpense[],
+  offered: Map<string, RowOrigin>,
+  planning: Planning,
+): Promise<PlannedRow[]> {
   const { kind } = planning.layout;
   const keys = new Set(rows.map(({ key }) => key));
-  const offered = await recall(planning.scope, 'row', [...keys]);
   const imported = new Map(known.map((expense) => [expense.statementKey, expense]));
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
   const open = (standing: Standing): PlannedRow[] =>
     rows.filter((row) => row.standing === standing && !imported.has(row.key));
-  const isKnownSheet = kind === 'expense_sheet' && rows.some(({ key }) => imported.has(key));
+  const importedRows = rows.filter(({ key }) => imported.has(key));
   const matches = await matchExpenses(open('new'), others, kind, async (unpairedRows, unpairedExpenses) => {
-    if (kind === 'bank_statement') return pairChangedPrices(unpairedRows, unpairedExpenses);
-    return isKnownSheet ? pairCorrectedRows(unpairedRows, unpairedExpenses, rows) : new Map();
+    if (kind === 'bank_statement') return pairChangedPrices(unpairedRows, unpairedExpenses.filter(isOccurrence));
+    if (kind === 'toll_statement') return new Map();
+    return pairCorrectedRows(unpairedRows, unpairedExpenses, { fileRows: rows, importedRows }, planning);
   });
+  const unmatchedRows = kind === 'bank_statement' ? open('new').filter((row) => !matches.has(row)) : [];
+  const upcomingMatches = await pairChangedPrices(
+    unmatchedRows,
+    await findUpcomingOccurrences(unmatchedRows, known, planning),
+  );
   const topUps = pairUp(open('top_up'), others, (_, { category, tollAt }) => category === 'tolls' && !tollAt);
   const tollMonths = new Set(known.flatMap(({ tollAt }) => (tollAt ? [monthNumber(tollAt)] : [])));
   const paysCountedTolls = ({ category, date }: PlannedRow): boolean =>
@@ -105,26 +137,47 @@ async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], plannin
     // What the host typed is removed only if the host ticks it.
     if (topUp) return { ...pointingAt(topUp, row), standing: 'counted_top_up', ticked: Boolean(topUp.statementKey) };
     if (match) return unticked(pointingAt(match, row), 'match');
+    const upcoming = upcomingMatches.get(row);
+    if (upcoming)
+      return unticked({ ...row, match: describeMatch(upcoming, `upcoming ${expenseLabel(upcoming)}`) }, 'match');
     if (row.standing !== 'new') return row;
     if (paysCountedTolls(row)) return unticked(row, 'toll_payment');
-    return offered.has(row.key) ? unticked(row, 'left_out') : row;
+    return offered.has(row.key) || row.formerKey ? unticked(row, 'left_out') : row;
   });
 }
 
-/** Pairs `rows` with `expenses` of the same amount, and then what is left of both with `pairInexactly`. */
+const isOccurrence = ({ recurringId, loanId, statementKey }: KnownExpense): boolean =>
+  Boolean(recurringId || loanId) && !statementKey;
+
+/** Pairs `rows` with `expenses` by `formerKey`, then by amount, and then what is left of both with `pairInexactly`. */
 async function matchExpenses(
   rows: PlannedRow[],
   expenses: KnownExpense[],
   kind: StatementKind,
   pairInexactly: (rows: PlannedRow[], expenses: KnownExpense[]) => Promise<Pairs>,
 ): Promise<Pairs> {
-  const exactPairs = pairUp(rows, expenses, (row, expense) => couldBeSame(row, expense, kind));
-  const pairedExpenses = new Set(exactPairs.values());
-  const inexactPairs = await pairInexactly(
-    rows.filter((row) => !exactPairs.has(row)),
-    expenses.filter((expense) => !pairedExpenses.has(expense)),
-  );
-  return new Map([...exactPairs, ...inexactPairs]);
+  const pairByAmount = (unpairedRows: PlannedRow[], unpairedExpenses: KnownExpense[]): Pairs =>
+    pairUp(unpairedRows, unpairedExpenses, (row, expense) => couldBeSame(row, expense, kind));
+  const pairs: Pairs = new Map();
+  for (const pair of [pairByFormerKey, pairByAmount, pairInexactly]) {
+    const pairedExpenses = new Set(pairs.values());
+    const addedPairs = await pair(
+      rows.filter((row) => !pairs.has(row)),
+      expenses.filter((expense) => !pairedExpenses.has(expense)),
+    );
+    for (const [row, expense] of addedPairs) pairs.set(row, expense);
+  }
+  return pairs;
+}
+
+function pairByFormerKey(rows: PlannedRow[], expenses: KnownExpense[]): Pairs {
+  const rowsByFormerKey = new Map(rows.filter(({ formerKey }) => formerKey).map((row) => [row.formerKey, row]));
+  const pairs: Pairs = new Map();
+  for (const expense of expenses) {
+    const row = rowsByFormerKey.get(expense.statementKey ?? '');
+    if (row) pairs.set(row, expense);
+  }
+  return pairs;
 }
 
 function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind): boolean {
@@ -136,6 +189,10 @@ function couldBeSame(row: PlannedRow, expense: KnownExpense, kind: StatementKind
   return isSameDay || !(expense.tollAt || expense.statementKey?.startsWith(kind));
 }
 
-function pointingAt({ id, startDate, category, amount }: KnownExpense, row: PlannedRow): PlannedRow {
-  return { ...row, recordId: id, match: { date: startDate, label: expenseLabel({ category }), amount } };
+function describeMatch({ startDate, amount }: Occurrence, label: string): PlannedRow['match'] {
+  return { date: startDate, label, amount };
+}
+
+function pointingAt(expense: KnownExpense, row: PlannedRow): PlannedRow {
+  return { ...row, recordId: expense.id, match: describeMatch(expense, expenseLabel(expense)) };
 }

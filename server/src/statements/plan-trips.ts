@@ -2,30 +2,35 @@ import { groupBy } from '@fleet/core/collections';
 import { comparable } from '@fleet/core/imports/car-reference';
 import { put } from '@fleet/core/records/books';
 import { derivedId } from '@fleet/core/records/derived-id';
-import { dayOf } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
 import { findRecords, saveChanges } from '../records/store';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import { isCancelled, type Line } from './read-line';
-import { matchTrips } from './trip-matches';
+import { alignKeysByGuest, describeMatch, matchTrips } from './trip-matches';
 import { differs, tripOf } from './trip-of-row';
 
 /** For a host's own list of trips, or another platform's export. */
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
   const { scope, layout } = planning;
   const { platformName } = layout;
-  const fresh = await newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
+  const keyed = await newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
   const references = bookingNumbers(platformName ? lines : []);
   const numberOf = ({ line }: PlannedRow): string | null => (references.has(line.reference) ? line.reference : null);
   const idOf = ({ key }: PlannedRow): string => derivedId(scope.accountId, key);
 
-  const own = await findRecords(scope, 'trips', { id: { oneOf: fresh.map(idOf) } });
+  const own = await findRecords(scope, 'trips', { id: { oneOf: keyed.map(idOf) } });
   const numbered = await findRecords(scope, 'trips', { platformName, externalRef: { oneOf: [...references] } });
   const byId = new Map([...own, ...numbered].map((trip) => [trip.id, trip]));
   const byNumber = new Map(numbered.map((trip) => [trip.externalRef, trip]));
-  const matches = await matchTrips(scope, fresh, new Set(byId.keys()));
-  const earlierVersionIds = [...matches.values()].filter((each) => each.isEarlierVersion).map(({ tripId }) => tripId);
+  const fresh = alignKeysByGuest(keyed, (row) => byId.get(idOf(row))?.guestName);
+  const hasOwnTrip = (row: PlannedRow): boolean => byId.has(idOf(row)) || byNumber.has(numberOf(row));
+  const matches = await matchTrips(
+    scope,
+    { rows: fresh.filter((row) => !hasOwnTrip(row)), importedRows: fresh.filter(hasOwnTrip) },
+    new Set(byId.keys()),
+  );
+  const earlierVersionIds = [...matches.values()].filter((each) => each.isEarlierVersion).map(({ trip }) => trip.id);
   for (const trip of await findRecords(scope, 'trips', { id: { oneOf: earlierVersionIds } })) byId.set(trip.id, trip);
   const offered = await recall(
     scope,
@@ -41,13 +46,13 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
     // A cancelled booking's car and days can be booked again, under another number.
     const isRebooked = Boolean(externalRef && inSlot?.externalRef);
     if (isRebooked) return { ...row, recordId: derivedId(idOf(row), row.line.reference) };
-    const { tripId = '', match } = matches.get(row) ?? {};
-    const earlierVersion = inSlot ?? byId.get(tripId);
+    const match = matches.get(row);
+    const earlierVersion = match?.isEarlierVersion ? byId.get(match.trip.id) : inSlot;
     // With no booking number, the row may be older than the trip or an edit to it, so it is never applied by default.
     if (earlierVersion) return compareWithTrip(row, earlierVersion, { ticked: false });
 
     const added = { ...row, recordId: idOf(row) };
-    if (match) return { ...added, standing: 'match', ticked: false, match };
+    if (match) return { ...added, standing: 'match', ticked: false, match: describeMatch(match.trip) };
     return offered.has(row.key) ? { ...added, standing: 'left_out', ticked: false } : added;
   });
 
@@ -74,6 +79,5 @@ function bookingNumbers(lines: Line[]): Set<string> {
 function compareWithTrip(row: PlannedRow, trip: Trip, { ticked }: { ticked: boolean }): PlannedRow {
   // A platform's own mail or export takes precedence over a spreadsheet.
   if (trip.source !== 'private' || !differs(trip, row.line)) return { ...row, standing: 'imported', ticked: false };
-  const match = { date: dayOf(trip.pickupLocal), label: 'trip', amount: trip.grossAmount - trip.platformFee };
-  return { ...row, standing: 'changed', ticked, recordId: trip.id, match };
+  return { ...row, standing: 'changed', ticked, recordId: trip.id, match: describeMatch(trip) };
 }

@@ -8,11 +8,14 @@ import { digestOf } from '../digest';
 import { inTurns } from '../in-turns';
 import type { Write } from '../records/write';
 import type { LinkedCars } from './cars';
+import type { DateColumns } from './date-columns';
 import type { Line } from './read-line';
 
 export interface PlannedRow extends StatementRow {
   /** The same in every file that holds this row. */
   key: string;
+  /** The row's key in an earlier import that used another date column. */
+  formerKey?: string;
   line: Line;
   /** The record that the row changes or removes. */
   recordId?: string;
@@ -21,6 +24,8 @@ export interface PlannedRow extends StatementRow {
 /** What a file's rows would do if the host changed nothing, and how to do it for those that end up ticked. */
 export interface Plan {
   rows: PlannedRow[];
+  /** Stored in the `RowOrigin` of each row. */
+  sheetId?: string;
   save(write: Write, ticked: PlannedRow[]): Promise<void>;
 }
 
@@ -29,6 +34,7 @@ export interface Planning {
   layout: Layout;
   options: UploadOptions;
   cars: LinkedCars;
+  dateColumns: DateColumns;
 }
 
 /** Each line as a new, ticked row. Identical lines are numbered, so two in one file stay two. */

@@ -12,6 +12,7 @@ import { listIgnoredCurrencies } from './currency-columns';
 import { getSign, parseAmount } from './guess-layout';
 import { type Line, readLine } from './read-line';
 import { type RowFormat, splitOffset } from './row-cells';
+import { listUnknownCategories } from './sheet-categories';
 import { listUnknownStatuses } from './trip-status';
 
 /** A preview lists every row on a phone. */
@@ -36,7 +37,7 @@ export async function readLines(
   rows: Row[],
   layout: Layout,
   upload: Upload,
-): Promise<{ lines: Line[]; problems: Problem[] }> {
+): Promise<{ lines: Line[]; problems: Problem[]; dateOrder?: RowFormat['dateOrder'] }> {
   const lines: Line[] = [];
   const problems = missingRoles(layout).map((role): Problem => {
     const message = `No column is set for “${roleNames[layout.kind][role]}”.`;
@@ -71,8 +72,13 @@ export async function readLines(
     problems.push({ row: lines[0].row, message, unreadable: false });
   }
   const statusRemarks = layout.kind === 'trip_sheet' ? listUnknownStatuses(lines) : [];
+  const categoryRemarks = layout.kind === 'expense_sheet' ? listUnknownCategories(lines) : [];
   const currencyRemarks = listIgnoredCurrencies(table.header, rows, layout, upload.account.currency);
-  return { lines, problems: [...problems, ...statusRemarks, ...currencyRemarks] };
+  return {
+    lines,
+    problems: [...problems, ...statusRemarks, ...categoryRemarks, ...currencyRemarks],
+    dateOrder: format.dateOrder,
+  };
 }
 
 function holdsTotal({ cells }: Row, { columns }: Layout): boolean {

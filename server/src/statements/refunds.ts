@@ -39,7 +39,8 @@ export async function withRefunds(
   const allRows = [...rows, ...listPendingRows(rows, storedCredits, planning)];
   const keys = allRows.filter(isCredit).map(({ key }) => key);
   if (keys.length === 0) return rows;
-  const taken = await recall(scope, 'refund', [...keys, ...storedCredits.map(({ key }) => key)]);
+  const formerKeys = rows.filter(isCredit).flatMap(({ formerKey }) => formerKey ?? []);
+  const taken = await recall(scope, 'refund', [...keys, ...formerKeys, ...storedCredits.map(({ key }) => key)]);
   for (const { key, newKey } of storedCredits) if (newKey && taken.has(key)) taken.set(newKey, true);
   const offered = await recall(scope, 'row', keys);
   const createMatcher = layout.kind === 'toll_statement' ? createTollMatcher : createPurchaseMatcher;
@@ -47,7 +48,7 @@ export async function withRefunds(
 
   const matchedRows = await inTurns(allRows, (row): PlannedRow => {
     if (!isCredit(row)) return row;
-    if (taken.has(row.key)) return { ...row, standing: 'imported' };
+    if (taken.has(row.key) || taken.has(row.formerKey ?? '')) return { ...row, standing: 'imported' };
     const refundMatch = matchRefund(row);
     if (!refundMatch) return row;
     const { purchase, isConfident } = refundMatch;

@@ -3,6 +3,7 @@ import { digestOf } from '../digest';
 import type { FileKind } from '../uploads/file-kind';
 import { columnKey } from '../uploads/table';
 import { isStatementHeader } from './column-titles';
+import { listDateColumns } from './date-columns';
 import { addColumnsByTitle, guessLayout } from './guess-layout';
 import { importLines } from './import';
 import { recall, remember } from './memory';
@@ -26,7 +27,11 @@ export const statementFile: FileKind = {
     const baseLayout = guessLayout(table.header, sample, chosen ?? remembered);
     const layout = addColumnsByTitle(baseLayout, table.header, remembered?.rolesToGuess);
     const layoutIsRemembered = isDeepStrictEqual(layout.columns, remembered?.columns);
-    const { lines, problems } = await readLines(table, rows, layout, upload);
+    const { lines, problems, dateOrder } = await readLines(table, rows, layout, upload);
+    const dateColumns = listDateColumns(table.header, layout, async (otherLayout) => {
+      const options = { ...upload.options, dateOrder };
+      return (await readLines(table, rows, otherLayout, { ...upload, options })).lines;
+    });
     const header = table.header.map((title, at) => ({
       title: title.slice(0, EXAMPLE_LENGTH) || `Column ${at + 1}`,
       example: sample.map((cells) => cells[at]?.trim().slice(0, EXAMPLE_LENGTH)).find(Boolean) ?? '',
@@ -37,7 +42,7 @@ export const statementFile: FileKind = {
       canBeRemapped: rows.length > 0,
       async apply(scope, write) {
         if (write && chosen) await remember(write, 'layout', [[headerKey, layout]]);
-        const outcome = await importLines(scope, { lines, layout }, upload, write);
+        const outcome = await importLines(scope, { lines, layout, dateColumns }, upload, write);
         return { ...outcome, problems, header, layoutIsRemembered };
       },
     };

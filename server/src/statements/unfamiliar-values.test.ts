@@ -197,3 +197,34 @@ describe('numbers and totals', () => {
     expect(errors).toEqual({ 'row 4': expect.stringContaining('is not a date') });
   });
 });
+
+describe('a sheet with German titles', () => {
+  const buildSheet = (category) => csv('Datum;Fahrzeug;Kategorie;Betrag', `14.12.2026;Golf;${category};65,40`);
+
+  test.each(['Fuel', 'Tanken'])('keeps its car and the category “%s”', async (category) => {
+    const host = await createHost();
+    const car = await host.post('/vehicles', { name: 'Golf' });
+    await host.post('/vehicles', { name: 'Van' });
+    await host.import(buildSheet(category));
+    expect(await host.list('/expenses')).toMatchObject([{ vehicleId: car.id, category: 'fuel', amount: '65.40' }]);
+  });
+
+  test('has a remark for a category that is not understood', async () => {
+    const { problems } = await previewFile(buildSheet('Geschenke'));
+    expect(problems).toMatchObject([{ row: 2, unreadable: false, message: expect.stringContaining('“Geschenke”') }]);
+  });
+
+  test('adds nothing if it was imported as a bank statement before', async () => {
+    const host = await createHost();
+    await host.import(buildSheet('Fuel'), { layout: { kind: 'bank_statement' }, rows: { 2: { ticked: true } } });
+    expect(await host.import(buildSheet('Fuel'), { layout: {} })).toMatchObject({ created: 0 });
+  });
+
+  test.each([
+    ['Datum;Kategorie;Betrag', '14.12.2026;Tanken;65,40', 'expense_sheet'],
+    ['Datum;Empfänger;Kategorie;Betrag', '14.12.2026;Rewe;Lebensmittel;-65,40', 'bank_statement'],
+    ['Startdatum;Enddatum;Fahrzeug;Betrag', '14.12.2026;16.12.2026;Golf;65,40', 'bank_statement'],
+  ])('%s over %s is guessed to be of the kind %s', async (header, row, kind) => {
+    expect(await previewFile(csv(header, row))).toMatchObject({ kind });
+  });
+});

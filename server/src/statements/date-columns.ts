@@ -1,6 +1,7 @@
 import { type Layout, withColumn } from '@fleet/core/statements/layout';
+import type { Scope } from '../db/scope';
+import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
-import { titlesOf } from './column-titles';
 import { recall } from './memory';
 import type { PlannedRow, Planning } from './plan';
 import type { Line } from './read-line';
@@ -27,42 +28,55 @@ export function listDateColumns(
 
 /**
  * Sets `formerKey` on each of `rows` that an earlier import read with another date column.
- * The file is read again only with the columns that may have dated one of `importedKeys`.
+ * The file is read again only with the columns that dated one of `importedKeys`.
  */
 export async function addFormerKeys(
   rows: PlannedRow[],
   importedKeys: string[],
-  { scope, layout, dateColumns }: Planning,
+  { scope, dateColumns }: Planning,
   createRows: (lines: Line[]) => Promise<PlannedRow[]>,
 ): Promise<PlannedRow[]> {
   if (dateColumns.others.length === 0 || importedKeys.length === 0) return rows;
-  const origins = [...(await recall(scope, 'row', importedKeys)).values()];
-  const formerKeys = new Map<string, string>();
+  const usedTitles = new Set((await findDateColumnsByKey(scope, importedKeys)).values());
+  const formerKeysByRowNumber = new Map<number, string>();
   for (const { title, readLines } of dateColumns.others) {
-    const isDateTitle = titlesOf(layout.kind, 'date').some((pattern) => pattern.test(title));
-    const mayHaveUsedColumn = (origin: (typeof origins)[number] | undefined): boolean =>
-      origin === true ? isDateTitle : origin?.dateColumn === title;
-    if (!origins.some(mayHaveUsedColumn)) continue;
+    if (!usedTitles.has(title)) continue;
     const redatedRows = await createRows(await readLines());
-    const redatedKeys = redatedRows.map(({ key }) => key);
-    const redatedOrigins = await recall(scope, 'row', redatedKeys);
-    const knownRows = redatedRows.filter(({ key }) => mayHaveUsedColumn(redatedOrigins.get(key)));
-    for (const [key, formerKey] of pairKeys(rows, knownRows)) formerKeys.set(key, formerKey);
+    const titlesByKey = await findDateColumnsByKey(
+      scope,
+      redatedRows.map(({ key }) => key),
+    );
+    for (const { row, key } of redatedRows) if (titlesByKey.get(key) === title) formerKeysByRowNumber.set(row, key);
   }
-  return formerKeys.size === 0 ? rows : rows.map((row) => ({ ...row, formerKey: formerKeys.get(row.key) }));
+  return formerKeysByRowNumber.size === 0 ? rows : assignFormerKeys(rows, formerKeysByRowNumber);
 }
 
-/** Maps the keys of `rows` to those of `formerRows` with the same row number. No former key is claimed twice. */
-function pairKeys(rows: PlannedRow[], formerRows: PlannedRow[]): Map<string, string> {
-  const formerKeysByNumber = new Map(formerRows.map(({ row, key }) => [row, key]));
-  const formerKeys = new Set(formerKeysByNumber.values());
-  const successors = new Map(rows.map(({ row, key }) => [key, formerKeysByNumber.get(row)]));
-  const pairs = new Map<string, string>();
-  for (const { key } of rows.filter((row) => !formerKeys.has(row.key))) {
-    let formerKey = successors.get(key);
-    // An equal charge that posted on this one's transaction date now has `formerKey`, so this one takes that one's.
-    while (formerKey && successors.has(formerKey)) formerKey = successors.get(formerKey);
-    if (formerKey) pairs.set(key, formerKey);
+/** Returns the title of the column that dated each of `keys`, where one is stored. */
+async function findDateColumnsByKey(scope: Scope, keys: string[]): Promise<Map<string, string>> {
+  const titlesByKey = new Map<string, string>();
+  for (const [key, value] of await recall(scope, 'row', keys))
+    if (value !== true) titlesByKey.set(key, value.dateColumn);
+  return titlesByKey;
+}
+
+/**
+ * Gives each row its former key, unless that is now another row's key, which happens to equal charges.
+ * Two washes bought on the 1st and 3rd post on the 3rd and 5th. By posting date, the first has the second's former key
+ * and counts as imported, so the second takes the first's former key instead.
+ */
+function assignFormerKeys(rows: PlannedRow[], formerKeysByRowNumber: Map<number, string>): Promise<PlannedRow[]> {
+  const formerKeys = new Set(formerKeysByRowNumber.values());
+  const rowsByKey = new Map(rows.map((row) => [row.key, row]));
+
+  function findUnclaimedKey(row: PlannedRow): string | undefined {
+    let formerKey = formerKeysByRowNumber.get(row.row);
+    while (formerKey) {
+      const currentHolder = rowsByKey.get(formerKey);
+      if (!currentHolder) break;
+      formerKey = formerKeysByRowNumber.get(currentHolder.row);
+    }
+    return formerKey;
   }
-  return pairs;
+
+  return inTurns(rows, (row) => (formerKeys.has(row.key) ? row : { ...row, formerKey: findUnclaimedKey(row) }));
 }

@@ -47,7 +47,7 @@ export async function importLines(
     );
     await plan.save(write, ticked);
     await remember(write, 'car', usedCars.learned);
-    const origin = { dateColumn: dateColumns.current, sheetId: plan.sheetId };
+    const origin = { dateColumn: dateColumns.current };
     await remember(
       write,
       'row',

@@ -16,16 +16,6 @@ export type PendingCredit = Pick<Layout, 'kind' | 'spending'> &
     hasReliableSign?: boolean;
   };
 
-/** How a row was read. `true` marks a row that was stored without these details. */
-export type RowOrigin =
-  | true
-  | {
-      /** The `columnKey` of the column that dated the row. */
-      dateColumn: string;
-      /** The same for the rows of all versions of one expense sheet. */
-      sheetId?: string;
-    };
-
 /** What one import leaves for the next. */
 interface Memory {
   /** The layout that the host set, by the file's header. `rolesToGuess` were added to its kind after it was saved. */
@@ -33,8 +23,8 @@ interface Memory {
   merchant: RowChoice;
   /** By a tag, plate or name that matches no car. */
   car: { vehicleId: string };
-  /** The rows that the host has had the chance to tick. */
-  row: RowOrigin;
+  /** The rows that the host has had the chance to tick, with their `DateColumns.current`. Older ones hold `true`. */
+  row: { dateColumn: string } | true;
   /** The rows that have been taken off an expense. */
   refund: true;
   /** The credits whose purchase was not in their file. One with the standing `imported` is no longer pending. */

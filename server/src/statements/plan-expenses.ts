@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { pairUp } from '@fleet/core/expenses/same-charge';
 import { isOwnTransfer, merchantOf } from '@fleet/core/statements/descriptions';
 import type { StatementKind } from '@fleet/core/statements/layout';
@@ -6,11 +5,11 @@ import type { RowChoice, Standing } from '@fleet/core/statements/report';
 import { monthNumber } from '@fleet/core/time/days';
 import { inTurns } from '../in-turns';
 import { columnKey } from '../uploads/table';
-import { pairChangedPrices } from './changed-prices';
-import { getSheetId, pairCorrectedRows } from './corrected-rows';
+import { type Occurrence, pairChangedPrices } from './changed-prices';
+import { pairCorrectedRows } from './corrected-rows';
 import { addFormerKeys } from './date-columns';
 import { expenseLabel, expensesAround, type KnownExpense } from './known-expenses';
-import { type RowOrigin, recall } from './memory';
+import { recall } from './memory';
 import { findStoredCredits, savePendingCredits } from './pending-credits';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import type { Line } from './read-line';
@@ -18,7 +17,7 @@ import { withRefunds } from './refunds';
 import { saveExpenses } from './save-expenses';
 import { parseCategory } from './sheet-categories';
 import { classifyTollLine, getCarKey, negateUnsignedCredits } from './toll-rows';
-import { findUpcomingOccurrences, type Occurrence } from './upcoming-occurrences';
+import { pairUpcomingOccurrences } from './upcoming-occurrences';
 
 type Pairs = Map<PlannedRow, KnownExpense>;
 
@@ -45,17 +44,9 @@ export async function planExpenses(lines: Line[], planning: Planning): Promise<P
   const datedRows = await addFormerKeys(proposed, importedKeys, planning, (otherLines) =>
     createExpenseRows(otherLines, planning),
   );
-  const origins = await recall(
-    scope,
-    'row',
-    datedRows.map(({ key }) => key),
-  );
-  const classifiedRows = await besideTheBooks(datedRows, known, origins, planning);
-  if (layout.kind === 'expense_sheet') {
-    // A sheet keeps the id of its earlier versions.
-    const sheetId = classifiedRows.map(({ key }) => getSheetId(origins.get(key))).find(Boolean) ?? randomUUID();
-    return { rows: classifiedRows, sheetId, save: (write, ticked) => saveExpenses(write, ticked, layout.kind) };
-  }
+  const classifiedRows = await besideTheBooks(datedRows, known, planning);
+  if (layout.kind === 'expense_sheet')
+    return { rows: classifiedRows, save: (write, ticked) => saveExpenses(write, ticked, layout.kind) };
   const storedCredits = await findStoredCredits(classifiedRows, planning);
   const rows = await withRefunds(classifiedRows, known, storedCredits, planning);
   return {
@@ -89,36 +80,28 @@ function byItself(row: PlannedRow, kind: StatementKind): PlannedRow {
   if (isOwnTransfer(description)) return unticked(row, 'transfer');
   if (amount < 0) return unticked(row, 'money_in');
   if (amount === 0 || UNSETTLED.test(status)) return unticked(row, 'unsettled');
-  const category = parseCategory(row.line);
+  const category = parseCategory(row.line, kind);
   // A bank account holds private spending too, whereas a host's own list does not.
   const ticked = kind === 'expense_sheet' || category !== undefined;
   return { ...row, merchant: merchantOf(description), category: category ?? 'other', ticked };
 }
 
 /** What each row is, given what the account already holds. */
-async function besideTheBooks(
-  rows: PlannedRow[],
-  known: KnownExpense[],
-  offered: Map<string, RowOrigin>,
-  planning: Planning,
-): Promise<PlannedRow[]> {
+async function besideTheBooks(rows: PlannedRow[], known: KnownExpense[], planning: Planning): Promise<PlannedRow[]> {
   const { kind } = planning.layout;
   const keys = new Set(rows.map(({ key }) => key));
+  const offered = await recall(planning.scope, 'row', [...keys]);
   const imported = new Map(known.map((expense) => [expense.statementKey, expense]));
   const others = known.filter(({ statementKey }) => !keys.has(statementKey ?? ''));
   const open = (standing: Standing): PlannedRow[] =>
     rows.filter((row) => row.standing === standing && !imported.has(row.key));
-  const importedRows = rows.filter(({ key }) => imported.has(key));
+  const isKnownSheet = kind === 'expense_sheet' && rows.some(({ key }) => imported.has(key));
   const matches = await matchExpenses(open('new'), others, kind, async (unpairedRows, unpairedExpenses) => {
     if (kind === 'bank_statement') return pairChangedPrices(unpairedRows, unpairedExpenses.filter(isOccurrence));
-    if (kind === 'toll_statement') return new Map();
-    return pairCorrectedRows(unpairedRows, unpairedExpenses, { fileRows: rows, importedRows }, planning);
+    return isKnownSheet ? pairCorrectedRows(unpairedRows, unpairedExpenses, rows) : new Map();
   });
   const unmatchedRows = kind === 'bank_statement' ? open('new').filter((row) => !matches.has(row)) : [];
-  const upcomingMatches = await pairChangedPrices(
-    unmatchedRows,
-    await findUpcomingOccurrences(unmatchedRows, known, planning),
-  );
+  const upcomingMatches = await pairUpcomingOccurrences(unmatchedRows, known, planning);
   const topUps = pairUp(open('top_up'), others, (_, { category, tollAt }) => category === 'tolls' && !tollAt);
   const tollMonths = new Set(known.flatMap(({ tollAt }) => (tollAt ? [monthNumber(tollAt)] : [])));
   const paysCountedTolls = ({ category, date }: PlannedRow): boolean =>
@@ -126,7 +109,7 @@ async function besideTheBooks(
     category === 'tolls' &&
     [-1, 0, 1].some((step) => tollMonths.has(monthNumber(date) + step));
 
-  return rows.map((row) => {
+  return inTurns(rows, (row): PlannedRow => {
     const own = imported.get(row.key);
     if (own) {
       const findsItsCar = kind === 'toll_statement' && !own.vehicleId && row.vehicleId;

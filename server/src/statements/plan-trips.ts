@@ -3,12 +3,14 @@ import { comparable } from '@fleet/core/imports/car-reference';
 import { put } from '@fleet/core/records/books';
 import { derivedId } from '@fleet/core/records/derived-id';
 import type { Trip } from '@fleet/core/trips/trip';
+import { inTurns } from '../in-turns';
 import { findRecords, saveChanges } from '../records/store';
 import { recall } from './memory';
 import { newRows, type Plan, type PlannedRow, type Planning } from './plan';
 import { isCancelled, type Line } from './read-line';
-import { alignKeysByGuest, describeMatch, matchTrips } from './trip-matches';
+import { describeMatch, matchTrips } from './trip-matches';
 import { differs, tripOf } from './trip-of-row';
+import { alignKeysByGuest } from './twin-keys';
 
 /** For a host's own list of trips, or another platform's export. */
 export async function planTrips(lines: Line[], planning: Planning): Promise<Plan> {
@@ -17,19 +19,19 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
   const keyed = await newRows(lines, planning, ({ car, start, end }) => [comparable(car), start, end]);
   const references = bookingNumbers(platformName ? lines : []);
   const numberOf = ({ line }: PlannedRow): string | null => (references.has(line.reference) ? line.reference : null);
-  const idOf = ({ key }: PlannedRow): string => derivedId(scope.accountId, key);
+  const idsByKey = new Map(await inTurns(keyed, ({ key }) => [key, derivedId(scope.accountId, key)] as const));
+  const idOf = ({ key }: PlannedRow): string => idsByKey.get(key) ?? derivedId(scope.accountId, key);
 
   const own = await findRecords(scope, 'trips', { id: { oneOf: keyed.map(idOf) } });
   const numbered = await findRecords(scope, 'trips', { platformName, externalRef: { oneOf: [...references] } });
   const byId = new Map([...own, ...numbered].map((trip) => [trip.id, trip]));
   const byNumber = new Map(numbered.map((trip) => [trip.externalRef, trip]));
-  const fresh = alignKeysByGuest(keyed, (row) => byId.get(idOf(row))?.guestName);
-  const hasOwnTrip = (row: PlannedRow): boolean => byId.has(idOf(row)) || byNumber.has(numberOf(row));
-  const matches = await matchTrips(
-    scope,
-    { rows: fresh.filter((row) => !hasOwnTrip(row)), importedRows: fresh.filter(hasOwnTrip) },
-    new Set(byId.keys()),
-  );
+  const fresh = await alignKeysByGuest(keyed, (row) => byId.get(idOf(row))?.guestName);
+  const rowsWithoutTrip = fresh.filter((row) => !byId.has(idOf(row)) && !byNumber.has(numberOf(row)));
+  const matches = await matchTrips(scope, rowsWithoutTrip, {
+    excludedIds: new Set(byId.keys()),
+    isKnownSheet: rowsWithoutTrip.length < fresh.length,
+  });
   const earlierVersionIds = [...matches.values()].filter((each) => each.isEarlierVersion).map(({ trip }) => trip.id);
   for (const trip of await findRecords(scope, 'trips', { id: { oneOf: earlierVersionIds } })) byId.set(trip.id, trip);
   const offered = await recall(
@@ -38,7 +40,7 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
     fresh.map(({ key }) => key),
   );
 
-  const rows = fresh.map((row): PlannedRow => {
+  const rows = await inTurns(fresh, (row): PlannedRow => {
     const externalRef = numberOf(row);
     const booking = externalRef ? byNumber.get(externalRef) : undefined;
     if (booking) return compareWithTrip(row, booking, { ticked: true });
@@ -58,10 +60,10 @@ export async function planTrips(lines: Line[], planning: Planning): Promise<Plan
 
   return {
     rows: rows.map((row) => (isCancelled(row.line) ? { ...row, amount: 0 } : row)),
-    save: (write, ticked) =>
+    save: async (write, ticked) =>
       saveChanges(
         write,
-        ticked.map((row) => {
+        await inTurns(ticked, (row) => {
           const id = row.recordId ?? idOf(row);
           return put('trips', tripOf(row, { id, externalRef: numberOf(row), stored: byId.get(id) }, planning));
         }),

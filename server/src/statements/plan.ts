@@ -24,8 +24,6 @@ export interface PlannedRow extends StatementRow {
 /** What a file's rows would do if the host changed nothing, and how to do it for those that end up ticked. */
 export interface Plan {
   rows: PlannedRow[];
-  /** Stored in the `RowOrigin` of each row. */
-  sheetId?: string;
   save(write: Write, ticked: PlannedRow[]): Promise<void>;
 }
 

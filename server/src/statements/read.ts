@@ -72,7 +72,7 @@ export async function readLines(
     problems.push({ row: lines[0].row, message, unreadable: false });
   }
   const statusRemarks = layout.kind === 'trip_sheet' ? listUnknownStatuses(lines) : [];
-  const categoryRemarks = layout.kind === 'expense_sheet' ? listUnknownCategories(lines) : [];
+  const categoryRemarks = layout.kind === 'expense_sheet' ? await listUnknownCategories(lines) : [];
   const currencyRemarks = listIgnoredCurrencies(table.header, rows, layout, upload.account.currency);
   return {
     lines,

@@ -1,7 +1,8 @@
-import { groupBy } from '@fleet/core/collections';
 import type { Category } from '@fleet/core/expenses/expense';
 import type { Problem } from '@fleet/core/imports/upload';
 import { guessCategory } from '@fleet/core/statements/descriptions';
+import type { StatementKind } from '@fleet/core/statements/layout';
+import { inTurns } from '../in-turns';
 import { quoted } from '../uploads/cells';
 import { columnKey } from '../uploads/table';
 import type { Line } from './read-line';
@@ -20,20 +21,29 @@ const GERMAN_CATEGORIES: [Category, RegExp][] = [
   ['other', /^sonstiges$/],
 ];
 
-/** Returns the category that a line's category cell names or, failing that, its description. */
-export function parseCategory({ category, description }: Line): Category | undefined {
+export function parseGermanCategory(cell: string): Category | undefined {
+  const key = columnKey(cell);
+  return GERMAN_CATEGORIES.find(([, name]) => name.test(key))?.[0];
+}
+
+/**
+ * Returns the category that a line's category cell names or, failing that, its description.
+ * German cells count only in a sheet: a bank's “Versicherung” or “Sonstiges” covers private spending too.
+ */
+export function parseCategory({ category, description }: Line, kind: StatementKind): Category | undefined {
   if (!category) return guessCategory(description);
-  const key = columnKey(category);
-  return (
-    guessCategory(category) ?? GERMAN_CATEGORIES.find(([, name]) => name.test(key))?.[0] ?? guessCategory(description)
-  );
+  const germanCategory = kind === 'expense_sheet' ? parseGermanCategory(category) : undefined;
+  return guessCategory(category) ?? germanCategory ?? guessCategory(description);
 }
 
 /** Returns one remark for each distinct category cell that leaves a line in Other, at its first row. */
-export function listUnknownCategories(lines: Line[]): Problem[] {
-  const unknownLines = lines.filter((line) => line.category && line.amount > 0 && !parseCategory(line));
-  return [...groupBy(unknownLines, ({ category }) => category)].flatMap(([category, [firstLine]]) => {
+export async function listUnknownCategories(lines: Line[]): Promise<Problem[]> {
+  const remarks = new Map<string, Problem>();
+  await inTurns(lines, (line) => {
+    const { row, category, amount } = line;
+    if (!category || amount <= 0 || remarks.has(category) || parseCategory(line, 'expense_sheet')) return;
     const message = `Category ${quoted(category)} is not understood, so it counts as Other. Tap a row to choose its category.`;
-    return firstLine ? { row: firstLine.row, message, unreadable: false } : [];
+    remarks.set(category, { row, message, unreadable: false });
   });
+  return [...remarks.values()];
 }

@@ -1,10 +1,10 @@
-import { groupBy } from '@fleet/core/collections';
+import { sortBy } from '@fleet/core/collections';
 import { fromDecimal } from '@fleet/core/money/cents';
+import type { Day } from '@fleet/core/time/days';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
 import type { Scope } from '../db/scope';
 import { groupInTurns, inTurns } from '../in-turns';
-import { createReplacementTest, isWithinCorrection } from './corrected-rows';
 import type { PlannedRow } from './plan';
 import { isCancelled } from './read-line';
 
@@ -20,6 +20,7 @@ const fields = [
   'cancelledOn',
 ] as const;
 type KnownTrip = Pick<Trip, (typeof fields)[number]>;
+type TripFinder = (row: PlannedRow) => KnownTrip | undefined;
 
 interface TripMatch {
   trip: KnownTrip;
@@ -31,78 +32,48 @@ export function describeMatch({ pickupLocal, grossAmount, platformFee }: KnownTr
   return { date: dayOf(pickupLocal), label: 'trip', amount: grossAmount - platformFee };
 }
 
-/** A trip's days, with its car or, where a file names none, its amount. */
-const getSlotKey = (carOrAmount: string | number | null, from: string, to: string): string =>
-  `${carOrAmount} ${dayOf(from)} ${dayOf(to)}`;
-
 const getGuestKey = (vehicleId: string | null, guestName: string | null): string =>
   `${vehicleId} ${guestName?.toLowerCase() ?? ''}`;
 
-function hasSameTimes({ line }: PlannedRow, trip: KnownTrip): boolean {
-  return trip.pickupLocal === line.start && trip.returnLocal === line.end;
-}
-
-function overlaps({ line }: PlannedRow, trip: KnownTrip): boolean {
-  return !isCancelled(line) && !trip.cancelledOn && trip.pickupLocal < line.end && line.start < trip.returnLocal;
-}
-
-function sharesPickupOrReturnDay(row: PlannedRow, trip: KnownTrip): boolean {
-  return (dayOf(trip.pickupLocal) === row.date || dayOf(trip.returnLocal) === row.endDate) && overlaps(row, trip);
-}
-
 /**
  * Pairs `rows` with the account's trips, other than those in `excludedIds`.
- * `importedRows` are the file's other rows, which have a trip of their own.
+ * `isKnownSheet` is true if another row of the file has a trip of its own.
  */
 export async function matchTrips(
   scope: Scope,
-  { rows, importedRows }: { rows: PlannedRow[]; importedRows: PlannedRow[] },
-  excludedIds: Set<string>,
+  rows: PlannedRow[],
+  { excludedIds, isKnownSheet }: { excludedIds: Set<string>; isKnownSheet: boolean },
 ): Promise<Map<PlannedRow, TripMatch>> {
   const matches = new Map<PlannedRow, TripMatch>();
   if (rows.length === 0) return matches;
   const trips = (await findKnownTrips(scope)).filter(({ id }) => !excludedIds.has(id));
-  const tripsByGuest = await groupInTurns(
-    trips.filter(({ vehicleId, externalRef }) => vehicleId && !externalRef),
-    ({ vehicleId, guestName }) => getGuestKey(vehicleId, guestName),
-  );
-  const correctedIds = new Set<string>();
-  const findGuestTrip = (row: PlannedRow, fits: (trip: KnownTrip) => boolean): KnownTrip | undefined =>
-    tripsByGuest
-      .get(getGuestKey(row.vehicleId, row.description))
-      ?.find((trip) => !correctedIds.has(trip.id) && fits(trip));
+  const correctableTrips = trips.filter(({ vehicleId, externalRef }) => vehicleId && !externalRef);
+  const findBySameTimes = await createSameTimesFinder(correctableTrips);
+  const findBySharedDay = await createSharedDayFinder(correctableTrips.filter(isActive));
+  const findBySharedNight = await createSharedNightFinder(correctableTrips.filter(isActive));
+  const findBySlot = await createSlotFinder(trips.filter(isActive));
 
-  for (const isEarlierVersion of [hasSameTimes, sharesPickupOrReturnDay, overlaps]) {
+  const correctedTrips = new Set<KnownTrip>();
+  // The most specific rule runs first, so that a looser one cannot take another row's trip.
+  for (const findTrip of [findBySameTimes, findBySharedDay, findBySharedNight]) {
     await inTurns(rows, (row) => {
-      if (matches.has(row) || !row.description) return;
-      const trip = findGuestTrip(row, (each) => isEarlierVersion(row, each));
-      if (!trip) return;
-      correctedIds.add(trip.id);
+      const trip = row.description && !matches.has(row) ? findTrip(row) : undefined;
+      if (!trip || correctedTrips.has(trip)) return;
+      correctedTrips.add(trip);
       matches.set(row, { trip, isEarlierVersion: true });
     });
   }
 
-  const tripsBySlot = new Map<string, KnownTrip>();
-  await inTurns(trips, (trip) => {
-    if (trip.cancelledOn) return;
-    for (const carOrAmount of [trip.vehicleId, trip.grossAmount])
-      tripsBySlot.set(getSlotKey(carOrAmount, trip.pickupLocal, trip.returnLocal), trip);
-  });
-  const mayReplace = importedRows.length > 0 ? createReplacementTest(importedRows) : () => false;
   await inTurns(rows, (row) => {
     if (matches.has(row) || isCancelled(row.line)) return;
-    const mayHaveMoved = (trip: KnownTrip): boolean => {
-      const pickupDay = dayOf(trip.pickupLocal);
-      if (trip.cancelledOn || !mayReplace(row.date, pickupDay)) return false;
-      // Without a guest, only an overlap relates a row to one of its car's trips.
-      return row.description ? isWithinCorrection(row.date, pickupDay) : overlaps(row, trip);
-    };
-    const slotKey = getSlotKey(row.vehicleId ?? row.line.amount, row.date, row.endDate);
-    const trip = tripsBySlot.get(slotKey) ?? findGuestTrip(row, mayHaveMoved);
+    const mayBeCorrection = isKnownSheet && !row.description;
+    const trip = findBySlot(row) ?? (mayBeCorrection ? findBySharedNight(row) : undefined);
     if (trip) matches.set(row, { trip, isEarlierVersion: false });
   });
   return matches;
 }
+
+const isActive = ({ cancelledOn }: KnownTrip): boolean => !cancelledOn;
 
 async function findKnownTrips({ tx, accountId }: Scope): Promise<KnownTrip[]> {
   const trips = await tx.selectFrom('trips').select(fields).where('accountId', '=', accountId).execute();
@@ -113,25 +84,79 @@ async function findKnownTrips({ tx, accountId }: Scope): Promise<KnownTrip[]> {
   }));
 }
 
-/**
- * Rows with the same car and times differ only by the count in their keys, which follows their order in the file.
- * Exchanges those keys so that a row has the key whose trip, by `getGuestName`, has the row's guest.
- */
-export function alignKeysByGuest(
-  rows: PlannedRow[],
-  getGuestName: (row: PlannedRow) => string | null | undefined,
-): PlannedRow[] {
-  const keys = new Map<PlannedRow, string>();
-  for (const twins of groupBy(rows, ({ key }) => key.slice(0, key.lastIndexOf(' '))).values()) {
-    if (twins.length === 1) continue;
-    const keyHoldersByGuest = groupBy(twins, (row) => getGuestName(row)?.toLowerCase());
-    const freeKeys = new Set(twins.map(({ key }) => key));
-    const assignKey = (row: PlannedRow, key: string | undefined): void => {
-      if (key && freeKeys.delete(key)) keys.set(row, key);
-    };
-    for (const row of twins) assignKey(row, keyHoldersByGuest.get(row.description.toLowerCase())?.shift()?.key);
-    for (const row of twins) if (!keys.has(row)) assignKey(row, freeKeys.has(row.key) ? row.key : undefined);
-    for (const row of twins) if (!keys.has(row)) assignKey(row, freeKeys.values().next().value);
+async function indexTrips(
+  trips: KnownTrip[],
+  listKeys: (trip: KnownTrip) => string[],
+): Promise<Map<string, KnownTrip>> {
+  const tripsByKey = new Map<string, KnownTrip>();
+  await inTurns(trips, (trip) => {
+    for (const key of listKeys(trip)) tripsByKey.set(key, trip);
+  });
+  return tripsByKey;
+}
+
+/** Finds by car, guest and both times. Only a cancelled row finds a cancelled trip, since a guest can book again. */
+async function createSameTimesFinder(trips: KnownTrip[]): Promise<TripFinder> {
+  const listKeys = (trip: KnownTrip): string[] => [
+    `${getGuestKey(trip.vehicleId, trip.guestName)} ${trip.pickupLocal} ${trip.returnLocal}`,
+  ];
+  const activeTrips = await indexTrips(trips.filter(isActive), listKeys);
+  const cancelledTrips = await indexTrips(
+    trips.filter((trip) => !isActive(trip)),
+    listKeys,
+  );
+  return ({ vehicleId, description, line }) => {
+    const key = `${getGuestKey(vehicleId, description)} ${line.start} ${line.end}`;
+    return (isCancelled(line) ? cancelledTrips.get(key) : undefined) ?? activeTrips.get(key);
+  };
+}
+
+/** Finds an overlapping trip by car, guest and either its pickup day or its return day. */
+async function createSharedDayFinder(trips: KnownTrip[]): Promise<TripFinder> {
+  const listKeys = (guestKey: string, from: string, to: string): string[] => [
+    `${guestKey} from ${dayOf(from)}`,
+    `${guestKey} to ${dayOf(to)}`,
+  ];
+  const tripsByKey = await indexTrips(trips, ({ vehicleId, guestName, pickupLocal, returnLocal }) =>
+    listKeys(getGuestKey(vehicleId, guestName), pickupLocal, returnLocal),
+  );
+  return ({ vehicleId, description, line }) => {
+    if (isCancelled(line)) return undefined;
+    return listKeys(getGuestKey(vehicleId, description), line.start, line.end)
+      .flatMap((key) => tripsByKey.get(key) ?? [])
+      .find((trip) => trip.pickupLocal < line.end && line.start < trip.returnLocal);
+  };
+}
+
+/** Finds by car, guest and a common night. A renewal can overlap its predecessor by hours, but shares no night. */
+async function createSharedNightFinder(trips: KnownTrip[]): Promise<TripFinder> {
+  const tripsByGuest = await groupInTurns(
+    sortBy(trips, ({ pickupLocal }) => pickupLocal),
+    ({ vehicleId, guestName }) => getGuestKey(vehicleId, guestName),
+  );
+  return ({ vehicleId, description, date, endDate, line }) => {
+    if (isCancelled(line)) return undefined;
+    const trip = findLastPickedUpBefore(tripsByGuest.get(getGuestKey(vehicleId, description)) ?? [], endDate);
+    return trip && date < dayOf(trip.returnLocal) ? trip : undefined;
+  };
+}
+
+/** A binary search of `trips`, which are sorted by `pickupLocal`. */
+function findLastPickedUpBefore(trips: KnownTrip[], day: Day): KnownTrip | undefined {
+  let [low, high] = [0, trips.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const trip = trips[middle];
+    if (trip && dayOf(trip.pickupLocal) < day) low = middle + 1;
+    else high = middle;
   }
-  return rows.map((row) => (keys.has(row) ? { ...row, key: keys.get(row) ?? row.key } : row));
+  return trips[low - 1];
+}
+
+/** Finds by both days and the car or, where the row has none, the amount. */
+async function createSlotFinder(trips: KnownTrip[]): Promise<TripFinder> {
+  const tripsByKey = await indexTrips(trips, ({ vehicleId, grossAmount, pickupLocal, returnLocal }) =>
+    [vehicleId, grossAmount].map((carOrAmount) => `${carOrAmount} ${dayOf(pickupLocal)} ${dayOf(returnLocal)}`),
+  );
+  return ({ vehicleId, line, date, endDate }) => tripsByKey.get(`${vehicleId ?? line.amount} ${date} ${endDate}`);
 }

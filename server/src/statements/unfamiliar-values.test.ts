@@ -48,6 +48,17 @@ describe('the status of a past trip', () => {
     },
   );
 
+  test.each([
+    'Rented',
+    'Abgeschlossen',
+    'Paid, deposit returned',
+    'Completed - late return',
+    'Paid 100%',
+    'Paid on behalf of Bo',
+  ])('“%s” leaves no doubt, and makes it paid', async (status) => {
+    expect(await importTrips(buildSheet('Status', `"${status}"`))).toMatchObject([{ payoutState: 'paid' }]);
+  });
+
   test.each(['abgesagt', 'Disputed', 'Late', 'Paid deposit only', 'Paid 50%', 'Paid?'])(
     '“%s” is not understood, and leaves it pending',
     async (status) => {
@@ -207,6 +218,12 @@ describe('a sheet with German titles', () => {
     await host.post('/vehicles', { name: 'Van' });
     await host.import(buildSheet(category));
     expect(await host.list('/expenses')).toMatchObject([{ vehicleId: car.id, category: 'fuel', amount: '65.40' }]);
+  });
+
+  test('read as a bank statement leaves “Sonstiges” unticked', async () => {
+    const host = await createHost();
+    const layout = { kind: 'bank_statement', columns: { date: 0, description: 1, category: 2, amount: 3 } };
+    expect((await host.preview(buildSheet('Sonstiges'), { layout })).rows).toMatchObject([{ ticked: false }]);
   });
 
   test('has a remark for a category that is not understood', async () => {

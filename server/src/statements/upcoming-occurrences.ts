@@ -3,19 +3,33 @@ import { POSTING_DAYS, pairUp } from '@fleet/core/expenses/same-charge';
 import { paymentsUntilEnd } from '@fleet/core/loans/amortization';
 import { smallestCoin } from '@fleet/core/money/cents';
 import { planOfSeries } from '@fleet/core/recurring-expenses/recurring-expense';
+import { listMerchantWords } from '@fleet/core/statements/descriptions';
 import { addDays, type Day, laterOf } from '@fleet/core/time/days';
 import { findRecords } from '../records/store';
+import { type Occurrence, pairChangedPrices } from './changed-prices';
 import type { KnownExpense } from './known-expenses';
 import type { PlannedRow, Planning } from './plan';
 
-/** An occurrence of a recurring expense or a loan, which may not be an expense yet. */
-export type Occurrence = Pick<KnownExpense, 'vehicleId' | 'category' | 'amount' | 'startDate' | 'note'>;
+/** Pairs bank `rows` with the occurrences still to come that they may pay at a changed price. */
+export async function pairUpcomingOccurrences(
+  rows: PlannedRow[],
+  known: KnownExpense[],
+  planning: Planning,
+): Promise<Map<PlannedRow, Occurrence>> {
+  return pairChangedPrices(rows, await findUpcomingOccurrences(rows, known, planning), isPayeeNamed);
+}
+
+/** Whether the first word of the row's merchant is in the occurrence's `note`, which for a loan is its lender. */
+function isPayeeNamed({ description }: PlannedRow, { note }: Occurrence): boolean {
+  const [payee] = listMerchantWords(description);
+  return payee !== undefined && (note.match(/[\p{L}\d]+/gu) ?? []).some((word) => word.toLowerCase() === payee);
+}
 
 /**
  * Returns the occurrences that have not been added yet and may be the charge of one of `rows`.
  * Omits those with a charge of their exact amount among `rows` or `known`, which they will replace.
  */
-export async function findUpcomingOccurrences(
+async function findUpcomingOccurrences(
   rows: PlannedRow[],
   known: KnownExpense[],
   { scope }: Planning,

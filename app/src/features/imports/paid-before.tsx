@@ -23,7 +23,7 @@ export function PaidBefore({ proposed, hasStatusColumn, upload: { choices, choos
       </Rows>
       <Text variant="caption">
         {hasStatusColumn
-          ? 'Earlier trips count as earned, unless their status says unpaid. The rest count as pending.'
+          ? 'Earlier trips count as earned, unless their status says unpaid or is not understood. The rest count as pending.'
           : 'The file does not say what is paid, so earlier trips count as earned and later ones as pending.'}
       </Text>
     </Stack>

@@ -5,8 +5,9 @@ import type { KnownExpense } from './known-expenses';
 import type { PlannedRow } from './plan';
 import { parseGermanCategory } from './sheet-categories';
 
-/** An imported expense's `note` starts with its row's description. */
-const getTextKey = (text: string): string => columnKey(text.split(' · ')[0] ?? '');
+/** An imported expense's `note` starts with its row's description. In Other, the row's category cell follows. */
+const splitNote = (note: string): string[] => note.split(' · ');
+const getTextKey = (text: string): string => columnKey(splitNote(text)[0] ?? '');
 
 /**
  * Pairs the `rows` of a sheet with imported `expenses` that have their car, category and text, and either their day or
@@ -23,11 +24,10 @@ export async function pairCorrectedRows(
   await inTurns(expenses, (expense) => {
     const { statementKey, vehicleId, category, note, startDate, amount } = expense;
     if (!statementKey?.startsWith('expense_sheet') || startDate < firstDate || startDate > lastDate) return;
-    // An expense in Other has its category cell in `note`. An earlier release did not read German ones.
-    const [description = '', categoryCell = ''] = note.split(' · ');
-    const currentCategory = (category === 'other' && parseGermanCategory(categoryCell)) || category;
+    // An older import stored a row with a German category as Other.
+    const currentCategory = (category === 'other' && parseGermanCategory(splitNote(note)[1] ?? '')) || category;
     for (const value of [startDate, amount])
-      expensesByKey.set(`${vehicleId} ${currentCategory} ${columnKey(description)} ${value}`, expense);
+      expensesByKey.set(`${vehicleId} ${currentCategory} ${getTextKey(note)} ${value}`, expense);
   });
 
   const pairs = new Map<PlannedRow, KnownExpense>();

@@ -45,7 +45,7 @@ export async function readLines(
   });
   if (problems.length > 0) return { lines, problems };
 
-  const format = formatOf(rows, layout, upload);
+  const format = await inferFormat(rows, layout, upload);
   const cutRow = stopsShort(table, rows, layout) ? rows.at(-1) : undefined;
   let runningTotal = 0;
   await inTurns(rows, (row) => {
@@ -103,16 +103,16 @@ function inferDecimalMark(amountCells: string[]): DecimalMark {
   return marks.has(',') && !marks.has('.') ? ',' : '.';
 }
 
-function formatOf(rows: Row[], layout: Layout, { account, options }: Upload): RowFormat {
+async function inferFormat(rows: Row[], layout: Layout, { account, options }: Upload): Promise<RowFormat> {
   const clues = dateOrderClues();
   const noticed = new Set<string>();
-  for (const { number, cells } of rows) {
+  await inTurns(rows, ({ number, cells }) => {
     for (const position of [layout.columns.date, layout.columns.endDate]) {
       const [written] = splitOffset(cells[position ?? -1]?.trim() ?? '');
       if (!noticed.has(written)) clues.notice(number, written);
       noticed.add(written);
     }
-  }
+  });
   const datesHaveTimes = [...noticed].some((written) => HAS_TIME.test(written) && !MIDNIGHT.test(written));
   const getColumnCells = (role: Role): string[] => rows.map(({ cells }) => cells[layout.columns[role] ?? -1] ?? '');
   const amountsHaveSigns = getColumnCells('amount').some((cell) => getSign(cell) < 0);

@@ -3,6 +3,7 @@ import { type Expense, expenses } from '@fleet/core/expenses/expense';
 import { put } from '@fleet/core/records/books';
 import { canBeAdded } from '@fleet/core/statements/choices';
 import type { StatementKind } from '@fleet/core/statements/layout';
+import { inTurns } from '../in-turns';
 import { findRecords, saveChanges } from '../records/store';
 import { applyEdit, type Write } from '../records/write';
 import type { PlannedRow } from './plan';
@@ -11,7 +12,7 @@ import { takeOff } from './refunds';
 const unmanaged = expenses.managed.parse({});
 
 export async function saveExpenses(write: Write, ticked: PlannedRow[], kind: StatementKind): Promise<void> {
-  const added = new Map(ticked.filter(canBeAdded).map((row) => [row.row, expenseOf(row, kind)]));
+  const added = new Map(await inTurns(ticked.filter(canBeAdded), (row) => [row.row, expenseOf(row, kind)] as const));
   const newCars = new Map(
     ticked.flatMap(({ standing, recordId, vehicleId }) =>
       standing === 'changed' && recordId ? [[recordId, vehicleId]] : [],

@@ -3,9 +3,18 @@ import { MADE_AT_HEADER } from '@fleet/core/edits/edit';
 import { VERSION_HEADER } from '@fleet/core/records/changes-page';
 import { openAccountData } from '../../app/src/data/account-data';
 import { createClient } from '../../app/src/data/client';
+import { NoAnswer } from '../../app/src/data/http';
 import { memoryDevice } from '../memory-device';
 
-const networkFaults = ['dropped request', 'lost reply', '5xx before the write', '5xx after the write', '401'];
+const networkFaults = [
+  'dropped request',
+  'lost reply',
+  '5xx before the write',
+  '5xx after the write',
+  'timeout before the write',
+  'timeout after the write',
+  '401',
+];
 const diskFaults = ['killed before a write', 'killed after a write', 'full disk'];
 
 /**
@@ -31,12 +40,14 @@ export function flakyPhone({ server, host, random, now, journal, sabotage = (dev
     const fault = faultOf(networkFaults, 0.25);
     if (fault === 'dropped request') throw new TypeError(fault);
     if (fault === '5xx before the write') return new Response('', { status: 503 });
+    if (fault === 'timeout before the write') throw new NoAnswer('timeout');
     const headers = fault === '401' ? { ...init.headers, Authorization: 'Bearer expired' } : init.headers;
-    // No timeout, or a busy machine would add faults that the seed does not repeat.
+    // No real timeout, or a busy machine would add faults that the seed does not repeat.
     const response = await hardware.network.fetch(url, { ...init, headers, signal: undefined });
     const body = await response.text();
     journal.answered(headers[MADE_AT_HEADER], response.status, response.headers.get(VERSION_HEADER), init.body);
     if (fault === 'lost reply') throw new TypeError(fault);
+    if (fault === 'timeout after the write') throw new NoAnswer('timeout');
     return fault === '5xx after the write' ? new Response('', { status: 502 }) : new Response(body || null, response);
   }
 

@@ -68,7 +68,9 @@ export async function openAccountData(client: Client, accountId: string): Promis
       const timer = setTimeout(() => status.setState({ isDelayed: true }), USUAL_EXCHANGE_MS);
       try {
         const onProgress = (fetched: number): void => status.setState({ fetched });
-        const entryFailure = await exchange({ send, outbox, copy, failedNumbers, onProgress });
+        const onTimeout = (): void =>
+          status.setState(({ failure }) => ({ failure: failure ?? new NoAnswer('timeout') }));
+        const entryFailure = await exchange({ send, outbox, copy, failedNumbers, onProgress, onTimeout });
         void images.upload();
         if (entryFailure) throw entryFailure;
         return copy.books();

@@ -13,11 +13,13 @@ interface Parties {
   /** The entries that failed since an exchange last reached the end of the outbox. `exchange` updates it. */
   failedNumbers: Set<number>;
   onProgress(records: number): void;
+  /** Called as soon as an entry times out, because the requests that follow may each take as long. */
+  onTimeout(): void;
 }
 
 /**
- * Sends the outbox in order. If the server fails on an entry but still serves `/changes`, sends the entries that are
- * independent of it, and resolves to that failure.
+ * Sends the outbox in order. If an entry fails or times out but the server still serves `/changes`, sends the entries
+ * that are independent of it, and resolves to that failure.
  *
  * A second failure rejects, which limits the load on a busy server. The next exchange retries the first failed entry
  * and then resumes after the second, so any number of failing entries is eventually passed.
@@ -50,8 +52,9 @@ async function sendAndFetch(
   parties: Parties,
   shouldSend: (entry: OutboxEntry) => boolean,
 ): Promise<EntryFailure | undefined> {
-  const { send, outbox, copy, onProgress } = parties;
+  const { send, outbox, copy, onProgress, onTimeout } = parties;
   const { accepted, isFull, failure } = await sendBatch(send, outbox, shouldSend);
+  if (failure?.reason === 'timeout') onTimeout();
   const caughtUp = await catchUp(send, copy, onProgress);
   // A whole new copy may be of a history in which those versions are other writes.
   if (caughtUp.isReplaced && accepted.length > 0) return sendAndFetch(parties, shouldSend);

@@ -5,10 +5,13 @@ import { NoAnswer, type Request, type Send } from './http';
 import type { Outbox, OutboxEntry } from './outbox';
 import { dropSuperseded, sortOut } from './parking';
 
-/** The server answered one outbox entry with a 5xx, or with a reply that is not the API's. */
+/** The request for one outbox entry timed out, or got a 5xx or a reply that is not the API's. */
 export class EntryFailure extends NoAnswer {
-  constructor(readonly entryNumber: number) {
-    super('server');
+  constructor(
+    readonly entryNumber: number,
+    reason: 'server' | 'timeout',
+  ) {
+    super(reason);
   }
 }
 
@@ -59,7 +62,8 @@ async function sendEntry(
     if (!version) throw new NoAnswer('server');
     return { version };
   } catch (error) {
-    if (error instanceof NoAnswer && error.reason === 'server') throw new EntryFailure(number);
+    if (error instanceof NoAnswer && (error.reason === 'server' || error.reason === 'timeout'))
+      throw new EntryFailure(number, error.reason);
     if (!(error instanceof Refusal) || error.code === 'unauthorized' || error.code === 'too_many_tries') throw error;
     const wasAlreadyDeleted = edit.action === 'delete' && error.code === 'not_found';
     if (wasAlreadyDeleted) return { version: 0 };

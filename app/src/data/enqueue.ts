@@ -1,6 +1,7 @@
 import { findDependents } from '@fleet/core/edits/dependents';
 import type { Edit } from '@fleet/core/edits/edit';
 import type { Books } from '@fleet/core/records/books';
+import { addPreviousMileage } from '@fleet/core/vehicles/previous-mileage';
 import type { Device } from '../device/device';
 import type { Outbox } from './outbox';
 import { dropSuperseded, sortOut } from './parking';
@@ -11,9 +12,10 @@ import { tryEdit } from './view';
 export async function enqueue(
   outbox: Outbox,
   books: Books,
-  edit: Edit,
+  requestedEdit: Edit,
   { now, randomId }: Pick<Device, 'now' | 'randomId'>,
 ): Promise<void> {
+  const edit = addPreviousMileage(requestedEdit, books);
   const madeAt = now();
   const changes = tryEdit(books, edit, madeAt);
   const entry = {

@@ -24,8 +24,10 @@ export async function replaceRefusedCreate(
   correction: Pick<OutboxEntry, 'edit' | 'madeAt' | 'idempotencyKey'>,
 ): Promise<void> {
   const { fields = {} } = correction.edit;
+  // `previousMileage` only qualifies an update's `mileage`, so no create states it.
+  const isRestated = (name: string): boolean => name in fields || name === 'previousMileage';
   const superseded = findMergeableUpdates(outbox.store.getState().entries, refused.edit).filter(
-    ({ number, edit }) => number > refused.number && Object.keys(edit.fields ?? {}).every((name) => name in fields),
+    ({ number, edit }) => number > refused.number && Object.keys(edit.fields ?? {}).every(isRestated),
   );
   // `refusal` is cleared last, so a kill between these writes neither loses the updates nor sends them.
   await outbox.amend(refused, { edit: mergeUpdates(refused.edit, superseded) });

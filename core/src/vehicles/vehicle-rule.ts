@@ -2,14 +2,18 @@ import type { Rule } from '../edits/edit';
 import { type Change, put } from '../records/books';
 import { derivedId } from '../records/derived-id';
 import { NAME_LIMIT } from '../records/fields';
+import type { DraftOf } from '../records/kinds';
 import { fieldRefusal } from '../refusal';
 import { renewedFrom } from '../reminders/renewal';
 import type { Day } from '../time/days';
 import { dayIn } from '../time/zones';
 import { modelName, usualOilInterval, type Vehicle } from './vehicle';
 
+/** `previousMileage` is a parameter of an update, and is not stored. */
+type VehicleDraft = DraftOf<'vehicles'> & { previousMileage?: number };
+
 export const vehicleRule: Rule<'vehicles'> = {
-  save(draft, { previous, account, now }) {
+  save({ previousMileage, ...draft }: VehicleDraft, { previous, account, now }) {
     const name = draft.name || (draft.make || draft.model ? modelName(draft) : '');
     if (!name || name.length > NAME_LIMIT) throw fieldRefusal('name', 'Give the car a name, or its make and model');
     if (draft.saleDate && draft.purchaseDate && draft.saleDate < draft.purchaseDate) {
@@ -33,6 +37,11 @@ export const vehicleRule: Rule<'vehicles'> = {
     // An offline edit can arrive after a higher reading from a later day. It is then history, not a correction.
     if (previous.mileageOn && previous.mileageOn > today && car.mileage < previous.mileage)
       return [put('vehicles', { ...car, mileage: previous.mileage }), readingOf(car, today)];
+
+    // A lower mileage corrects a reading of the same day only if the sender had seen that reading.
+    const hasRisenUnseen = previousMileage !== undefined && previous.mileage > previousMileage;
+    if (hasRisenUnseen && previous.mileageOn === today && car.mileage < previous.mileage)
+      return [put('vehicles', { ...car, mileage: previous.mileage })];
 
     const addedOn = dayIn(car.createdAt, account.timezone);
     const replacesFirstFigure = !previous.mileageOn && previous.mileage > 0 && addedOn < today;

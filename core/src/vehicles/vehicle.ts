@@ -7,7 +7,7 @@ export const usualOilInterval = { km: 8000, mi: 5000 } as const;
 
 const NOT_A_YEAR = 'Enter a year, such as 2021';
 
-export const vehicles = defineKind({
+const vehicleKind = defineKind({
   noun: 'car',
   path: '/vehicles',
   fields: {
@@ -39,6 +39,15 @@ export const vehicles = defineKind({
   },
   derived: { oilInterval: field.distance, createdAt: field.instant },
 });
+
+export const vehicles = {
+  ...vehicleKind,
+  update: vehicleKind.update.extend({
+    previousMileage: field.distance
+      .optional()
+      .describe('The mileage that the sender last saw. If it has risen since, today, a lower `mileage` is ignored.'),
+  }),
+};
 
 export type Vehicle = z.output<typeof vehicles.record>;
 export type VehicleStatus = Vehicle['status'];

@@ -32,6 +32,18 @@ test('a lower mileage that arrives after a later day’s only adds to the histor
   expect(mileageHistory(car, host.books).slice(-2)).toMatchObject([{ mileage: 42_500 }, { mileage: 44_600 }]);
 });
 
+test('a lower mileage replaces an unseen higher one from an earlier day', () => {
+  const host = someBooks();
+  host.update('vehicles', host.car, { mileage: 446_000 });
+  host.now = host.at('2027-01-08 09:00');
+  expect(host.update('vehicles', host.car, { mileage: 44_700, previousMileage: 0 }).mileage).toBe(44_700);
+});
+
+test('previousMileage is not stored', () => {
+  const host = someBooks();
+  expect(host.update('vehicles', host.car, { mileage: 100, previousMileage: 0 })).not.toHaveProperty('previousMileage');
+});
+
 test('the history holds every reading with its date, and no typos', () => {
   const host = someBooks();
   const van = host.create('vehicles', { name: 'Van', mileage: 40_000 });

@@ -27,6 +27,7 @@ const HIDDEN_FIELDS = [
   'fromOccurrence',
   'handTo',
   'linkOpened',
+  'previousMileage',
   'readUpTo',
   'replacesImported',
 ];

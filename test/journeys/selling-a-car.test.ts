@@ -93,3 +93,14 @@ test('deleting a car says what the next statement takes back from its partner', 
     'Issued statements gave Marta Ilves $300.00 for this car. If you delete it, the next statement takes that back.',
   );
 });
+
+test('the trip form warns of a car that is sold before the return', async () => {
+  const { host, car } = await createHostWithCar(server);
+  await host.patch(`/vehicles/${car.id}`, { saleDate: '2027-01-02' });
+  const phone = await openPhone(host);
+  await phone.tab('Trips');
+  await phone.tap('Add trip');
+  await phone.sees('This trip ends after the sale of Sienna on Jan 2.');
+  await phone.tap(/^Car/);
+  await phone.sees('Sold on Jan 2');
+});

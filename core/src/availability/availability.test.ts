@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { anyBooks, anyPeriod } from '../../../test/any-books';
 import { someBooks } from '../../../test/books';
 import { dayNumber } from '../time/days';
-import { freeAndTaken, holdsByCar, nextFriday } from './free-cars';
+import { freeAndTaken, holdsByCar, isSoldBefore, nextFriday } from './free-cars';
 import { completedTimes, openingOn, positionOf, spansOf } from './spans';
 
 const spansIn = (host) => spansOf(host.all('trips'), host.all('blocks'));
@@ -63,6 +63,15 @@ test('archived and sold cars are not offered, and one in maintenance is not free
   host.create('vehicles', { name: 'Old', status: 'inactive' });
   host.create('vehicles', { name: 'Sold', saleDate: '2027-01-02', salePrice: '9000' });
   expect(freeAndTaken(host.all('vehicles'), new Map(), '2027-01-11')).toEqual({ free: [host.car], taken: [repaired] });
+});
+
+test.each([
+  [null, false],
+  ['2027-01-10', true],
+  ['2027-01-11', false],
+  ['2027-01-12', false],
+])('a car with saleDate %s is sold before 11 January: %s', (saleDate, expected) => {
+  expect(isSoldBefore({ saleDate }, '2027-01-11')).toBe(expected);
 });
 
 test('the next Friday is never today', () => {

@@ -33,13 +33,16 @@ export function holdsByCar(
   return groupBy(holds, ({ record }) => record.vehicleId);
 }
 
+export const isSoldBefore = ({ saleDate }: Pick<Vehicle, 'saleDate'>, day: Day): boolean =>
+  saleDate !== null && saleDate < day;
+
 /** Archived and sold cars are in neither list. One in maintenance is not free, whatever its calendar says. */
 export function freeAndTaken(
   cars: readonly Vehicle[],
   holds: Map<string | null, Hold[]>,
   returnDay: Day,
 ): { free: Vehicle[]; taken: Vehicle[] } {
-  const inUse = cars.filter(({ status, saleDate }) => status !== 'inactive' && (saleDate ?? returnDay) >= returnDay);
+  const inUse = cars.filter((car) => car.status !== 'inactive' && !isSoldBefore(car, returnDay));
   const groups = groupBy(inUse, ({ id, status }) => status === 'active' && !holds.has(id));
   return { free: groups.get(true) ?? [], taken: groups.get(false) ?? [] };
 }

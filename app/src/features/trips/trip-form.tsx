@@ -1,8 +1,9 @@
-import { freeAndTaken } from '@fleet/core/availability/free-cars';
+import { freeAndTaken, isSoldBefore } from '@fleet/core/availability/free-cars';
 import { addDays, type Day, earlierOf } from '@fleet/core/time/days';
 import { dayIn, toInstant } from '@fleet/core/time/zones';
 import { holdsCarOn } from '@fleet/core/trips/schedule';
 import { localDaysOf, tripSpread } from '@fleet/core/trips/trip-days';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,7 +15,7 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
 import { useFormValues } from '../../ui/form/use-form-values';
 import { type SavingForm, useRecordForm } from '../../ui/form/use-saving-form';
-import { useFormat } from '../../ui/format';
+import { endSentence, useFormat } from '../../ui/format';
 import { Rows } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ValueRow } from '../../ui/row';
@@ -42,10 +43,18 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
   const holds = useHoldsByCar(wanted);
   const textOf = useHoldText(wanted);
   const isTaken = useTakenDays(vehicleId, params.id);
-  const freeIds = new Set(freeAndTaken(useCars(), holds, dayIn(returnAt, timezone)).free.map(({ id }) => id));
+  const format = useFormat();
+  const cars = useCars();
+  const returnDay = dayIn(returnAt, timezone);
+  const freeIds = new Set(freeAndTaken(cars, holds, returnDay).free.map(({ id }) => id));
+  const soldCars = cars.filter((car) => isSoldBefore(car, returnDay));
+  const findSoldCar = (carId: string | null): Vehicle | undefined => soldCars.find(({ id }) => id === carId);
+  const soldCar = findSoldCar(vehicleId);
 
   function availabilityOf(carId: string): string | undefined {
     if (freeIds.has(carId)) return 'Free';
+    const saleDate = findSoldCar(carId)?.saleDate;
+    if (saleDate) return `Sold on ${format.day(saleDate)}`;
     const hold = holds.get(carId)?.[0];
     return hold && `Busy: ${textOf(hold)}`;
   }
@@ -62,6 +71,12 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
         </Notice>
       ) : (
         <TripTimes form={form} isReturnKnown={Boolean(record ?? params.defaults?.id)} isBooked={isTaken} />
+      )}
+      {soldCar?.saleDate && !record?.cancelledAt && (
+        <Notice tone="warning">
+          {endSentence(`This trip ends after the sale of ${soldCar.name} on ${format.day(soldCar.saleDate)}`)} It still
+          counts as that car’s income.
+        </Notice>
       )}
       {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} wanted={wanted} />}
       {record?.source !== 'platform' && <MoneyFields form={form} />}

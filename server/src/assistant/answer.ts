@@ -28,12 +28,16 @@ const CLOSE_SECOND = 0.75;
 
 /**
  * With a `period`, the `categories` are usually parameters of the cost figure and not the topic, so that figure is
- * scored against `subject` with the category words replaced and `exclusion` removed.
+ * scored against `subject` with the category words replaced and `exclusion` removed. The same holds for a car with
+ * `excludedCategories`.
  */
 async function searchQuestion({ tx }: Scope, question: Question): Promise<Match[]> {
-  const { subject, categories, exclusion, excludedCategories, period } = question;
+  const { subject, cars, categories, exclusion, excludedCategories, period } = question;
   const matches = await searchArticles(tx, subject);
-  if (!period || categories.length + excludedCategories.length === 0) return matches;
+  const hasCostParameters = period
+    ? categories.length + excludedCategories.length > 0
+    : cars.length > 0 && excludedCategories.length > 0;
+  if (!hasCostParameters) return matches;
   const costMatches = await searchArticles(tx, replaceCategoryWords(subject.replace(exclusion, '')));
   return [
     ...matches.filter(({ figure }) => figure !== 'cost'),

@@ -32,6 +32,33 @@ test.each([
 });
 
 test.each([
+  ['Without the loan, Golf expenses in 2026', 'except Loan for VW Golf in 2026 come to $57.00'],
+  ['Hi, without the loan, total Golf costs last year', 'except Loan for VW Golf in 2026 come to $57.00'],
+  ['Excluding loan, fuel, Golf expenses in 2026', 'except Fuel and Loan for VW Golf in 2026 come to $7.00'],
+  ['Without the loan, Golf expenses', 'except Loan for VW Golf'],
+])('in “%s”, the car after the comma is not excluded', async (question, expected) => {
+  expect((await getAnswer(question)).body).toContain(expected);
+});
+
+test.each([
+  ['Without the loan, fuel and fees, what did I spend in 2026?', 'except Fuel, Loan and Fees for your whole fleet'],
+  ['Without the loan, fuel and fees what did I spend in 2026?', 'except Fuel, Loan and Fees for your whole fleet'],
+  ['Golf expenses in 2026 without the loan, fuel and fees', 'except Fuel, Loan and Fees for VW Golf'],
+  ['Expenses in 2026 without the loan, Golf and BMW', 'except Loan for your whole fleet'],
+  ['Without the BMW, Golf and loan what did I spend in 2026?', 'except Loan for your whole fleet'],
+  ['Without the Golf, expenses in 2026', 'All expenses for your whole fleet'],
+])('in “%s”, the exclusion keeps all its items', async (question, expected) => {
+  expect((await getAnswer(question)).body).toContain(expected);
+});
+
+test.each([
+  'How do I add an expense for the Golf without a loan?',
+  'Can I archive the Golf without deleting the loan?',
+])('“%s” is not answered with a figure', async (question) => {
+  expect(await getAnswer(question)).toMatchObject({ confidential: false });
+});
+
+test.each([
   ['Total expenses including interest in 2026', '$457.00'],
   ['What did I spend on the loan including interest in 2026?', '$400.00'],
   ['What is income minus expenses of the Golf in 2026?', 'VW Golf in 2026'],

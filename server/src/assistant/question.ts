@@ -83,6 +83,19 @@ function matchesMention({ name, make, model }: Vehicle, mention: string): boolea
   return wordsOf(mention).every((word) => carWords.includes(word));
 }
 
+/**
+ * The number of leading words in `typed` that can belong to an exclusion, or undefined for no limit. An opening
+ * exclusion ends at the last comma if a car follows without a question word: "Without the loan, Golf expenses".
+ */
+function findExclusionLimit(typed: string, carNames: string[]): number | undefined {
+  const clauses = typed.split(',');
+  const lastClause = ` ${wordsOf(clauses.pop() ?? '').join(' ')} `;
+  const leadingWords = withoutFiller(wordsOf(clauses.join(' ')));
+  const opensWithExclusion = leadingWords.join(' ').search(EXCLUSION_PATTERN) === 0;
+  const namesCar = carNames.some((name) => lastClause.includes(` ${name} `));
+  return opensWithExclusion && namesCar && !/ (?:what|how) /.test(lastClause) ? leadingWords.length : undefined;
+}
+
 export async function understand(scope: Scope, typed: string, today: Day): Promise<Question> {
   const fleet = sortBy(await findRecords(scope, 'vehicles'), ({ name }) => name);
   const names = sortBy(new Set(fleet.flatMap(namesOf)), ({ length }) => length, 'descending');
@@ -95,7 +108,8 @@ export async function understand(scope: Scope, typed: string, today: Day): Promi
     ...monthWords,
   ]);
 
-  const exclusion = EXCLUSION_PATTERN.exec(text)?.[0] ?? '';
+  const exclusionText = text.split(' ').slice(0, findExclusionLimit(expandedText, names)).join(' ');
+  const exclusion = EXCLUSION_PATTERN.exec(exclusionText)?.[0] ?? '';
   // Only the first word is compared, because `exclusion` ends before the number in a `name` such as "Fiat 500".
   const isIncluded = (name: string): boolean => !wordsOf(exclusion).includes(wordsOf(name)[0] ?? '');
 

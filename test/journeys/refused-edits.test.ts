@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openOfflinePhone, setOffline } from './offline-steps';
+import { fillExpense, openOfflinePhone, setOffline } from './offline-steps';
 import { testProduct } from './phone';
 
 const product = testProduct();
@@ -90,4 +90,22 @@ test('Fix it opens a refused trip with its later edits, and saves what the host 
   await phone.save();
   await phone.sees('Everything is sent');
   expect(await host.list('/trips')).toMatchObject([{ grossAmount: '260.00', notes: 'Two seats' }]);
+});
+
+test('turning on Repeat while fixing a refused expense replaces the refused edit', async () => {
+  const { host, car, phone } = await openOfflinePhone(product);
+  await fillExpense(phone, '60');
+  await phone.save();
+  await host.post('/vehicles', { name: 'Sienna' });
+  await host.delete(`/vehicles/${car.id}`);
+
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('Fix it');
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.choose('Repeat', 'Every month');
+  await phone.save();
+  await phone.sees('Everything is sent');
+  const [series] = await host.list('/recurring-expenses');
+  expect(await host.list('/expenses')).toMatchObject([{ amount: '60.00', recurringId: series.id }]);
 });

@@ -34,6 +34,8 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
   const { amount, category, vehicleId, startDate, endDate, every, until, appliesTo } = useFormValues(control);
   const setsRepeat = series ? appliesTo === 'later' : !record?.loanId;
   const interval = setsRepeat ? every : null;
+  // A refused expense is saved by itself before its series, so it replaces no imported one.
+  const firstExpense = record ?? (params.defaults?.id ? { amount, category, vehicleId, startDate } : undefined);
   return (
     <FormScreen title={params.id ? 'Edit expense' : 'New expense'} form={form} unsaved={receipts.hasChanges}>
       <AmountField hero autoFocus={!params.id} control={control} name="amount" label="Amount" />
@@ -61,7 +63,10 @@ export function ExpenseForm({ route: { params } }: ScreenProps<'ExpenseForm'>): 
         <AlreadyImported
           control={control}
           costs={costsDue({ amount, category, vehicleId, startDate, until, every: interval }, today)}
-          before={record && costsDue({ ...record, every: interval, until: series ? until : record.startDate }, today)}
+          before={
+            firstExpense &&
+            costsDue({ ...firstExpense, every: interval, until: series ? until : firstExpense.startDate }, today)
+          }
         />
       )}
       <SplitNotice spread={expenseSpread({ amount, startDate, endDate: endDate ?? startDate })} by="day" />

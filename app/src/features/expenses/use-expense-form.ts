@@ -50,7 +50,7 @@ export function useExpenseForm(
   }
 
   async function create(values: ExpenseValues): Promise<string> {
-    if (!values.every) return editor.create('expenses', values, given?.id);
+    if (!values.every) return editor.create('expenses', values);
     if (receipts.hasChanges && values.startDate > today) throw new Refusal('invalid', NOTHING_TO_ATTACH_TO);
     return occurrenceId(await startSeries(values, values.every), 1);
   }
@@ -76,7 +76,15 @@ export function useExpenseForm(
     return id;
   }
 
+  /** Only an expense with the same `id` replaces a refused one, and lets the receipts that wait for it follow. */
+  async function replaceRefused(id: string, values: ExpenseValues): Promise<void> {
+    await editor.create('expenses', values, id);
+    // With `every` unsaved, `update` starts any series from this expense.
+    saved.current = { id, values: { ...values, every: null } };
+  }
+
   const form = useSavingForm(saved.current.values, async (values) => {
+    if (given?.id && !saved.current.id) await replaceRefused(given.id, values);
     const id = await (saved.current.id ? update(saved.current.id, values) : create(values));
     // If a receipt then fails, the next try must not add the expense again.
     saved.current = { id, values };

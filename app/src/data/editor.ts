@@ -11,7 +11,7 @@ export interface Editor {
   delete(kind: Kind, id: string): Promise<void>;
 }
 
-function encodeFields(kind: Kind, fields: object): Record<string, unknown> {
+export function encodeFields(kind: Kind, fields: object): Record<string, unknown> {
   const schema: z.ZodType<object, Record<string, unknown>> = kinds[kind].update;
   return validOrRefused(schema.safeEncode(fields));
 }

@@ -32,14 +32,19 @@ export function tryEdit(books: Books, edit: Edit, now: Instant): Change[] {
   return changes;
 }
 
-/** Empty if the rules refuse `edit` in `books`. */
-export function getChanges(books: Books, { edit, madeAt }: Pick<OutboxEntry, 'edit' | 'madeAt'>): Change[] {
+/** The result of `compute`, or no changes if it throws a `Refusal`. */
+export function ignoreRefusal(compute: () => Change[]): Change[] {
   try {
-    return tryEdit(books, edit, madeAt);
+    return compute();
   } catch (error) {
     if (error instanceof Refusal) return [];
     throw error;
   }
+}
+
+/** Empty if the rules refuse `edit` in `books`. */
+export function getChanges(books: Books, { edit, madeAt }: Pick<OutboxEntry, 'edit' | 'madeAt'>): Change[] {
+  return ignoreRefusal(() => tryEdit(books, edit, madeAt));
 }
 
 function leadsTo({ madeFrom }: View, copy: Books, entries: OutboxEntry[]): boolean {

@@ -18,9 +18,9 @@ export function findDependents(changes: Change[], edit: Edit): Change[] {
 }
 
 /** For example, `2 trips, 1 expense and 1 receipt`. */
-export function describeDependents(dependents: Change[]): string {
+export function describeDependents(dependents: Change[], formatCount = counted): string {
   const byNoun = groupBy(dependents, ({ kind }) => kinds[kind].noun);
-  return listed([...byNoun].map(([noun, { length }]) => counted(length, noun)));
+  return listed([...byNoun].map(([noun, { length }]) => formatCount(length, noun)));
 }
 
 /** Throws a `Refusal` if `changes` delete more records than `edit.dependents` allows. */

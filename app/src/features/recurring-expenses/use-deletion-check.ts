@@ -1,27 +1,20 @@
 import type { Books, Change } from '@fleet/core/records/books';
-import { kinds } from '@fleet/core/records/kinds';
 import type { RecurringCost } from '@fleet/core/recurring-expenses/recurring-costs';
-import { Refusal, validOrRefused } from '@fleet/core/refusal';
 import type { Instant } from '@fleet/core/time/zones';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { z } from 'zod';
+import { encodeFields } from '../../data/editor';
 import { useAccountData, useClient } from '../../data/hooks';
-import { tryEdit } from '../../data/view';
+import { ignoreRefusal, tryEdit } from '../../data/view';
 import { changedValues, type SavingForm } from '../../ui/form/use-saving-form';
 import { useFormat } from '../../ui/format';
 import { useConfirm } from '../../ui/sheet';
 
 /** The changes that updating `cost` would make. An invalid update makes none: saving it reports the `Refusal`. */
 function previewUpdate(books: Books, { kind, record }: RecurringCost, getFields: () => object, now: Instant): Change[] {
-  const schema: z.ZodType<object, Record<string, unknown>> = kinds[kind].update;
-  try {
-    const fields = validOrRefused(schema.safeEncode(getFields()));
-    return tryEdit(books, { action: 'update', kind, id: record.id, fields }, now);
-  } catch (error) {
-    if (error instanceof Refusal) return [];
-    throw error;
-  }
+  return ignoreRefusal(() =>
+    tryEdit(books, { action: 'update', kind, id: record.id, fields: encodeFields(kind, getFields()) }, now),
+  );
 }
 
 /** The returned function resolves to true if the update deletes none of `cost`'s expenses, or the host confirms. */

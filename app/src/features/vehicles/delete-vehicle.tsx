@@ -1,9 +1,7 @@
-import { groupBy } from '@fleet/core/collections';
 import { deletionOf } from '@fleet/core/edits/deletion';
+import { describeDependents, findDependents } from '@fleet/core/edits/dependents';
 import { answerFrom } from '@fleet/core/edits/lookup';
-import { kinds } from '@fleet/core/records/kinds';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
-import { listed } from '@fleet/core/wording';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useBooks, useEditor } from '../../data/hooks';
@@ -31,12 +29,8 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
   const attempt = useAttempt();
   const format = useFormat();
   const offerToEndCosts = useOfferToEndCosts(car);
-  const history = answerFrom(useBooks(), deletionOf('vehicles', [car.id])).filter(
-    ({ id, record }) => id !== car.id && !record,
-  );
-  const counts = [...groupBy(history, ({ kind }) => kind)].map(([kind, { length }]) =>
-    format.count(length, kinds[kind].noun),
-  );
+  const changes = answerFrom(useBooks(), deletionOf('vehicles', [car.id]));
+  const history = findDependents(changes, { action: 'delete', kind: 'vehicles', id: car.id });
   const offersArchive = history.length > 0 && car.status !== 'inactive';
 
   async function finish(work: Promise<void>, done: string): Promise<boolean> {
@@ -54,7 +48,8 @@ function DeleteSheet({ car, onClose }: { car: Vehicle; onClose(): void }): React
   return (
     <Sheet title={`Delete ${car.name}?`} onClose={onClose}>
       <Text color="muted">
-        {history.length > 0 && `This also deletes ${listed(counts)}, and changes your past totals. `}
+        {history.length > 0 &&
+          `This also deletes ${describeDependents(history, format.count)}, and changes your past totals. `}
         It cannot be undone.
         {offersArchive && ' Archiving takes the car out of use and keeps its history.'}
       </Text>

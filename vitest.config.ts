@@ -1,6 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-const slow = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000 } } };
+const shared = {
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+  expect: { poll: { timeout: 20_000 } },
+  // Importing the server takes about 3 s, so a worker does it once. Each file has its own database and server.
+  isolate: false,
+};
 
 export default defineConfig({
   test: {
@@ -9,7 +15,7 @@ export default defineConfig({
     projects: [
       {
         test: {
-          ...slow,
+          ...shared,
           name: 'node',
           include: ['{core,server,app}/src/**/*.test.ts', 'test/*.test.ts'],
           globalSetup: ['test/setup/template-database.ts', 'test/setup/server-build.ts'],
@@ -18,7 +24,7 @@ export default defineConfig({
       },
       {
         test: {
-          ...slow,
+          ...shared,
           name: 'journeys',
           include: ['test/journeys/*.test.ts'],
           globalSetup: ['test/setup/template-database.ts', 'test/setup/browser-build.ts'],

@@ -4,6 +4,7 @@ import { type TripEvent, TURO } from '@fleet/core/imports/trip-event';
 import type { TripExportReport, UploadOptions } from '@fleet/core/imports/upload';
 import { earlierOf, laterOf, type Period } from '@fleet/core/time/days';
 import { dayOf } from '@fleet/core/time/zones';
+import { sql } from 'kysely';
 import type { Scope } from '../../db/scope';
 import { upsert } from '../../db/upsert';
 import { digestOfEach } from '../../digest';
@@ -30,6 +31,8 @@ export async function importTripExport(
   if (write) {
     await upsert(write, 'uploads', ['digest'], [{ digest: origin, occurredAt, paidBefore }]);
     await saveChanges(write, changes);
+    // The cars are now stored, so PostgreSQL can check each batch of trips while Node prepares the next, not at commit.
+    await sql`set constraints trips_account_id_vehicle_id_fkey immediate`.execute(write.tx);
   }
 
   const toEvent = ({ externalRef, cancelled, facts }: ExportRow): TripEvent => ({

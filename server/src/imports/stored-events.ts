@@ -1,3 +1,4 @@
+import { joined } from '@fleet/core/collections';
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type RawBuilder, sql } from 'kysely';
 import { matchAccount, rowsWithAny } from '../db/plans';
@@ -31,10 +32,11 @@ export async function eventsOf(
 
 /** Those with a trip or an event. */
 export async function knownReservations({ tx, accountId }: Scope, platformName: string): Promise<Set<string>> {
-  const { rows } = await sql<{ externalRef: string }>`
-    select external_ref from trips where ${ofPlatform(accountId, platformName)}
-    union select external_ref from import_events where ${ofPlatform(accountId, platformName)}`.execute(tx);
-  return new Set(rows.map(({ externalRef }) => externalRef));
+  const { rows } = await sql<{ externalRefs: string[] | null }>`
+    select json_agg(external_ref) as external_refs from trips where ${ofPlatform(accountId, platformName)}
+    union all
+    select json_agg(distinct external_ref) from import_events where ${ofPlatform(accountId, platformName)}`.execute(tx);
+  return new Set(joined(rows.map(({ externalRefs }) => externalRefs ?? [])));
 }
 
 /** Those that have no trip yet, so that their ledger rows stand as adjustments. */

@@ -7,7 +7,7 @@ import { type Upserting, upsert } from '../db/upsert';
 import { selectFields } from '../records/store';
 import type { Write } from '../records/write';
 
-const ofPlatform = (accountId: string, platformName: string): RawBuilder<boolean> =>
+export const ofPlatform = (accountId: string, platformName: string): RawBuilder<boolean> =>
   sql`${matchAccount(accountId)} and platform_name = ${platformName}`;
 
 export async function storeEvents(

@@ -10,6 +10,7 @@ import { inTurns } from '../../in-turns';
 import { recordPayouts, sightingsOf, unseen } from '../../payouts/payouts';
 import type { Write } from '../../records/write';
 import type { Ledger, LedgerLine } from './read';
+import { omitRepeats } from './repeats';
 
 /** Reports what the ledger does to the account, and does it when given a `write`. */
 export async function importLedger(
@@ -17,7 +18,10 @@ export async function importLedger(
   { lines, problems }: Ledger,
   write?: Write,
 ): Promise<LedgerReport> {
-  const { events, sightings } = await partitionLines(lines);
+  const days = lines.map(({ row }) => row.date);
+  const period = { from: days.reduce(earlierOf), to: days.reduce(laterOf) };
+  const { events: allEvents, sightings } = await partitionLines(lines);
+  const events = await omitRepeats(scope, allEvents, period);
   const counts = { created: unseen(sightings, await sightingsOf(scope, TURO)).length, tripsPaid: 0, unknownTrips: 0 };
   const affected = write && (await recordPayouts(write, TURO, sightings)).affected;
 
@@ -29,14 +33,13 @@ export async function importLedger(
   }
   await importEvents(scope, { platformName: TURO, events, affected, onOutcome }, write);
 
-  const days = lines.map(({ row }) => row.date);
   return {
     kind: 'ledger',
     ...counts,
     updated: 0,
     unchanged: lines.length - counts.created,
     problems,
-    period: { from: days.reduce(earlierOf), to: days.reduce(laterOf) },
+    period,
     total: sumOf(lines, ({ isPayout, row }) => (isPayout ? 0 : row.amount)),
     paidOut: sumOf(sightings, ({ amount }) => amount),
     payouts: sightings.length,

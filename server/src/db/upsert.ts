@@ -18,12 +18,13 @@ const serializeValue = (value: unknown): unknown => (isJsonValue(value) ? JSON.s
 
 /** A select-list expression that yields `field` for each of `rows`, in the form that PostgreSQL parses fastest. */
 function buildColumnExpression(table: keyof Tables, field: string, rows: Row[]): RawBuilder<unknown> {
-  const values = rows.map((row) => serializeValue(row[field]));
+  const fieldValues = rows.map((row) => row[field]);
+  const isJson = fieldValues.some(isJsonValue);
+  const values = isJson ? fieldValues.map(serializeValue) : fieldValues;
   const [firstValue] = values;
   if (values.every((value) => value === firstValue)) return sql`${firstValue ?? null}`;
   // Serialized JSON contains no line break, so one value per line needs no escaping. An empty line is null.
-  if (rows.some((row) => isJsonValue(row[field])))
-    return sql`unnest(string_to_array(${values.join('\n')}, chr(10), '')::json[])`;
+  if (isJson) return sql`unnest(string_to_array(${values.join('\n')}, chr(10), '')::json[])`;
   return sql`unnest(${listFor(table, field, values)})`;
 }
 

@@ -100,7 +100,7 @@ export async function saveChanges(
   for (const [kind, ofKind] of groupBy(changes, (change) => change.kind)) {
     const lastOfEach = new Map(ofKind.map((change) => [change.id, change]));
     for (const batch of chunks([...lastOfEach.values()], BATCH_SIZE)) {
-      const records = batch.flatMap(({ record }) => record ?? []);
+      const records = batch.map(({ record }) => record).filter((record) => record !== null);
       const rows = await inTurns(records, (record) => toRow(kind, record));
       await upsert(write, kind, ['id'], rows, { shared: { version }, areNew });
 

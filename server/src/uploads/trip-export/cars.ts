@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isSame, sumOf } from '@fleet/core/collections';
+import { isSame, joined, sumOf } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import {
   type CarFinder,
@@ -83,7 +83,7 @@ export async function planCars(
     const car = carChosen(fileCar, choice);
     if (car) {
       if (chosen[key]) for (const other of fleet.values()) fleet.set(other.id, withoutReference(other, reference));
-      const { accepted, rejected } = sortOutReadings(fileCar.rows.flatMap(readingsOf), car);
+      const { accepted, rejected } = sortOutReadings(joined(fileCar.rows.map(readingsOf)), car);
       fleet.set(car.id, withReading(withReference(car, reference, writtenAt), accepted.at(-1)));
       for (const { row, mileage } of rejected) {
         const message = `The odometer reads ${mileage.toLocaleString('en')}, which does not fit the car’s other readings. The mileage ignores it.`;

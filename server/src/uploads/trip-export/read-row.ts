@@ -113,7 +113,7 @@ function readBreakdown({ cells }: Row, layout: Layout, total: Cents, currency: s
       if (known) throw error;
     }
   }
-  const all = [...lines, ...unfamiliar];
+  const all = lines.concat(unfamiliar);
   return sumOf(all, ({ amount }) => amount) === total ? all : lines;
 }
 

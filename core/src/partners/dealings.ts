@@ -3,6 +3,8 @@ import { find, type Lookup } from '../edits/lookup';
 import { type Books, emptyBooks, put, withChanges } from '../records/books';
 import { type CarMoney, moneyOfCar } from '../records/indexes';
 import type { RecordMap } from '../records/record-map';
+import { carLabel } from '../reports/report';
+import type { Vehicle } from '../vehicles/vehicle';
 import type { Partner } from './partner';
 import type { PartnerPayment } from './payment';
 import type { PartnerShare } from './share';
@@ -26,9 +28,11 @@ export interface Dealings {
 export function dealingsIn(books: Books, partner: Partner, currency: string): Dealings {
   const theirs = <Item extends { id: string; partnerId: string }>(records: RecordMap<Item>): Item[] =>
     records.values().filter(({ partnerId }) => partnerId === partner.id);
-  const cars = theirs(books.partnerShares).flatMap((share) => {
+  const shares = theirs(books.partnerShares);
+  const sharedVehicles = shares.flatMap(({ vehicleId }) => books.vehicles.get(vehicleId) ?? []);
+  const cars = shares.flatMap((share) => {
     const car = books.vehicles.get(share.vehicleId);
-    return car ? [{ share, name: car.name, ...moneyOfCar(books, car.id) }] : [];
+    return car ? [{ share, name: getDistinctName(car, sharedVehicles), ...moneyOfCar(books, car.id) }] : [];
   });
   return {
     partner,
@@ -37,6 +41,11 @@ export function dealingsIn(books: Books, partner: Partner, currency: string): De
     payments: theirs(books.partnerPayments),
     statements: sortBy(theirs(books.partnerStatements), ({ month }) => month),
   };
+}
+
+/** The name of `car`, with its plate if another of `vehicles` has the same name. */
+function getDistinctName(car: Vehicle, vehicles: Vehicle[]): string {
+  return vehicles.some(({ id, name }) => id !== car.id && name === car.name) ? carLabel(car) : car.name;
 }
 
 /** For a rule, which has no books but asks for the records that it needs. */

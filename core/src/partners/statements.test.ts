@@ -131,3 +131,16 @@ test('a statement holds no other car, no guest and none of the host’s notes', 
   expect(csv).toContain('2026-10,Corolla,30% of profit,1050.00,-100.00,285.00');
   expect(csv).toContain('2026-10,Corolla,Private trip,2026-10-05 to 2026-10-15,1000.00');
 });
+
+test('a statement distinguishes two cars of the same name by their plates', () => {
+  const { host, partner, issue } = withInvestor();
+  host.update('vehicles', host.car, { plate: 'ZZA1K01' });
+  const vehicleId = host.create('vehicles', { name: 'Corolla', plate: 'ZZB2K02' }).id;
+  host.create('partnerShares', { partnerId: partner.id, vehicleId, percent: '50', startDate: '2026-10-01' });
+  host.addTrip('2026-10-05 10:00', '2026-10-15 10:00', '400', { vehicleId });
+
+  expect(issue('2026-10').sections).toMatchObject([
+    { car: 'Corolla (ZZA1K01)', share: 300_00 },
+    { car: 'Corolla (ZZB2K02)', share: 200_00 },
+  ]);
+});

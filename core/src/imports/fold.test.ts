@@ -42,6 +42,11 @@ function fold(events, payoutDays = []) {
   return { trip, adjustments, earns: trip && tripEarnings(trip, adjustments), months: host.byMonth('income') };
 }
 
+test('a later export with amount columns removed keeps the breakdown of the same total', () => {
+  const trimmed = exported(21, 'booking_changed', { ...TIMES, earnings: 114_50, breakdown: TOLLS.slice(0, 1) });
+  expect(fold([withTolls, trimmed]).trip.breakdown).toEqual(TOLLS);
+});
+
 test('a second change applies, and so does a change back', () => {
   const first = {
     pickupAt: '2027-01-30T17:00:00.000Z',

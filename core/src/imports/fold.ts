@@ -6,7 +6,7 @@ import { derivedId } from '../records/derived-id';
 import { type Day, earlierOf } from '../time/days';
 import { dayIn, dayOf, type Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
-import type { CarFinder } from './car-reference';
+import type { CarFinder, CarReference } from './car-reference';
 import { replay, type Standing, UNKNOWN } from './standing';
 import type { GuestContact, TripEvent } from './trip-event';
 
@@ -45,7 +45,9 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const entries = ledgerEntries(events);
   const ledgerCar = carInLedger(entries);
   const carByLedger = (): string | null => (ledgerCar ? context.carFor(ledgerCar, null) : null);
-  const { pickup, back, car, gross, fee } = standing;
+  const { pickup, back, gross, fee } = standing;
+  // A platform id outranks a name, which is all that a plain-text mail gives.
+  const car = ledgerCar?.platformId && isNameOnly(standing.car) ? ledgerCar : standing.car;
   if (!pickup || !back) return { adjustments: entries.map((entry) => adjustmentOf(entry, null, carByLedger())) };
 
   const storedCar = stored?.vehicleId ?? null;
@@ -95,6 +97,10 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const adjustments = extras.map((entry) => adjustmentOf(entry, tripId, vehicleId));
   if (gross > trip.grossAmount) adjustments.push(cancellationPay(trip, gross));
   return { trip, guest: standing.guest, adjustments };
+}
+
+function isNameOnly({ name, platformId, vin, plate, anyOf }: CarReference = {}): boolean {
+  return Boolean(name) && !(platformId || vin || plate || anyOf);
 }
 
 /** A trip that the host made of an unreadable mail stands as typed, until its platform describes it. */

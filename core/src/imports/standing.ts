@@ -4,6 +4,7 @@ import { DAY_MS, daysBetween, SPAN_LIMIT_DAYS } from '../time/days';
 import { type Instant, type LocalTime, toInstant, toLocal } from '../time/zones';
 import type { Breakdown } from '../trips/trip';
 import { laterReference } from './car-reference';
+import { chooseBreakdown } from './merge-facts';
 import type { TripEvent, TripFacts } from './trip-event';
 
 export interface Moment {
@@ -119,8 +120,9 @@ function withAmounts(standing: Standing, facts: TripFacts, statedAt: Instant): S
   const stated = earnings === undefined ? facts : { gross: Math.max(earnings, 0), fee: Math.max(0 - earnings, 0) };
   if (stated.gross === undefined && stated.fee === undefined) return standing;
   const { gross = standing.gross, fee = standing.fee } = stated;
-  const stillAddsUp = gross === standing.gross && fee === standing.fee;
-  return { ...standing, gross, fee, statedAt, breakdown: facts.breakdown ?? (stillAddsUp ? standing.breakdown : []) };
+  const hasSameAmounts = gross === standing.gross && fee === standing.fee;
+  const breakdown = chooseBreakdown(hasSameAmounts ? standing.breakdown : [], facts.breakdown, gross - fee);
+  return { ...standing, gross, fee, statedAt, breakdown };
 }
 
 function withGuest(standing: Standing, { guestName, guest }: TripFacts): Standing {

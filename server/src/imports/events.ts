@@ -4,6 +4,7 @@ import { chunks, isSame, joined } from '@fleet/core/collections';
 import type { EditContext } from '@fleet/core/edits/edit';
 import { type CarFinder, carFinder } from '@fleet/core/imports/car-reference';
 import { type FoldContext, type Folded, foldReservation } from '@fleet/core/imports/fold';
+import { mergeRepeatedExport } from '@fleet/core/imports/merge-facts';
 import type { TripEvent } from '@fleet/core/imports/trip-event';
 import { type Change, put, remove } from '@fleet/core/records/books';
 import type { Trip } from '@fleet/core/trips/trip';
@@ -60,18 +61,19 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
     carFor: arrival.carFor ?? carFinder(await findRecords(scope, 'vehicles')),
     payoutDays: await payoutDaysOf(scope, platformName),
   };
-  // News that names no car, such as a payout, must not undo how the host linked the cars of a file.
   const keepingCar: FoldContext = { ...context, carFor: (car, current) => current ?? context.carFor(car, null) };
 
   async function fold(externalRef: string, { stored, earlier, owned }: Stored): Promise<Unsaved> {
-    const arrived = arriving.get(externalRef) ?? [];
     const byOrigin = new Map(earlier.map((event) => [event.origin, event]));
+    const arrived = (arriving.get(externalRef) ?? []).map((event) =>
+      mergeRepeatedExport(event, byOrigin.get(event.origin)),
+    );
     const news = arrived.filter((event) => !isSame(event, byOrigin.get(event.origin)));
     const overwritesEvent = news.some(({ origin }) => byOrigin.has(origin));
     for (const event of news) byOrigin.set(event.origin, event);
     const folded = foldReservation(
       { tripId: stored?.id ?? randomUUID(), platformName, externalRef, stored, events: [...byOrigin.values()] },
-      arrived.some(({ payload }) => payload.car) ? context : keepingCar,
+      mayChangeCar(arrived, earlier) ? context : keepingCar,
     );
     const { trip, guest } = folded;
     const meetsGuest = trip && guest && (!stored || news.some(({ payload }) => payload.guest));
@@ -98,6 +100,12 @@ export async function importEvents(scope: Scope & EditContext, arrival: Arrival,
   }
 
   await overlapping(generateSaveJobs());
+}
+
+/** A payout or a ledger row must not undo how the host linked the cars of an export. */
+function mayChangeCar(arrived: TripEvent[], earlier: TripEvent[]): boolean {
+  const isInExport = earlier.some(({ via }) => via === 'export');
+  return arrived.some(({ payload }) => payload.car || (payload.row?.car && !isInExport));
 }
 
 /** Batches share no rows, so the next one can be loaded before the current one is saved. */

@@ -1,10 +1,10 @@
 import { UnreadableRow } from './cells';
 import type { Row } from './table';
 
-export function checkShape({ cells, brokenQuotes }: Row, width: number): void {
+export function checkShape({ cells, brokenQuotes }: Row, width: number, minWidth = width): void {
   if (brokenQuotes)
     throw new UnreadableRow('A quotation mark is out of place or never closed, so the file may be cut off.');
-  if (cells.length < width)
+  if (cells.length < minWidth)
     throw new UnreadableRow(`It has ${cells.length} of ${width} columns, so the file may be cut off.`);
   if (cells.slice(width).some((cell) => cell.trim()))
     throw new UnreadableRow(`It has more than the header’s ${width} columns.`);

@@ -26,7 +26,8 @@ export async function importLedger(
   const affected = write && (await recordPayouts(write, TURO, sightings)).affected;
 
   function onOutcome({ trip, before, arrived, news }: Outcome): void {
-    counts.created += news.length;
+    // The stored rows of a trip that was deleted with its car count again, because they recreate it.
+    counts.created += trip && !before ? arrived.length : news.length;
     if (arrived.every(({ payload }) => payload.row?.label)) return;
     if (!trip) counts.unknownTrips += 1;
     else if (trip.payoutState === 'paid' && before?.payoutState !== 'paid') counts.tripsPaid += 1;

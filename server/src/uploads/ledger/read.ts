@@ -36,6 +36,8 @@ export function isLedgerHeader(keys: string[]): boolean {
 export async function readLedger(table: Table, currency: string, dateOrder?: DateOrder): Promise<Ledger> {
   const cellsOf = columnsOf(table.header);
   const width = table.header.findLastIndex(Boolean) + 1;
+  // A spreadsheet may omit a row's trailing empty cells, but it ends each row with a line break.
+  const minWidth = table.endsCleanly ? table.header.map(columnKey).indexOf(columnKey('Earnings')) + 1 : width;
   const order = dateOrder ?? (await detectDateOrder(table, (row) => cellsOf(row)('Date')));
   // Many rows share a date.
   const parseDate = cached((text: string) => readWrittenTime(text, order));
@@ -47,7 +49,7 @@ export async function readLedger(table: Table, currency: string, dateOrder?: Dat
       void ledger.problems.push({ row: row.number, message, unreadable: false });
     if (!cell('Date') && row.cells.some(isTotalsLabel)) return remark('It holds totals, and is not counted.');
     try {
-      checkShape(row, width);
+      checkShape(row, width, minWidth);
       ledger.lines.push(...readLines(cell, parseDate, currency));
       if (/[1-9]/.test(cell('Failed payment'))) remark('It shows a payment that failed, which is not counted.');
     } catch (error) {

@@ -1,5 +1,6 @@
 import { test } from 'vitest';
 import { createHostWithCar, createLoan, createPremium, openCar, pollExpenses, pollServer } from './cost-steps';
+import { fillExpense } from './offline-steps';
 import { testProduct } from './phone';
 
 const { server, openPhone } = testProduct();
@@ -103,4 +104,13 @@ test('the trip form warns of a car that is sold before the return', async () => 
   await phone.sees('This trip ends after the sale of Sienna on Jan 2.');
   await phone.tap(/^Car/);
   await phone.sees('Sold on Jan 2');
+});
+
+test('a form preselects the only car that is not sold', async () => {
+  const { host, car } = await createHostWithCar(server);
+  await host.post('/vehicles', { name: 'Corolla', saleDate: '2027-01-02' });
+  const phone = await openPhone(host);
+  await fillExpense(phone, '60');
+  await phone.save();
+  await pollServer(() => host.list('/expenses')).toMatchObject([{ vehicleId: car.id }]);
 });

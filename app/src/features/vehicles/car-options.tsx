@@ -1,3 +1,4 @@
+import { isSoldBefore } from '@fleet/core/availability/free-cars';
 import { memoized, sortBy } from '@fleet/core/collections';
 import { comparable } from '@fleet/core/imports/car-reference';
 import type { Books } from '@fleet/core/records/books';
@@ -5,7 +6,7 @@ import { modelName, type Vehicle, type VehicleStatus } from '@fleet/core/vehicle
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useRecords } from '../../data/hooks';
+import { useRecords, useToday } from '../../data/hooks';
 import type { BadgeProps } from '../../ui/badge';
 import { PickerField } from '../../ui/form/choice-fields';
 import type { FieldProps } from '../../ui/form/field';
@@ -46,9 +47,12 @@ export function useCarOptions(): Option<string>[] {
   }));
 }
 
-/** A host with one car should never have to pick it. */
+/** The id to preselect if only one car is in use. Archived cars never count, and sold ones only if all are sold. */
 export function useOnlyCar(): string | undefined {
-  const [first, second] = useCars().filter(({ status }) => status !== 'inactive');
+  const today = useToday();
+  const unarchivedCars = useCars().filter(({ status }) => status !== 'inactive');
+  const ownedCars = unarchivedCars.filter((car) => !isSoldBefore(car, today));
+  const [first, second] = ownedCars.length > 0 ? ownedCars : unarchivedCars;
   return second ? undefined : first?.id;
 }
 

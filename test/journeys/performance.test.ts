@@ -49,3 +49,20 @@ test('a car’s figures explain themselves, and Finances ranks by them and point
   await phone.sees(/^Aug\s2026 – Jan\s2027/, 'button');
   await expect.poll(order).toEqual([expect.stringMatching(/^Jeep.*\$90.91$/), expect.stringMatching(/^Van/)]);
 });
+
+test('the cost per mile ignores a maintenance mileage that was corrected on the car', async () => {
+  const host = await server.newHost();
+  const { id: vehicleId } = await host.post('/vehicles', { name: 'Jeep' });
+  for (const [date, mileage] of [
+    ['2026-12-01', 44_000],
+    ['2027-01-07', 54_000],
+  ])
+    await host.post('/maintenance', { vehicleId, type: 'repair', date, mileage, cost: '150' });
+  await host.patch(`/vehicles/${vehicleId}`, { mileage: 45_000 });
+
+  const phone = await openPhone(host);
+  await phone.tab('Fleet');
+  await phone.tap('Jeep');
+  await phone.tap('Cost per mi');
+  await phone.sees('divided by the 1,000 mi driven then');
+});

@@ -35,6 +35,13 @@ export function mileageHistory(car: Vehicle, books: MileageBooks): DatedReading[
   return historyFrom(car, ofCar(books.readings, car.id), servicesOf(books, car.id), drivenTrips(car, books.trips));
 }
 
+/** The history without typed readings above `car.mileage`. Each raised it once, so the host has corrected them since. */
+export function getCorrectedHistory(car: Vehicle, books: MileageBooks): DatedReading[] {
+  return mileageHistory(car, books).filter(
+    ({ source, mileage }) => source === 'pickup' || source === 'return' || mileage <= car.mileage,
+  );
+}
+
 /** The figure known for the day nearest to this one, the car's own included. */
 export function readingNearest(day: Day, car: Vehicle, books: MileageBooks, zone: string): OdometerReading | undefined {
   const own = { at: `${car.mileageOn ?? dayIn(car.createdAt, zone)}T12:00`, mileage: car.mileage };

@@ -5,7 +5,7 @@ import { LEAST_PACE_DAYS, paybackOf } from '@fleet/core/performance/payback';
 import { LEAST_MEASURED_DAYS, runningCostOf } from '@fleet/core/performance/running-cost';
 import type { Books } from '@fleet/core/records/books';
 import { type Day, dayNumber, earlierOf, type Period } from '@fleet/core/time/days';
-import { mileageHistory } from '@fleet/core/vehicles/mileage-history';
+import { getCorrectedHistory } from '@fleet/core/vehicles/mileage-history';
 import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import { useMemo } from 'react';
 import { useAccount, useBooks, useToday } from '../../data/hooks';
@@ -66,7 +66,7 @@ const perNight: Measure = {
 const runningCost: Measure = {
   label: ({ distanceUnit }) => `Cost per ${distanceUnit}`,
   of(car, period, { books, account, format }) {
-    const cost = runningCostOf(carBooks(books, car), mileageHistory(car, books), period, account.currency);
+    const cost = runningCostOf(carBooks(books, car), getCorrectedHistory(car, books), period, account.currency);
     if (!cost)
       return tooLittle(
         `this needs two mileage readings at least ${LEAST_MEASURED_DAYS} days apart in ${format.period(period)}`,

@@ -114,3 +114,11 @@ test('a form preselects the only car that is not sold', async () => {
   await phone.save();
   await pollServer(() => host.list('/expenses')).toMatchObject([{ vehicleId: car.id }]);
 });
+
+test('a sold car’s badge in Fleet says Sold', async () => {
+  const { host, car } = await createHostWithCar(server);
+  await host.patch(`/vehicles/${car.id}`, { saleDate: '2027-01-02' });
+  const phone = await openPhone(host);
+  await phone.tab('Fleet');
+  await phone.sees(/^Sienna Sold/, 'button');
+});

@@ -2,6 +2,7 @@ import { isSoldBefore } from '@fleet/core/availability/free-cars';
 import { memoized, sortBy } from '@fleet/core/collections';
 import { comparable } from '@fleet/core/imports/car-reference';
 import type { Books } from '@fleet/core/records/books';
+import type { Day } from '@fleet/core/time/days';
 import { modelName, type Vehicle, type VehicleStatus } from '@fleet/core/vehicles/vehicle';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -20,6 +21,12 @@ export const statusBadges: Record<VehicleStatus, BadgeProps> = {
   in_maintenance: { label: 'In maintenance', tone: 'muted' },
   inactive: { label: 'Archived', tone: 'muted' },
 };
+
+/** From its `saleDate` on, a car that is not archived shows as sold instead of its `status`. */
+export function getStatusBadge(car: Vehicle, today: Day): BadgeProps {
+  const isSold = car.status !== 'inactive' && car.saleDate !== null && car.saleDate <= today;
+  return isSold ? { label: 'Sold', tone: 'muted' } : statusBadges[car.status];
+}
 
 const inOrder = memoized((vehicles: Books['vehicles']) =>
   sortBy(

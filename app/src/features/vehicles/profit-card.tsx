@@ -12,7 +12,7 @@ import { Card, Divider, Inline, Stack } from '../../ui/layout';
 import { WaitingMark } from '../offline/waiting-mark';
 import { MeasureFigure } from '../performance/measure-figure';
 import { useSetting } from '../performance/measures';
-import { statusBadges } from './car-options';
+import { getStatusBadge } from './car-options';
 
 export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
   const { navigate } = useNavigation();
@@ -32,7 +32,7 @@ export function ProfitCard({ car }: { car: Vehicle }): ReactNode {
           onPress={() => open(thisMonth)}
         />
         <Stack gap={4} align="flex-end">
-          <Badge {...statusBadges[car.status]} />
+          <Badge {...getStatusBadge(car, today)} />
           <WaitingMark id={car.id} />
         </Stack>
       </Inline>

@@ -16,7 +16,7 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { WaitingMark } from '../offline/waiting-mark';
 import { ReminderBadge } from '../reminders/reminder-badge';
-import { statusBadges, unlessIn } from './car-options';
+import { getStatusBadge, unlessIn } from './car-options';
 
 interface Props {
   car: Vehicle;
@@ -35,7 +35,7 @@ export const VehicleCard = memo(function VehicleCard({ car, backAt }: Props): Re
         tone={backAt ? 'accent' : 'muted'}
         title={car.name}
         subtitle={dotted(unlessIn(car.name, car.plate), unlessIn(car.name, car.year))}
-        trailing={<Badge {...statusBadges[car.status]} />}
+        trailing={<Badge {...getStatusBadge(car, today)} />}
       >
         {backAt ? (
           <Text variant="caption" color="accent">

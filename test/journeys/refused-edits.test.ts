@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { pollExpenses } from './cost-steps';
 import { fillExpense, openOfflinePhone, setOffline } from './offline-steps';
 import { testProduct } from './phone';
 
@@ -108,4 +109,26 @@ test('turning on Repeat while fixing a refused expense replaces the refused edit
   await phone.sees('Everything is sent');
   const [series] = await host.list('/recurring-expenses');
   expect(await host.list('/expenses')).toMatchObject([{ amount: '60.00', recurringId: series.id }]);
+});
+
+test('a series started while fixing a refused expense replaces a later imported duplicate', async () => {
+  const { host, car, phone } = await openOfflinePhone(product);
+  await fillExpense(phone, '60');
+  await phone.tap('Insurance', 'radio');
+  await phone.tap('Dates');
+  await phone.pickDay('2026-12-05');
+  await phone.tap('Use Dec 5');
+  await phone.save();
+  await host.post('/vehicles', { name: 'Sienna' });
+  await host.delete(`/vehicles/${car.id}`);
+  await host.upload('bank.csv', 'Date,Description,Amount\n2027-01-06,GEICO INSURANCE,-60.00\n');
+
+  await setOffline(phone, false);
+  await phone.tap(/1 change needs you/);
+  await phone.tap('Fix it');
+  await phone.choose(/^Car/, 'Sienna');
+  await phone.choose('Repeat', 'Every month');
+  await phone.sees('Already imported');
+  await phone.save();
+  await pollExpenses(host).toEqual(['2026-12-05 60.00', '2027-01-05 60.00']);
 });

@@ -1,4 +1,4 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createHostWithCar, createLoan, createPremium, openCar, pollExpenses, pollServer } from './cost-steps';
 import { fillExpense } from './offline-steps';
 import { testProduct } from './phone';
@@ -121,4 +121,13 @@ test('a sold car’s badge in Fleet says Sold', async () => {
   const phone = await openPhone(host);
   await phone.tab('Fleet');
   await phone.sees(/^Sienna Sold/, 'button');
+});
+
+test('the calendar has no row for a sold car with no trip ahead', async () => {
+  const { host } = await createHostWithCar(server);
+  await host.post('/vehicles', { name: 'Corolla', saleDate: '2027-01-02' });
+  const phone = await openPhone(host);
+  await phone.tab('Trips');
+  await phone.tab('Calendar');
+  await expect.poll(() => phone.find('Cars', 'group').textContent()).toBe('Sienna');
 });

@@ -1,3 +1,4 @@
+import { isSoldBefore } from '@fleet/core/availability/free-cars';
 import { type Span, spansOf } from '@fleet/core/availability/spans';
 import { groupBy, memoized } from '@fleet/core/collections';
 import type { Books } from '@fleet/core/records/books';
@@ -27,8 +28,9 @@ export function useCalendarRows(): CalendarRow[] {
   const blocks = useRecords('blocks');
   const today = useToday();
   return useMemo(() => {
-    const isInUse = ({ id, status }: Vehicle): boolean =>
-      status !== 'inactive' || ofCar(trips, id).some((trip) => !trip.cancelledAt && trip.returnLocal > today);
+    const isInUse = (car: Vehicle): boolean =>
+      (car.status !== 'inactive' && !isSoldBefore(car, today)) ||
+      ofCar(trips, car.id).some((trip) => !trip.cancelledAt && trip.returnLocal > today);
     // Unassigned trips that overlap are in different cars, so they get a row each.
     const unassigned = groupBy(spansOf(ofCar(trips, null), []), ({ lane }) => lane);
     return [

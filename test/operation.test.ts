@@ -1,10 +1,11 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { createAccount } from '@fleet/server/account/create-account';
 import { readAccount, withPolicy } from '@fleet/server/db/scope';
@@ -14,7 +15,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { administer, databaseUrl, dropDatabase } from '../dev/postgres';
 import { startProductionServer } from '../dev/production-server';
 import { sendMail } from '../dev/send-mail';
-import { developmentServices } from '../dev/services';
+import { developmentServices, developmentSettings } from '../dev/services';
 import { PASSWORD, request, sample } from './server';
 
 // Two built servers behind a proxy, on a database whose owner is no superuser, as on managed hosting.
@@ -134,7 +135,7 @@ test('work that two servers find due at the same time is done once', async () =>
   expect(servers.flatMap(({ log }) => log).join()).not.toContain('unexpected error');
 });
 
-test('on SIGTERM the server finishes the request that it holds', async () => {
+test('on SIGTERM the server finishes the request that it holds, even if the signal is repeated', async () => {
   const [host, server] = await Promise.all([newHost(), start()]);
   const sending = httpRequest(`${server.url}/expenses`, {
     method: 'POST',
@@ -151,10 +152,31 @@ test('on SIGTERM the server finishes the request that it holds', async () => {
       ),
     )
     .toBe('closed');
+  server.process.kill('SIGTERM');
   const [reply] = await once(sending.end(JSON.stringify(fuel)), 'response');
   reply.resume();
   await stopping;
   expect([reply.statusCode, server.process.exitCode]).toEqual([201, 0]);
+});
+
+test('SIGTERM to `npm start` stops the server', async () => {
+  const env = {
+    ...process.env,
+    ...developmentSettings,
+    DATABASE_URL: liveUrl,
+    PORT: '0',
+    SMTP_PORT: '0',
+    LOG_LEVEL: 'info',
+  };
+  const npm = spawn('npm', ['start', '--silent'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const [firstLine] = await once(createInterface(npm.stdout), 'line');
+  const serverPid = JSON.parse(firstLine).pid;
+
+  npm.kill('SIGTERM');
+  await once(npm, 'exit');
+
+  // An orphaned server is stopped by this call, and fails the test.
+  expect(() => process.kill(serverPid)).toThrow('ESRCH');
 });
 
 test('killed outright, the server has lost nothing that it acknowledged', async () => {

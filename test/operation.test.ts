@@ -159,6 +159,18 @@ test('on SIGTERM the server finishes the request that it holds, even if the sign
   expect([reply.statusCode, server.process.exitCode]).toEqual([201, 0]);
 });
 
+test('a client that disconnects during an upload is not logged as an error', async () => {
+  const [host, server] = await Promise.all([newHost(), start()]);
+  // This exceeds the socket buffers, so the write ends only once the server is reading the body.
+  const firstHalf = Buffer.alloc(16 * 2 ** 20, 'a');
+  const headers = { ...host.headers, 'Content-Length': 2 * firstHalf.length };
+  const upload = httpRequest(`${server.url}/uploads`, { method: 'POST', headers }).on('error', () => {});
+  upload.write(firstHalf, () => upload.destroy());
+
+  await expect.poll(() => server.log.join()).toContain('/uploads');
+  expect(server.log.join()).not.toContain('unexpected error');
+});
+
 test('SIGTERM to `npm start` stops the server', async () => {
   const env = {
     ...process.env,

@@ -19,8 +19,9 @@ export function asRefusal(error: NodeJS.ErrnoException): Refusal | undefined {
 }
 
 /** The one place where an error becomes the API's reply. */
-export function replyToError(error: Error, c: RequestContext): Response {
-  const refusal = asRefusal(error);
+export function replyToError(error: NodeJS.ErrnoException, c: RequestContext): Response {
+  const hasClientDisconnected = error.code === 'ECONNRESET' && c.req.raw.signal.aborted;
+  const refusal = hasClientDisconnected ? new Refusal('bad_request', 'The body is incomplete') : asRefusal(error);
   if (refusal) {
     if (refusal.code === 'busy') c.header('Retry-After', '2');
     return c.json(errorBody(refusal), refusalStatuses[refusal.code]);

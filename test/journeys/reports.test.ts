@@ -148,3 +148,19 @@ test('an empty list of expenses offers to add one, which lands in that list', as
   await phone.save();
   await phone.seesFigure('April 2027 expenses', '$42.00');
 });
+
+test.each(['By car', 'Reports'])('%s distinguishes two cars of the same name by their plates', async (view) => {
+  const host = await server.newHost();
+  for (const [plate, amount] of [
+    ['ZZA1K01', '10'],
+    ['ZZB2K02', '20'],
+  ]) {
+    const car = await host.post('/vehicles', { name: 'Corolla', plate });
+    await host.post('/expenses', { vehicleId: car.id, category: 'fuel', amount, startDate: '2027-01-02' });
+  }
+  const phone = await openPhone(host);
+  await phone.tab('Finances');
+  await phone.tab(view);
+  await phone.sees(/^Corolla \(ZZA1K01\) .*−\$10\.00/, 'button');
+  await phone.sees(/^Corolla \(ZZB2K02\) .*−\$20\.00/, 'button');
+});

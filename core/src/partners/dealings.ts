@@ -3,8 +3,7 @@ import { find, type Lookup } from '../edits/lookup';
 import { type Books, emptyBooks, put, withChanges } from '../records/books';
 import { type CarMoney, moneyOfCar } from '../records/indexes';
 import type { RecordMap } from '../records/record-map';
-import { carLabel } from '../reports/report';
-import type { Vehicle } from '../vehicles/vehicle';
+import { getDistinctName } from '../vehicles/car-names';
 import type { Partner } from './partner';
 import type { PartnerPayment } from './payment';
 import type { PartnerShare } from './share';
@@ -41,11 +40,6 @@ export function dealingsIn(books: Books, partner: Partner, currency: string): De
     payments: theirs(books.partnerPayments),
     statements: sortBy(theirs(books.partnerStatements), ({ month }) => month),
   };
-}
-
-/** The name of `car`, with its plate if another of `vehicles` has the same name. */
-function getDistinctName(car: Vehicle, vehicles: Vehicle[]): string {
-  return vehicles.some(({ id, name }) => id !== car.id && name === car.name) ? carLabel(car) : car.name;
 }
 
 /** For a rule, which has no books but asks for the records that it needs. */

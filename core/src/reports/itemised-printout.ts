@@ -6,10 +6,11 @@ import { sortByFirstDay } from '../finances/shares';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import { laterOf } from '../time/days';
+import { carLabel } from '../vehicles/car-names';
 import { type Entry, partInWords } from './entry';
 import { itemReference } from './item-reference';
 import { incomeLines, lines } from './lines';
-import { carLabel, type Report } from './report';
+import type { Report } from './report';
 import { reportPrintout } from './summary-printout';
 
 const amountColumns: { name: string; amountOf(entry: Entry): Cents }[] = [

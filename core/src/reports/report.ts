@@ -6,6 +6,7 @@ import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import { moneyOfCar } from '../records/indexes';
 import { type Day, earlierOf, type Period } from '../time/days';
+import { carLabel } from '../vehicles/car-names';
 import type { Vehicle } from '../vehicles/vehicle';
 import { unpaidAmounts } from './by-day-paid';
 import { type Entry, filterBySide, type Sum } from './entry';
@@ -126,11 +127,6 @@ const byName = memoized((vehicles: Books['vehicles']) => {
 /** In the order of their names. */
 export function carsIn({ vehicles }: Books, { vehicleIds }: ReportScope): Vehicle[] {
   return byName(vehicles).filter(({ id }) => vehicleIds.length === 0 || vehicleIds.includes(id));
-}
-
-/** With the plate, which tells twins apart. */
-export function carLabel({ name, plate }: Pick<Vehicle, 'name' | 'plate'>): string {
-  return plate && !name.includes(plate) ? `${name} (${plate})` : name;
 }
 
 function carRows(cars: Vehicle[], now: ByCar, before: ByCar, areChosen: boolean): CarRow[] {

@@ -2,9 +2,10 @@ import { money, type Printout, type Table } from '../exports/printout';
 import { type DateStyle, isoDates } from '../exports/written-dates';
 import { writtenMoney } from '../exports/written-money';
 import type { Period } from '../time/days';
+import { carLabel } from '../vehicles/car-names';
 import { caveatsOf, counted, hasTuroTrips, TURO_GROSS } from './caveats';
 import { calendarName } from './periods';
-import { carLabel, type Report } from './report';
+import type { Report } from './report';
 import { bases } from './scope';
 
 const NAMED_CARS = 4;

@@ -1,6 +1,6 @@
 import { money, type Printout, type Table } from '../exports/printout';
 import { type DateStyle, isoDates } from '../exports/written-dates';
-import { carLabel } from './report';
+import { carLabel } from '../vehicles/car-names';
 import { reportPrintout, summaryTables } from './summary-printout';
 import { profitName, type TaxSummary } from './tax-summary';
 import type { Driving } from './trip-distances';

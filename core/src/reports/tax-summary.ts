@@ -2,9 +2,10 @@ import { groupBy, sortBy, sumOf } from '../collections';
 import type { Cents } from '../money/cents';
 import type { Books } from '../records/books';
 import type { Day } from '../time/days';
+import { carLabel } from '../vehicles/car-names';
 import { type LineKey, lines } from './lines';
 import { includes } from './periods';
-import { carLabel, carsIn, type Report } from './report';
+import { carsIn, type Report } from './report';
 import { type TripDistances, tripDistances } from './trip-distances';
 
 export interface TaxItem {

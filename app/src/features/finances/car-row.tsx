@@ -9,6 +9,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import type { RankedCar } from '../performance/rank-cars';
+import { useCarName } from '../vehicles/use-car-name';
 
 interface Props extends RankedCar {
   /** What a full bar stands for. */
@@ -19,6 +20,7 @@ interface Props extends RankedCar {
 
 export function CarRow({ car, income, expenses, net, measured, rank, largest, isLosing, onPress }: Props): ReactNode {
   const { money } = useFormat();
+  const name = useCarName(car.id) ?? car.name;
   const netWithBars = (
     <>
       <Money amount={net} />
@@ -30,7 +32,7 @@ export function CarRow({ car, income, expenses, net, measured, rank, largest, is
   );
   return (
     <Row
-      title={rank ? `${rank}. ${car.name}` : car.name}
+      title={rank ? `${rank}. ${name}` : name}
       subtitle={
         measured && measured.score === undefined ? measured.sentence : `${money(income)} in · ${money(expenses)} out`
       }

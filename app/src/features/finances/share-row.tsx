@@ -8,7 +8,6 @@ import { useNavigation } from '@react-navigation/native';
 import Diff from 'lucide-react-native/icons/diff';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../data/hooks';
 import { Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
@@ -16,6 +15,7 @@ import { Text } from '../../ui/text';
 import { ExpenseRow } from '../expenses/expense-row';
 import { WaitingMark } from '../offline/waiting-mark';
 import { useTripNames } from '../trips/trip-names';
+import { useCarName } from '../vehicles/use-car-name';
 
 export const noCarName = ({ kind }: Share): string => (kind === 'expenses' ? 'Fleet-wide' : 'Unassigned');
 
@@ -23,7 +23,7 @@ export function ShareRow({ share, namesCar, paidOn }: { share: Share; namesCar: 
   const { navigate } = useNavigation();
   const format = useFormat();
   const { kind, record, amount } = share;
-  const carName = useRecord('vehicles', record.vehicleId)?.name ?? noCarName(share);
+  const carName = useCarName(record.vehicleId) ?? noCarName(share);
   const car = namesCar ? carName : undefined;
   const part = partInWords(share);
   if (kind === 'expenses') return <ExpenseRow expense={record} car={car} amount={amount} part={part} />;

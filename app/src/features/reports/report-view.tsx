@@ -1,6 +1,6 @@
 import type { Cents } from '@fleet/core/money/cents';
 import { taxYearFor } from '@fleet/core/reports/periods';
-import type { Report } from '@fleet/core/reports/report';
+import type { CarRow, Report } from '@fleet/core/reports/report';
 import type { ReportScope } from '@fleet/core/reports/scope';
 import { summaryPrintout } from '@fleet/core/reports/summary-printout';
 import { useNavigation } from '@react-navigation/native';
@@ -18,6 +18,7 @@ import { useIsOnScreen } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { TotalsCard } from '../finances/totals-card';
+import { useCarName } from '../vehicles/use-car-name';
 import { BasisChoice } from './basis-choice';
 import { CarsChoice } from './cars-choice';
 import { Caveats } from './caveats';
@@ -29,9 +30,7 @@ import { useReport } from './use-report';
 
 export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(scope: ReportScope): void }): ReactNode {
   const { navigate } = useNavigation();
-  const { money } = useFormat();
   const report = useReport(scope);
-  const open = useOpenTotal(report);
   const isEmpty = report.entries.length === 0;
   const header = (
     <>
@@ -52,19 +51,26 @@ export function ReportView({ scope, onChange }: { scope: ReportScope; onChange(s
       sections={[{ title: 'Totals by car', items: isEmpty ? [] : report.cars }]}
       inSight={0}
       keyOf={({ vehicleId, name }) => vehicleId ?? name}
-      renderItem={({ vehicleId, only, name, income, expenses, net, netBefore }) => (
-        <Row
-          title={name}
-          subtitle={`${money(income)}\u00a0in · ${money(expenses)}\u00a0out`}
-          trailing={<Compared report={report} amount={net} before={netBefore} />}
-          onPress={() => open({ vehicleId, only })}
-        />
-      )}
+      renderItem={(row) => <CarTotalsRow report={report} row={row} />}
       empty={
         <EmptyState icon={Inbox} title="Nothing in this period" text="Choose another above, or bring in your trips.">
           <Button kind="secondary" label="Import a file" onPress={() => navigate('Import')} />
         </EmptyState>
       }
+    />
+  );
+}
+
+function CarTotalsRow({ report, row }: { report: Report; row: CarRow }): ReactNode {
+  const { money } = useFormat();
+  const open = useOpenTotal(report);
+  const { vehicleId, only, name, income, expenses, net, netBefore } = row;
+  return (
+    <Row
+      title={useCarName(vehicleId) ?? name}
+      subtitle={`${money(income)}\u00a0in · ${money(expenses)}\u00a0out`}
+      trailing={<Compared report={report} amount={net} before={netBefore} />}
+      onPress={() => open({ vehicleId, only })}
     />
   );
 }

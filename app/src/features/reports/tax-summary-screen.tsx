@@ -1,6 +1,7 @@
 import { yearPeriod } from '@fleet/core/reports/periods';
 import { taxPrintout } from '@fleet/core/reports/tax-printout';
 import { type TaxItem, type TaxSummary, taxSummaryOf } from '@fleet/core/reports/tax-summary';
+import { getDistinctName } from '@fleet/core/vehicles/car-names';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '../../data/hooks';
@@ -52,7 +53,7 @@ export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<
         keyOf={({ car }) => car.id}
         renderItem={({ car, trips, nights, distance, unmeasured }) => (
           <Row
-            title={car.name}
+            title={getDistinctName(car, books.vehicles.values())}
             subtitle={dotted(format.count(trips, 'trip'), format.count(nights, 'night'))}
             trailing={<Text variant="amount">{unmeasured < trips ? format.distance(distance) : 'Not known'}</Text>}
             onPress={() => navigation.navigate('Vehicle', { id: car.id })}

@@ -2,6 +2,7 @@ import type { Books } from '@fleet/core/records/books';
 import type { Trip, TripState } from '@fleet/core/trips/trip';
 import { useRecord } from '../../data/hooks';
 import type { BadgeProps } from '../../ui/badge';
+import { useCarName } from '../vehicles/use-car-name';
 
 export const stateBadges: Record<TripState, BadgeProps> = {
   booked: { label: 'Booked', tone: 'info' },
@@ -14,7 +15,7 @@ export function useTripNames(trip: Trip): { car: string; guest: string; source: 
   const source = trip.platformName ?? 'Private';
   return {
     source,
-    car: useRecord('vehicles', trip.vehicleId)?.name ?? 'Unassigned',
+    car: useCarName(trip.vehicleId) ?? 'Unassigned',
     guest: useRecord('guests', trip.guestId)?.name ?? trip.guestName ?? `${source} trip`,
   };
 }

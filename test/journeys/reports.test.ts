@@ -164,3 +164,21 @@ test.each(['By car', 'Reports'])('%s distinguishes two cars of the same name by 
   await phone.sees(/^Corolla \(ZZA1K01\) .*−\$10\.00/, 'button');
   await phone.sees(/^Corolla \(ZZB2K02\) .*−\$20\.00/, 'button');
 });
+
+test('the paid date of an imported trip can be moved to the previous year', async () => {
+  const host = await server.newHost();
+  await host.upload('trip_earnings_export_20270107.csv');
+  const trip = (await host.list('/trips')).find(({ externalRef }) => externalRef === '90020982');
+  await host.patch(`/trips/${trip.id}`, { payoutState: 'paid', paidAt: server.now() });
+  const phone = await openPhone(host);
+  await phone.tab('Finances');
+  await phone.tab('Reports');
+  await phone.choose('By day earned', 'By day paid');
+  await phone.tap('Rent');
+  await phone.tap('Bastian');
+  await phone.tap('Edit');
+  await phone.tap('Paid on');
+  await phone.pickDay('2026-12-29');
+  await phone.save();
+  await expect.poll(() => host.get(`/trips/${trip.id}`)).toMatchObject({ paidOn: '2026-12-29' });
+});

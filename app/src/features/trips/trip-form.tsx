@@ -79,7 +79,7 @@ export function TripForm({ route: { params } }: ScreenProps<'TripForm'>): ReactN
         </Notice>
       )}
       {vehicleId && !record?.cancelledAt && <HoldNotices holds={holds.get(vehicleId)} wanted={wanted} />}
-      {record?.source !== 'platform' && <MoneyFields form={form} />}
+      {record?.source === 'platform' ? <PaidFields form={form} /> : <MoneyFields form={form} />}
       <Rows>
         <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       </Rows>
@@ -99,37 +99,48 @@ function useTakenDays(vehicleId: string | null, tripId: string | undefined): ((d
 }
 
 function MoneyFields({ form }: { form: SavingForm<TripFields> }): ReactNode {
-  const { control, setValue } = form;
+  const { control } = form;
   const { timezone } = useAccount();
-  const today = useToday();
   const format = useFormat();
   const values = useFormValues(control);
   const spread = tripSpread({ ...values, ...localDaysOf(values, timezone) });
   const showsEarnings = values.platformFee > 0 && !Number.isNaN(spread.amount);
-  const setPaidOn = (day: string): void =>
-    setValue('paidAt', toInstant(`${day}T12:00`, timezone), { shouldDirty: true });
-
-  function setPaid(isPaid: boolean): void {
-    const returnDay = dayIn(values.returnAt, timezone);
-    setValue('payoutState', isPaid ? 'paid' : 'pending', { shouldDirty: true });
-    if (isPaid && !values.paidAt) setPaidOn(earlierOf(returnDay, today));
-  }
-
   return (
     <>
       <Rows>
         <AmountField control={control} name="grossAmount" label="Gross amount" />
         <AmountField control={control} name="platformFee" label="Fee" whenEmpty={0} />
         {showsEarnings && <ValueRow label="You earn" value={format.money(spread.amount)} />}
-        <SwitchRow label="Paid" value={values.payoutState === 'paid'} onChange={setPaid} />
-        {values.payoutState === 'paid' && (
-          <DayRow label="Paid on" value={values.paidAt && dayIn(values.paidAt, timezone)} onChange={setPaidOn} />
-        )}
       </Rows>
       {showsEarnings && spread.amount < 0 && !values.cancelledAt && (
         <Notice tone="warning">The fee is more than the gross amount, so this trip loses money.</Notice>
       )}
+      <PaidFields form={form} />
       <SplitNotice spread={spread} by="night" />
     </>
+  );
+}
+
+function PaidFields({ form }: { form: SavingForm<TripFields> }): ReactNode {
+  const { control, setValue } = form;
+  const { timezone } = useAccount();
+  const today = useToday();
+  const { payoutState, paidAt, returnAt } = useFormValues(control);
+  const setPaidOn = (day: string): void =>
+    setValue('paidAt', toInstant(`${day}T12:00`, timezone), { shouldDirty: true });
+
+  function setPaid(isPaid: boolean): void {
+    const returnDay = dayIn(returnAt, timezone);
+    setValue('payoutState', isPaid ? 'paid' : 'pending', { shouldDirty: true });
+    if (isPaid && !paidAt) setPaidOn(earlierOf(returnDay, today));
+  }
+
+  return (
+    <Rows>
+      <SwitchRow label="Paid" value={payoutState === 'paid'} onChange={setPaid} />
+      {payoutState === 'paid' && (
+        <DayRow label="Paid on" value={paidAt && dayIn(paidAt, timezone)} onChange={setPaidOn} />
+      )}
+    </Rows>
   );
 }

@@ -6,7 +6,7 @@ import { derivedId } from '../records/derived-id';
 import { type Day, earlierOf } from '../time/days';
 import { dayIn, dayOf, type Instant } from '../time/zones';
 import type { Trip } from '../trips/trip';
-import type { CarFinder, CarReference } from './car-reference';
+import { type CarFinder, type CarReference, comparable } from './car-reference';
 import { replay, type Standing, UNKNOWN } from './standing';
 import type { GuestContact, TripEvent } from './trip-event';
 
@@ -46,8 +46,7 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const ledgerCar = carInLedger(entries);
   const carByLedger = (): string | null => (ledgerCar ? context.carFor(ledgerCar, null) : null);
   const { pickup, back, gross, fee } = standing;
-  // A platform id outranks a name, which is all that a plain-text mail gives.
-  const car = ledgerCar?.platformId && isNameOnly(standing.car) ? ledgerCar : standing.car;
+  const car = ledgerOutranks(standing.car, entries, events, zone) ? ledgerCar : standing.car;
   if (!pickup || !back) return { adjustments: entries.map((entry) => adjustmentOf(entry, null, carByLedger())) };
 
   const storedCar = stored?.vehicleId ?? null;
@@ -97,6 +96,26 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const adjustments = extras.map((entry) => adjustmentOf(entry, tripId, vehicleId));
   if (gross > trip.grossAmount) adjustments.push(cancellationPay(trip, gross));
   return { trip, guest: standing.guest, adjustments };
+}
+
+/**
+ * A ledger's platform id outranks `car` if that is only a name, which is all that a plain-text mail gives. It does not
+ * if the reservation is in an export, whose cars the host has linked, or if it moved to `car` after the last row.
+ */
+function ledgerOutranks(
+  car: CarReference | undefined,
+  entries: LedgerEntry[],
+  events: TripEvent[],
+  zone: string,
+): boolean {
+  if (!isNameOnly(car) || events.some(({ via }) => via === 'export')) return false;
+  const lastRow = entries.filter((entry) => entry.car).at(-1);
+  if (!lastRow?.car?.platformId) return false;
+  if (comparable(lastRow.car.name) === comparable(car?.name)) return true;
+  return !events.some(
+    ({ payload, undated, occurredAt }) =>
+      payload.car?.name === car?.name && !undated && dayIn(occurredAt, zone) > lastRow.date,
+  );
 }
 
 function isNameOnly({ name, platformId, vin, plate, anyOf }: CarReference = {}): boolean {

@@ -41,6 +41,27 @@ test('a mail that arrives later does not move a trip off the row’s vehicle id'
   expect(await getPlateOfTrip(host)).toBe(mazda.plate);
 });
 
+test('a mail written after the last row moves the trip to the car that it names', async () => {
+  const host = await hostWithMail(server, { cars: [corolla, mazda] });
+  await mailBooking(host);
+  await uploadRowFor(host, corolla);
+  const swappedTrip = { ...booking, back: '2026-12-12T10:00', car: mazda.name, earnings: '$900.00' };
+  await host.mail(inventTripMail('changed', swappedTrip, '2026-12-06T10:00:00Z'));
+  expect(await getPlateOfTrip(host)).toBe(mazda.plate);
+});
+
+test('a row’s vehicle id does not override the host’s link for an export that gives only a name', async () => {
+  const host = await hostWithMail(server, { cars: [corolla] });
+  const linkedCar = await host.post('/vehicles', { name: 'Blue', plate: 'ZZL5' });
+  await uploadRowFor(host, twin);
+  const tripExport = Papa.unparse([
+    ['Reservation ID', 'Vehicle name', 'Trip start', 'Trip end', 'Trip status', 'Total earnings'],
+    ['777', twin.name, '2026-12-01 10:00 AM', '2026-12-04 10:00 AM', 'Completed', '$300.00'],
+  ]);
+  await host.upload('trips.csv', `${tripExport}\r\n`, `&cars=TOYOTACOROLLA2022:${linkedCar.id}`);
+  expect(await getPlateOfTrip(host)).toBe(linkedCar.plate);
+});
+
 test('a row’s vehicle id does not override the host’s choice of car', async () => {
   const host = await hostWithMail(server, { cars: [corolla, twin, mazda] });
   await mailBooking(host);

@@ -34,6 +34,15 @@ test('a row’s vehicle id moves a trip that a mail matched by name', async () =
   expect(await getPlateOfTrip(host)).toBe(twin.plate);
 });
 
+test('a repeated row moves a trip to a car that was added with its vehicle id', async () => {
+  const host = await hostWithMail(server, { cars: [{ ...corolla, listingId: undefined }] });
+  await mailBooking(host);
+  await uploadRowFor(host, twin);
+  await host.post('/vehicles', { name: twin.name, plate: twin.plate, platformVehicleRef: twin.listingId });
+  await uploadRowFor(host, twin);
+  expect(await getPlateOfTrip(host)).toBe(twin.plate);
+});
+
 test('a mail that arrives later does not move a trip off the row’s vehicle id', async () => {
   const host = await hostWithMail(server, { cars: [corolla, mazda] });
   await uploadRowFor(host, mazda);

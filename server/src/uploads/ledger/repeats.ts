@@ -13,19 +13,23 @@ const getRowKey = ({ externalRef, origin }: StoredRow): string => `${externalRef
 
 /**
  * Omits the events of each reservation that folding would leave unchanged, which is most of a ledger that overlaps an
- * earlier one. All of its `events` are stored already, and its trip is imported and has a car. A host cannot edit what
- * the rows contribute to such a trip, and the caller still folds the reservations that a new payout affects.
+ * earlier one. All of its `events` are stored already, and its trip is imported and is on the car with their platform
+ * id. A host cannot edit what the rows contribute to such a trip, and the caller still folds the reservations that a
+ * new payout affects.
  */
 export async function omitRepeats(scope: Scope, events: TripEvent[], period: Period): Promise<TripEvent[]> {
   const storedRows = await findStoredRows(scope, period);
   if (storedRows.length === 0) return events;
   const storedPayloads = new Map<string, TripFacts>();
   await inTurns(storedRows, (row) => storedPayloads.set(getRowKey(row), row.payload));
-  const omittedReferences = await findAssignedReferences(scope);
+  const omittedTrips = await findAssignedTrips(scope);
   await inTurns(events, (event) => {
-    if (!isSame(event.payload, storedPayloads.get(getRowKey(event)))) omittedReferences.delete(event.externalRef);
+    const platformId = event.payload.row?.car?.platformId;
+    const mayChangeCar = platformId !== undefined && platformId !== omittedTrips.get(event.externalRef);
+    if (mayChangeCar || !isSame(event.payload, storedPayloads.get(getRowKey(event))))
+      omittedTrips.delete(event.externalRef);
   });
-  return events.filter(({ externalRef }) => !omittedReferences.has(externalRef));
+  return events.filter(({ externalRef }) => !omittedTrips.has(externalRef));
 }
 
 /** Rows received before the account last changed are excluded, as they may have been folded in another time zone. */
@@ -39,9 +43,18 @@ function findStoredRows({ tx, accountId }: Scope, { from, to }: Period): Promise
   );
 }
 
-async function findAssignedReferences({ tx, accountId }: Scope): Promise<Set<string>> {
-  const { rows } = await sql<{ externalRefs: string[] | null }>`
-    select json_agg(external_ref) as external_refs from trips
-    where ${ofPlatform(accountId, TURO)} and source = 'platform' and vehicle_id is not null`.execute(tx);
-  return new Set(rows[0]?.externalRefs);
+/** Maps the `externalRef` of each imported trip that has a car to that car's `platformVehicleRef`. */
+async function findAssignedTrips({ tx, accountId }: Scope): Promise<Map<string, string | null>> {
+  const { rows } = await sql<{ platformVehicleRef: string | null; externalRefs: string[] }>`
+    select
+      (select platform_vehicle_ref from vehicles where account_id = ${accountId} and id = trips.vehicle_id),
+      json_agg(external_ref) as external_refs
+    from trips
+    where ${ofPlatform(accountId, TURO)} and source = 'platform' and vehicle_id is not null
+    group by vehicle_id`.execute(tx);
+  const vehicleRefs = new Map<string, string | null>();
+  await inTurns(rows, ({ platformVehicleRef, externalRefs }) => {
+    for (const externalRef of externalRefs) vehicleRefs.set(externalRef, platformVehicleRef);
+  });
+  return vehicleRefs;
 }

@@ -25,7 +25,7 @@ const usualTitles: Titles = {
   currency: [/^(currency|ccy)(code)?$/],
   car: [/^(car|vehicle)(name)?$/, /plate|^(reg|registration|vin)$/],
   category: [/category/, /^(expense)?(type|kind)$/],
-  status: [/status$|^state$/],
+  status: [/status$/, /^state$/],
 };
 
 const GERMAN_CAR_TITLE = /^(fahrzeug|auto|kennzeichen)$/;

@@ -81,6 +81,9 @@ function guessColumns(kind: StatementKind, header: string[], sample: Sample): La
   for (const role of rolesOf(kind)) offer(role, findColumnsByTitle({ kind, columns }, keys, role));
   // A toll statement's activity column may be its only description, so `category` is assigned last.
   if (kind === 'toll_statement') delete columns.category;
+  if (kind === 'trip_sheet' && columns.status !== undefined) {
+    if (holdsStateCodes(keys[columns.status], filled(columns.status))) delete columns.status;
+  }
 
   // Where the titles say nothing, the cells do.
   offer('date', holding(isDate));
@@ -115,6 +118,15 @@ function guessColumns(kind: StatementKind, header: string[], sample: Sample): La
   // What a platform pays out is already less its fee.
   if (/^net|^(?!gross).*(earning|payout)/.test(keys[columns.amount ?? -1] ?? '')) delete columns.fee;
   return columns;
+}
+
+/** Whether a column titled State holds postal codes such as AZ. `OK` and `NO` alone are trip statuses. */
+function holdsStateCodes(key: string | undefined, cells: string[]): boolean {
+  return (
+    key === 'state' &&
+    cells.every((cell) => /^[A-Z]{2}$/.test(cell)) &&
+    cells.some((cell) => parseTripStatus(cell) === 'unknown')
+  );
 }
 
 /** A single letter may mean something else, such as C for cleared, unless the title's `key` confirms it. */

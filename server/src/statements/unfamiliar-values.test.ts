@@ -85,6 +85,18 @@ describe('the status of a past trip', () => {
     expect(await importTrips(buildSheet(title, status))).toMatchObject([{ payoutState: 'pending' }]);
   });
 
+  test('is not taken from a State column of postal codes', async () => {
+    expect(await importTrips(buildSheet('State', 'AZ'))).toMatchObject([{ payoutState: 'paid' }]);
+  });
+
+  test('is taken from a State column of other words', async () => {
+    expect(await importTrips(buildSheet('State', 'Disputed'))).toMatchObject([{ payoutState: 'pending' }]);
+  });
+
+  test('is taken from Status rather than from a State column before it', async () => {
+    expect(await importTrips(buildSheet('State,Status', 'AZ,Cancelled'))).toMatchObject([{ grossAmount: '0.00' }]);
+  });
+
   test('is not taken from an unrelated column of yes and no', async () => {
     expect(await importTrips(buildSheet('Damage', 'no'))).toMatchObject([{ payoutState: 'paid' }]);
   });

@@ -28,8 +28,9 @@ export async function addDemoMail(write: Write): Promise<void> {
   const lastPayout = addDays(day(-2), -weekdayOf(day(-2)));
   const weekBefore = addDays(lastPayout, -7);
   const trips = await findRecords(write, 'trips', { source: 'platform' });
+  const vehicles = await findRecords(write, 'vehicles');
 
-  const ledger = findTable(inventLedger(trips, weekBefore), isLedgerHeader) as Table;
+  const ledger = findTable(inventLedger(trips, vehicles, weekBefore), isLedgerHeader) as Table;
   await importLedger(write, await readLedger(ledger, currency), write);
   const thatWeek = trips.filter(({ returnLocal }) => returnLocal >= weekBefore && returnLocal < lastPayout);
   const withTolls = sumOf(thatWeek, ({ grossAmount }) => grossAmount) + 1450;

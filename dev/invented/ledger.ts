@@ -3,17 +3,21 @@ import { toDecimal } from '@fleet/core/money/cents';
 import { addDays, type Day, weekdayOf } from '@fleet/core/time/days';
 import { dayOf } from '@fleet/core/time/zones';
 import type { Trip } from '@fleet/core/trips/trip';
+import type { Vehicle } from '@fleet/core/vehicles/vehicle';
 import Papa from 'papaparse';
 
 const fields = ['Type', 'Reservation URL', 'Vehicle', 'Vehicle ID', 'Date', 'Earnings', 'Payment', 'Failed payment'];
 
 /** Turo's ledger for the trips that were paid out by a day, with a payout each Sunday. */
-export function inventLedger(trips: Trip[], until: Day): string {
+export function inventLedger(trips: Trip[], vehicles: Vehicle[], until: Day): string {
   const payoutDay = ({ returnLocal }: Trip): Day => addDays(returnLocal, 7 - weekdayOf(returnLocal));
   const paid = trips.filter((trip) => trip.source === 'platform' && trip.grossAmount > 0 && payoutDay(trip) <= until);
-  const earnings = paid.map(({ guestName, externalRef, returnLocal, grossAmount }) => ({
+  const vehiclesById = new Map<string | null, Vehicle>(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const earnings = paid.map(({ vehicleId, guestName, externalRef, returnLocal, grossAmount }) => ({
     Type: `${guestName}’s trip`,
     'Reservation URL': `https://turo.com//reservation/${externalRef}`,
+    Vehicle: vehiclesById.get(vehicleId)?.name,
+    'Vehicle ID': vehiclesById.get(vehicleId)?.platformVehicleRef,
     Date: dayOf(returnLocal),
     Earnings: `US$${toDecimal(grossAmount)}`,
   }));

@@ -131,3 +131,10 @@ test('the calendar has no row for a sold car with no trip ahead', async () => {
   await phone.tab('Calendar');
   await expect.poll(() => phone.find('Cars', 'group').textContent()).toBe('Sienna');
 });
+
+test('the car form says that the tax summary omits a sale with no date', async () => {
+  const { host } = await createHostWithCar(server);
+  const phone = await openCarForm(host);
+  await phone.type('Sale price', '9000');
+  await phone.sees('Without a date, the tax summary leaves out the sale.');
+});

@@ -1,4 +1,5 @@
 import { adjustmentName } from '@fleet/core/adjustments/adjustment';
+import { TURO } from '@fleet/core/imports/trip-event';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRecord, useToday } from '../../data/hooks';
@@ -10,6 +11,7 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { AmountField, TextField } from '../../ui/form/typed-fields';
 import { useRecordForm } from '../../ui/form/use-saving-form';
 import { Rows } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { CarField, useOnlyCar } from '../vehicles/car-options';
@@ -26,6 +28,7 @@ export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentFor
   const [isTaken, setTaken] = useState((record?.amount ?? 0) < 0);
   const { control } = form;
   const [tripId, repaysTolls] = useWatch({ control, name: ['tripId', 'repaysTolls'] });
+  const trip = useRecord('trips', tripId);
   const title = `${params.id ? 'Edit' : 'New'} ${adjustmentName({ repaysTolls }).toLowerCase()}`;
 
   function turn(direction: (typeof directions)[number]): void {
@@ -57,6 +60,12 @@ export function AdjustmentForm({ route: { params } }: ScreenProps<'AdjustmentFor
           ? 'It lowers what is left to claim on this trip, and counts as a reimbursement.'
           : 'For income that is not rent by the night, such as a damage payment or a platform’s fine. It counts on one day.'}
       </Text>
+      {trip?.source === 'platform' && trip.platformName === TURO && (
+        <Notice tone="info">
+          Turo’s exports bring in what it pays or takes for a trip. If you import them, adding that here counts it
+          twice.
+        </Notice>
+      )}
       {record && <DeleteButton kind="adjustments" id={record.id} />}
     </FormScreen>
   );

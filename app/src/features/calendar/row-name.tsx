@@ -5,6 +5,7 @@ import { Tappable } from '../../ui/buttons';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { useShowTrips } from '../trips/trip-filters';
+import { useCarName } from '../vehicles/use-car-name';
 import { NAME_WIDTH, ROW_HEIGHT, TEXT_GROWTH } from './geometry';
 import type { RowProps } from './row-days';
 
@@ -12,12 +13,13 @@ import type { RowProps } from './row-days';
 export const RowName = memo(function RowName({ row: { car }, top }: RowProps): ReactNode {
   const { navigate } = useNavigation();
   const showTrips = useShowTrips();
+  const carName = useCarName(car?.id);
   const open = (): void => (car ? navigate('Vehicle', { id: car.id }) : showTrips({ vehicleId: null }));
   return (
     <View style={[styles.row, { top: top - 1, borderColor: useTheme().line }]}>
       <Tappable onPress={open} style={styles.name}>
         <Text variant="label" color={car ? 'ink' : 'warning'} numberOfLines={3} maxFontSizeMultiplier={TEXT_GROWTH}>
-          {car?.name ?? 'Unassigned'}
+          {carName ?? 'Unassigned'}
         </Text>
       </Tappable>
     </View>

@@ -1,9 +1,10 @@
 import { type Block, reasonNames } from '@fleet/core/blocks/block';
 import { type Trip, tripState } from '@fleet/core/trips/trip';
 import { memo, type ReactNode } from 'react';
-import { useNow, useRecord } from '../../data/hooks';
+import { useNow } from '../../data/hooks';
 import { dotted, useFormat } from '../../ui/format';
 import { stateBadges, useTripNames } from '../trips/trip-names';
+import { useCarName } from '../vehicles/use-car-name';
 import { Bar, type SpanProps } from './bar';
 
 export const SpanBar = memo(function SpanBar(spanProps: SpanProps): ReactNode {
@@ -31,6 +32,6 @@ function TripBar({ trip, ...spanProps }: SpanProps & { trip: Trip }): ReactNode 
 function BlockBar({ block, ...spanProps }: SpanProps & { block: Block }): ReactNode {
   const reason = reasonNames[block.reason];
   const days = useFormat().period({ from: block.startDate, to: block.endDate });
-  const car = useRecord('vehicles', block.vehicleId)?.name;
+  const car = useCarName(block.vehicleId);
   return <Bar text={reason} details={`${car}, ${days}, Blocked`} tone="muted" {...spanProps} />;
 }

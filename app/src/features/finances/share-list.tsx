@@ -11,6 +11,7 @@ import { List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { type Matcher, useSearch } from '../../ui/search';
 import { wordsOfTrip } from '../trips/trip-names';
+import { findCarName } from '../vehicles/use-car-name';
 import { noCarName, ShareRow } from './share-row';
 
 interface Props extends PropsWithChildren {
@@ -25,7 +26,7 @@ const nothing = <EmptyState icon={Inbox} title="Nothing here" text="No trip or e
 
 function isFound(share: Share, { vehicles, guests }: Pick<Books, 'vehicles' | 'guests'>, matches: Matcher): boolean {
   const { kind, record, amount } = share;
-  const car = vehicles.get(record.vehicleId ?? '')?.name ?? noCarName(share);
+  const car = findCarName(vehicles, record.vehicleId) ?? noCarName(share);
   const category = kind === 'expenses' ? categoryNames[record.category] : undefined;
   return matches(car, category, toDecimal(amount), ...(kind === 'trips' ? wordsOfTrip(record, guests) : [record.note]));
 }

@@ -9,7 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useAccount, useRecord, useRecords } from '../../data/hooks';
+import { useAccount, useRecords } from '../../data/hooks';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/buttons';
 import { Figure, Money } from '../../ui/figures';
@@ -23,6 +23,7 @@ import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { categoryIcons } from '../expenses/expense-row';
 import { WaitingMark } from '../offline/waiting-mark';
+import { useCarName } from '../vehicles/use-car-name';
 import { useRecurringCosts } from './use-recurring-costs';
 
 export function RecurringCostsScreen({ route: { params }, navigation }: ScreenProps<'RecurringCosts'>): ReactNode {
@@ -79,7 +80,7 @@ function CostRow({ cost }: { cost: RecurringCost }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { id, vehicleId, nextDate } = cost.record;
-  const car = useRecord('vehicles', vehicleId);
+  const carName = useCarName(vehicleId);
   const { category, note } = subjectOf(cost);
   const trailing = (
     <>
@@ -96,7 +97,7 @@ function CostRow({ cost }: { cost: RecurringCost }): ReactNode {
       onPress={() => navigate(cost.kind === 'loans' ? 'Loan' : 'RecurringExpenseForm', { id })}
     >
       <Text variant="caption" numberOfLines={2}>
-        {dotted(car?.name ?? 'Fleet-wide', note)}
+        {dotted(carName ?? 'Fleet-wide', note)}
       </Text>
       {nextDate && <Text variant="caption">Next on {format.day(nextDate)}</Text>}
     </Row>

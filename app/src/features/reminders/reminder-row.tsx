@@ -6,6 +6,7 @@ import { dotted, useFormat } from '../../ui/format';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { WaitingMarkLine } from '../offline/waiting-mark';
+import { useCarName } from '../vehicles/use-car-name';
 import { ForecastNote } from './forecast-note';
 import { WithReminderAction } from './reminder-action';
 import { reminderBadges, reminderIcons, whenDue } from './reminder-looks';
@@ -48,13 +49,14 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
 export function DueReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { navigate } = useNavigation();
   const { routine, car, state } = reminder;
+  const carName = useCarName(car.id);
   return (
     <WithReminderAction reminder={reminder}>
       <Row
         icon={reminderIcons[routine.kind]}
         tone={reminderBadges[state].tone}
         title={`${routine.title} ${state}`}
-        subtitle={dotted(car.name, whenDue(reminder, useFormat()))}
+        subtitle={dotted(carName, whenDue(reminder, useFormat()))}
         onPress={() => navigate('CarReminders', { id: car.id })}
       >
         <ReminderNotes reminder={reminder} />

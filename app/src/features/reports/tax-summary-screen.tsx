@@ -1,7 +1,6 @@
 import { yearPeriod } from '@fleet/core/reports/periods';
 import { taxPrintout } from '@fleet/core/reports/tax-printout';
 import { type TaxItem, type TaxSummary, taxSummaryOf } from '@fleet/core/reports/tax-summary';
-import { getDistinctName } from '@fleet/core/vehicles/car-names';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '../../data/hooks';
@@ -14,6 +13,7 @@ import { OutOfSight } from '../../ui/out-of-sight';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { findCarName } from '../vehicles/use-car-name';
 import { BasisChoice } from './basis-choice';
 import { CarsChoice } from './cars-choice';
 import { Caveats } from './caveats';
@@ -53,7 +53,7 @@ export function TaxSummaryScreen({ route: { params }, navigation }: ScreenProps<
         keyOf={({ car }) => car.id}
         renderItem={({ car, trips, nights, distance, unmeasured }) => (
           <Row
-            title={getDistinctName(car, books.vehicles.values())}
+            title={findCarName(books.vehicles, car.id) ?? car.name}
             subtitle={dotted(format.count(trips, 'trip'), format.count(nights, 'night'))}
             trailing={<Text variant="amount">{unmeasured < trips ? format.distance(distance) : 'Not known'}</Text>}
             onPress={() => navigation.navigate('Vehicle', { id: car.id })}

@@ -6,7 +6,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
 import { Money } from '../../ui/figures';
 import { dotted, useFormat } from '../../ui/format';
@@ -14,6 +13,7 @@ import { Icon } from '../../ui/icon';
 import { Inline, Stack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { useCarName } from '../vehicles/use-car-name';
 import { remarkOn } from './statement-words';
 
 interface Props {
@@ -27,7 +27,7 @@ interface Props {
 export function StatementLine({ row, kind, onTick, onChange }: Props): ReactNode {
   const format = useFormat();
   const noCar = kind === 'trip_sheet' ? 'Unassigned' : 'Fleet-wide';
-  const car = useRecord('vehicles', row.vehicleId)?.name ?? (row.vehicleId ? 'New car' : noCar);
+  const car = useCarName(row.vehicleId) ?? (row.vehicleId ? 'New car' : noCar);
   const title = row.description || `Row ${row.row}`;
   const days = format.period({ from: row.date, to: row.endDate });
   const remark = remarkOn(row, format);

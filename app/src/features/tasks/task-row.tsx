@@ -5,7 +5,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEditor, useRecord, useToday } from '../../data/hooks';
+import { useEditor, useToday } from '../../data/hooks';
 import { Tappable } from '../../ui/buttons';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { size } from '../../ui/theme';
 import { useAttempt } from '../../ui/toast';
 import { WaitingMark } from '../offline/waiting-mark';
+import { useCarName } from '../vehicles/use-car-name';
 
 const TICK = 26;
 
@@ -24,7 +25,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
   const format = useFormat();
   const editor = useEditor();
   const attempt = useAttempt();
-  const car = useRecord('vehicles', task.vehicleId);
+  const carName = useCarName(task.vehicleId);
   const isOverdue = urgencyOf(task, useToday()) === 'overdue';
   const mark = (isDone: boolean): Promise<void> => editor.update('tasks', id, { done: isDone });
   const trailing = (
@@ -49,7 +50,7 @@ export const TaskRow = memo(function TaskRow({ task }: { task: Task }): ReactNod
         <Icon glyph={done ? CircleCheck : Circle} color={done ? 'accent' : 'muted'} size={TICK} />
       </Tappable>
       <Stack grow>
-        <Row title={title} subtitle={car?.name} trailing={trailing} onPress={() => navigate('TaskForm', { id })} />
+        <Row title={title} subtitle={carName} trailing={trailing} onPress={() => navigate('TaskForm', { id })} />
       </Stack>
     </Inline>
   );

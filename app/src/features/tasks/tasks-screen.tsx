@@ -8,6 +8,7 @@ import { idOf, List } from '../../ui/list';
 import { EmptyState } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useSearch } from '../../ui/search';
+import { findCarName } from '../vehicles/use-car-name';
 import { TaskRow } from './task-row';
 
 const titles: Record<Urgency, string> = {
@@ -24,7 +25,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactNode {
   const today = useToday();
   const { matches, box, noMatch } = useSearch('tasks', tasks.size, 1);
   const sections = useMemo(() => {
-    const found = tasks.values().filter((task) => matches(task.title, vehicles.get(task.vehicleId ?? '')?.name));
+    const found = tasks.values().filter((task) => matches(task.title, findCarName(vehicles, task.vehicleId)));
     const groups = tasksByUrgency(found, today);
     return urgencies.map((urgency) => ({ title: titles[urgency], items: groups.get(urgency) ?? [] }));
   }, [tasks, vehicles, today, matches]);

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { useSearch } from '../../ui/search';
 import { Text } from '../../ui/text';
 import { useTripNames, wordsOfTrip } from '../trips/trip-names';
+import { findCarName } from '../vehicles/use-car-name';
 import { CarlessTolls } from './carless-tolls';
 import { ClaimWaitingMark } from './claim-waiting-mark';
 import { useTollAge } from './toll-age';
@@ -25,7 +26,7 @@ export function TollsToClaimScreen(): ReactNode {
   const { claims, total } = useMemo(() => tollsToClaim(books), [books]);
   const { matches, box, noMatch } = useSearch('trips', claims.length);
   const found = claims.filter(({ trip }) =>
-    matches(vehicles.get(trip.vehicleId ?? '')?.name, ...wordsOfTrip(trip, guests)),
+    matches(findCarName(vehicles, trip.vehicleId), ...wordsOfTrip(trip, guests)),
   );
 
   if (claims.length === 0)

@@ -10,6 +10,7 @@ import { TextButton } from '../../ui/buttons';
 import { type Format, useFormat } from '../../ui/format';
 import { idOf, List, type Section } from '../../ui/list';
 import { LONG_LIST, matcherFor } from '../../ui/search';
+import { findCarName } from '../vehicles/use-car-name';
 import { sourceOf, type TripFilters, useShowTrips } from './trip-filters';
 import { wordsOfTrip } from './trip-names';
 import { TripRow } from './trip-row';
@@ -59,7 +60,7 @@ function useTripTest({ vehicleId, source, state, search }: TripFilters): (trip: 
       (vehicleId === undefined || trip.vehicleId === vehicleId) &&
       (!source || sourceOf(trip) === source) &&
       (!state || tripState(trip, now) === state) &&
-      (!query || matches(vehicles.get(trip.vehicleId ?? '')?.name, ...wordsOfTrip(trip, guests)));
+      (!query || matches(findCarName(vehicles, trip.vehicleId), ...wordsOfTrip(trip, guests)));
   }, [vehicles, guests, now, vehicleId, source, state, query]);
 }
 

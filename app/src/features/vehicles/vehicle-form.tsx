@@ -18,6 +18,7 @@ import { useOfferToEndCosts } from '../recurring-expenses/use-offer-to-end-costs
 import { statusBadges, useCars } from './car-options';
 import { DeleteVehicle } from './delete-vehicle';
 import { SaleNotice } from './sale-notice';
+import { UndatedPriceNotice } from './undated-price-notice';
 
 export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): ReactNode {
   const record = useRecord('vehicles', params.id);
@@ -92,6 +93,7 @@ export function VehicleForm({ route: { params } }: ScreenProps<'VehicleForm'>): 
           <AmountField control={control} name="salePrice" label="Sale price" placeholder="Optional" whenEmpty={null} />
           <DayField control={control} name="saleDate" label="Sale date" optional />
         </Rows>
+        <UndatedPriceNotice control={control} />
         {record && <SaleNotice control={control} vehicleId={record.id} />}
         {record && <DeleteVehicle car={record} />}
       </OutOfSight>

@@ -14,6 +14,7 @@ import { useRenderRange, type Viewport } from './use-viewport';
 
 export interface SpanProps {
   span: Span;
+  rowTop: number;
   viewport: Viewport;
 }
 
@@ -48,7 +49,7 @@ export function Bar({ text, details, tone, isPast, ...spanProps }: SpanProps & L
   const theme = useTheme();
   const open = useOpenHold();
   const { left, width, hidden } = useExtent(spanProps);
-  const { span } = spanProps;
+  const { span, rowTop } = spanProps;
   const isWaiting = useIsWaiting(span.record.id);
   const laneHeight = ROW_HEIGHT / span.lanes;
   const height = Math.min(HEIGHT, laneHeight * 0.86);
@@ -57,7 +58,7 @@ export function Bar({ text, details, tone, isPast, ...spanProps }: SpanProps & L
   const look = [
     fillOf(theme.tint[isPast ? 'info' : tone]),
     edgeOf(isPast ? theme.card : theme[tone]),
-    { left, top: span.lane * laneHeight + margin, width, height },
+    { left, top: rowTop + span.lane * laneHeight + margin, width, height },
   ];
   return (
     <Tappable

@@ -6,6 +6,7 @@ import { useAccount, useNow } from '../../data/hooks';
 import { fillOf } from '../../ui/style-for';
 import { size, useTheme } from '../../ui/theme';
 import { DateStrip } from './date-strip';
+import { FreeDays } from './free-days';
 import { GRID_WIDTH, NAME_WIDTH, ROW_HEIGHT, xOf } from './geometry';
 import { RowDays, type RowProps } from './row-days';
 import { RowName } from './row-name';
@@ -49,6 +50,7 @@ export function Grid({ rows, viewport }: Props): ReactNode {
             <View style={{ width: GRID_WIDTH, height }}>
               <DayLines viewport={viewport} />
               <View style={[styles.line, styles.now, fillOf(theme.accent), { left: xOf(now) }]} />
+              <FreeDays rows={rows} />
               <DrawnRows part={RowDays} rows={rows} viewport={viewport} />
             </View>
           </Animated.ScrollView>

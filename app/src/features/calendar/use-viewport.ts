@@ -1,6 +1,6 @@
 import { isSame, sortBy } from '@fleet/core/collections';
 import { type Day, dayFromNumber, dayNumber, type Month, monthOf } from '@fleet/core/time/days';
-import { createRef, type RefObject, useEffect, useLayoutEffect, useState } from 'react';
+import { createRef, type RefObject, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Dimensions,
@@ -12,7 +12,6 @@ import {
 } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { whenIdle } from '../../shell/when-idle';
 import { size } from '../../ui/theme';
 import { DAY_WIDTH, NAME_WIDTH, positionAt, ROW_HEIGHT, xOf } from './geometry';
 
@@ -37,8 +36,6 @@ export interface Viewport {
   down: Viewport['across'];
   startAt(day: Day): void;
   showFirstRow(): void;
-  /** Starts rendering extra days and rows outside the visible area. */
-  enableOverscan(): void;
 }
 
 type Area = Record<'x' | 'y' | 'width' | 'height' | 'overscanDays' | 'overscanRows', number>;
@@ -47,6 +44,8 @@ const OVERSCAN = { overscanDays: 4, overscanRows: 2 };
 /** With overscan, the rendered range moves this many days at a time, which halves the renders during a scroll. */
 const DAY_STEP = 2;
 const REST_MS = 120;
+/** The approximate height of the headers, legend and tab bar around the rows. */
+const SURROUNDING_HEIGHT = 400;
 
 function getRenderRange({ x, y, width, height, overscanDays, overscanRows }: Area): Omit<RenderRange, 'restingX'> {
   const dayStep = overscanDays > 0 ? DAY_STEP : 1;
@@ -66,7 +65,7 @@ function getRenderRange({ x, y, width, height, overscanDays, overscanRows }: Are
 function createViewport(firstDay: Day): Viewport {
   const screen = Dimensions.get('window');
   // The size is a guess until the grid has been laid out.
-  const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height * 0.6 };
+  const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height - SURROUNDING_HEIGHT };
   const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, overscanDays: 0, overscanRows: 0 };
   const range = createStore<RenderRange>(() => ({ ...getRenderRange(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);
@@ -100,9 +99,9 @@ function createViewport(firstDay: Day): Viewport {
     down: {
       ref: cars,
       onScroll: ({ nativeEvent }) => change({ y: nativeEvent.contentOffset.y }),
-      onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height }),
+      // The first frame renders only the visible area, and overscan starts once that is laid out.
+      onLayout: ({ nativeEvent: { layout } }) => change({ height: layout.height, ...OVERSCAN }),
     },
-    enableOverscan: () => change(OVERSCAN),
     startAt: (day) => days.current?.scrollTo({ x: xOf(dayNumber(day)), animated: false }),
     showFirstRow: () => cars.current?.scrollTo({ y: 0, animated: false }),
   };
@@ -115,8 +114,6 @@ export function useViewport(firstDay: Day): Viewport {
     const { ref, contentOffset } = viewport.across;
     ref.current?.scrollTo({ ...contentOffset, animated: false });
   }, [viewport]);
-  // The first frame renders only the visible area.
-  useEffect(() => whenIdle([viewport.enableOverscan]), [viewport]);
   return viewport;
 }
 

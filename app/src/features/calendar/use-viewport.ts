@@ -65,7 +65,10 @@ function getRenderRange({ x, y, width, height, overscanDays, overscanRows }: Are
 function createViewport(firstDay: Day): Viewport {
   const screen = Dimensions.get('window');
   // The size is a guess until the grid has been laid out.
-  const guess = { width: screen.width - NAME_WIDTH - 2 * size.margin, height: screen.height - SURROUNDING_HEIGHT };
+  const guess = {
+    width: screen.width - NAME_WIDTH - 2 * size.margin,
+    height: Math.max(0, screen.height - SURROUNDING_HEIGHT),
+  };
   const view: Area = { x: xOf(dayNumber(firstDay)), y: 0, ...guess, overscanDays: 0, overscanRows: 0 };
   const range = createStore<RenderRange>(() => ({ ...getRenderRange(view), restingX: view.x }));
   const scrollX = new Animated.Value(view.x);

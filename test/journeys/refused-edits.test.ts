@@ -15,11 +15,16 @@ async function reassignRefusedMaintenance(mileage) {
   await host.post('/vehicles', { name: 'Sienna', mileage: 300 });
   await host.delete(`/vehicles/${car.id}`);
 
+  await moveRefusedEditToSienna(phone);
+  return { host, phone };
+}
+
+/** Reconnects, opens the refused edit's form and chooses the Sienna, without saving. */
+async function moveRefusedEditToSienna(phone) {
   await setOffline(phone, false);
   await phone.tap(/1 change needs you/);
   await phone.tap('Fix it');
   await phone.choose(/^Car/, 'Sienna');
-  return { host, phone };
 }
 
 test('fixing a refused maintenance record keeps its mileage', async () => {
@@ -83,10 +88,7 @@ test('Fix it opens a refused trip with its later edits, and saves what the host 
   await host.post('/vehicles', { name: 'Sienna' });
   await host.delete(`/vehicles/${car.id}`);
 
-  await setOffline(phone, false);
-  await phone.tap(/1 change needs you/);
-  await phone.tap('Fix it');
-  await phone.choose(/^Car/, 'Sienna');
+  await moveRefusedEditToSienna(phone);
   await phone.type('Notes', 'Two seats');
   await phone.save();
   await phone.sees('Everything is sent');
@@ -100,10 +102,7 @@ test('turning on Repeat while fixing a refused expense replaces the refused edit
   await host.post('/vehicles', { name: 'Sienna' });
   await host.delete(`/vehicles/${car.id}`);
 
-  await setOffline(phone, false);
-  await phone.tap(/1 change needs you/);
-  await phone.tap('Fix it');
-  await phone.choose(/^Car/, 'Sienna');
+  await moveRefusedEditToSienna(phone);
   await phone.choose('Repeat', 'Every month');
   await phone.save();
   await phone.sees('Everything is sent');
@@ -123,10 +122,7 @@ test('a series started while fixing a refused expense replaces a later imported 
   await host.delete(`/vehicles/${car.id}`);
   await host.upload('bank.csv', 'Date,Description,Amount\n2027-01-06,GEICO INSURANCE,-60.00\n');
 
-  await setOffline(phone, false);
-  await phone.tap(/1 change needs you/);
-  await phone.tap('Fix it');
-  await phone.choose(/^Car/, 'Sienna');
+  await moveRefusedEditToSienna(phone);
   await phone.choose('Repeat', 'Every month');
   await phone.sees('Already imported');
   await phone.save();

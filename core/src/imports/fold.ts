@@ -1,6 +1,6 @@
 import type { Adjustment } from '../adjustments/adjustment';
 import type { EditContext } from '../edits/edit';
-import { adjustmentIdOf, carInLedger, type LedgerEntry, ledgerEntries } from '../payouts/ledger';
+import { adjustmentIdOf, findLastEntryWithCar, type LedgerEntry, ledgerEntries } from '../payouts/ledger';
 import { paymentOf } from '../payouts/trip-payment';
 import { derivedId } from '../records/derived-id';
 import { type Day, earlierOf } from '../time/days';
@@ -43,10 +43,11 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
   const isHostsOwn = stored?.source === 'private' && !(reported.pickup && reported.back);
   const standing = isHostsOwn ? standingOf(stored, reported) : reported;
   const entries = ledgerEntries(events);
-  const ledgerCar = carInLedger(entries);
+  const lastRow = findLastEntryWithCar(entries);
+  const ledgerCar = lastRow?.car;
   const carByLedger = (): string | null => (ledgerCar ? context.carFor(ledgerCar, null) : null);
   const { pickup, back, gross, fee } = standing;
-  const car = ledgerOutranks(standing.car, entries, events, zone) ? ledgerCar : standing.car;
+  const car = ledgerOutranks(standing.car, lastRow, events, zone) ? ledgerCar : standing.car;
   if (!pickup || !back) return { adjustments: entries.map((entry) => adjustmentOf(entry, null, carByLedger())) };
 
   const storedCar = stored?.vehicleId ?? null;
@@ -104,12 +105,11 @@ export function foldReservation(reservation: Reservation, context: FoldContext):
  */
 function ledgerOutranks(
   car: CarReference | undefined,
-  entries: LedgerEntry[],
+  lastRow: LedgerEntry | undefined,
   events: TripEvent[],
   zone: string,
 ): boolean {
   if (!isNameOnly(car) || events.some(({ via }) => via === 'export')) return false;
-  const lastRow = entries.filter((entry) => entry.car).at(-1);
   if (!lastRow?.car?.platformId) return false;
   if (comparable(lastRow.car.name) === comparable(car?.name)) return true;
   return !events.some(

@@ -1,5 +1,4 @@
 import { sortBy, sumOf } from '../collections';
-import type { CarReference } from '../imports/car-reference';
 import type { LedgerRow, TripEvent } from '../imports/trip-event';
 import type { Cents } from '../money/cents';
 import { derivedId } from '../records/derived-id';
@@ -20,8 +19,8 @@ export function ledgerEntries(events: TripEvent[]): LedgerEntry[] {
 export const adjustmentIdOf = ({ externalRef, origin }: LedgerEntry): string =>
   derivedId(`ledger ${externalRef}`, origin);
 
-export function carInLedger(entries: LedgerEntry[]): CarReference | undefined {
-  return entries.filter(({ car }) => car).at(-1)?.car;
+export function findLastEntryWithCar(entries: LedgerEntry[]): LedgerEntry | undefined {
+  return entries.filter(({ car }) => car).at(-1);
 }
 
 export interface Split {
